@@ -1,0 +1,54 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// These packages ship only ES modules, which Jest must transform.
+const ESM_PACKAGES = [
+  'supercluster',
+  'kdbush',
+  '@shopify/flash-list',
+  'title-case',
+];
+
+const sharedConfig = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    // Metro resolves the package to its source; the compiled build lacks the worklet transform.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+  ),
+};
+
+/** Runs the tests that need React Native: screens, components and device adapters. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/{src,test}/**/*.test.tsx',
+      '<rootDir>/src/adapters/device/**/*.test.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
+  };
+}
+
+module.exports = {
+  // A route test transforms React Native on a cold cache.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{bench,dev,plugins,src,test,tools}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/adapters/device/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

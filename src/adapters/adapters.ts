@@ -1,0 +1,37 @@
+import type { ComponentType } from 'react';
+
+import type { Feed } from '@/lib/catalog/types';
+import type { ZipLookup } from '@/lib/geo/types';
+
+import type { AppConfig } from './appConfig';
+import type { AppLifecycle } from './appLifecycle';
+import type { ErrorMonitor } from './errorMonitor';
+import type { ExternalApps } from './externalApps';
+import type { FeedClient } from './feedClient';
+import type { FileDirectory } from './fileDirectory';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Localization } from './localization';
+import type { LocationProvider } from './locationProvider';
+import type { MapViewProps } from './mapView';
+import type { NetworkMonitor } from './networkMonitor';
+import type { SpeechSynthesizer } from './speechSynthesizer';
+
+/** Every device capability that the app uses. An entry point supplies them. */
+export interface Adapters {
+  appConfig: AppConfig;
+  appLifecycle: AppLifecycle;
+  catalogDirectory: FileDirectory;
+  crashLogDirectory: FileDirectory;
+  errorMonitor: ErrorMonitor;
+  externalApps: ExternalApps;
+  feedClient: FeedClient;
+  keyValueStorage: KeyValueStorage;
+  localization: Localization;
+  locationProvider: LocationProvider;
+  networkMonitor: NetworkMonitor;
+  speechSynthesizer: SpeechSynthesizer;
+  zipLookup: ZipLookup;
+  createUuid: () => string;
+  loadBundledFeed: () => Feed;
+  MapView: ComponentType<MapViewProps>;
+}

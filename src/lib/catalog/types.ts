@@ -1,0 +1,59 @@
+import type { LocalizedText } from '@/lib/i18n/localizedText';
+
+import type { Category, CategoryId } from './categories';
+import type { ServiceTypeId } from './serviceTypes';
+
+export const COST_TYPES = ['free', 'low_cost', 'sliding_scale'] as const;
+
+export type CostType = (typeof COST_TYPES)[number];
+
+/** A validated feed record. An unknown value is absent, never null or an empty string. */
+export interface Resource {
+  id: string;
+  name: LocalizedText;
+  description?: LocalizedText;
+  /** The main category comes first. */
+  categoryIds: [CategoryId, ...CategoryId[]];
+  /** The main service type comes first. */
+  serviceTypeIds?: ServiceTypeId[];
+  /** `lat` and `lon` are absent only in nationwide and statewide resources. */
+  lat?: number;
+  lon?: number;
+  /** True if `lat` and `lon` are a ZIP centroid. */
+  isLocationApproximate?: boolean;
+  street?: string;
+  city?: string;
+  state?: string;
+  zip?: string;
+  /** Text that `parsePhone` accepts. */
+  phone?: string;
+  /** An http or https URL. */
+  website?: string;
+  hours?: LocalizedText;
+  /** ISO 639 codes. An empty list means unknown. */
+  languagesSpoken: string[];
+  costType?: CostType;
+  costNote?: LocalizedText;
+  nationwide: boolean;
+  /** The states that a resource with no public address serves. */
+  serviceStates?: string[];
+  sourceName?: string;
+  /** An ISO 8601 timestamp. */
+  updatedAt?: string;
+}
+
+/** The validated form of the feed document. */
+export interface Feed {
+  version: number;
+  publishedAt: string;
+  categories: Category[];
+  resources: Resource[];
+}
+
+export interface CatalogMeta {
+  version: number;
+  publishedAt: string;
+  /** Null for the bundled catalog. */
+  downloadedAt: string | null;
+  resourceCount: number;
+}

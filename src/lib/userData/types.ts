@@ -1,0 +1,50 @@
+import type { Coordinates } from '@/lib/geo/distance';
+import type { RadiusMiles } from '@/lib/geo/radius';
+import type { Language } from '@/lib/i18n/languages';
+import type { LocalizedText } from '@/lib/i18n/localizedText';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+export type Appearance = (typeof APPEARANCES)[number];
+
+export interface Settings {
+  language: Language;
+  /** False until the user has tapped a language in the Language picker. */
+  hasChosenLanguage: boolean;
+  /** ISO 639 code for the show card and the language filter. Null follows `language`. */
+  spokenLanguageCode: string | null;
+  /** The radius that each launch starts with. */
+  radiusMiles: RadiusMiles;
+  appearance: Appearance;
+  onboardingDone: boolean;
+  /** The route to reopen after the restart that a change of direction needs. */
+  resumePath: '/settings' | null;
+  lastSyncAttempt: string | null;
+  lastSyncSuccess: string | null;
+}
+
+export interface SavedResource {
+  id: string;
+  resourceId: string;
+  /** Keeps the item readable after the catalog drops `resourceId`. */
+  resourceName: LocalizedText;
+  label: string;
+  createdAt: string;
+}
+
+export interface Note {
+  id: string;
+  resourceId: string;
+  /** Keeps the note readable after the catalog drops `resourceId`. */
+  resourceName: LocalizedText;
+  text: string;
+  updatedAt: string;
+}
+
+export interface SavedLocation extends Coordinates {
+  id: string;
+  name: string;
+  zip: string | null;
+  isActive: boolean;
+  createdAt: string;
+}
