@@ -1,0 +1,19 @@
+import type { CategoryId } from '@/lib/catalog/categories';
+import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
+
+/** Something that a user asks for, and the kinds of resource that answer it. */
+export interface Topic {
+  /** A resource with any of these service types matches. */
+  serviceTypeIds?: readonly ServiceTypeId[];
+  /** A resource in any of these categories matches. */
+  categoryIds?: readonly CategoryId[];
+  /** Nationwide resources made for this topic. They match, and lead their section. */
+  resourceIds?: readonly string[];
+  /** Words of danger or self-harm: 911 and `resourceIds` come before every other result. */
+  isDanger?: boolean;
+  /**
+   * Words that usually describe who asks or the setting ("my son", "at work").
+   * The topic applies only if the query names no other topic.
+   */
+  isContext?: boolean;
+}
