@@ -1,0 +1,176 @@
+import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+import packageJson from './package.json';
+import permissionTexts from './plugins/permissionTexts.json';
+
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+
+const LAUNCH_BACKGROUND = { light: '#2563EB', dark: '#1E3A8A' };
+
+const BLOCKED_ANDROID_PERMISSIONS = [
+  // NetInfo reads the Wi-Fi name when this permission is granted.
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+/** Apple's reason codes for the restricted APIs that the app's libraries call. */
+const API_REASONS_BY_CATEGORY = {
+  NSPrivacyAccessedAPICategoryDiskSpace: ['E174.1', '85F4.1'],
+  NSPrivacyAccessedAPICategoryFileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  NSPrivacyAccessedAPICategorySystemBootTime: ['35F9.1'],
+  NSPrivacyAccessedAPICategoryUserDefaults: ['CA92.1'],
+};
+
+const httpsUrlSchema = z.url({
+  protocol: /^https$/,
+  normalize: true,
+  error: ({ input }) => `Expected an https URL, received "${String(input)}"`,
+});
+
+const releaseEnvironmentSchema = z.object({
+  CANDIL_APP_ID: z
+    .string()
+    // Valid as both an Android package name and an iOS bundle identifier.
+    .regex(/^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i, {
+      error: ({ input }) =>
+        `Expected a reverse domain name of letters and digits, such as org.example.candil, received "${input}"`,
+    })
+    .default('org.example.candil'),
+  CANDIL_EDITOR_EMAIL: z
+    .email({
+      error: ({ input }) =>
+        `Expected an e-mail address, received "${String(input)}"`,
+    })
+    .optional(),
+  CANDIL_FEED_URL: httpsUrlSchema.optional(),
+  CANDIL_GOOGLE_MAPS_API_KEY: z
+    .string()
+    // An invalid key can crash the Android map, so a placeholder is refused.
+    .regex(/^AIza[\w-]{35}$/, 'Expected 39 characters that start with "AIza"')
+    .optional(),
+  CANDIL_PARTNER_NAME: z.string().optional(),
+  CANDIL_PARTNER_URL: httpsUrlSchema.optional(),
+  CANDIL_PUBLISHER_NAME: z.string().optional(),
+  CANDIL_PUBLISHER_URL: httpsUrlSchema.optional(),
+});
+
+const devServerEnvironmentSchema = releaseEnvironmentSchema.extend({
+  CANDIL_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+type BuildEnvironment = z.infer<typeof releaseEnvironmentSchema>;
+
+/** Validates the CANDIL_* variables. A blank variable counts as unset. */
+function readBuildEnvironment(): BuildEnvironment {
+  const variables = Object.fromEntries(
+    Object.entries(process.env).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
+  );
+  const schema =
+    variables.CANDIL_DEV_SERVER === '1'
+      ? devServerEnvironmentSchema
+      : releaseEnvironmentSchema;
+  const result = schema
+    .refine(
+      (values) => values.CANDIL_PUBLISHER_NAME || !values.CANDIL_PUBLISHER_URL,
+      'CANDIL_PUBLISHER_URL requires CANDIL_PUBLISHER_NAME',
+    )
+    .refine(
+      (values) => values.CANDIL_PARTNER_NAME || !values.CANDIL_PARTNER_URL,
+      'CANDIL_PARTNER_URL requires CANDIL_PARTNER_NAME',
+    )
+    .safeParse(variables);
+  if (!result.success) {
+    throw new Error(
+      `Invalid environment variables (see docs/release.md):\n${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+}
+
+export default function createExpoConfig(): ExpoConfig {
+  const environment = readBuildEnvironment();
+
+  return {
+    name: 'Candil',
+    slug: 'candil',
+    scheme: 'candil',
+    version: packageJson.version,
+    icon: './assets/images/icon.png',
+    userInterfaceStyle: 'automatic',
+    locales: permissionTexts,
+    ios: {
+      bundleIdentifier: environment.CANDIL_APP_ID,
+      buildNumber: String(BUILD_NUMBER),
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyAccessedAPITypes: Object.entries(API_REASONS_BY_CATEGORY).map(
+          ([category, reasons]) => ({
+            NSPrivacyAccessedAPIType: category,
+            NSPrivacyAccessedAPITypeReasons: reasons,
+          }),
+        ),
+      },
+    },
+    android: {
+      package: environment.CANDIL_APP_ID,
+      versionCode: BUILD_NUMBER,
+      allowBackup: false,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon-foreground.png',
+        backgroundImage: './assets/images/adaptive-icon-background.png',
+        monochromeImage: './assets/images/adaptive-icon-monochrome.png',
+      },
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      // With supportsRTL or forcesRTL, iOS overwrites the app's forceRTL flag at each launch.
+      ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
+      [
+        'expo-location',
+        {
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          locationWhenInUsePermission:
+            permissionTexts.en.ios.NSLocationWhenInUseUsageDescription,
+          // expo-location links CoreMotion, for which Apple requires a text.
+          motionUsagePermission:
+            permissionTexts.en.ios.NSMotionUsageDescription,
+        },
+      ],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/splash.png',
+          imageWidth: 160,
+          backgroundColor: LAUNCH_BACKGROUND.light,
+          dark: { backgroundColor: LAUNCH_BACKGROUND.dark },
+        },
+      ],
+      [
+        'react-native-maps',
+        { androidGoogleMapsApiKey: environment.CANDIL_GOOGLE_MAPS_API_KEY },
+      ],
+      './plugins/withDataExtractionRules',
+    ],
+    extra: {
+      feedUrl: environment.CANDIL_FEED_URL,
+      editorEmail: environment.CANDIL_EDITOR_EMAIL,
+      publisherName: environment.CANDIL_PUBLISHER_NAME,
+      publisherUrl: environment.CANDIL_PUBLISHER_URL,
+      partnerName: environment.CANDIL_PARTNER_NAME,
+      partnerUrl: environment.CANDIL_PARTNER_URL,
+      hasGoogleMapsApiKey: environment.CANDIL_GOOGLE_MAPS_API_KEY !== undefined,
+    },
+  };
+}
