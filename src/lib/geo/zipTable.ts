@@ -1,0 +1,110 @@
+import { type Coordinates, getDistanceMiles } from './distance';
+import type { ZipLookup, ZipRecord } from './types';
+import {
+  decodeZipGroup,
+  UNITS_PER_DEGREE,
+  ZIP_PREFIX_LENGTH,
+  type ZipGroup,
+} from './zipTableFormat';
+
+/** A point farther than this from every ZIP code is outside the United States. */
+const MAX_NEAREST_DISTANCE_MILES = 100;
+
+/** Rounded down, so that a latitude difference never overstates a distance. */
+const MILES_PER_LATITUDE_DEGREE = 69;
+
+interface ZipArea extends Coordinates {
+  radiusMiles: number;
+  group: ZipGroup;
+  /** Null until a lookup needs the group's rows. */
+  records: ZipRecord[] | null;
+}
+
+interface ZipIndex {
+  areas: ZipArea[];
+  areasByPrefix: Map<string, ZipArea[]>;
+}
+
+let cachedIndex: ZipIndex | null = null;
+
+function createIndex(): ZipIndex {
+  // An import would evaluate the table at launch.
+  const groups: ZipGroup[] = require('@assets/data/zipTable.json');
+  const areasByPrefix = new Map<string, ZipArea[]>();
+  const areas = groups.map((group) => {
+    const [prefix, , centerLat, centerLon, radiusMiles] = group;
+    const area: ZipArea = {
+      lat: centerLat / UNITS_PER_DEGREE,
+      lon: centerLon / UNITS_PER_DEGREE,
+      radiusMiles,
+      group,
+      records: null,
+    };
+    areasByPrefix.set(prefix, (areasByPrefix.get(prefix) ?? []).concat(area));
+    return area;
+  });
+  return { areas, areasByPrefix };
+}
+
+function getIndex(): ZipIndex {
+  cachedIndex ??= createIndex();
+  return cachedIndex;
+}
+
+function getRecords(area: ZipArea): ZipRecord[] {
+  area.records ??= decodeZipGroup(area.group);
+  return area.records;
+}
+
+function findByZip(zip: string): ZipRecord | null {
+  const areas = getIndex().areasByPrefix.get(zip.slice(0, ZIP_PREFIX_LENGTH));
+  for (const area of areas ?? []) {
+    const match = getRecords(area).find((record) => record.zip === zip);
+    if (match) {
+      return match;
+    }
+  }
+  return null;
+}
+
+/** Returns the areas in reach of `coordinates`, each with a lower bound on the distance to its records, nearest first. */
+function findCandidateAreas(
+  coordinates: Coordinates,
+): { area: ZipArea; minDistanceMiles: number }[] {
+  return getIndex()
+    .areas.filter(
+      (area) =>
+        Math.abs(area.lat - coordinates.lat) * MILES_PER_LATITUDE_DEGREE <=
+        area.radiusMiles + MAX_NEAREST_DISTANCE_MILES,
+    )
+    .map((area) => ({
+      area,
+      minDistanceMiles: getDistanceMiles(coordinates, area) - area.radiusMiles,
+    }))
+    .filter(
+      ({ minDistanceMiles }) => minDistanceMiles <= MAX_NEAREST_DISTANCE_MILES,
+    )
+    .sort((left, right) => left.minDistanceMiles - right.minDistanceMiles);
+}
+
+function findNearest(coordinates: Coordinates): ZipRecord | null {
+  let nearestRecord: ZipRecord | null = null;
+  let nearestDistanceMiles = MAX_NEAREST_DISTANCE_MILES;
+
+  for (const { area, minDistanceMiles } of findCandidateAreas(coordinates)) {
+    if (minDistanceMiles > nearestDistanceMiles) {
+      break;
+    }
+    for (const record of getRecords(area)) {
+      const distanceMiles = getDistanceMiles(coordinates, record);
+      if (distanceMiles < nearestDistanceMiles) {
+        nearestRecord = record;
+        nearestDistanceMiles = distanceMiles;
+      }
+    }
+  }
+  return nearestRecord;
+}
+
+/** Looks ZIP codes up in the bundled table, which loads on first use. */
+export const bundledZipLookup: ZipLookup = { findByZip, findNearest };
