@@ -18,3 +18,31 @@ export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
       lonSine;
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
+
+/** Returns the distance as the app shows, sorts and filters it: to 0.1 mile. */
+export function getRoundedDistanceMiles(
+  from: Coordinates,
+  to: Coordinates,
+): number {
+  return Math.round(getDistanceMiles(from, to) * 10) / 10;
+}
+
+/**
+ * Returns a predicate that is true if the rounded distance from `center` is at
+ * most `radiusMiles`. Most points fail on latitude alone, with no trigonometry.
+ */
+export function createRadiusPredicate(
+  center: Coordinates,
+  radiusMiles: number,
+): (point: Coordinates) => boolean {
+  // The extra 0.1 mile admits the distances that round down to radiusMiles.
+  const latDelta =
+    (radiusMiles + 0.1) / EARTH_RADIUS_MILES / RADIANS_PER_DEGREE;
+  const minLat = center.lat - latDelta;
+  const maxLat = center.lat + latDelta;
+
+  return (point) =>
+    point.lat >= minLat &&
+    point.lat <= maxLat &&
+    getRoundedDistanceMiles(center, point) <= radiusMiles;
+}
