@@ -1,0 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, Paths } from 'expo-file-system';
+
+import type { Adapters } from '@/adapters/adapters';
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { bundledZipLookup } from '@/lib/geo/zipTable';
+
+import { readAppConfig } from './appConfig';
+import { appLifecycle } from './appLifecycle';
+import { createErrorMonitor } from './errorMonitor';
+import { externalApps } from './externalApps';
+import { createFeedClient } from './feedClient';
+import { createFileDirectory } from './fileDirectory';
+import { keyValueStorage } from './keyValueStorage';
+import { localization } from './localization';
+import { locationProvider } from './locationProvider';
+import { MapView } from './map/MapView';
+import { networkMonitor } from './networkMonitor';
+import { createSpeechSynthesizer } from './speechSynthesizer';
+
+export function createDeviceAdapters(): Adapters {
+  return {
+    appConfig: readAppConfig(),
+    appLifecycle,
+    // The system may purge the cache, and iOS backs up the document directory.
+    catalogDirectory: createFileDirectory(
+      new Directory(Paths.document, 'catalog'),
+    ),
+    crashLogDirectory: createFileDirectory(
+      new Directory(Paths.cache, 'crash-log'),
+    ),
+    errorMonitor: createErrorMonitor(),
+    externalApps,
+    feedClient: createFeedClient(),
+    keyValueStorage,
+    localization,
+    locationProvider,
+    networkMonitor,
+    speechSynthesizer: createSpeechSynthesizer(),
+    zipLookup: bundledZipLookup,
+    createUuid: randomUUID,
+    loadBundledFeed,
+    MapView,
+  };
+}

@@ -1,0 +1,130 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import NativeMapView, { Marker, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapViewProps } from '@/adapters/mapView';
+import type { MapRegion } from '@/lib/geo/types';
+
+import { useMapLoading } from './useMapLoading';
+import { useVersionedValue } from './useVersionedValue';
+
+const CAMERA_ANIMATION_MS = 350;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toNativeRegion(region: MapRegion): Region {
+  return {
+    latitude: region.lat,
+    longitude: region.lon,
+    latitudeDelta: region.latDelta,
+    longitudeDelta: region.lonDelta,
+  };
+}
+
+function toMapRegion(region: Region): MapRegion {
+  const { longitudeDelta } = region;
+  return {
+    lat: region.latitude,
+    lon: region.longitude,
+    latDelta: region.latitudeDelta,
+    // Android reports east minus west, which is negative across the antimeridian.
+    lonDelta: longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
+  };
+}
+
+function MapInstance({
+  targetRegion,
+  markers,
+  isActive,
+  isDark,
+  showsUserLocation,
+  onRegionChange,
+  onMarkerPress,
+  onLoadFailure,
+}: MapViewProps): ReactElement {
+  const mapRef = useRef<NativeMapView>(null);
+  const appliedRegionRef = useRef(targetRegion);
+  const [initialRegion] = useState(() => toNativeRegion(targetRegion));
+  const [hasLayout, setHasLayout] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const { isReady, handleMapReady, cancelTileTimeout } = useMapLoading(
+    isActive,
+    onLoadFailure,
+  );
+
+  // On Android, react-native-maps 1.27.2 corrupts its marker list on a mid-list
+  // insertion, or on any change while the screen is detached. The version in
+  // each key replaces the whole set, and only while the map is active.
+  const { value: markerSet, version: markerSetVersion } = useVersionedValue(
+    markers,
+    isActive,
+  );
+
+  // Android drops a camera move that precedes readiness or layout.
+  const canMoveCamera = isActive && isReady && hasLayout;
+  useEffect(() => {
+    if (canMoveCamera && appliedRegionRef.current !== targetRegion) {
+      appliedRegionRef.current = targetRegion;
+      mapRef.current?.animateToRegion(
+        toNativeRegion(targetRegion),
+        isMotionReduced ? 0 : CAMERA_ANIMATION_MS,
+      );
+    }
+  }, [canMoveCamera, isMotionReduced, targetRegion]);
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      showsUserLocation={showsUserLocation}
+      showsMyLocationButton={false}
+      moveOnMarkerPress={false}
+      toolbarEnabled={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      onLayout={() => setHasLayout(true)}
+      onMapReady={handleMapReady}
+      onMapLoaded={cancelTileTimeout}
+      onRegionChangeStart={(_region, { isGesture }) => {
+        // Each pan or pinch postpones onMapLoaded.
+        if (isGesture) {
+          cancelTileTimeout();
+        }
+      }}
+      onRegionChangeComplete={(region) => onRegionChange(toMapRegion(region))}
+    >
+      {markerSet.map((marker) => (
+        <Marker
+          key={`${markerSetVersion}:${marker.id}`}
+          coordinate={{ latitude: marker.lat, longitude: marker.lon }}
+          image={marker.image}
+          anchor={CENTER_ANCHOR}
+          tracksViewChanges={false}
+          accessibilityLabel={marker.accessibilityLabel}
+          onPress={() => onMarkerPress(marker.id)}
+        />
+      ))}
+    </NativeMapView>
+  );
+}
+
+/** Apple Maps on iOS and Google Maps on Android. Mount it only if `appConfig.isMapAvailable`. */
+export function MapView(props: MapViewProps): ReactElement {
+  // Android reads userInterfaceStyle only when it creates the map.
+  const { value: isDark, version: themeVersion } = useVersionedValue(
+    props.isDark,
+    props.isActive,
+  );
+
+  return (
+    <View style={styles.container}>
+      <MapInstance key={themeVersion} {...props} isDark={isDark} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, direction: 'ltr' },
+});
