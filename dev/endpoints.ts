@@ -1,0 +1,14 @@
+// The URLs that the dev server, the preview and the Playwright tests share.
+
+export const FEED_PATH = '/feed.json';
+
+/** A PUT with a `version` parameter selects the feed that phones receive. */
+export const FEED_VERSION_PATH = '/feed-version';
+
+export const FEED_VERSIONS = [5, 6] as const;
+
+export type FeedVersion = (typeof FEED_VERSIONS)[number];
+
+export function getPreviewBundlePath(isProduction: boolean): string {
+  return `/dev/preview/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Adapters } from '@/adapters/adapters';
+import { readAppConfig } from '@/adapters/device/appConfig';
+import { appLifecycle } from '@/adapters/device/appLifecycle';
+import { localization } from '@/adapters/device/localization';
+import type { FileDirectory } from '@/adapters/fileDirectory';
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { bundledZipLookup } from '@/lib/geo/zipTable';
+
+import { FEED_PATH } from '../../endpoints';
+import { PreviewMapView } from '../map/PreviewMapView';
+import { readPreviewSettings, writePreviewSettings } from '../previewSettings';
+import { errorMonitor } from './errorMonitor';
+import { externalApps } from './externalApps';
+import { locationProvider } from './locationProvider';
+import { feedClient, networkMonitor } from './network';
+import { createPreviewSpeechSynthesizer } from './speechSynthesizer';
+import { keyValueStorage, openFileDirectory } from './storage';
+
+export async function createPreviewAdapters(): Promise<Adapters> {
+  const { canLoadCatalog, isFeedConfigured, map } = readPreviewSettings();
+  const catalogDirectory = await openFileDirectory('catalog');
+
+  return {
+    appConfig: {
+      ...readAppConfig(),
+      feedUrl: isFeedConfigured ? window.location.origin + FEED_PATH : null,
+      isMapAvailable: map !== 'unavailable',
+    },
+    appLifecycle,
+    catalogDirectory: canLoadCatalog
+      ? catalogDirectory
+      : stallCatalogLoading(catalogDirectory),
+    crashLogDirectory: await openFileDirectory('crash-log'),
+    errorMonitor,
+    externalApps,
+    feedClient,
+    keyValueStorage,
+    localization: {
+      ...localization,
+      setLayoutDirection: (layoutDirection) =>
+        writePreviewSettings({ layoutDirection }),
+    },
+    locationProvider,
+    networkMonitor,
+    speechSynthesizer: createPreviewSpeechSynthesizer(),
+    zipLookup: bundledZipLookup,
+    createUuid: randomUUID,
+    loadBundledFeed,
+    MapView: PreviewMapView,
+  };
+}
+
+/** Lists a catalog newer than the bundled one, and never finishes reading it. */
+function stallCatalogLoading(directory: FileDirectory): FileDirectory {
+  return {
+    ...directory,
+    listFileNames: () => ['catalog-999999.json'],
+    readText: () => new Promise(() => {}),
+  };
+}

@@ -1,0 +1,27 @@
+// Makes react-native-web behave as React Native does on a phone.
+import { readPreviewSettings } from '../previewSettings';
+import { emulateFontScale } from './fontScale';
+import { emulateLayoutDirection } from './layoutDirection';
+
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+/** The native driver is right for a phone, and a browser falls back to JS by itself. */
+function suppressNativeDriverWarning(): void {
+  const logWarning = console.warn;
+  console.warn = (...values: unknown[]) => {
+    if (!String(values[0]).startsWith(NATIVE_DRIVER_WARNING)) {
+      logWarning(...values);
+    }
+  };
+}
+
+const { fontScale, hasSafeAreaInsets, layoutDirection } = readPreviewSettings();
+const isInPhoneFrame = window.frameElement !== null;
+
+emulateLayoutDirection(layoutDirection);
+emulateFontScale(fontScale);
+suppressNativeDriverWarning();
+document.documentElement.classList.toggle(
+  'has-safe-area-insets',
+  hasSafeAreaInsets || isInPhoneFrame,
+);

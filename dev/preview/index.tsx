@@ -1,0 +1,37 @@
+// Libraries read I18nManager and create styles as they load, so the order of these imports matters.
+import '@expo/metro-runtime';
+import './emulation/install';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { App } from '@/App';
+
+import { createPreviewAdapters } from './adapters/createPreviewAdapters';
+import { PhoneFrame } from './frame/PhoneFrame';
+import { readPreviewSettings } from './previewSettings';
+
+const MIN_FRAME_WINDOW_WIDTH = 900;
+
+async function startApp(): Promise<void> {
+  const adapters = await createPreviewAdapters();
+  const { layoutDirection } = readPreviewSettings();
+  // Modals render outside the root element, so they inherit from the document.
+  document.dir = layoutDirection;
+
+  function PreviewApp(): ReactElement {
+    return (
+      <View style={{ flex: 1, direction: layoutDirection }}>
+        <App adapters={adapters} />
+      </View>
+    );
+  }
+  registerRootComponent(PreviewApp);
+}
+
+if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+  registerRootComponent(PhoneFrame);
+} else {
+  void startApp();
+}

@@ -1,0 +1,47 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import type { Feed } from '@/lib/catalog/types';
+
+import type { FeedVersion } from '../endpoints';
+
+export const REMOVED_RESOURCE_ID = 'il-chicago-alivio';
+
+const BUNDLED_CATALOG_PATH = path.join(
+  __dirname,
+  '../../assets/data/catalog.json',
+);
+
+const envelopeSchema = z.object({
+  version: z.int(),
+  resources: z.array(z.unknown()),
+});
+
+/** Version 5 is the bundled catalog. Version 6 is its successor, without REMOVED_RESOURCE_ID. */
+export async function readStandInFeed(version: FeedVersion): Promise<string> {
+  const bundledJson = await readFile(BUNDLED_CATALOG_PATH, 'utf8');
+  if (version === 5) {
+    return bundledJson;
+  }
+
+  const bundledFeed: Feed = JSON.parse(bundledJson);
+  return JSON.stringify({
+    ...bundledFeed,
+    version: bundledFeed.version + 1,
+    resources: bundledFeed.resources.filter(
+      (resource) => resource.id !== REMOVED_RESOURCE_ID,
+    ),
+  });
+}
+
+/** Rejects if `filePath` is unreadable or holds no feed. Validating the records is left to the app. */
+export async function readFeedFileVersion(filePath: string): Promise<number> {
+  const feedJson = new TextDecoder().decode(await readFile(filePath));
+  const envelope = envelopeSchema.safeParse(JSON.parse(feedJson));
+  if (!envelope.success) {
+    throw new Error('expected an integer "version" and a "resources" array');
+  }
+  return envelope.data.version;
+}

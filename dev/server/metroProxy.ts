@@ -1,0 +1,36 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { Duplex } from 'node:stream';
+
+import { createProxyServer, proxyUpgrade } from 'httpxy';
+
+import { LOOPBACK_ADDRESS, waitUntilListening } from './network';
+
+export interface MetroProxy {
+  forwardRequest(
+    request: IncomingMessage,
+    response: ServerResponse,
+  ): Promise<void>;
+  forwardUpgrade(
+    request: IncomingMessage,
+    socket: Duplex,
+    head: Buffer,
+  ): Promise<void>;
+}
+
+/** A request that arrives while Metro is starting waits for it. */
+export function createMetroProxy(metroPort: number): MetroProxy {
+  const target = `http://${LOOPBACK_ADDRESS}:${metroPort}`;
+  // Without `agent: false`, a request can reuse a socket that Metro is closing.
+  const proxy = createProxyServer({ target, agent: false });
+  const metroStartup = waitUntilListening(metroPort);
+
+  return {
+    async forwardRequest(request, response) {
+      await metroStartup;
+      await proxy.web(request, response);
+    },
+    async forwardUpgrade(request, socket, head) {
+      await proxyUpgrade(target, request, socket, head, { xfwd: false });
+    },
+  };
+}

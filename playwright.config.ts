@@ -1,0 +1,45 @@
+import { defineConfig } from '@playwright/test';
+
+import { getPreviewBundlePath } from './dev/endpoints';
+import { findChromium } from './e2e/support/findChromium';
+
+const TEST_SERVER_PORT = 8099;
+const TEST_SERVER_URL = `http://localhost:${TEST_SERVER_PORT}`;
+const COLD_BUILD_TIMEOUT_MS = 10 * 60 * 1000;
+
+/** The URL of a running preview to test, in place of a new server. */
+const runningPreviewUrl = process.env.CANDIL_PREVIEW_URL;
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: runningPreviewUrl || TEST_SERVER_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: runningPreviewUrl
+    ? undefined
+    : {
+        command: `npm run dev -- --port ${TEST_SERVER_PORT}`,
+        // Metro answers this URL only once the bundle is built.
+        url: TEST_SERVER_URL + getPreviewBundlePath(false),
+        timeout: COLD_BUILD_TIMEOUT_MS,
+        // CI mode turns off file watching, so an edit cannot reload a test's page.
+        env: { CI: '1' },
+      },
+});
