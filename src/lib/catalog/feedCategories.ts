@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { getContrastRatio } from '@/lib/theme/contrast';
+
+import { CATEGORY_IDS, type Category, DEFAULT_CATEGORIES } from './categories';
+import {
+  deleteUndefinedFields,
+  ignoreInvalid,
+  translationSchema,
+} from './fieldSchemas';
+
+const WHITE = '#FFFFFF';
+const MIN_CONTRAST_RATIO = 4.5;
+
+const categorySchema = z.object({
+  id: z.enum(CATEGORY_IDS),
+  label: ignoreInvalid(
+    z
+      .object({
+        en: translationSchema,
+        es: translationSchema,
+        ar: translationSchema,
+      })
+      .overwrite(deleteUndefinedFields),
+  ),
+  icon: ignoreInvalid(z.string().regex(/^[a-z0-9-]+$/)),
+  color: ignoreInvalid(
+    z
+      .string()
+      .regex(/^#[0-9a-f]{6}$/i)
+      .refine((color) => getContrastRatio(color, WHITE) >= MIN_CONTRAST_RATIO),
+  ),
+});
+
+function hasId(record: unknown, id: string): boolean {
+  return (
+    typeof record === 'object' &&
+    record !== null &&
+    'id' in record &&
+    record.id === id
+  );
+}
+
+/** Returns all ten categories: the valid values of `records`, and the defaults for the rest. */
+export function parseCategories(records: unknown[]): Category[] {
+  return CATEGORY_IDS.map((id) => {
+    const defaultCategory = DEFAULT_CATEGORIES[id];
+    const { data: category } = categorySchema.safeParse(
+      records.find((record) => hasId(record, id)),
+    );
+    return {
+      id,
+      label: { ...defaultCategory.label, ...category?.label },
+      icon: category?.icon ?? defaultCategory.icon,
+      color: category?.color ?? defaultCategory.color,
+    };
+  });
+}
