@@ -1,57 +1,205 @@
-import type { RadiusMiles } from '@/lib/geo/radius';
-import type { Origin, ZipRecord } from '@/lib/geo/types';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  type CurrentLocation,
+  formatZipName,
+  resolveGpsLocation,
+  resolveSavedLocation,
+  resolveZipLocation,
+} from '@/lib/userData/currentLocation';
+import {
+  activateLocation,
+  addLocation,
+  deleteLocation,
+  renameLocation,
+  restoreLocation,
+} from '@/lib/userData/savedLocations';
 import type { SavedLocation } from '@/lib/userData/types';
 
-export interface CurrentLocation extends Origin {
-  source: 'gps' | 'zip' | 'saved';
-  /** The saved location's name, or "City, ST". Null for a GPS fix with no ZIP code near it. */
-  name: string | null;
-  /** Null for a GPS fix, saved or not. */
-  zip: string | null;
-  /** True for a GPS fix taken with the approximate permission. */
-  isApproximate: boolean;
-}
+import { createDeviceLocation } from './deviceLocation';
+import type { LocateResult, LocationState } from './locationState';
+import type { SettingsState } from './settingsStore';
+import type { StoreDependencies } from './storeDependencies';
 
-export type LocateResult =
-  | 'located'
-  | 'permission_denied'
-  | 'services_off'
-  /** No fix arrived in time, and the active saved location is in use. */
-  | 'used_saved_location'
-  /** No fix arrived in time, and no saved location is active. */
-  | 'no_fix'
-  /** The user chose another location before the fix arrived. */
-  | 'superseded';
+export type { CurrentLocation, LocateResult, LocationState };
 
-/** An action that resolves with a boolean resolves with false if its write fails. */
-export interface LocationState {
-  currentLocation: CurrentLocation | null;
-  savedLocations: SavedLocation[];
-  /** Starts at `settings.radiusMiles` and follows changes to it. */
-  radiusMiles: RadiusMiles;
-  isLocating: boolean;
-  isPermissionGranted: boolean;
-  /** True after a denial, until the user grants the permission in the system settings. */
-  isPermissionDenied: boolean;
-  /** The result of the fix taken at launch when the last choice was GPS. */
-  launchLocateResult: LocateResult | null;
-  setRadius: (radiusMiles: RadiusMiles) => void;
-  /** Call only from a tap: this is the one action that can prompt for the permission. */
-  selectDeviceLocation: () => Promise<LocateResult>;
-  /** Sets `currentLocation` at once. With no saved location yet, also saves it as "City, ST". */
-  selectZip: (zipRecord: ZipRecord) => Promise<boolean>;
-  selectSavedLocation: (savedLocationId: string) => Promise<boolean>;
-  /** Chooses no location, for a view of the whole country. */
-  clearCurrentLocation: () => Promise<boolean>;
-  /** Saves the location and selects it. */
-  addSavedLocation: (
-    location: Pick<SavedLocation, 'name' | 'zip' | 'lat' | 'lon'>,
-  ) => Promise<boolean>;
-  renameSavedLocation: (
-    savedLocationId: string,
-    name: string,
-  ) => Promise<boolean>;
-  deleteSavedLocation: (savedLocationId: string) => Promise<boolean>;
-  /** Undoes `deleteSavedLocation`. */
-  restoreSavedLocation: (savedLocation: SavedLocation) => Promise<boolean>;
+export function createLocationStore(
+  dependencies: StoreDependencies,
+  settingsStore: StoreApi<SettingsState>,
+): StoreApi<LocationState> {
+  const { zipLookup, createUuid } = dependencies.adapters;
+  const storedLocations = dependencies.userData.locations;
+  const updateLocations = storedLocations.updateValue;
+  let choiceCount = 0;
+
+  return createStore<LocationState>((set, get) => {
+    const deviceLocation = createDeviceLocation(dependencies, set);
+
+    /** Supersedes any pending choice. Returns a check that this one is still the latest. */
+    function beginChoice(changes?: Partial<LocationState>): () => boolean {
+      choiceCount += 1;
+      const choiceNumber = choiceCount;
+      set({ isLocating: false, launchLocateResult: null, ...changes });
+      return () => choiceNumber === choiceCount;
+    }
+
+    function findLocation(
+      isMatch: (location: SavedLocation) => boolean,
+    ): CurrentLocation | null {
+      const location = get().savedLocations.find(isMatch);
+      return location ? resolveSavedLocation(location, zipLookup) : null;
+    }
+
+    /** Returns false, and keeps the current location, if no saved location is active. */
+    function applyActiveLocation(): boolean {
+      const currentLocation = findLocation(({ isActive }) => isActive);
+      if (currentLocation !== null) {
+        set({ currentLocation });
+      }
+      return currentLocation !== null;
+    }
+
+    function createSavedLocation({
+      name,
+      zip,
+      lat,
+      lon,
+    }: Pick<SavedLocation, 'name' | 'zip' | 'lat' | 'lon'>): SavedLocation {
+      const id = createUuid();
+      const createdAt = new Date().toISOString();
+      return { id, name, zip, lat, lon, isActive: true, createdAt };
+    }
+
+    async function locateDevice(options: {
+      canPrompt: boolean;
+    }): Promise<LocateResult> {
+      const isLatestChoice = beginChoice({ isLocating: true });
+      const fix = await deviceLocation.getFix(options);
+      if (!isLatestChoice()) {
+        return 'superseded';
+      }
+
+      set({ isLocating: false });
+      if (fix.status === 'located') {
+        set({ currentLocation: resolveGpsLocation(fix, zipLookup) });
+        await updateLocations((locations) => ({
+          ...locations,
+          usesDeviceLocation: true,
+        }));
+      }
+      return fix.status === 'no_fix' && applyActiveLocation()
+        ? 'used_saved_location'
+        : fix.status;
+    }
+
+    storedLocations.subscribe(({ savedLocations }) => {
+      set({ savedLocations });
+      // The current location follows a rename or the deletion of its saved location.
+      const { savedLocationId, name } = get().currentLocation ?? {};
+      const currentLocation = findLocation(({ id }) => id === savedLocationId);
+      if (savedLocationId !== undefined && currentLocation?.name !== name) {
+        set({ currentLocation });
+      }
+    });
+
+    settingsStore.subscribe(({ settings }, previousState) => {
+      if (settings.radiusMiles !== previousState.settings.radiusMiles) {
+        set({ radiusMiles: settings.radiusMiles });
+      }
+    });
+
+    return {
+      currentLocation: null,
+      savedLocations: [],
+      radiusMiles: settingsStore.getState().settings.radiusMiles,
+      isLocating: false,
+      isPermissionGranted: false,
+      isPermissionDenied: false,
+      launchLocateResult: null,
+      refreshPermission: deviceLocation.refreshPermission,
+      setRadius: (radiusMiles) => set({ radiusMiles }),
+      selectDeviceLocation: () => locateDevice({ canPrompt: true }),
+
+      selectZip: async (zipRecord) => {
+        const isLatestChoice = beginChoice({
+          currentLocation: resolveZipLocation(zipRecord),
+        });
+        const name = formatZipName(zipRecord);
+        const location = createSavedLocation({ ...zipRecord, name });
+        const isStored = await updateLocations((locations) =>
+          locations.savedLocations.length === 0
+            ? addLocation(locations, location)
+            : locations,
+        );
+        const currentLocation = findLocation(({ id }) => id === location.id);
+        if (currentLocation !== null && isLatestChoice()) {
+          set({ currentLocation });
+        }
+        return isStored;
+      },
+
+      selectSavedLocation: async (savedLocationId) => {
+        const currentLocation = findLocation(
+          ({ id }) => id === savedLocationId,
+        );
+        if (currentLocation === null) {
+          return false;
+        }
+        beginChoice({ currentLocation });
+        return updateLocations(({ savedLocations }) =>
+          activateLocation(savedLocations, savedLocationId),
+        );
+      },
+
+      clearCurrentLocation: () => {
+        beginChoice({ currentLocation: null });
+        return updateLocations(({ savedLocations }) =>
+          activateLocation(savedLocations, null),
+        );
+      },
+
+      addSavedLocation: async (fields) => {
+        const isLatestChoice = beginChoice();
+        const isStored = await updateLocations((locations) =>
+          addLocation(locations, createSavedLocation(fields)),
+        );
+        if (isStored && isLatestChoice()) {
+          applyActiveLocation();
+        }
+        return isStored;
+      },
+
+      renameSavedLocation: (id, name) =>
+        updateLocations((locations) => renameLocation(locations, id, name)),
+
+      deleteSavedLocation: (id) =>
+        updateLocations((locations) => deleteLocation(locations, id)),
+
+      restoreSavedLocation: async (location) => {
+        const isStored = await updateLocations((locations) =>
+          restoreLocation(locations, location),
+        );
+        if (isStored && get().currentLocation === null) {
+          applyActiveLocation();
+        }
+        return isStored;
+      },
+
+      restoreLastChoice: async () => {
+        if (choiceCount > 0) {
+          return;
+        }
+        const launchLocateResult = storedLocations.getValue().usesDeviceLocation
+          ? await locateDevice({ canPrompt: false })
+          : null;
+        if (launchLocateResult === 'superseded') {
+          return;
+        }
+        if (launchLocateResult !== 'located') {
+          applyActiveLocation();
+        }
+        set({ launchLocateResult });
+      },
+    };
+  });
 }

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 /** State that lasts until the app closes and is never stored. */
 export interface SessionState {
   /** True once settings, saved items, notes and locations have loaded or failed to. */
@@ -6,4 +8,13 @@ export interface SessionState {
   hasUnreadableData: boolean;
   isOffline: boolean;
   isForeground: boolean;
+}
+
+export function createSessionStore(): StoreApi<SessionState> {
+  return createStore<SessionState>(() => ({
+    isUserDataLoaded: false,
+    hasUnreadableData: false,
+    isOffline: false,
+    isForeground: true,
+  }));
 }

@@ -1,5 +1,14 @@
-import type { Language } from '@/lib/i18n/languages';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import {
+  getTextDirection,
+  type Language,
+  type TextDirection,
+} from '@/lib/i18n/languages';
 import type { Settings } from '@/lib/userData/types';
+
+import type { StoreDependencies } from './storeDependencies';
 
 export interface SettingsState {
   settings: Settings;
@@ -16,4 +25,73 @@ export interface SettingsState {
     language: Language,
     resumePath?: Settings['resumePath'],
   ) => Promise<boolean>;
+  /** Sets the native layout flags from the language. Never restarts. */
+  applyLayoutDirection: () => void;
+}
+
+export function createSettingsStore({
+  adapters,
+  crashLog,
+  userData,
+}: StoreDependencies): StoreApi<SettingsState> {
+  /** Every write includes these, so a later write makes up for a failed one. */
+  let sessionChanges: Partial<Settings> = {};
+  let layoutDirection: TextDirection | null = null;
+
+  function applySessionChanges(storedSettings: Settings): Settings {
+    return { ...storedSettings, ...sessionChanges };
+  }
+
+  return createStore<SettingsState>((set, get) => {
+    function publishSettings(storedSettings: Settings): void {
+      const settings = applySessionChanges(storedSettings);
+      if (!shallow(settings, get().settings)) {
+        set({ settings });
+      }
+    }
+
+    function updateSettings(changes: Partial<Settings>): Promise<boolean> {
+      sessionChanges = { ...sessionChanges, ...changes };
+      publishSettings(userData.settings.getValue());
+      return userData.settings.updateValue(applySessionChanges);
+    }
+
+    function applyLayoutDirection(): void {
+      layoutDirection = getTextDirection(get().settings.language);
+      adapters.localization.setLayoutDirection(layoutDirection);
+    }
+
+    async function restartApp(
+      resumePath: Settings['resumePath'],
+    ): Promise<void> {
+      applyLayoutDirection();
+      await updateSettings({ resumePath });
+      try {
+        await adapters.appLifecycle.restartApp();
+      } catch (error) {
+        crashLog.recordError('restart_failed', error);
+        await updateSettings({ resumePath: null });
+      }
+    }
+
+    userData.settings.subscribe(publishSettings);
+
+    return {
+      settings: userData.settings.getValue(),
+      updateSettings,
+      applyLayoutDirection,
+
+      changeLanguage: async (language, resumePath = null) => {
+        const isStored = await updateSettings({
+          language,
+          hasChosenLanguage: true,
+        });
+        const direction = getTextDirection(get().settings.language);
+        if (isStored && direction !== layoutDirection) {
+          await restartApp(resumePath);
+        }
+        return isStored;
+      },
+    };
+  });
 }

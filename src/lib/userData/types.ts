@@ -48,3 +48,13 @@ export interface SavedLocation extends Coordinates {
   isActive: boolean;
   createdAt: string;
 }
+
+export interface StoredLocations {
+  /** Oldest first. At most one is active. */
+  savedLocations: SavedLocation[];
+  /** True if the last explicit choice was GPS. The active location is then the fallback. */
+  usesDeviceLocation: boolean;
+}
+
+/** The user's last answer to the location permission prompt. Null before the first prompt. */
+export type PermissionAnswer = 'granted' | 'denied' | null;

@@ -1,0 +1,65 @@
+const MAX_FRAME_COUNT = 12;
+const MAX_FRAME_LENGTH = 500;
+
+const ERROR_NAME_PATTERN = /^[A-Za-z]{0,40}Error$/;
+const FRAME_PREFIX = '    at ';
+const FUNCTION_NAME_PATTERN =
+  /^ {4}at (?:async |new )?([A-Za-z_$][\w$.<>]*) \(/;
+const SCRIPT_NAME_PATTERN = /[\w.-]+\.(?:bundle|jsbundle|hbc|[jt]sx?)\b/;
+const POSITION_PATTERN = /(:\d+:\d+)\)?$/;
+
+interface ErrorFields {
+  name?: unknown;
+  message?: unknown;
+  stack?: unknown;
+}
+
+/** Returns the lines of `stack` that follow the message, or none if its end is uncertain. */
+function getFrameLines({ message, stack }: ErrorFields): string[] {
+  if (typeof stack !== 'string' || typeof message !== 'string') {
+    return [];
+  }
+
+  // A message can span lines that look like frames, so it is removed by length.
+  const lines = stack.trimEnd().split('\n');
+  const headerLineCount = message.split('\n').length;
+  const header = lines.slice(0, headerLineCount).join('\n');
+  const frameLines = lines.slice(headerLineCount);
+
+  // `stack` keeps the original message if `message` is reassigned.
+  const hasSameMessage =
+    message === '' ? /^\w*:? ?$/.test(header) : header.endsWith(`: ${message}`);
+  const hasOnlyFrames = frameLines.every((line) =>
+    line.startsWith(FRAME_PREFIX),
+  );
+  return hasSameMessage && hasOnlyFrames ? frameLines : [];
+}
+
+/** Rebuilds a frame from its function, script and position. Returns null for a native frame. */
+function formatFrame(line: string): string | null {
+  const functionName = FUNCTION_NAME_PATTERN.exec(line)?.[1] ?? 'anonymous';
+  const scriptName = SCRIPT_NAME_PATTERN.exec(line)?.[0];
+  const position = POSITION_PATTERN.exec(line)?.[1];
+  return scriptName === undefined || position === undefined
+    ? null
+    : `at ${functionName} (${scriptName}${position})`;
+}
+
+/**
+ * Returns the class name and stack frames of `error`, one per line. Never
+ * returns any of its message, which can hold a location, a ZIP code or a note.
+ */
+export function describeError(error: unknown): string[] {
+  if (typeof error !== 'object' || error === null) {
+    return [];
+  }
+
+  const { name }: ErrorFields = error;
+  const frames = getFrameLines(error)
+    .slice(0, MAX_FRAME_COUNT)
+    .filter((line) => line.length <= MAX_FRAME_LENGTH)
+    .flatMap((line) => formatFrame(line) ?? []);
+  return typeof name === 'string' && ERROR_NAME_PATTERN.test(name)
+    ? [name, ...frames]
+    : frames;
+}

@@ -1,0 +1,68 @@
+import type { SavedLocation, StoredLocations } from './types';
+
+/** Makes `savedLocationId` the user's choice. Null chooses no location. */
+export function activateLocation(
+  savedLocations: SavedLocation[],
+  savedLocationId: string | null,
+): StoredLocations {
+  return {
+    savedLocations: savedLocations.map((location) => ({
+      ...location,
+      isActive: location.id === savedLocationId,
+    })),
+    usesDeviceLocation: false,
+  };
+}
+
+export function addLocation(
+  { savedLocations }: StoredLocations,
+  location: SavedLocation,
+): StoredLocations {
+  return activateLocation([...savedLocations, location], location.id);
+}
+
+export function renameLocation(
+  locations: StoredLocations,
+  savedLocationId: string,
+  name: string,
+): StoredLocations {
+  return {
+    ...locations,
+    savedLocations: locations.savedLocations.map((location) =>
+      location.id === savedLocationId ? { ...location, name } : location,
+    ),
+  };
+}
+
+export function deleteLocation(
+  locations: StoredLocations,
+  savedLocationId: string,
+): StoredLocations {
+  return {
+    ...locations,
+    savedLocations: locations.savedLocations.filter(
+      ({ id }) => id !== savedLocationId,
+    ),
+  };
+}
+
+/** Undoes `deleteLocation`. A location activated since the deletion stays the active one. */
+export function restoreLocation(
+  locations: StoredLocations,
+  location: SavedLocation,
+): StoredLocations {
+  const { savedLocations } = locations;
+  if (savedLocations.some(({ id }) => id === location.id)) {
+    return locations;
+  }
+
+  const isActive =
+    location.isActive && !savedLocations.some((other) => other.isActive);
+  return {
+    ...locations,
+    savedLocations: [...savedLocations, { ...location, isActive }].sort(
+      (first, second) =>
+        Date.parse(first.createdAt) - Date.parse(second.createdAt),
+    ),
+  };
+}

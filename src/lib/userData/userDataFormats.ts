@@ -1,0 +1,138 @@
+import { z } from 'zod';
+
+import {
+  latitudeSchema,
+  localizedTextSchema,
+  longitudeSchema,
+  timestampSchema,
+} from '@/lib/catalog/fieldSchemas';
+import { DEFAULT_RADIUS_MILES, RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
+import { type Language, LANGUAGES } from '@/lib/i18n/languages';
+
+import type { ReadField, StoredFormat } from './storedFormat';
+import {
+  APPEARANCES,
+  type Note,
+  type PermissionAnswer,
+  type SavedLocation,
+  type SavedResource,
+  type Settings,
+  type StoredLocations,
+} from './types';
+
+const objectSchema = z.record(z.string(), z.unknown());
+const listSchema = z.array(z.unknown());
+
+const settingsChangesSchema: z.ZodType<Partial<Settings>> = z
+  .object({
+    language: z.enum(LANGUAGES),
+    hasChosenLanguage: z.boolean(),
+    spokenLanguageCode: z.string().nullable(),
+    radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
+    appearance: z.enum(APPEARANCES),
+    onboardingDone: z.boolean(),
+    resumePath: z.literal('/settings').nullable(),
+    lastSyncAttempt: timestampSchema.nullable(),
+    lastSyncSuccess: timestampSchema.nullable(),
+  } satisfies Record<keyof Settings, z.ZodType>)
+  .partial();
+
+const savedResourceSchema: z.ZodType<SavedResource> = z.object({
+  id: z.string(),
+  resourceId: z.string(),
+  resourceName: localizedTextSchema,
+  label: z.string(),
+  createdAt: timestampSchema,
+});
+
+const noteSchema: z.ZodType<Note> = z.object({
+  id: z.string(),
+  resourceId: z.string(),
+  resourceName: localizedTextSchema,
+  text: z.string(),
+  updatedAt: timestampSchema,
+});
+
+const savedLocationSchema: z.ZodType<SavedLocation> = z.object({
+  id: z.string(),
+  name: z.string(),
+  zip: z.string().nullable(),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  isActive: z.boolean(),
+  createdAt: timestampSchema,
+});
+
+function readItems<Item>(
+  itemSchema: z.ZodType<Item>,
+  data: unknown,
+  readField: ReadField,
+): Item[] {
+  return readField(listSchema, data, [])
+    .map((item) => readField<Item | null>(itemSchema, item, null))
+    .filter((item) => item !== null);
+}
+
+export function createSettingsFormat(
+  defaultLanguage: Language,
+): StoredFormat<Settings> {
+  const defaultValue: Settings = {
+    language: defaultLanguage,
+    hasChosenLanguage: false,
+    spokenLanguageCode: null,
+    radiusMiles: DEFAULT_RADIUS_MILES,
+    appearance: 'system',
+    onboardingDone: false,
+    resumePath: null,
+    lastSyncAttempt: null,
+    lastSyncSuccess: null,
+  };
+  return {
+    key: 'settings',
+    defaultValue,
+    readData: (data, readField) =>
+      Object.entries(readField(objectSchema, data, {})).reduce(
+        (settings, [name, value]) => ({
+          ...settings,
+          ...readField(settingsChangesSchema, { [name]: value }, {}),
+        }),
+        defaultValue,
+      ),
+  };
+}
+
+export const SAVED_RESOURCES_FORMAT: StoredFormat<SavedResource[]> = {
+  key: 'savedResources',
+  defaultValue: [],
+  readData: (data, readField) =>
+    readItems(savedResourceSchema, data, readField),
+};
+
+export const NOTES_FORMAT: StoredFormat<Note[]> = {
+  key: 'notes',
+  defaultValue: [],
+  readData: (data, readField) => readItems(noteSchema, data, readField),
+};
+
+export const LOCATIONS_FORMAT: StoredFormat<StoredLocations> = {
+  key: 'locations',
+  defaultValue: { savedLocations: [], usesDeviceLocation: false },
+  readData: (data, readField) => {
+    const { savedLocations, usesDeviceLocation } = readField(
+      objectSchema,
+      data,
+      {},
+    );
+    return {
+      savedLocations: readItems(savedLocationSchema, savedLocations, readField),
+      usesDeviceLocation: readField(z.boolean(), usesDeviceLocation, false),
+    };
+  },
+};
+
+export const PERMISSION_ANSWER_FORMAT: StoredFormat<PermissionAnswer> = {
+  key: 'locationPermissionAnswer',
+  defaultValue: null,
+  readData: (data, readField) =>
+    readField(z.enum(['granted', 'denied']).nullable(), data, null),
+};

@@ -1,0 +1,49 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { CatalogState } from './catalogStore';
+import type { Stores } from './createStores';
+import type { LocationState } from './locationStore';
+import type { SavedState } from './savedStore';
+import type { SessionState } from './sessionStore';
+import type { SettingsState } from './settingsStore';
+
+export const StoresContext = createContext<Stores | null>(null);
+
+export function useStores(): Stores {
+  const stores = use(StoresContext);
+  if (stores === null) {
+    throw new Error('useStores requires an AppProvider ancestor');
+  }
+  return stores;
+}
+
+export function useSettingsStore<Selected>(
+  selector: (state: SettingsState) => Selected,
+): Selected {
+  return useStore(useStores().settingsStore, selector);
+}
+
+export function useCatalogStore<Selected>(
+  selector: (state: CatalogState) => Selected,
+): Selected {
+  return useStore(useStores().catalogStore, selector);
+}
+
+export function useSavedStore<Selected>(
+  selector: (state: SavedState) => Selected,
+): Selected {
+  return useStore(useStores().savedStore, selector);
+}
+
+export function useLocationStore<Selected>(
+  selector: (state: LocationState) => Selected,
+): Selected {
+  return useStore(useStores().locationStore, selector);
+}
+
+export function useSessionStore<Selected>(
+  selector: (state: SessionState) => Selected,
+): Selected {
+  return useStore(useStores().sessionStore, selector);
+}

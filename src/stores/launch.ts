@@ -1,0 +1,40 @@
+import type { Adapters } from '@/adapters/adapters';
+
+import type { Stores } from './createStores';
+
+/** Loads the user's data and restores the last location. Sets `isUserDataLoaded` before any GPS fix. */
+export async function restoreSession(stores: Stores): Promise<void> {
+  const isReadable = await stores.loadUserData();
+  stores.settingsStore.getState().applyLayoutDirection();
+
+  const { refreshPermission, restoreLastChoice } =
+    stores.locationStore.getState();
+  // Started first, so that the first screen already has the saved location.
+  const locationTasks = [restoreLastChoice(), refreshPermission()];
+  stores.sessionStore.setState({
+    isUserDataLoaded: true,
+    hasUnreadableData: !isReadable,
+  });
+  await Promise.all(locationTasks);
+}
+
+/** Forwards uncaught errors, network changes and lifecycle changes. Returns the unsubscribe function. */
+export function subscribeToDevice(
+  { appLifecycle, errorMonitor, networkMonitor }: Adapters,
+  { catalogStore, crashLog, locationStore, sessionStore }: Stores,
+): () => void {
+  const subscriptions = [
+    errorMonitor.subscribe(crashLog.recordError),
+    networkMonitor.subscribe((isOffline) =>
+      sessionStore.setState({ isOffline }),
+    ),
+    appLifecycle.subscribe((isForeground) => {
+      sessionStore.setState({ isForeground });
+      if (isForeground) {
+        void locationStore.getState().refreshPermission();
+        void catalogStore.getState().syncCatalogIfDue();
+      }
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

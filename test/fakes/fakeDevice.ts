@@ -1,0 +1,146 @@
+function createEmitter() {
+  const listeners = new Set();
+  return {
+    emitEvent: (...values) =>
+      [...listeners].forEach((listener) => listener(...values)),
+    getListenerCount: () => listeners.size,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
+
+export function createFakeNetworkMonitor() {
+  const { emitEvent, getListenerCount, subscribe } = createEmitter();
+  let isOffline = false;
+  return {
+    getListenerCount,
+    setOffline(nextIsOffline) {
+      isOffline = nextIsOffline;
+      emitEvent(isOffline);
+    },
+    subscribe(listener) {
+      listener(isOffline);
+      return subscribe(listener);
+    },
+  };
+}
+
+export function createFakeAppLifecycle() {
+  const { emitEvent, ...subscription } = createEmitter();
+  const lifecycle = {
+    ...subscription,
+    restartCount: 0,
+    isSplashScreenHidden: false,
+    setForeground: emitEvent,
+    hideSplashScreen() {
+      lifecycle.isSplashScreenHidden = true;
+    },
+    async restartApp() {
+      lifecycle.restartCount += 1;
+    },
+  };
+  return lifecycle;
+}
+
+export function createFakeErrorMonitor() {
+  const { emitEvent, ...subscription } = createEmitter();
+  return { ...subscription, emitError: emitEvent };
+}
+
+export function createFakeLocalization() {
+  const localization = {
+    languageCodes: ['en'],
+    layoutDirection: 'ltr',
+    getLanguageCodes: () => localization.languageCodes,
+    setLayoutDirection(direction) {
+      localization.layoutDirection = direction;
+    },
+  };
+  return localization;
+}
+
+export function createFakeExternalApps() {
+  function throwIfFailing() {
+    if (externalApps.isFailing) {
+      throw new Error('No app accepts the request');
+    }
+  }
+
+  const externalApps = {
+    openedUrls: [],
+    sharedTexts: [],
+    systemSettingsOpenCount: 0,
+    isFailing: false,
+    async openUrl(url) {
+      throwIfFailing();
+      externalApps.openedUrls.push(url);
+    },
+    async openSystemSettings() {
+      throwIfFailing();
+      externalApps.systemSettingsOpenCount += 1;
+    },
+    async shareText(text) {
+      throwIfFailing();
+      externalApps.sharedTexts.push(text);
+    },
+  };
+  return externalApps;
+}
+
+/** Speech lasts until `finishSpeaking` or `stopSpeaking`. */
+export function createFakeSpeechSynthesizer() {
+  let resolveSpeech = null;
+
+  function endSpeech() {
+    synthesizer.isSpeaking = false;
+    resolveSpeech?.();
+  }
+
+  const synthesizer = {
+    voiceLanguages: ['en', 'es', 'ar'],
+    spokenUtterances: [],
+    isSpeaking: false,
+    isFailing: false,
+    finishSpeaking: endSpeech,
+    stopSpeaking: endSpeech,
+    hasVoice: async (language) => synthesizer.voiceLanguages.includes(language),
+    async speakUtterances(utterances) {
+      endSpeech();
+      if (synthesizer.isFailing) {
+        throw new Error('Speech engine failed');
+      }
+      synthesizer.spokenUtterances.push(...utterances);
+      synthesizer.isSpeaking = true;
+      await new Promise((resolve) => {
+        resolveSpeech = resolve;
+      });
+    },
+  };
+  return synthesizer;
+}
+
+export function createFakeFeedClient() {
+  const feedClient = {
+    /** A feed object, a raw body, an Error, null for HTTP 304, or a promise of one of them. */
+    response: null,
+    requestCount: 0,
+    /** Reports progress to the latest request. */
+    reportProgress: null,
+    async downloadFeed(_feedUrl, onProgress) {
+      feedClient.requestCount += 1;
+      feedClient.reportProgress = onProgress;
+      const response = await feedClient.response;
+      if (response instanceof Error) {
+        throw response;
+      }
+      return response === null || typeof response === 'string'
+        ? response
+        : JSON.stringify(response);
+    },
+  };
+  return feedClient;
+}
