@@ -11,15 +11,15 @@ export interface Phone {
 /** The N11 service codes and 988, which are dialed with no prefix. */
 const SHORT_CODE_PATTERN = /^(?:[2-9]11|988)$/;
 
+/** A North American area code and exchange never start with 0 or 1. */
+const NORTH_AMERICAN_NUMBER_PATTERN = /^[2-9]\d{2}[2-9]\d{6}$/;
+
 /** Parses a phone number in any usual spelling. Returns null if `text` is not dialable. */
 export function parsePhone(text: string): Phone | null {
   const trimmedText = text.trim();
-  if (SHORT_CODE_PATTERN.test(trimmedText)) {
-    return {
-      dialString: trimmedText,
-      displayText: trimmedText,
-      extension: null,
-    };
+  const shortCode = trimmedText.replace(/-/g, '');
+  if (SHORT_CODE_PATTERN.test(shortCode)) {
+    return { dialString: shortCode, displayText: shortCode, extension: null };
   }
 
   const phoneNumber = parsePhoneNumberFromString(trimmedText, {
@@ -30,10 +30,18 @@ export function parsePhone(text: string): Phone | null {
     return null;
   }
 
+  const isNorthAmerican = phoneNumber.countryCallingCode === '1';
+  if (
+    isNorthAmerican &&
+    !NORTH_AMERICAN_NUMBER_PATTERN.test(phoneNumber.nationalNumber)
+  ) {
+    return null;
+  }
+
   return {
     dialString: phoneNumber.number,
     displayText: phoneNumber.format(
-      phoneNumber.countryCallingCode === '1' ? 'NATIONAL' : 'INTERNATIONAL',
+      isNorthAmerican ? 'NATIONAL' : 'INTERNATIONAL',
       { formatExtension: (formattedNumber) => formattedNumber },
     ),
     extension: phoneNumber.ext ?? null,

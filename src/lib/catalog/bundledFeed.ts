@@ -1,0 +1,7 @@
+import type { Feed } from './types';
+
+/** Returns the feed that ships in the app. A test validates it, so launch does not. */
+export function loadBundledFeed(): Feed {
+  // An import would evaluate the catalog before the first screen renders.
+  return require('@assets/data/catalog.json');
+}

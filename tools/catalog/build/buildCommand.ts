@@ -1,0 +1,47 @@
+import { Command, InvalidArgumentError } from 'commander';
+
+import { parseDateOption } from '../dateOption';
+import { runCommand } from '../runCommand';
+import {
+  type BuildOptions,
+  FIRST_PUBLISHED_VERSION,
+  runBuild,
+} from './runBuild';
+
+function parseVersionOption(text: string): number {
+  if (!/^[1-9]\d{0,11}$/.test(text)) {
+    throw new InvalidArgumentError('Write a whole number, such as 7.');
+  }
+  return Number(text);
+}
+
+export function createBuildCommand(): Command {
+  return new Command('build')
+    .description('check spreadsheets and turn them into a feed')
+    .argument(
+      '<files...>',
+      '.xlsx or .csv files; of two that list the same site, the earlier wins',
+    )
+    .requiredOption('--output <file>', 'the .json file to write')
+    .option(
+      '--previous-feed <file>',
+      'the last published feed: sets the next version and lists the changes',
+    )
+    .option(
+      '--allow-removals',
+      "allow removing over a fifth of the previous feed's resources",
+    )
+    .option(
+      '--catalog-version <number>',
+      `the feed's version (default: the previous feed's plus one, or ${FIRST_PUBLISHED_VERSION})`,
+      parseVersionOption,
+    )
+    .option(
+      '--published-at <date>',
+      "the feed's date (default: today)",
+      parseDateOption,
+    )
+    .action((filePaths: string[], options: BuildOptions) =>
+      runCommand(() => runBuild(filePaths, options)),
+    );
+}

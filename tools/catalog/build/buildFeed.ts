@@ -1,0 +1,59 @@
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import type { Feed, Resource } from '@/lib/catalog/types';
+import { foldText } from '@/lib/search/text/foldText';
+
+import { InputError } from '../problems';
+import { type ParsedTable, readRows } from '../rows/readRows';
+import { fillMissingDates } from './changes';
+import { type Duplicate, removeDuplicates } from './duplicates';
+import { findExposedAddresses } from './exposedAddresses';
+
+interface FeedSettings {
+  version: number;
+  publishedAt: string;
+  previousResources?: Resource[];
+}
+
+export interface BuildResult {
+  feed: Feed;
+  tables: ParsedTable[];
+  duplicates: Duplicate[];
+}
+
+/** Sorts by name, then id. Compares code units, because collation varies with the Node version. */
+function sortResources(resources: Resource[]): Resource[] {
+  return resources
+    .map((resource) => ({
+      resource,
+      sortKey: `${foldText(resource.name.en)}\0${resource.id}`,
+    }))
+    .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+    .map(({ resource }) => resource);
+}
+
+/** Builds a feed from spreadsheets. Throws an InputError that lists every problem in them. */
+export async function buildFeed(
+  filePaths: string[],
+  { version, publishedAt, previousResources = [] }: FeedSettings,
+): Promise<BuildResult> {
+  const { tables, problems: rowProblems } = await readRows(filePaths);
+  const { rows, duplicates } = removeDuplicates(tables);
+  const problems = rowProblems.concat(
+    findExposedAddresses(rows, previousResources),
+  );
+  if (problems.length > 0) {
+    throw new InputError(problems);
+  }
+
+  const resources = fillMissingDates(
+    sortResources(rows.map(({ resource }) => resource)),
+    previousResources,
+    publishedAt,
+  );
+  const categories = Object.values(DEFAULT_CATEGORIES);
+  return {
+    feed: { version, publishedAt, categories, resources },
+    tables,
+    duplicates,
+  };
+}

@@ -1,0 +1,37 @@
+import type { ParsedRow } from '../rows/parseRow';
+import type { ParsedTable } from '../rows/readRows';
+import { createSiteIndex } from './siteIndex';
+
+export interface Duplicate {
+  skippedRow: ParsedRow;
+  keptRow: ParsedRow;
+}
+
+/**
+ * Skips each row that repeats an earlier table's organization at the same
+ * address. Rows of one table are all kept: they are that site's programs.
+ */
+export function removeDuplicates(tables: ParsedTable[]): {
+  rows: ParsedRow[];
+  duplicates: Duplicate[];
+} {
+  const earlierSites = createSiteIndex();
+  const duplicates: Duplicate[] = [];
+  const rows = tables.flatMap((table) => {
+    const newRows: ParsedRow[] = [];
+    for (const row of table.rows) {
+      // Skipping a confidential row would leave only the public copy of its address.
+      const keptRow = row.isConfidential
+        ? undefined
+        : earlierSites.findSameSite(row);
+      if (keptRow) {
+        duplicates.push({ skippedRow: row, keptRow });
+      } else {
+        newRows.push(row);
+      }
+    }
+    newRows.forEach(earlierSites.addRow);
+    return newRows;
+  });
+  return { rows, duplicates };
+}

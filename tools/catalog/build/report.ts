@@ -1,0 +1,89 @@
+import { gzipSync } from 'node:zlib';
+
+import type { Feed, Resource } from '@/lib/catalog/types';
+
+import { formatPosition } from '../problems';
+import {
+  formatCount,
+  formatCountLine,
+  formatNumber,
+  formatSize,
+} from '../text';
+import type { BuildResult } from './buildFeed';
+import type { Changes } from './changes';
+
+const MAX_LISTED_ITEM_COUNT = 20;
+
+function formatSection(title: string, items: string[]): string[] {
+  const unlistedCount = items.length - MAX_LISTED_ITEM_COUNT;
+  return [
+    `${title}: ${formatNumber(items.length)}`,
+    ...items.slice(0, MAX_LISTED_ITEM_COUNT).map((item) => `  ${item}`),
+    ...(unlistedCount > 0 ? [`  and ${formatNumber(unlistedCount)} more`] : []),
+  ];
+}
+
+function describeResource({ id, name }: Resource): string {
+  return `${name.en} (${id})`;
+}
+
+export function describeInput({ tables, duplicates }: BuildResult): string[] {
+  const tableLines = tables.flatMap(({ file, rows, ignoredHeadings }) => [
+    `Read ${formatCount(rows.length, 'row')} from ${file}`,
+    ...ignoredHeadings.map(
+      (heading) => `  The column "${heading}" is not published.`,
+    ),
+  ]);
+  const duplicateItems = duplicates.map(
+    ({ skippedRow, keptRow }) =>
+      `${formatPosition(skippedRow.position)} repeats ${describeResource(keptRow.resource)}`,
+  );
+  const confidentialItems = tables
+    .flatMap(({ rows }) => rows.filter((row) => row.isConfidential))
+    .map(({ resource }) => describeResource(resource));
+  return [
+    ...tableLines,
+    ...formatSection(
+      'Skipped as duplicates of an earlier file',
+      duplicateItems,
+    ),
+    ...formatSection(
+      'Confidential, published with no address',
+      confidentialItems,
+    ),
+  ];
+}
+
+export function describeChanges(
+  { added, changed, removed }: Changes,
+  previousVersion: number,
+): string[] {
+  return [
+    '',
+    `Compared with version ${previousVersion}`,
+    ...formatSection('Added', added.map(describeResource)),
+    ...formatSection('Changed', changed.map(describeResource)),
+    ...formatSection('Removed', removed.map(describeResource)),
+  ];
+}
+
+export function describeOutput(
+  outputPath: string,
+  { version, categories, resources }: Feed,
+  feedText: string,
+): string[] {
+  const size = formatSize(Buffer.byteLength(feedText));
+  const gzippedSize = formatSize(gzipSync(feedText).length);
+  return [
+    '',
+    'Resources by category',
+    ...categories.map(({ id, label }) =>
+      formatCountLine(
+        resources.filter(({ categoryIds }) => categoryIds.includes(id)).length,
+        label.en,
+      ),
+    ),
+    '',
+    `Wrote ${outputPath}: version ${version}, ${formatCount(resources.length, 'resource')}, ${size} (${gzippedSize} gzipped)`,
+  ];
+}

@@ -1,0 +1,10 @@
+import { describeOutput } from './build/report';
+import { writeFeedFile } from './feedFile';
+import { runCommand } from './runCommand';
+import { buildStarterFeed, BUNDLED_FEED_PATH } from './starterFeed';
+
+void runCommand(async () => {
+  const feed = await buildStarterFeed();
+  const feedText = await writeFeedFile(BUNDLED_FEED_PATH, feed);
+  return describeOutput(BUNDLED_FEED_PATH, feed, feedText);
+});

@@ -1,0 +1,82 @@
+import { convertDigitsToAscii } from '@/lib/format/digits';
+import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
+import type { ZipRecord } from '@/lib/geo/types';
+import { bundledZipLookup } from '@/lib/geo/zipTable';
+
+import { createLookupKey, createVocabulary } from '../text';
+import { CellError } from './cellError';
+import { parseList } from './list';
+
+const STATES = createVocabulary(
+  [...STATE_NAME_BY_CODE].map(([code, name]) => [code, [code, name]]),
+);
+
+const NATIONWIDE_KEYS = ['nationwide', 'national', 'us', 'usa', 'unitedstates'];
+
+/** Excel strips up to two leading zeros, from a ZIP+4 too. */
+const ZIP_PATTERN = /^'?(\d{3,5})(?:\s?[-–]?\s?\d{4})?$/;
+
+const COORDINATE_PATTERN = /^([-−–+]?) ?(\d{1,3}(?:[.,]\d+)?) ?°? ?([NSEW]?)$/i;
+
+/** About one meter. */
+const COORDINATE_DECIMAL_COUNT = 5;
+
+export function parseState(text: string): string {
+  const state = STATES.findValue(text);
+  if (!state) {
+    throw new CellError(
+      `"${text}" is not a US state or territory. Write a two-letter code, such as IL.`,
+    );
+  }
+  return state;
+}
+
+export function parseServiceArea(text: string): 'nationwide' | string[] {
+  if (NATIONWIDE_KEYS.includes(createLookupKey(text))) {
+    return 'nationwide';
+  }
+  return parseList(text, (itemText) => {
+    const state = STATES.findValue(itemText);
+    if (!state) {
+      throw new CellError(
+        `"${itemText}" is not a state. Write "nationwide" or state codes, such as "IL; WI". Leave the cell empty for a resource that people visit.`,
+      );
+    }
+    return state;
+  });
+}
+
+export function parseZip(text: string): ZipRecord {
+  const zip = ZIP_PATTERN.exec(convertDigitsToAscii(text))?.[1]?.padStart(
+    5,
+    '0',
+  );
+  if (!zip) {
+    throw new CellError(
+      `"${text}" is not a ZIP code. Write five digits, such as 60601.`,
+    );
+  }
+  const zipRecord = bundledZipLookup.findByZip(zip);
+  if (!zipRecord) {
+    throw new CellError(
+      `ZIP code ${zip} was not found. Check it. If it is new, leave the cell empty and fill in lat and lon.`,
+    );
+  }
+  return zipRecord;
+}
+
+/** Parses decimal degrees, with a decimal point or comma and a sign or compass letter. */
+export function parseCoordinate(text: string): number {
+  const [, sign = '', digits = '', direction = ''] =
+    COORDINATE_PATTERN.exec(text) ?? [];
+  const degrees = Number.parseFloat(digits.replace(',', '.'));
+  if (Number.isNaN(degrees) || degrees > 180) {
+    throw new CellError(
+      `"${text}" is not a coordinate. Write degrees with decimals, such as 41.8858 or -87.6181.`,
+    );
+  }
+  const isNegative = /[-−–SW]/i.test(sign + direction);
+  return (
+    Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)) * (isNegative ? -1 : 1)
+  );
+}

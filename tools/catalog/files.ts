@@ -1,0 +1,78 @@
+import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { createFileError } from './problems';
+import { formatSize } from './text';
+
+const LOCKED_FILE_MESSAGE =
+  'This file is locked or read-only. Close it in Excel, or choose another folder.';
+
+const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
+  ENOENT: 'This file does not exist. Check its name and folder.',
+  EISDIR: 'This is a folder. Give the name of a file.',
+  EACCES: LOCKED_FILE_MESSAGE,
+  EBUSY: LOCKED_FILE_MESSAGE,
+  EPERM: LOCKED_FILE_MESSAGE,
+  ENOSPC: 'The disk is full. Free some space and try again.',
+};
+
+/** Resolves like `operation`, but rejects with an InputError that explains the system error. */
+function explainSystemError<Result>(
+  filePath: string,
+  operation: Promise<Result>,
+): Promise<Result> {
+  return operation.catch((error: NodeJS.ErrnoException) => {
+    throw createFileError(
+      filePath,
+      MESSAGE_BY_ERROR_CODE[error.code ?? ''] ??
+        `This file cannot be used. Check its name and folder. (${error.message})`,
+    );
+  });
+}
+
+export function getExtension(filePath: string): string {
+  return path.extname(filePath).toLowerCase();
+}
+
+export async function readInputFile(
+  filePath: string,
+  maxByteCount: number,
+): Promise<Buffer> {
+  const { size } = await explainSystemError(filePath, stat(filePath));
+  if (size > maxByteCount) {
+    throw createFileError(
+      filePath,
+      `This file is ${formatSize(size)}, and the limit is ${formatSize(maxByteCount)}. Check that it is the right file, or split it.`,
+    );
+  }
+  return explainSystemError(filePath, readFile(filePath));
+}
+
+async function replaceFile(filePath: string, text: string): Promise<void> {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  try {
+    await writeFile(temporaryPath, text, { flush: true });
+    await rename(temporaryPath, filePath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
+
+/**
+ * Writes `text` atomically and creates missing directories. `filePath` must end
+ * in `extension`, so that a misplaced argument cannot overwrite a spreadsheet.
+ */
+export async function writeOutputFile(
+  filePath: string,
+  extension: '.csv' | '.json',
+  text: string,
+): Promise<void> {
+  if (getExtension(filePath) !== extension) {
+    throw createFileError(
+      filePath,
+      `Give --output a file name that ends in ${extension}.`,
+    );
+  }
+  await explainSystemError(filePath, replaceFile(filePath, text));
+}

@@ -1,0 +1,10 @@
+import { Command } from 'commander';
+
+import { createBuildCommand } from './build/buildCommand';
+
+void new Command('npm run catalog --')
+  .description(
+    "Builds the app's resource feed from spreadsheets. See docs/catalog.md.",
+  )
+  .addCommand(createBuildCommand())
+  .parseAsync();

@@ -1,0 +1,57 @@
+/** Where in the editor's files something was found. */
+export interface SourcePosition {
+  /** A file path, followed by the sheet name if a workbook has several. */
+  file: string;
+  /** The one-based number that a spreadsheet program shows. */
+  rowNumber?: number;
+  column?: string;
+}
+
+/** A fault that the content editor can correct. `message` says how, in their words. */
+export interface Problem extends SourcePosition {
+  message: string;
+}
+
+export function formatPosition({
+  file,
+  rowNumber,
+  column,
+}: SourcePosition): string {
+  return [file, rowNumber && `row ${rowNumber}`, column && `column ${column}`]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Stops a command before it writes anything. The message lists one problem a line. */
+export class InputError extends Error {
+  readonly problems: Problem[];
+
+  constructor(problems: Problem[]) {
+    super(
+      problems
+        .map((problem) => `${formatPosition(problem)}: ${problem.message}`)
+        .join('\n'),
+    );
+    this.problems = problems;
+  }
+}
+
+export function createFileError(file: string, message: string): InputError {
+  return new InputError([{ file, message }]);
+}
+
+/** Returns the result of `task`, or null after adding the problems of its InputError to `problems`. */
+export async function collectProblems<Result>(
+  task: Promise<Result>,
+  problems: Problem[],
+): Promise<Result | null> {
+  try {
+    return await task;
+  } catch (error) {
+    if (!(error instanceof InputError)) {
+      throw error;
+    }
+    problems.push(...error.problems);
+    return null;
+  }
+}

@@ -1,0 +1,131 @@
+import { distance } from 'fastest-levenshtein';
+
+import type { Problem } from '../problems';
+import type { Table } from '../spreadsheet/types';
+import { createLookupKey, createVocabulary } from '../text';
+
+export const COLUMNS = [
+  'id',
+  'name',
+  'name_es',
+  'name_ar',
+  'description',
+  'description_es',
+  'description_ar',
+  'service_types',
+  'service_area',
+  'street',
+  'city',
+  'state',
+  'zip',
+  'lat',
+  'lon',
+  'phone',
+  'website',
+  'languages',
+  'cost',
+  'hours',
+  'sources',
+  'source_date',
+  'is_confidential',
+] as const;
+
+export type Column = (typeof COLUMNS)[number];
+
+export const REQUIRED_COLUMNS: Column[] = ['id', 'name', 'service_types'];
+
+const ALIASES: Partial<Record<Column, string[]>> = {
+  service_types: ['service type'],
+  street: ['address', 'street address'],
+  zip: ['zip code', 'postal code'],
+  lat: ['latitude'],
+  lon: ['longitude', 'long', 'lng'],
+  phone: ['phone number', 'telephone'],
+  website: ['url'],
+  languages: ['language', 'languages spoken'],
+  sources: ['source'],
+  is_confidential: ['confidential'],
+};
+
+const COLUMN_VOCABULARY = createVocabulary(
+  COLUMNS.map((column) => [column, [column, ...(ALIASES[column] ?? [])]]),
+);
+
+/** A heading that may be meant to hide an address. Ignoring it would publish that address. */
+const SECRECY_PATTERN =
+  /conf[ie]d|priva|secre[ct](?!ar)|hid(?:e|den)|sensitiv|disclos|suppress|publish|public(?:address|$)/;
+
+/** A heading is a misspelled column if at most this share of its letters differs. */
+const MAX_MISSPELLING_RATIO = 0.25;
+
+/** A title above the header can name one column by chance, but not two. */
+export function isEditorHeader(cells: string[]): boolean {
+  return cells.filter((cell) => COLUMN_VOCABULARY.findValue(cell)).length >= 2;
+}
+
+/** Returns the column that an unknown `heading` was probably meant to be. */
+function findIntendedColumn(heading: string): Column | undefined {
+  const key = createLookupKey(heading);
+  if (SECRECY_PATTERN.test(key) && !/note|comment/.test(key)) {
+    return 'is_confidential';
+  }
+  const column = COLUMN_VOCABULARY.findClosestValue(heading);
+  const maxEditCount = Math.ceil(key.length * MAX_MISSPELLING_RATIO);
+  return column && distance(key, createLookupKey(column)) <= maxEditCount
+    ? column
+    : undefined;
+}
+
+export interface HeaderMapping {
+  /** The column of each cell index; undefined where the column is ignored. */
+  columns: (Column | undefined)[];
+  ignoredHeadings: string[];
+  problems: Problem[];
+}
+
+export function mapHeader({ file, header }: Table): HeaderMapping {
+  const columns = header.cells.map((cell) => COLUMN_VOCABULARY.findValue(cell));
+  const missingColumns = new Set(
+    REQUIRED_COLUMNS.filter((column) => !columns.includes(column)),
+  );
+  const ignoredHeadings: string[] = [];
+  const problems: Problem[] = [];
+
+  function reportProblem(column: string, message: string): void {
+    problems.push({ file, rowNumber: header.rowNumber, column, message });
+  }
+
+  header.cells.forEach((heading, index) => {
+    const column = columns[index];
+    if (column && columns.indexOf(column) < index) {
+      reportProblem(
+        heading,
+        `Two columns mean "${column}". Merge them into one.`,
+      );
+    }
+    if (column || heading === '') {
+      return;
+    }
+    const intendedColumn = findIntendedColumn(heading);
+    if (
+      intendedColumn &&
+      (intendedColumn === 'is_confidential' ||
+        !columns.includes(intendedColumn))
+    ) {
+      missingColumns.delete(intendedColumn);
+      reportProblem(
+        heading,
+        `This heading is not known. Did you mean "${intendedColumn}"? If the column is for your own use, start its heading with "Notes".`,
+      );
+    } else {
+      ignoredHeadings.push(heading);
+    }
+  });
+  for (const column of missingColumns) {
+    reportProblem(
+      column,
+      `This column is missing. Add a column headed "${column}".`,
+    );
+  }
+  return { columns, ignoredHeadings, problems };
+}

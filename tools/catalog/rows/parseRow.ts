@@ -1,0 +1,165 @@
+import { resourceSchema } from '@/lib/catalog/resourceSchema';
+import {
+  CATEGORY_ID_BY_SERVICE_TYPE,
+  type ServiceTypeId,
+} from '@/lib/catalog/serviceTypes';
+import type { Resource } from '@/lib/catalog/types';
+import type { LocalizedText } from '@/lib/i18n/localizedText';
+
+import { parsePhoneCell, parseWebsiteCell } from '../cells/contact';
+import { parseCost } from '../cells/cost';
+import { parseServiceArea } from '../cells/geography';
+import { parseHours } from '../cells/hours';
+import { parseLanguages } from '../cells/languages';
+import { parseServiceTypes } from '../cells/serviceTypes';
+import { parseSourceName } from '../cells/sources';
+import { parseYesNo } from '../cells/yesNo';
+import type { SourcePosition } from '../problems';
+import { type Address, createAddressFields, readAddress } from './address';
+import { checkAddressLeaks } from './addressLeaks';
+import { REQUIRED_COLUMNS } from './columns';
+import type { RowReader } from './rowReader';
+
+export interface ParsedRow {
+  position: SourcePosition;
+  resource: Resource;
+  /** Unredacted, so it must never be written out. */
+  address: Address;
+  /** Undefined if neither the editor nor the service type decides. */
+  isConfidential: boolean | undefined;
+}
+
+type LocationFields = Partial<Resource> & Pick<Resource, 'nationwide'>;
+
+function readLocalizedText(
+  row: RowReader,
+  column: 'name' | 'description',
+): LocalizedText | undefined {
+  const en = row.readText(column);
+  const es = row.readText(`${column}_es`);
+  const ar = row.readText(`${column}_ar`);
+  return en === undefined ? undefined : { en, es, ar };
+}
+
+function checkRequiredCells(row: RowReader): void {
+  for (const column of REQUIRED_COLUMNS) {
+    if (!row.hasValue(column)) {
+      row.reportProblem(
+        column,
+        'The cell is empty. Fill it in, or delete the row.',
+      );
+    }
+  }
+  if (
+    row.hasValue('description_es', 'description_ar') &&
+    !row.hasValue('description')
+  ) {
+    row.reportProblem(
+      'description',
+      'The cell is empty, but it has a translation. Add the English text.',
+    );
+  }
+}
+
+function checkContact(row: RowReader): void {
+  if (!row.hasValue('phone', 'website')) {
+    row.reportProblem(
+      'phone',
+      'This row has no public street address, so people cannot reach it. Add a phone or a website.',
+    );
+  }
+}
+
+function readLocalFields(row: RowReader, address: Address): LocationFields {
+  if (!row.hasValue('zip', 'lat', 'lon')) {
+    row.reportProblem(
+      'zip',
+      'The cell is empty. Give an address with its ZIP code, or write "nationwide" or state codes in service_area.',
+    );
+  } else if (!row.hasValue('street', 'lat', 'lon')) {
+    checkContact(row);
+  }
+  return { ...createAddressFields(address), nationwide: false };
+}
+
+/** A row that is reached by phone or website publishes no street, ZIP code or coordinates. */
+function readServiceAreaFields(
+  row: RowReader,
+  { city, state }: Address,
+): LocationFields {
+  checkContact(row);
+  if (!row.hasValue('service_area', 'state', 'zip')) {
+    row.reportProblem(
+      'state',
+      'A confidential row is listed for its whole state. Fill in the state.',
+    );
+  }
+  const serviceArea = row.readCell('service_area', parseServiceArea);
+  if (serviceArea === 'nationwide') {
+    return { city, state, nationwide: true };
+  }
+  return {
+    city,
+    state,
+    nationwide: false,
+    serviceStates: serviceArea ?? (state ? [state] : []),
+  };
+}
+
+function getCategoryIds([mainId, ...otherIds]: [
+  ServiceTypeId,
+  ...ServiceTypeId[],
+]): Resource['categoryIds'] {
+  const mainCategoryId = CATEGORY_ID_BY_SERVICE_TYPE[mainId];
+  const otherCategoryIds = new Set(
+    otherIds.map((id) => CATEGORY_ID_BY_SERVICE_TYPE[id]),
+  );
+  otherCategoryIds.delete(mainCategoryId);
+  return [mainCategoryId, ...otherCategoryIds];
+}
+
+/** Returns the row's resource, or null if `row.problems` is not empty afterwards. */
+export function parseRow(
+  row: RowReader,
+  parseSourceDate: (text: string) => string,
+): ParsedRow | null {
+  checkRequiredCells(row);
+  const id = row.readText('id');
+  const name = readLocalizedText(row, 'name');
+  const description = readLocalizedText(row, 'description');
+  const serviceTypeIds = row.readCell('service_types', parseServiceTypes);
+  const address = readAddress(row);
+  const isConfidential =
+    row.readCell('is_confidential', parseYesNo) ??
+    (serviceTypeIds?.includes('domestic_violence') ? true : undefined);
+  if (isConfidential) {
+    checkAddressLeaks(row, address);
+  }
+
+  const details = {
+    ...(isConfidential || row.hasValue('service_area')
+      ? readServiceAreaFields(row, address)
+      : readLocalFields(row, address)),
+    phone: row.readCell('phone', parsePhoneCell),
+    website: row.readCell('website', parseWebsiteCell),
+    languagesSpoken: row.readCell('languages', parseLanguages) ?? [],
+    ...row.readCell('cost', parseCost),
+    hours: row.readCell('hours', parseHours),
+    sourceName: row.readCell('sources', parseSourceName),
+    updatedAt: row.readCell('source_date', parseSourceDate),
+  };
+  if (!id || !name || !serviceTypeIds || row.problems.length > 0) {
+    return null;
+  }
+
+  const categoryIds = getCategoryIds(serviceTypeIds);
+  const resource = resourceSchema.parse({
+    id,
+    name,
+    description,
+    categoryIds,
+    serviceTypeIds,
+    ...details,
+  });
+  return { position: row.position, resource, address, isConfidential };
+}

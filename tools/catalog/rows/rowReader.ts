@@ -1,0 +1,60 @@
+import { CellError } from '../cells/cellError';
+import { assertUndamagedText } from '../cells/damagedText';
+import type { Problem, SourcePosition } from '../problems';
+import type { Column } from './columns';
+
+/** The text of one spreadsheet row. An absent column is the same as an empty cell. */
+export type RowCells = Partial<Record<Column, string>>;
+
+/** What people type in a cell that has no value. */
+const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|null)$/i;
+
+/** Parses the cells of one row and collects every problem instead of stopping at the first. */
+export class RowReader {
+  readonly problems: Problem[] = [];
+
+  constructor(
+    readonly position: SourcePosition,
+    private readonly cells: RowCells,
+  ) {}
+
+  /** Returns the cell's text, or undefined if it has no value. */
+  getText(column: Column): string | undefined {
+    const text = this.cells[column];
+    return text && !PLACEHOLDER_PATTERN.test(text) ? text : undefined;
+  }
+
+  /** Returns true if any of `columns` has a value, valid or not. */
+  hasValue(...columns: Column[]): boolean {
+    return columns.some((column) => this.getText(column) !== undefined);
+  }
+
+  /** Returns the parsed cell, or undefined if it is empty or has a problem. */
+  readCell<Value>(
+    column: Column,
+    parseCell: (text: string) => Value,
+  ): Value | undefined {
+    const text = this.getText(column);
+    if (text === undefined) {
+      return undefined;
+    }
+    try {
+      assertUndamagedText(text);
+      return parseCell(text);
+    } catch (error) {
+      if (!(error instanceof CellError)) {
+        throw error;
+      }
+      this.reportProblem(column, error.message);
+      return undefined;
+    }
+  }
+
+  readText(column: Column): string | undefined {
+    return this.readCell(column, (text) => text);
+  }
+
+  reportProblem(column: Column, message: string): void {
+    this.problems.push({ ...this.position, column, message });
+  }
+}

@@ -1,0 +1,78 @@
+import { splitFoldedWords } from '@/lib/search/text/foldText';
+
+const DIRECTION_ABBREVIATIONS = {
+  north: 'n',
+  south: 's',
+  east: 'e',
+  west: 'w',
+  northeast: 'ne',
+  northwest: 'nw',
+  southeast: 'se',
+  southwest: 'sw',
+};
+
+const SUFFIX_ABBREVIATIONS = {
+  avenue: 'ave',
+  boulevard: 'blvd',
+  circle: 'cir',
+  court: 'ct',
+  drive: 'dr',
+  highway: 'hwy',
+  lane: 'ln',
+  parkway: 'pkwy',
+  place: 'pl',
+  plaza: 'plz',
+  road: 'rd',
+  square: 'sq',
+  street: 'st',
+  terrace: 'ter',
+};
+
+const ORDINAL_ABBREVIATIONS = {
+  first: '1st',
+  second: '2nd',
+  third: '3rd',
+  fourth: '4th',
+  fifth: '5th',
+  sixth: '6th',
+  seventh: '7th',
+  eighth: '8th',
+  ninth: '9th',
+  tenth: '10th',
+};
+
+const ABBREVIATION_BY_WORD = new Map(
+  Object.entries({
+    ...DIRECTION_ABBREVIATIONS,
+    ...SUFFIX_ABBREVIATIONS,
+    ...ORDINAL_ABBREVIATIONS,
+  }),
+);
+
+const QUALIFIERS = new Set([
+  ...Object.values(DIRECTION_ABBREVIATIONS),
+  ...Object.values(SUFFIX_ABBREVIATIONS),
+]);
+
+const UNIT_PATTERN =
+  /(?:[,#(]|\b(?:apt|bldg|building|fl|floor|rm|room|ste|suites?|unit)\b).*$/i;
+
+/** Returns the words of `text`, with postal abbreviations in place of the full words. */
+export function splitAddressWords(text: string): string[] {
+  return splitFoldedWords(text).map(
+    (word) => ABBREVIATION_BY_WORD.get(word) ?? word,
+  );
+}
+
+/** Returns the words that identify a building: "Annex, 12 North Oak Street #4" gives 12, n, oak, st. */
+export function getBuildingWords(street: string): string[] {
+  const houseNumberIndex = street.search(/(?<=^|, ?)\d+\S* \w/);
+  return splitAddressWords(
+    street.slice(Math.max(0, houseNumberIndex)).replace(UNIT_PATTERN, ''),
+  );
+}
+
+/** Returns true for an abbreviated direction or street suffix, which people often omit. */
+export function isStreetQualifier(word: string): boolean {
+  return QUALIFIERS.has(word);
+}

@@ -1,0 +1,20 @@
+import { InputError } from './problems';
+import { formatCount } from './text';
+
+/** Prints the lines that `command` returns, or the problems of its InputError with exit code 1. */
+export async function runCommand(
+  command: () => Promise<string[]>,
+): Promise<void> {
+  try {
+    console.log((await command()).join('\n'));
+  } catch (error) {
+    if (!(error instanceof InputError)) {
+      throw error;
+    }
+    const problemCount = formatCount(error.problems.length, 'problem');
+    console.error(
+      `${error.message}\n\nFound ${problemCount}. Nothing was written.`,
+    );
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,14 @@
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+
+import { buildStarterFeed, STARTER_VERSION } from './starterFeed';
+
+describe('the bundled feed', () => {
+  it('is a published feed or the output of `npm run catalog:bundle`', async () => {
+    const bundledFeed = loadBundledFeed();
+    const isPublishedFeed = bundledFeed.version > STARTER_VERSION;
+
+    const starterFeed = await buildStarterFeed();
+
+    expect(bundledFeed).toEqual(isPublishedFeed ? bundledFeed : starterFeed);
+  });
+});
