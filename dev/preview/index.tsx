@@ -12,7 +12,7 @@ import { createPreviewAdapters } from './adapters/createPreviewAdapters';
 import { PhoneFrame } from './frame/PhoneFrame';
 import { readPreviewSettings } from './previewSettings';
 
-const MIN_FRAME_WINDOW_WIDTH = 900;
+const wideWindowQuery = window.matchMedia('(min-width: 900px)');
 
 async function startApp(): Promise<void> {
   const adapters = await createPreviewAdapters();
@@ -30,7 +30,8 @@ async function startApp(): Promise<void> {
   registerRootComponent(PreviewApp);
 }
 
-if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+if (wideWindowQuery.matches) {
+  wideWindowQuery.addEventListener('change', () => window.location.reload());
   registerRootComponent(PhoneFrame);
 } else {
   void startApp();

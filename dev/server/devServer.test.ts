@@ -1,14 +1,14 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 
 import { createDevServer } from './devServer';
 import { REMOVED_RESOURCE_ID } from './feedSource';
 import { listenOnPort } from './network';
 
-const bundledFeed = JSON.parse(
-  readFileSync('assets/data/catalog.json', 'utf8'),
-);
+const bundledFeed = loadBundledFeed();
 
 const metroProxy = {
   forwardRequest: async (request, response) => {
@@ -155,6 +155,17 @@ describe('routing', () => {
 
     expect(html).toContain('dev=false&minify=true');
   });
+
+  it.each(['/assets/pin.png', '/assets/pin@3x.png'])(
+    'requests the 3x image for %s',
+    async (imagePath) => {
+      const origin = await startServer();
+
+      const response = await fetch(origin + imagePath);
+
+      expect(await response.text()).toBe('Metro received /assets/pin@3x.png');
+    },
+  );
 
   it('forwards other requests to Metro', async () => {
     const origin = await startServer();

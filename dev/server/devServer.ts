@@ -12,7 +12,7 @@ import {
   getPreviewBundlePath,
 } from '../endpoints';
 import type { FeedVersion } from '../endpoints';
-import { readStandInFeed } from './feedSource';
+import { createStandInFeed } from './feedSource';
 import type { MetroProxy } from './metroProxy';
 
 interface DevServerOptions {
@@ -38,13 +38,14 @@ export function createDevServer({
   // request, so that parallel browser tests share no state.
   let defaultFeedVersion: FeedVersion = 5;
 
-  function readFeed(query: URLSearchParams): Promise<string | Buffer> {
+  async function readFeed(query: URLSearchParams): Promise<string | Buffer> {
     if (feedFilePath !== undefined) {
       return readFile(feedFilePath);
     }
-    return readStandInFeed(
-      query.has('version') ? parseFeedVersion(query) : defaultFeedVersion,
-    );
+    const version = query.has('version')
+      ? parseFeedVersion(query)
+      : defaultFeedVersion;
+    return JSON.stringify(createStandInFeed(version));
   }
 
   async function routeRequest(
@@ -68,6 +69,7 @@ export function createDevServer({
     ) {
       sendText(response, 200, 'text/html', await renderPage(isProduction));
     } else {
+      request.url = selectHighestImageScale(request.url);
       await metroProxy.forwardRequest(request, response);
     }
   }
@@ -94,6 +96,11 @@ function parseFeedVersion(query: URLSearchParams): FeedVersion {
     );
   }
   return version;
+}
+
+/** A web bundle always requests the 1x image. Metro answers with the scale nearest to 3x. */
+function selectHighestImageScale(url = ''): string {
+  return url.replace(/(?<!@[\d.]+x)\.png$/, '@3x.png');
 }
 
 function readPreviewFile(fileName: string): Promise<string> {

@@ -1,18 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { z } from 'zod';
 
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import type { Feed } from '@/lib/catalog/types';
 
 import type { FeedVersion } from '../endpoints';
 
 export const REMOVED_RESOURCE_ID = 'il-chicago-alivio';
-
-const BUNDLED_CATALOG_PATH = path.join(
-  __dirname,
-  '../../assets/data/catalog.json',
-);
 
 const envelopeSchema = z.object({
   version: z.int(),
@@ -20,20 +14,19 @@ const envelopeSchema = z.object({
 });
 
 /** Version 5 is the bundled catalog. Version 6 is its successor, without REMOVED_RESOURCE_ID. */
-export async function readStandInFeed(version: FeedVersion): Promise<string> {
-  const bundledJson = await readFile(BUNDLED_CATALOG_PATH, 'utf8');
+export function createStandInFeed(version: FeedVersion): Feed {
+  const bundledFeed = loadBundledFeed();
   if (version === 5) {
-    return bundledJson;
+    return bundledFeed;
   }
 
-  const bundledFeed: Feed = JSON.parse(bundledJson);
-  return JSON.stringify({
+  return {
     ...bundledFeed,
     version: bundledFeed.version + 1,
     resources: bundledFeed.resources.filter(
       (resource) => resource.id !== REMOVED_RESOURCE_ID,
     ),
-  });
+  };
 }
 
 /** Rejects if `filePath` is unreadable or holds no feed. Validating the records is left to the app. */

@@ -1,7 +1,6 @@
+import { Command, InvalidArgumentError } from 'commander';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-
-import { Command, InvalidArgumentError } from 'commander';
 
 import { FEED_PATH } from '../endpoints';
 import { createDevServer } from './devServer';

@@ -1,7 +1,6 @@
+import { createProxyServer, proxyUpgrade } from 'httpxy';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Duplex } from 'node:stream';
-
-import { createProxyServer, proxyUpgrade } from 'httpxy';
 
 import { LOOPBACK_ADDRESS, waitUntilListening } from './network';
 

@@ -1,47 +1,43 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as playwrightTest } from '@playwright/test';
 
-interface Fixtures {
+interface TestOptions {
   /** Matches the errors and warnings that a test causes on purpose. */
   expectedConsoleError: RegExp | null;
-  browserMonitor: void;
 }
 
 /** Fails on a console error or warning, an uncaught exception, or a request to another host. */
-export const test = baseTest.extend<Fixtures>({
+export const test = playwrightTest.extend<TestOptions>({
   expectedConsoleError: [null, { option: true }],
 
-  browserMonitor: [
-    async ({ baseURL, context, expectedConsoleError }, runTest) => {
-      const previewHost = new URL(baseURL ?? '').host;
-      const consoleMessages: string[] = [];
-      const externalUrls: string[] = [];
+  context: async ({ baseURL, context, expectedConsoleError }, runTest) => {
+    const previewHost = new URL(baseURL ?? '').host;
+    const consoleMessages: string[] = [];
+    const externalUrls: string[] = [];
 
-      context.on('console', (message) => {
-        if (message.type() === 'error' || message.type() === 'warning') {
-          consoleMessages.push(message.text());
-        }
-      });
-      context.on('weberror', (webError) => {
-        consoleMessages.push(String(webError.error()));
-      });
-      await context.route(
-        (url) => url.host !== previewHost,
-        (route) => {
-          externalUrls.push(route.request().url());
-          return route.abort();
-        },
-      );
+    context.on('console', (message) => {
+      if (message.type() === 'error' || message.type() === 'warning') {
+        consoleMessages.push(message.text());
+      }
+    });
+    context.on('weberror', (webError) => {
+      consoleMessages.push(String(webError.error()));
+    });
+    await context.route(
+      (url) => url.host !== previewHost,
+      (route) => {
+        externalUrls.push(route.request().url());
+        return route.abort();
+      },
+    );
 
-      await runTest();
+    await runTest(context);
 
-      const unexpectedMessages = consoleMessages.filter(
-        (message) => !expectedConsoleError?.test(message),
-      );
-      expect(externalUrls, 'requests to other hosts').toEqual([]);
-      expect(unexpectedMessages, 'console errors and warnings').toEqual([]);
-    },
-    { auto: true },
-  ],
+    const unexpectedMessages = consoleMessages.filter(
+      (message) => !expectedConsoleError?.test(message),
+    );
+    expect(externalUrls, 'requests to other hosts').toEqual([]);
+    expect(unexpectedMessages, 'console errors and warnings').toEqual([]);
+  },
 });
 
 export { expect };

@@ -1,4 +1,6 @@
 // Makes react-native-web behave as React Native does on a phone.
+import { BackHandler } from 'react-native';
+
 import { readPreviewSettings } from '../previewSettings';
 import { emulateFontScale } from './fontScale';
 import { emulateLayoutDirection } from './layoutDirection';
@@ -21,6 +23,8 @@ const isInPhoneFrame = window.frameElement !== null;
 emulateLayoutDirection(layoutDirection);
 emulateFontScale(fontScale);
 suppressNativeDriverWarning();
+// As on iOS, there is no hardware Back button. react-native-web would log an error.
+BackHandler.addEventListener = () => ({ remove() {} });
 document.documentElement.classList.toggle(
   'has-safe-area-insets',
   hasSafeAreaInsets || isInPhoneFrame,

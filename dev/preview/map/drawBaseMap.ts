@@ -21,6 +21,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   label: '#97A3B0',
 };
 
+const MIN_LABEL_SCALE = 0.11;
 const MIN_COUNTY_SCALE = 0.5;
 const MIN_GRID_SCALE = 2;
 const MIN_GRID_SPACING_PIXELS = 36;
@@ -64,8 +65,10 @@ export function drawBaseMap(
   context.strokeStyle = colors.stateBorder;
   context.stroke(landPath);
 
-  context.fillStyle = colors.label;
-  drawLabels(context, showsCounties ? counties : states, camera);
+  if (camera.scale >= MIN_LABEL_SCALE) {
+    context.fillStyle = colors.label;
+    drawLabels(context, showsCounties ? counties : states, camera);
+  }
 }
 
 function createScreenPath(outlines: Outline[], camera: Camera): Path2D {

@@ -22,7 +22,7 @@ export interface Outline {
 const outlinesByLayer: Partial<Record<LayerName, Outline[]>> = {};
 
 function loadOutlines(layerName: LayerName): Outline[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would evaluate the atlas at launch.
+  // An import would evaluate the atlas at launch.
   const atlas: Atlas = require('us-atlas/counties-10m.json');
   const pathGenerator = geoPath(projection);
 
