@@ -2,7 +2,7 @@ import { Resvg } from '@resvg/resvg-js';
 import { writeFileSync } from 'node:fs';
 
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
-import { CLUSTER_SIZES } from '@/lib/map/clusterSizes';
+import { CLUSTER_SIZES, PIN_SIZE_POINTS } from '@/lib/map/pins';
 
 import {
   createBackgroundSvg,
@@ -10,11 +10,7 @@ import {
   createLogoSvg,
   createMonochromeSvg,
 } from './logoSvg';
-import {
-  createCategoryPinSvg,
-  createClusterPinSvg,
-  PIN_SIZE_POINTS,
-} from './pinSvg';
+import { createCategoryPinSvg, createClusterPinSvg } from './pinSvg';
 
 const FONT_PATH =
   require.resolve('@expo-google-fonts/readex-pro/600SemiBold/ReadexPro_600SemiBold.ttf');

@@ -1,9 +1,7 @@
 import * as materialIcons from '@mdi/js';
 
 import type { Category } from '@/lib/catalog/categories';
-import type { ClusterSize } from '@/lib/map/clusterSizes';
-
-export const PIN_SIZE_POINTS = 48;
+import { type ClusterSize, PIN_SIZE_POINTS } from '@/lib/map/pins';
 
 const ICON_PATHS = new Map(Object.entries(materialIcons));
 

@@ -1,16 +1,16 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMapView, { Marker, type Region } from 'react-native-maps';
+import NativeMapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapViewProps } from '@/adapters/mapView';
 import type { MapRegion } from '@/lib/geo/types';
 
+import { MapPin } from './MapPin';
 import { useMapLoading } from './useMapLoading';
 import { useVersionedValue } from './useVersionedValue';
 
 const CAMERA_ANIMATION_MS = 350;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toNativeRegion(region: MapRegion): Region {
   return {
@@ -96,14 +96,10 @@ function MapInstance({
       onRegionChangeComplete={(region) => onRegionChange(toMapRegion(region))}
     >
       {markerSet.map((marker) => (
-        <Marker
+        <MapPin
           key={`${markerSetVersion}:${marker.id}`}
-          coordinate={{ latitude: marker.lat, longitude: marker.lon }}
-          image={marker.image}
-          anchor={CENTER_ANCHOR}
-          tracksViewChanges={false}
-          accessibilityLabel={marker.accessibilityLabel}
-          onPress={() => onMarkerPress(marker.id)}
+          marker={marker}
+          onPress={onMarkerPress}
         />
       ))}
     </NativeMapView>

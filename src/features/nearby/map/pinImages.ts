@@ -1,7 +1,7 @@
 import type { ImageRequireSource } from 'react-native';
 
 import type { CategoryId } from '@/lib/catalog/categories';
-import type { ClusterSize } from '@/lib/map/clusterSizes';
+import type { ClusterSize } from '@/lib/map/pins';
 
 // `npm run generate:images` writes these files. Metro needs a literal path for each.
 

@@ -6,8 +6,8 @@ import { getDisplayCategoryId } from '@/lib/catalog/displayCategory';
 import type { Resource } from '@/lib/catalog/types';
 import type { MapRegion } from '@/lib/geo/types';
 import { type Cluster, clusterResources } from '@/lib/map/clusters';
-import { getClusterSize } from '@/lib/map/clusterSizes';
 import { getClusterAction, type MarkerAction } from '@/lib/map/markerAction';
+import { getClusterSize } from '@/lib/map/pins';
 import {
   createViewport,
   updateViewport,

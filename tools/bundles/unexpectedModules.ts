@@ -1,0 +1,28 @@
+/** A module whose path matches `scope` must also match `allowed`. */
+const MODULE_RULES = [
+  {
+    scope: /\.(ttf|otf)$/,
+    allowed:
+      /\/(ReadexPro_(400Regular|500Medium|600SemiBold)|MaterialCommunityIcons)\.ttf$/,
+  },
+  { scope: /\/glyphmaps\//, allowed: /\/MaterialCommunityIcons\.json$/ },
+  {
+    scope: /\/date-fns\/locale\b/,
+    allowed: /\/locale\/(_lib|ar|en-US|es)[./]/,
+  },
+];
+
+const DEVELOPMENT_PATH_PATTERN =
+  /^\/((bench|dev|e2e|test|tools)\/|src\/.*\.test\.tsx?$)/;
+
+/** Returns the `modulePaths` that a release bundle must not hold. */
+export function findUnexpectedModules(modulePaths: string[]): string[] {
+  return modulePaths.filter(
+    (modulePath) =>
+      DEVELOPMENT_PATH_PATTERN.test(modulePath) ||
+      MODULE_RULES.some(
+        ({ scope, allowed }) =>
+          scope.test(modulePath) && !allowed.test(modulePath),
+      ),
+  );
+}

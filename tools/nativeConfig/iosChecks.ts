@@ -1,0 +1,70 @@
+import plist from '@expo/plist';
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { LANGUAGES } from '@/lib/i18n/languages';
+
+import permissionTexts from '../../plugins/permissionTexts.json';
+
+const EXPECTED_USAGE_KEYS = [
+  'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
+] as const;
+
+const FORBIDDEN_KEYS = [
+  // Each of these two overwrites the app's layout direction at launch.
+  'ExpoLocalization_forcesRTL',
+  'ExpoLocalization_supportsRTL',
+  // AsyncStorage is excluded from backup unless this key overrides that.
+  'RCTAsyncStorageExcludeFromBackup',
+  'UIBackgroundModes',
+  'UIFileSharingEnabled',
+];
+
+export function assertIosConfig(projectDirectory: string): void {
+  function readAppFile(filePath: string): string {
+    return readFileSync(
+      path.join(projectDirectory, 'ios/Candil', filePath),
+      'utf8',
+    );
+  }
+
+  const infoPlist = plist.parse(readAppFile('Info.plist'));
+  const keys = Object.keys(infoPlist).sort();
+  assert.deepEqual(
+    keys.filter((key) => key.endsWith('UsageDescription')),
+    EXPECTED_USAGE_KEYS,
+  );
+  assert.deepEqual(
+    keys.filter((key) => FORBIDDEN_KEYS.includes(key)),
+    [],
+  );
+  assert.deepEqual(infoPlist.CFBundleLocalizations, LANGUAGES);
+  assert.equal(
+    infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads,
+    false,
+    'NSAllowsArbitraryLoads must be false',
+  );
+
+  for (const language of LANGUAGES) {
+    const stringsPath = `Supporting/${language}.lproj/InfoPlist.strings`;
+    for (const key of EXPECTED_USAGE_KEYS) {
+      const expectedLine = `${key} = "${permissionTexts[language].ios[key]}";`;
+      assert.ok(
+        readAppFile(stringsPath).includes(expectedLine),
+        `${stringsPath} lacks ${expectedLine}`,
+      );
+    }
+  }
+
+  const entitlements = plist.parse(readAppFile('Candil.entitlements'));
+  assert.deepEqual(Object.keys(entitlements), []);
+
+  const privacyManifest = plist.parse(readAppFile('PrivacyInfo.xcprivacy'));
+  assert.equal(
+    privacyManifest.NSPrivacyTracking,
+    false,
+    'NSPrivacyTracking must be false',
+  );
+}
