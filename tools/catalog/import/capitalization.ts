@@ -1,0 +1,46 @@
+import { titleCase } from 'title-case';
+
+const SMALL_WORDS = new Set(
+  'and at by de del en for in of on the to y'.split(' '),
+);
+
+/** Acronyms that look like words. A word with no vowel is taken for an acronym anyway. */
+const ACRONYM_PATTERN =
+  /^(?:[a-z]{1,4}hc|afb|aids|dba|hiv|ii|iii|iv|ne|ob|gyn|obgyn|po|se|us|usa|wic|ymca)$/i;
+
+const VOWELLESS_ABBREVIATIONS = new Set(
+  `bldg blvd br brch cnty cntr ct ctr ctrs dr fl flr ft hlth hts jct jr lk ln ltd mc mr mrs mt mtn pk pl
+  plz pt rd rm rt sgt sq sr st svc svcs trl twp wm`.split(/\s+/),
+);
+
+function isAcronym(word: string): boolean {
+  return (
+    ACRONYM_PATTERN.test(word) ||
+    (/^[b-df-hj-np-tv-xz]+$/i.test(word) &&
+      !VOWELLESS_ABBREVIATIONS.has(word.toLowerCase()))
+  );
+}
+
+/** Returns `text` in title case if it is all in capitals, and unchanged otherwise. */
+export function fixCapitalization(text: string): string {
+  if (text !== text.toUpperCase()) {
+    return text;
+  }
+  return (
+    titleCase(text.toLowerCase().replaceAll('`', "'"), {
+      smallWords: SMALL_WORDS,
+    })
+      // titleCase skips words that punctuation joins, as in "ST.JOHN" and "A&B".
+      .replace(
+        /(?<=[.,&(@#:])\p{Ll}|(?<=^|[ /-])\p{Ll}(?=\S*[.#]\S)/gu,
+        (letter) => letter.toUpperCase(),
+      )
+      .replace(/(?<![\p{L}\d'’])\p{L}+/gu, (word) =>
+        isAcronym(word) ? word.toUpperCase() : word,
+      )
+      // McAllen, O'Fallon and Suite 2B, but not 2nd.
+      .replace(/(?<=\bMc|\b[DLO]')[a-z](?=[a-z])|(?<=\d)[a-z]\b/g, (letter) =>
+        letter.toUpperCase(),
+      )
+  );
+}

@@ -1,0 +1,25 @@
+import type { RowCells } from '../rows/rowReader';
+
+/** Completes "Skipped …" in the import report. */
+export type SkipReason =
+  | 'administrative or storage site'
+  | 'closed'
+  | 'coordinates far from the ZIP code'
+  | 'domestic-violence site, shelter or residence'
+  | 'jail or prison'
+  | 'mobile or by mail'
+  | 'no public address or coordinates'
+  | 'nursing home'
+  | 'repeats a name and address'
+  | 'school'
+  | 'seasonal'
+  | 'unreadable id, name or address';
+
+/** Converts one publisher's file. */
+export interface Importer<Heading extends string = string> {
+  /** Names the file in an error message. */
+  fileDescription: string;
+  headings: readonly Heading[];
+  findSkipReason(getCell: (heading: Heading) => string): SkipReason | undefined;
+  convertRow(getCell: (heading: Heading) => string): RowCells;
+}
