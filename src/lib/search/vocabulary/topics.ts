@@ -374,3 +374,7 @@ export const TOPICS = {
 } as const satisfies Record<string, Topic>;
 
 export type TopicId = keyof typeof TOPICS;
+
+export const TOPIC_IDS = Object.keys(TOPICS).filter((id): id is TopicId =>
+  Object.hasOwn(TOPICS, id),
+);

@@ -17,3 +17,14 @@ export interface Topic {
    */
   isContext?: boolean;
 }
+
+/** One language's search words, in natural spelling. */
+export interface Vocabulary<TopicId extends string> {
+  /** Words that name no need. They may stand between the words of a keyword. */
+  fillerWords: string[];
+  /** Filler words that a query cannot omit from a keyword. */
+  negationWords?: string[];
+  keywords: Partial<Record<TopicId, string[]>>;
+  /** Maps another spelling of a city or state to the one in the catalog. */
+  cityAliases?: Record<string, string>;
+}

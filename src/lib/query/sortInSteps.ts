@@ -1,0 +1,60 @@
+import type { Steps } from '@/lib/async/steps';
+
+const ITEMS_PER_STEP = 1000;
+
+interface KeyedItem<Item> {
+  item: Item;
+  key: string;
+}
+
+/** Like `items.map(transform)`, but yields after each ITEMS_PER_STEP items. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.push(transform(item)) % ITEMS_PER_STEP === 0) {
+      yield;
+    }
+  }
+  return results;
+}
+
+function mergeSorted<Item>(
+  left: KeyedItem<Item>[],
+  right: KeyedItem<Item>[],
+): KeyedItem<Item>[] {
+  const merged: KeyedItem<Item>[] = [];
+  let rightIndex = 0;
+  for (const leftItem of left) {
+    let rightItem = right[rightIndex];
+    while (rightItem !== undefined && rightItem.key < leftItem.key) {
+      merged.push(rightItem);
+      rightIndex += 1;
+      rightItem = right[rightIndex];
+    }
+    merged.push(leftItem);
+  }
+  return merged.concat(right.slice(rightIndex));
+}
+
+/**
+ * A stable merge sort by string key. `Array.prototype.sort` cannot yield, and
+ * on Hermes it blocks for many frames on a national catalog.
+ */
+export function* sortInSteps<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Steps<Item[]> {
+  let runs = yield* mapInSteps(items, (item) => [{ item, key: getKey(item) }]);
+  while (runs.length > 1) {
+    const mergedRuns: KeyedItem<Item>[][] = [];
+    for (let index = 0; index < runs.length; index += 2) {
+      mergedRuns.push(mergeSorted(runs[index] ?? [], runs[index + 1] ?? []));
+    }
+    runs = mergedRuns;
+    yield;
+  }
+  return (runs[0] ?? []).map(({ item }) => item);
+}

@@ -1,0 +1,147 @@
+import type { Steps } from '@/lib/async/steps';
+import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
+import {
+  getServiceTypeText,
+  SERVICE_TYPE_IDS,
+} from '@/lib/catalog/serviceTypes';
+import { type Language, LANGUAGES } from '@/lib/i18n/languages';
+
+import { splitFoldedWords } from './text/foldText';
+import { getStem } from './text/stemming';
+import ar from './vocabulary/ar.json';
+import en from './vocabulary/en.json';
+import es from './vocabulary/es.json';
+import { TOPIC_IDS, type TopicId } from './vocabulary/topics';
+import type { Vocabulary } from './vocabulary/types';
+
+export const VOCABULARIES: Record<Language, Vocabulary<TopicId>> = {
+  en,
+  es,
+  ar,
+};
+
+export interface LexiconWord {
+  /** The folded form. */
+  text: string;
+  stem: string;
+  /** The form that the vocabulary has, to show in a corrected query. */
+  spelling: string;
+  role: 'content' | 'filler' | 'negation';
+  /** How many keywords have this word. Ranks corrections and completions. */
+  keywordCount: number;
+}
+
+export interface Keyword {
+  topicId: TopicId;
+  words: LexiconWord[];
+  /** The words that a query must have, in this order. */
+  requiredWords: LexiconWord[];
+}
+
+/** The vocabularies of all languages, compiled for lookup. */
+export interface Lexicon {
+  wordsByText: Map<string, LexiconWord>;
+  /** Keyed by the stem of the first of `requiredWords`. */
+  keywordsByStem: Map<string, Keyword[]>;
+}
+
+interface LexiconDraft extends Lexicon {
+  /** Lets each distinct spelling be folded once. */
+  wordsBySpelling: Map<string, LexiconWord[]>;
+}
+
+function addSpelling(draft: LexiconDraft, spelling: string): LexiconWord[] {
+  const texts = splitFoldedWords(spelling);
+  const words = texts.map((text) => {
+    const word = draft.wordsByText.get(text) ?? {
+      text,
+      stem: getStem(text),
+      spelling: texts.length === 1 ? spelling : text,
+      role: 'content',
+      keywordCount: 0,
+    };
+    draft.wordsByText.set(text, word);
+    return word;
+  });
+  draft.wordsBySpelling.set(spelling, words);
+  return words;
+}
+
+function addKeyword(
+  draft: LexiconDraft,
+  phrase: string,
+  topicId: TopicId,
+): void {
+  const words: LexiconWord[] = [];
+  let contentWordCount = 0;
+  for (const spelling of phrase.split(' ')) {
+    for (const word of draft.wordsBySpelling.get(spelling) ??
+      addSpelling(draft, spelling)) {
+      words.push(word);
+      word.keywordCount += 1;
+      contentWordCount += word.role === 'content' ? 1 : 0;
+    }
+  }
+
+  // Around a single content word the fillers carry the meaning: "want to die".
+  const requiredWords =
+    contentWordCount > 1 && contentWordCount < words.length
+      ? words.filter((word) => word.role !== 'filler')
+      : words;
+  const stem = requiredWords[0]?.stem;
+  if (stem !== undefined) {
+    const keywords = draft.keywordsByStem.get(stem) ?? [];
+    keywords.push({ topicId, words, requiredWords });
+    draft.keywordsByStem.set(stem, keywords);
+  }
+
+  if (phrase.includes('-')) {
+    addKeyword(draft, phrase.replaceAll('-', ''), topicId);
+  }
+}
+
+function addWords(
+  draft: LexiconDraft,
+  spellings: string[],
+  role: LexiconWord['role'],
+): void {
+  for (const spelling of spellings) {
+    for (const word of addSpelling(draft, spelling)) {
+      word.role = role;
+    }
+  }
+}
+
+/** Compiles every vocabulary, with the labels of `categories` and of the service types as keywords. */
+export function* compileLexicon(categories: CategoriesById): Steps<Lexicon> {
+  const draft: LexiconDraft = {
+    wordsByText: new Map(),
+    keywordsByStem: new Map(),
+    wordsBySpelling: new Map(),
+  };
+
+  for (const { fillerWords, negationWords = [] } of Object.values(
+    VOCABULARIES,
+  )) {
+    addWords(draft, fillerWords, 'filler');
+    addWords(draft, negationWords, 'negation');
+  }
+
+  for (const language of LANGUAGES) {
+    for (const topicId of TOPIC_IDS) {
+      for (const phrase of VOCABULARIES[language].keywords[topicId] ?? []) {
+        addKeyword(draft, phrase, topicId);
+      }
+      yield;
+    }
+    for (const id of CATEGORY_IDS) {
+      addKeyword(draft, categories[id].label[language] ?? '', id);
+    }
+    for (const id of SERVICE_TYPE_IDS) {
+      addKeyword(draft, getServiceTypeText(id, language).label, id);
+    }
+  }
+
+  const { wordsByText, keywordsByStem } = draft;
+  return { wordsByText, keywordsByStem };
+}

@@ -1,0 +1,132 @@
+import type { Steps } from '@/lib/async/steps';
+import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
+
+import type { KeywordMatch } from './keywordMatches';
+import { VOCABULARIES } from './lexicon';
+import { isSentence, type QueryWord } from './queryWords';
+import { foldText } from './text/foldText';
+import { isArabicWord, listBaseForms } from './text/stemming';
+
+const MAX_NAME_WORD_COUNT = 4;
+
+/** Small towns have names such as Hope, Friend and Cuba. A city with this many resources is unambiguous. */
+const MAJOR_CITY_RESOURCE_COUNT = 10;
+
+const LOCATIVE_WORDS = ['in', 'near', 'en', 'في', 'قرب', 'مدينه', 'ولايه'];
+
+/** Every key and city name is folded text. */
+export interface Gazetteer {
+  resourceCountByCity: ReadonlyMap<string, number>;
+  stateCodeByName: ReadonlyMap<string, string>;
+  nameByAlias: ReadonlyMap<string, string>;
+}
+
+export interface LocationMatch {
+  /** The folded name of the city or state, as the catalog spells it. */
+  name: string;
+  isCity: boolean;
+  stateCode: string | null;
+  words: QueryWord[];
+}
+
+export function* buildGazetteer(
+  resourceCountByCity: ReadonlyMap<string, number>,
+): Steps<Gazetteer> {
+  const stateCodeByName = new Map(
+    Array.from(STATE_NAME_BY_CODE, ([code, name]) => [foldText(name), code]),
+  );
+  const nameByAlias = new Map(
+    Object.values(VOCABULARIES)
+      .flatMap(({ cityAliases = {} }) => Object.entries(cityAliases))
+      .map(([alias, name]) => [foldText(alias), foldText(name)]),
+  );
+  yield;
+  return { resourceCountByCity, stateCodeByName, nameByAlias };
+}
+
+function isMajorCity(gazetteer: Gazetteer, name: string): boolean {
+  const resourceCount = gazetteer.resourceCountByCity.get(name) ?? 0;
+  return resourceCount >= MAJOR_CITY_RESOURCE_COUNT;
+}
+
+/** Matches the longest city or state name at the start of `queryWords`. */
+function matchName(
+  gazetteer: Gazetteer,
+  queryWords: readonly QueryWord[],
+): LocationMatch | null {
+  const maxWordCount = Math.min(MAX_NAME_WORD_COUNT, queryWords.length);
+  for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
+    const words = queryWords.slice(0, wordCount);
+    const phrase = words.map((word) => word.text).join(' ');
+    for (const form of isArabicWord(phrase)
+      ? listBaseForms(phrase)
+      : [phrase]) {
+      const name = gazetteer.nameByAlias.get(form) ?? form;
+      const stateCode = gazetteer.stateCodeByName.get(name);
+      if (stateCode !== undefined) {
+        return { name, isCity: false, stateCode, words };
+      }
+      if (gazetteer.resourceCountByCity.has(name)) {
+        return { name, isCity: true, stateCode: null, words };
+      }
+    }
+  }
+  return null;
+}
+
+/** Matches a state, or a city with an optional state name or code, at the start of `queryWords`. */
+function matchLocation(
+  gazetteer: Gazetteer,
+  queryWords: readonly QueryWord[],
+): LocationMatch | null {
+  const match = matchName(gazetteer, queryWords);
+  if (match === null || !gazetteer.resourceCountByCity.has(match.name)) {
+    return match;
+  }
+
+  const nextWords = queryWords.slice(match.words.length);
+  const state = matchName(gazetteer, nextWords);
+  if (state?.stateCode) {
+    const words = [...match.words, ...state.words];
+    return {
+      name: match.name,
+      isCity: true,
+      stateCode: state.stateCode,
+      words,
+    };
+  }
+
+  // "IN", "ME" and "OR" are also words, so a code counts only at the end.
+  const stateCode = nextWords.map((word) => word.text.toUpperCase()).join(' ');
+  return STATE_NAME_BY_CODE.has(stateCode)
+    ? { name: match.name, isCity: true, stateCode, words: [...queryWords] }
+    : match;
+}
+
+/** Returns the last city or state that `queryWords` name, unless its words more likely mean something else. */
+export function findLocationMatch(
+  gazetteer: Gazetteer,
+  queryWords: readonly QueryWord[],
+  keywordMatches: readonly KeywordMatch[],
+): LocationMatch | null {
+  const keywordWords = keywordMatches.flatMap((match) => match.words);
+  let location: LocationMatch | null = null;
+  let index = 0;
+
+  while (index < queryWords.length) {
+    const match = matchLocation(gazetteer, queryWords.slice(index));
+    const isAccepted =
+      match !== null &&
+      match.words.some(
+        (word) => !word.isFiller && !keywordWords.includes(word),
+      ) &&
+      (!match.isCity ||
+        match.stateCode !== null ||
+        isMajorCity(gazetteer, match.name) ||
+        !isSentence(queryWords) ||
+        LOCATIVE_WORDS.includes(queryWords[index - 1]?.text ?? ''));
+    location = isAccepted ? match : location;
+    index += isAccepted ? match.words.length : 1;
+  }
+  return location;
+}

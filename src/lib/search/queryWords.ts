@@ -1,0 +1,59 @@
+import type { Lexicon } from './lexicon';
+import { splitFoldedWords } from './text/foldText';
+import { getStem, listBaseForms } from './text/stemming';
+
+export interface QueryWord {
+  /** The folded form. */
+  text: string;
+  /** The form to show in a corrected query. */
+  spelling: string;
+  /** The word's own stem, then the stems of its possible base forms. */
+  stems: string[];
+  isFiller: boolean;
+  /** True if the user may still be typing this word. */
+  isPrefix: boolean;
+}
+
+/** A trailing space or end mark, or a final acronym. */
+const FINISHED_QUERY_PATTERN = /(?:[\s?!؟]|\b[A-Z]{2,4})$/;
+
+export function createQueryWord(
+  lexicon: Lexicon,
+  { text, spelling }: Pick<QueryWord, 'text' | 'spelling'>,
+): QueryWord {
+  const forms = listBaseForms(text);
+  const lexiconWord = forms
+    .map((form) => lexicon.wordsByText.get(form))
+    .find((word) => word !== undefined);
+  return {
+    text,
+    spelling,
+    stems: forms.map(getStem),
+    isFiller: lexiconWord !== undefined && lexiconWord.role !== 'content',
+    isPrefix: false,
+  };
+}
+
+export function splitQueryWords(lexicon: Lexicon, query: string): QueryWord[] {
+  const words = query.split(/\s+/).flatMap((token) => {
+    const texts = splitFoldedWords(token);
+    return texts.map((text) =>
+      createQueryWord(lexicon, {
+        text,
+        spelling: texts.length === 1 ? token : text,
+      }),
+    );
+  });
+
+  const lastWord = words[words.length - 1];
+  if (lastWord !== undefined) {
+    lastWord.isPrefix =
+      !FINISHED_QUERY_PATTERN.test(query) && !/\d/.test(lastWord.text);
+  }
+  return words;
+}
+
+/** A sentence has incidental words, whereas every word of a list of terms is deliberate. */
+export function isSentence(words: readonly QueryWord[]): boolean {
+  return words.filter((word) => word.isFiller).length >= 2;
+}

@@ -1,0 +1,70 @@
+/** Every function here takes one word that `foldText` produced. */
+
+/** "al-", alone or after an attached conjunction or preposition. */
+const ARTICLE_PATTERN = /^(?:و?[بكف]?ال|و?لل)(?:ال)?(?=..)/;
+
+/** The sound masculine plural, then a possessive or object pronoun. */
+const ARABIC_SUFFIX_PATTERN = /^(...+?)(?:ي?[يو]ن)?(?:ها|هم|كم|نا|ي)?$/;
+
+/** The conjunction "wa-" and the prepositions "bi-", "li-" and "'a-". */
+const ARABIC_PREFIX_PATTERN = /^(?:و(?=..)|[بل](?=...)|ع(?=ال...))/;
+
+const LATIN_PLURAL_RULES: [RegExp, string][] = [
+  [/(..)(?:ie|ye)s$/, '$1y'], // pantries, leyes
+  [/xes$/, 'x'], // taxes
+  [/(..[^s])s$/, '$1'], // jobs, but not gas or class
+];
+
+export function isArabicWord(word: string): boolean {
+  return word >= '\u0600' && word < '\u0700';
+}
+
+export function removeArticle(word: string): string {
+  return isArabicWord(word) ? word.replace(ARTICLE_PATTERN, '') : word;
+}
+
+function getArabicStem(word: string): string {
+  const noun = removeArticle(word);
+  const stem = ARABIC_SUFFIX_PATTERN.exec(noun)?.[1] ?? noun;
+  // The feminine ending takes the form that it has before a pronoun. Removing
+  // it would merge "library" with "office" and "surgery" with "work".
+  if (stem.length > 4 && stem.endsWith('ات')) {
+    return `${stem.slice(0, -2)}ت`;
+  }
+  return stem.length > 2 && stem.endsWith('ه') ? `${stem.slice(0, -1)}ت` : stem;
+}
+
+function getLatinStem(word: string): string {
+  const rule = word.endsWith('s')
+    ? LATIN_PLURAL_RULES.find(([pattern]) => pattern.test(word))
+    : undefined;
+  const singular = rule ? word.replace(rule[0], rule[1]) : word;
+  if (singular.length > 4 && singular.endsWith('e')) {
+    // Joins both "clase" with "clases" and "dolor" with "dolores".
+    return singular.slice(0, -1);
+  }
+  // Joins "juez" with "jueces".
+  return singular.endsWith('z') ? `${singular.slice(0, -1)}c` : singular;
+}
+
+/** Returns a key that `word` shares with its plural, definite and possessive forms. */
+export function getStem(word: string): string {
+  return isArabicWord(word) ? getArabicStem(word) : getLatinStem(word);
+}
+
+/**
+ * Returns `word`, then the words that it may be an inflection of. These affixes
+ * are also ordinary first and last letters, so the caller must check each guess.
+ */
+export function listBaseForms(word: string): string[] {
+  if (!isArabicWord(word)) {
+    const isFeminine = word.length > 5 && /as?$/.test(word);
+    return isFeminine ? [word, word.replace(/as?$/, 'o')] : [word];
+  }
+
+  const masculineForm = word.replace(/(...)(?:ات|[هكا])$/, '$1');
+  const forms = masculineForm === word ? [word] : [word, masculineForm];
+  return ARABIC_PREFIX_PATTERN.test(word)
+    ? forms.concat(listBaseForms(word.slice(1)))
+    : forms;
+}

@@ -1,0 +1,109 @@
+import { runSteps } from '@/lib/async/steps';
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
+import type { ZipRecord } from '@/lib/geo/types';
+import type { Language } from '@/lib/i18n/languages';
+import { resolveText } from '@/lib/i18n/localizedText';
+import { getResourceScope } from '@/lib/query/resourceScope';
+import type { ListedResource } from '@/lib/query/types';
+import { buildSearchIndex } from '@/lib/search/searchIndex';
+import {
+  type SearchResult,
+  searchResources,
+} from '@/lib/search/searchResources';
+import { listSearchResults } from '@/lib/search/searchSections';
+
+import { readFeedFile } from '../feedFile';
+import { formatCount } from '../text';
+import { formatTable } from './formatTable';
+
+const PRINTED_RESULT_COUNT = 10;
+
+export interface SearchOptions {
+  language: Language;
+  zip?: ZipRecord;
+  feed?: string;
+  json?: boolean;
+}
+
+function listFirstResults({ sections }: SearchResult): ListedResource[] {
+  return listSearchResults(sections).slice(0, PRINTED_RESULT_COUNT);
+}
+
+function formatHeading(query: string, result: SearchResult): string {
+  const notes = [
+    formatCount(result.resultCount, 'result'),
+    result.correctedQuery && `searched for "${result.correctedQuery}"`,
+    result.isDanger && 'the app shows 911 first',
+    result.zip && 'the app offers to search near this ZIP code',
+  ];
+  return `"${query}": ${notes.filter(Boolean).join('; ')}`;
+}
+
+function formatCells(
+  { resource, distanceMiles }: ListedResource,
+  language: Language,
+): string[] {
+  const scope = getResourceScope(resource);
+  return [
+    distanceMiles?.toFixed(1) ?? '',
+    scope === 'local'
+      ? [resource.city, resource.state].filter(Boolean).join(', ')
+      : scope,
+    resource.serviceTypeIds?.[0] ?? resource.categoryIds[0],
+    resolveText(resource.name, language).text,
+  ];
+}
+
+function formatResults(result: SearchResult, language: Language): string[] {
+  if (result.resultCount === 0) {
+    return [];
+  }
+
+  return formatTable([
+    ['Miles', 'Where', 'Main service', 'Name'],
+    ...listFirstResults(result).map((item) => formatCells(item, language)),
+  ]);
+}
+
+/** Runs the app's search for each of `queries`, and returns the lines to print. */
+export async function runSearch(
+  queries: string[],
+  options: SearchOptions,
+): Promise<string[]> {
+  const { language, zip = null } = options;
+  const feed =
+    options.feed === undefined
+      ? loadBundledFeed()
+      : await readFeedFile(options.feed);
+  const categories = {
+    ...DEFAULT_CATEGORIES,
+    ...Object.fromEntries(
+      feed.categories.map((category) => [category.id, category]),
+    ),
+  };
+  const context = { origin: zip, radiusMiles: DEFAULT_RADIUS_MILES, language };
+  const searchIndex = runSteps(
+    buildSearchIndex(feed.resources, categories, context),
+  );
+
+  if (options.json) {
+    const results = queries.map((query) => ({
+      query,
+      resources: listFirstResults(searchResources(searchIndex, query)).map(
+        ({ resource }) => resource,
+      ),
+    }));
+    return [JSON.stringify(results, null, 2)];
+  }
+
+  return queries.flatMap((query) => {
+    const result = searchResources(searchIndex, query);
+    return [
+      formatHeading(query, result),
+      ...formatResults(result, language),
+      '',
+    ];
+  });
+}
