@@ -1,6 +1,7 @@
 import { createStores } from '@/stores/createStores';
 import { restoreSession, subscribeToDevice } from '@/stores/launch';
 
+import { createNationwideResource, createResource } from './factories/resource';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 
 /**
@@ -19,4 +20,17 @@ export function getUserData({ savedStore, locationStore }) {
   const { savedResources, notes } = savedStore.getState();
   const { savedLocations } = locationStore.getState();
   return { savedResources, notes, savedLocations };
+}
+
+/** Returns stores with two saved resources, one note and one saved location. */
+export async function createPopulatedStores(adapters) {
+  const stores = await createTestStores(adapters);
+  const { saveResource, saveNote } = stores.savedStore.getState();
+  await saveResource(createResource());
+  await saveResource(createNationwideResource());
+  await saveNote(createResource(), 'Court date on March 3');
+  await stores.locationStore
+    .getState()
+    .selectZip(stores.zipLookup.findByZip('60601'));
+  return stores;
 }

@@ -36,6 +36,7 @@ export function createSettingsStore({
 }: StoreDependencies): StoreApi<SettingsState> {
   /** Every write includes these, so a later write makes up for a failed one. */
   let sessionChanges: Partial<Settings> = {};
+  /** The direction that the native flags hold. Null until they are first set. */
   let layoutDirection: TextDirection | null = null;
 
   function applySessionChanges(storedSettings: Settings): Settings {
@@ -82,6 +83,7 @@ export function createSettingsStore({
       applyLayoutDirection,
 
       changeLanguage: async (language, resumePath = null) => {
+        layoutDirection ??= getTextDirection(get().settings.language);
         const isStored = await updateSettings({
           language,
           hasChosenLanguage: true,

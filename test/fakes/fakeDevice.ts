@@ -128,11 +128,8 @@ export function createFakeFeedClient() {
     /** A feed object, a raw body, an Error, null for HTTP 304, or a promise of one of them. */
     response: null,
     requestCount: 0,
-    /** Reports progress to the latest request. */
-    reportProgress: null,
-    async downloadFeed(_feedUrl, onProgress) {
+    async downloadFeed() {
       feedClient.requestCount += 1;
-      feedClient.reportProgress = onProgress;
       const response = await feedClient.response;
       if (response instanceof Error) {
         throw response;

@@ -1,4 +1,5 @@
-export class TimeoutError extends Error {
+/** The crash log keeps this name, which distinguishes a timeout from other failures. */
+class TimeoutError extends Error {
   override name = 'TimeoutError';
 
   constructor(timeoutMs: number) {

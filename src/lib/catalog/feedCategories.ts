@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { getContrastRatio } from '@/lib/theme/contrast';
 
-import { CATEGORY_IDS, type Category, DEFAULT_CATEGORIES } from './categories';
+import { type Category, CATEGORY_IDS, DEFAULT_CATEGORIES } from './categories';
 import {
   deleteUndefinedFields,
   ignoreInvalid,
   translationSchema,
 } from './fieldSchemas';
 
-const WHITE = '#FFFFFF';
 const MIN_CONTRAST_RATIO = 4.5;
 
 const categorySchema = z.object({
@@ -28,7 +28,10 @@ const categorySchema = z.object({
     z
       .string()
       .regex(/^#[0-9a-f]{6}$/i)
-      .refine((color) => getContrastRatio(color, WHITE) >= MIN_CONTRAST_RATIO),
+      .refine(
+        (color) =>
+          getContrastRatio(color, LIGHT_COLORS.onFill) >= MIN_CONTRAST_RATIO,
+      ),
   ),
 });
 

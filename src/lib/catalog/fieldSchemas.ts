@@ -1,26 +1,12 @@
 import { z } from 'zod';
 
-const SURROGATE_PATTERN = /[\ud800-\udfff]/;
-const SURROGATE_PAIR_OR_HALF_PATTERN =
-  /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
-
-/** JSON can hold a lone surrogate, on which `encodeURIComponent` throws. */
-function removeLoneSurrogates(text: string): string {
-  if (!SURROGATE_PATTERN.test(text)) {
-    return text;
-  }
-  return text.replace(SURROGATE_PAIR_OR_HALF_PATTERN, (match) =>
-    match.length === 2 ? match : '',
-  );
-}
-
 /** Deletes each property of `fields` whose value is undefined, and returns `fields`. */
 export function deleteUndefinedFields<Fields extends object>(
   fields: Fields,
 ): Fields {
   for (const key in fields) {
     if (fields[key] === undefined) {
-      delete fields[key];
+      Reflect.deleteProperty(fields, key);
     }
   }
   return fields;
@@ -34,10 +20,7 @@ export function ignoreInvalid<Schema extends z.ZodType>(
 }
 
 /** Trimmed text that is not blank. */
-export const textSchema = z
-  .string()
-  .overwrite((text) => removeLoneSurrogates(text).trim())
-  .min(1);
+export const textSchema = z.string().trim().min(1);
 
 export const translationSchema = ignoreInvalid(textSchema);
 

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { parsePhone } from '@/lib/format/phone';
 import { parseWebsite } from '@/lib/format/website';
+import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 
-import { isCategoryId } from './categories';
+import { type CategoryId, isCategoryId } from './categories';
 import {
   deleteUndefinedFields,
   ignoreInvalid,
@@ -18,7 +19,6 @@ import { COST_TYPES, type Resource } from './types';
 
 const CANONICAL_US_PHONE_PATTERN = /^\+1[2-9]\d{9}$/;
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/i;
-const STATE_CODE_PATTERN = /^[a-z]{2}$/i;
 const ZIP_PATTERN = /^\d{5}$/;
 
 function parseLanguageCode(text: string): string | undefined {
@@ -26,7 +26,8 @@ function parseLanguageCode(text: string): string | undefined {
 }
 
 function parseStateCode(text: string): string | undefined {
-  return STATE_CODE_PATTERN.test(text) ? text.toUpperCase() : undefined;
+  const code = text.toUpperCase();
+  return STATE_NAME_BY_CODE.has(code) ? code : undefined;
 }
 
 /** Returns the dial string and any extension, or undefined if `text` is not dialable. */
@@ -78,7 +79,7 @@ const recordSchema = z.object({
     .transform((list) =>
       parseList(list, (id) => (isCategoryId(id) ? id : undefined)),
     )
-    .refine(hasItems, 'Expected at least one known category id'),
+    .refine(hasItems<CategoryId>, 'Expected at least one known category id'),
   serviceTypeIds: ignoreInvalid(
     z.transform((list) =>
       omitEmptyList(

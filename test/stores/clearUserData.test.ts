@@ -1,0 +1,82 @@
+import {
+  createPopulatedStores,
+  createTestStores,
+  getUserData,
+} from '@test/createTestStores';
+import { createResource } from '@test/factories/resource';
+
+const NO_USER_DATA = { savedResources: [], notes: [], savedLocations: [] };
+
+it.each([false, true])(
+  'empties the three lists when isDiskFull is %s',
+  async (isDiskFull) => {
+    const stores = await createPopulatedStores();
+    stores.keyValueStorage.isDiskFull = isDiskFull;
+
+    const isCleared = await stores.clearUserData();
+
+    expect(isCleared).toBe(true);
+    expect(getUserData(stores)).toEqual(NO_USER_DATA);
+    expect(getUserData(await createTestStores(stores.adapters))).toEqual(
+      NO_USER_DATA,
+    );
+  },
+);
+
+it('clears the GPS fix, set-aside values and the crash log', async () => {
+  const { clearUserData, crashLog, keyValueStorage, locationStore } =
+    await createTestStores();
+  await locationStore.getState().selectDeviceLocation();
+  keyValueStorage.items.set('setAside.notes.uuid-0', 'Court da');
+  crashLog.recordError('render_error', new Error('Failed'));
+
+  await clearUserData();
+
+  expect(locationStore.getState().currentLocation).toBeNull();
+  expect([...keyValueStorage.items.keys()]).toEqual([
+    'locationPermissionAnswer',
+  ]);
+  expect(await crashLog.readText()).toBe('');
+});
+
+it('resets the spoken language and keeps the other settings', async () => {
+  const { adapters, clearUserData, settingsStore } = await createTestStores();
+  const keptSettings = {
+    language: 'es',
+    appearance: 'dark',
+    onboardingDone: true,
+  };
+  await settingsStore
+    .getState()
+    .updateSettings({ ...keptSettings, spokenLanguageCode: 'mam' });
+
+  await clearUserData();
+
+  const restartedStores = await createTestStores(adapters);
+  expect(restartedStores.settingsStore.getState().settings).toMatchObject({
+    ...keptSettings,
+    spokenLanguageCode: null,
+  });
+});
+
+it('also clears a note whose write is pending', async () => {
+  const { adapters, clearUserData, savedStore } = await createTestStores();
+
+  await Promise.all([
+    savedStore.getState().saveNote(createResource(), 'Court date'),
+    clearUserData(),
+  ]);
+
+  expect(getUserData(await createTestStores(adapters))).toEqual(NO_USER_DATA);
+});
+
+it('reports a failed deletion, keeps that data visible and deletes the rest', async () => {
+  const stores = await createPopulatedStores();
+  const { notes } = getUserData(stores);
+  stores.keyValueStorage.shouldFail = (_methodName, key) => key === 'notes';
+
+  const isCleared = await stores.clearUserData();
+
+  expect(isCleared).toBe(false);
+  expect(getUserData(stores)).toEqual({ ...NO_USER_DATA, notes });
+});

@@ -1,0 +1,200 @@
+import { FIX_TIMEOUT_MS } from '@/stores/deviceLocation';
+import {
+  createPopulatedStores,
+  createTestStores,
+} from '@test/createTestStores';
+
+const BOSTON = { lat: 42.3512, lon: -71.0534 };
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+async function createStoresAfterDenial() {
+  const stores = await createTestStores();
+  stores.locationProvider.promptAnswer = 'denied';
+  await stores.locationStore.getState().selectDeviceLocation();
+  return stores;
+}
+
+describe('permission', () => {
+  it('prompts once for a double tap', async () => {
+    const { locationStore, locationProvider } = await createTestStores();
+    const { selectDeviceLocation } = locationStore.getState();
+
+    const results = await Promise.all([
+      selectDeviceLocation(),
+      selectDeviceLocation(),
+    ]);
+
+    expect(results).toEqual(['superseded', 'located']);
+    expect(locationProvider.promptCount).toBe(1);
+  });
+
+  it.each(['denied', 'undetermined'])(
+    'never prompts after a denial, a data reset and a restart with the status %s',
+    async (permission) => {
+      const { adapters, clearUserData, locationProvider } =
+        await createStoresAfterDenial();
+      await clearUserData();
+      locationProvider.permission = permission;
+      const { locationStore } = await createTestStores(adapters);
+
+      const result = await locationStore.getState().selectDeviceLocation();
+
+      expect(result).toBe('permission_denied');
+      expect(locationStore.getState().isPermissionDenied).toBe(true);
+      expect(locationProvider.promptCount).toBe(1);
+    },
+  );
+
+  it('detects a grant from the system settings on return to the foreground', async () => {
+    const { appLifecycle, locationStore, locationProvider } =
+      await createStoresAfterDenial();
+    locationProvider.permission = 'precise';
+
+    appLifecycle.setForeground(true);
+    await jest.runAllTimersAsync();
+
+    expect(locationStore.getState()).toMatchObject({
+      isPermissionGranted: true,
+      isPermissionDenied: false,
+    });
+  });
+
+  it('uses the saved location, with no prompt, at launch after a one-time grant', async () => {
+    const { adapters, locationStore, locationProvider } =
+      await createPopulatedStores();
+    await locationStore.getState().selectDeviceLocation();
+    locationProvider.permission = 'undetermined';
+
+    const restartedStores = await createTestStores(adapters);
+
+    expect(restartedStores.locationStore.getState().currentLocation.zip).toBe(
+      '60601',
+    );
+    expect(locationProvider.promptCount).toBe(1);
+  });
+
+  it('prompts from a tap when Android reports an expired one-time grant as denied', async () => {
+    const { locationStore, locationProvider } = await createTestStores();
+    await locationStore.getState().selectDeviceLocation();
+    locationProvider.permission = 'denied';
+
+    expect(await locationStore.getState().selectDeviceLocation()).toBe(
+      'located',
+    );
+  });
+});
+
+describe('fix', () => {
+  it.each([
+    ['precise', false],
+    ['approximate', true],
+  ])(
+    'is accepted with the %s permission',
+    async (promptAnswer, isApproximate) => {
+      const { locationStore, locationProvider } = await createTestStores();
+      locationProvider.promptAnswer = promptAnswer;
+      locationProvider.position = BOSTON;
+
+      await locationStore.getState().selectDeviceLocation();
+
+      expect(locationStore.getState().currentLocation).toEqual({
+        ...BOSTON,
+        source: 'gps',
+        name: 'Boston, MA',
+        state: 'MA',
+        zip: null,
+        isApproximate,
+      });
+    },
+  );
+
+  it('is never stored', async () => {
+    const { locationStore, locationProvider, keyValueStorage } =
+      await createTestStores();
+    locationProvider.position = BOSTON;
+
+    await locationStore.getState().selectDeviceLocation();
+
+    expect([...keyValueStorage.items.values()].join()).not.toMatch(
+      /42\.35|Boston/,
+    );
+  });
+
+  it('is taken again at launch when GPS was the last choice', async () => {
+    const { adapters, locationStore, locationProvider } =
+      await createPopulatedStores();
+    await locationStore.getState().selectDeviceLocation();
+    locationProvider.position = BOSTON;
+
+    const restartedStores = await createTestStores(adapters);
+
+    expect(restartedStores.locationStore.getState()).toMatchObject({
+      currentLocation: BOSTON,
+      launchLocateResult: 'located',
+    });
+  });
+
+  it.each([
+    ['services_off', { areServicesEnabled: false }],
+    ['no_fix', { position: new Error('Location is unavailable') }],
+  ])('reports %s at once', async (expectedResult, providerState) => {
+    const { locationStore, locationProvider } = await createTestStores();
+    Object.assign(locationProvider, providerState);
+
+    expect(await locationStore.getState().selectDeviceLocation()).toBe(
+      expectedResult,
+    );
+  });
+
+  it.each([
+    ['used_saved_location', createPopulatedStores],
+    ['no_fix', createTestStores],
+  ])(
+    'reports %s at the timeout and is ignored when it arrives',
+    async (expectedResult, createStores) => {
+      const { locationStore, locationProvider } = await createStores();
+      const { currentLocation } = locationStore.getState();
+      locationProvider.position = null;
+
+      const result = locationStore.getState().selectDeviceLocation();
+      await jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS);
+      locationProvider.resolveFix(BOSTON);
+      await jest.runAllTimersAsync();
+
+      expect(await result).toBe(expectedResult);
+      expect(locationStore.getState()).toMatchObject({
+        currentLocation,
+        isLocating: false,
+      });
+    },
+  );
+
+  it.each([
+    [
+      'a ZIP code',
+      ({ locationStore, zipLookup }) =>
+        locationStore.getState().selectZip(zipLookup.findByZip('60601')),
+    ],
+    ['a data reset', ({ clearUserData }) => clearUserData()],
+  ])('is superseded by %s', async (_description, runAction) => {
+    const stores = await createTestStores();
+    stores.locationProvider.position = null;
+    const result = stores.locationStore.getState().selectDeviceLocation();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await runAction(stores);
+    stores.locationProvider.resolveFix(BOSTON);
+
+    expect(await result).toBe('superseded');
+    expect(stores.locationStore.getState().currentLocation?.source).not.toBe(
+      'gps',
+    );
+  });
+});

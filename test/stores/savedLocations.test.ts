@@ -1,0 +1,132 @@
+import {
+  createPopulatedStores,
+  createTestStores,
+} from '@test/createTestStores';
+
+const DEARBORN_HOME = { name: 'Home', zip: null, lat: 42.3, lon: -83.2 };
+
+async function loadLocationState(adapters) {
+  const { locationStore } = await createTestStores(adapters);
+  return locationStore.getState();
+}
+
+it('saves the first ZIP code under its city name and restores it at launch', async () => {
+  const { adapters, locationStore, zipLookup } = await createTestStores();
+
+  await locationStore.getState().selectZip(zipLookup.findByZip('60601'));
+
+  expect(await loadLocationState(adapters)).toMatchObject({
+    currentLocation: { source: 'saved', zip: '60601', state: 'IL', lat: 41.88 },
+    savedLocations: [{ name: 'Chicago, IL', isActive: true }],
+  });
+});
+
+it('keeps a later ZIP code in memory only', async () => {
+  const { adapters, locationStore, zipLookup } = await createPopulatedStores();
+
+  await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
+
+  expect(locationStore.getState().currentLocation).toMatchObject({
+    source: 'zip',
+    name: 'Dearborn, MI',
+  });
+  expect(await loadLocationState(adapters)).toMatchObject({
+    currentLocation: { zip: '60601' },
+    savedLocations: [{ zip: '60601' }],
+  });
+});
+
+it('uses a ZIP code that could not be saved', async () => {
+  const { locationStore, keyValueStorage, zipLookup } =
+    await createTestStores();
+  keyValueStorage.isDiskFull = true;
+
+  const isStored = await locationStore
+    .getState()
+    .selectZip(zipLookup.findByZip('60601'));
+
+  expect(isStored).toBe(false);
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation: { source: 'zip', zip: '60601' },
+    savedLocations: [],
+  });
+});
+
+it('selects an added location and takes its state from the nearest ZIP code', async () => {
+  const { locationStore } = await createPopulatedStores();
+
+  await locationStore.getState().addSavedLocation(DEARBORN_HOME);
+
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation: { ...DEARBORN_HOME, state: 'MI' },
+    savedLocations: [{ isActive: false }, { isActive: true }],
+  });
+});
+
+it('restores a saved location that was selected after GPS', async () => {
+  const { adapters, locationStore } = await createPopulatedStores();
+  const [{ id }] = locationStore.getState().savedLocations;
+  await locationStore.getState().selectDeviceLocation();
+
+  await locationStore.getState().selectSavedLocation(id);
+
+  expect(await loadLocationState(adapters)).toMatchObject({
+    currentLocation: { savedLocationId: id },
+  });
+});
+
+it('renames the current location with its saved location', async () => {
+  const { locationStore } = await createPopulatedStores();
+  const [{ id }] = locationStore.getState().savedLocations;
+
+  await locationStore.getState().renameSavedLocation(id, 'Work');
+
+  expect(locationStore.getState().currentLocation.name).toBe('Work');
+});
+
+it('goes to no location when the active one is deleted', async () => {
+  const { locationStore } = await createPopulatedStores();
+  await locationStore.getState().addSavedLocation(DEARBORN_HOME);
+  const [, { id }] = locationStore.getState().savedLocations;
+
+  await locationStore.getState().deleteSavedLocation(id);
+
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation: null,
+    savedLocations: [{ isActive: false }],
+  });
+});
+
+it('selects the active location again when its deletion is undone', async () => {
+  const { locationStore } = await createPopulatedStores();
+  const { currentLocation, savedLocations } = locationStore.getState();
+  await locationStore.getState().deleteSavedLocation(savedLocations[0].id);
+
+  await locationStore.getState().restoreSavedLocation(savedLocations[0]);
+
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation,
+    savedLocations,
+  });
+});
+
+it('keeps the choice of no location through a restart', async () => {
+  const { adapters, locationStore } = await createPopulatedStores();
+
+  await locationStore.getState().clearCurrentLocation();
+
+  expect(await loadLocationState(adapters)).toMatchObject({
+    currentLocation: null,
+    savedLocations: [{ zip: '60601' }],
+  });
+});
+
+it('starts each launch at the default radius', async () => {
+  const { adapters, locationStore, settingsStore } = await createTestStores();
+  await settingsStore.getState().updateSettings({ radiusMiles: 10 });
+
+  locationStore.getState().setRadius(100);
+
+  expect(locationStore.getState().radiusMiles).toBe(100);
+  expect(await loadLocationState(adapters)).toMatchObject({ radiusMiles: 10 });
+});

@@ -1,0 +1,113 @@
+import { createTestStores } from '@test/createTestStores';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+
+async function loadSettings(adapters) {
+  const { settingsStore } = await createTestStores(adapters);
+  return settingsStore.getState().settings;
+}
+
+it('defaults to the first device language that the app supports', async () => {
+  const adapters = createFakeAdapters();
+  adapters.localization.languageCodes = ['fr', 'es'];
+
+  expect(await loadSettings(adapters)).toMatchObject({
+    language: 'es',
+    hasChosenLanguage: false,
+  });
+});
+
+it('applies a change for the session and reports that its write failed', async () => {
+  const { settingsStore, keyValueStorage } = await createTestStores();
+  keyValueStorage.isDiskFull = true;
+
+  const isStored = await settingsStore
+    .getState()
+    .updateSettings({ onboardingDone: true });
+
+  expect(isStored).toBe(false);
+  expect(settingsStore.getState().settings.onboardingDone).toBe(true);
+});
+
+it('stores a change whose write failed with the next write', async () => {
+  const { adapters, settingsStore, keyValueStorage } = await createTestStores();
+  keyValueStorage.isDiskFull = true;
+  await settingsStore.getState().updateSettings({ onboardingDone: true });
+  keyValueStorage.isDiskFull = false;
+
+  await settingsStore.getState().updateSettings({ appearance: 'dark' });
+
+  expect(await loadSettings(adapters)).toMatchObject({
+    onboardingDone: true,
+    appearance: 'dark',
+  });
+});
+
+it('has stored the language, the resume path and the flags when it restarts', async () => {
+  const { adapters, settingsStore, appLifecycle, localization } =
+    await createTestStores();
+  const statesAtRestart = [];
+  appLifecycle.restartApp = async () => {
+    statesAtRestart.push({
+      direction: localization.layoutDirection,
+      ...(await loadSettings(adapters)),
+    });
+  };
+
+  await settingsStore.getState().changeLanguage('ar', '/settings');
+
+  expect(statesAtRestart).toMatchObject([
+    {
+      direction: 'rtl',
+      language: 'ar',
+      hasChosenLanguage: true,
+      resumePath: '/settings',
+    },
+  ]);
+});
+
+it('does not restart when the direction stays the same', async () => {
+  const { settingsStore, appLifecycle } = await createTestStores();
+
+  await settingsStore.getState().changeLanguage('es', '/settings');
+
+  expect(appLifecycle.restartCount).toBe(0);
+  expect(settingsStore.getState().settings).toMatchObject({
+    language: 'es',
+    resumePath: null,
+  });
+});
+
+it('does not restart when the language could not be stored', async () => {
+  const { settingsStore, appLifecycle, keyValueStorage } =
+    await createTestStores();
+  keyValueStorage.isDiskFull = true;
+
+  await settingsStore.getState().changeLanguage('ar');
+
+  expect(appLifecycle.restartCount).toBe(0);
+  expect(settingsStore.getState().settings.language).toBe('ar');
+});
+
+it('discards the resume path when the restart fails', async () => {
+  const { adapters, settingsStore, appLifecycle } = await createTestStores();
+  appLifecycle.restartApp = () => Promise.reject(new Error('Reload failed'));
+
+  await settingsStore.getState().changeLanguage('ar', '/settings');
+
+  expect(await loadSettings(adapters)).toMatchObject({
+    language: 'ar',
+    resumePath: null,
+  });
+});
+
+it('corrects mismatched layout flags at launch without a second restart', async () => {
+  const { adapters, settingsStore, appLifecycle, localization } =
+    await createTestStores();
+  await settingsStore.getState().changeLanguage('ar');
+  localization.layoutDirection = 'ltr';
+
+  await createTestStores(adapters);
+
+  expect(localization.layoutDirection).toBe('rtl');
+  expect(appLifecycle.restartCount).toBe(1);
+});
