@@ -1,0 +1,209 @@
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+
+import { expect, test } from './support/fixtures';
+import {
+  getPreviewNotice,
+  openApp,
+  updatePreviewSettings,
+} from './support/preview';
+
+const BUNDLE_URL_PATTERN = /\/dev\/preview\/index\.bundle/;
+const OFFLINE_BADGE = 'Offline · the list still works';
+
+test.describe('page', () => {
+  test('says that it is building until the bundle runs', async ({ page }) => {
+    await page.route(BUNDLE_URL_PATTERN, () => {});
+
+    await page.goto('/nearby', { waitUntil: 'commit' });
+
+    await expect(page.getByText('Building Candil…')).toBeVisible();
+  });
+
+  test('shows the app alone at tablet width', async ({ page }) => {
+    await page.setViewportSize({ width: 834, height: 1112 });
+
+    await openApp(page);
+
+    await expect(page.getByRole('button', { name: 'Call 911' })).toBeVisible();
+    await expect(page.getByText('Candil preview')).toBeHidden();
+  });
+});
+
+test.describe('failed build', () => {
+  test.use({ expectedConsoleError: /status of 500|MIME type/ });
+
+  test("shows Metro's message", async ({ page }) => {
+    await page.route(BUNDLE_URL_PATTERN, (route) =>
+      route.fulfill({
+        status: 500,
+        json: { message: 'Unable to \u001b[31mresolve\u001b[0m ./missing' },
+      }),
+    );
+
+    await page.goto('/');
+
+    await expect(page.getByText('Unable to resolve ./missing')).toBeVisible();
+  });
+});
+
+test.describe('wide window', () => {
+  test.use({ viewport: { width: 1280, height: 960 } });
+
+  test("gives the app a phone's window size", async ({ page }) => {
+    await openApp(page);
+
+    const appRoot = page.frameLocator('iframe').locator('#root');
+
+    expect(await appRoot.boundingBox()).toMatchObject({
+      width: 390,
+      height: 844,
+    });
+  });
+
+  test('takes the app offline with a switch', async ({ page }) => {
+    await openApp(page);
+    const app = page.frameLocator('iframe');
+    await app.getByRole('button', { name: 'Call 911' }).waitFor();
+
+    await page.getByRole('radio', { name: 'Offline' }).check();
+
+    await expect(app.getByText(OFFLINE_BADGE)).toBeVisible();
+  });
+});
+
+test.describe('stand-ins', () => {
+  test("follows the browser's offline state", async ({ context, page }) => {
+    await openApp(page);
+    await page.waitForLoadState('networkidle');
+
+    await context.setOffline(true);
+
+    await expect(page.getByText(OFFLINE_BADGE)).toBeVisible();
+  });
+
+  test('shows a call in a notice that dismisses itself', async ({ page }) => {
+    await openApp(page);
+
+    await page.getByRole('button', { name: 'Call 911' }).click();
+
+    await expect(getPreviewNotice(page)).toContainText('tel:911');
+    await expect(getPreviewNotice(page)).toBeHidden();
+  });
+
+  test('rejects a link when canOpenLinks is false', async ({ page }) => {
+    await openApp(page);
+    await updatePreviewSettings(page, { canOpenLinks: false });
+
+    await page.getByRole('button', { name: 'Call 911' }).click();
+
+    await expect(page.getByText('The call did not start')).toBeVisible();
+  });
+
+  for (const [locationResult, expectedText] of [
+    ['chicago', 'Chicago, IL'],
+    ['denied', 'Location is not allowed.'],
+    ['services_off', 'Location is off.'],
+  ] as const) {
+    test(`simulates the location result ${locationResult}`, async ({
+      page,
+    }) => {
+      await openApp(page, {
+        settings: { onboardingDone: false },
+        previewSettings: { locationResult },
+      });
+
+      await page.getByRole('button', { name: 'Use my location' }).click();
+
+      await expect(page.getByText(expectedText)).toBeVisible();
+    });
+  }
+
+  test('keeps a catalog of over 16 MB across a reload', async ({ page }) => {
+    const feed = loadBundledFeed();
+    const copyCount = Math.ceil(17e6 / JSON.stringify(feed).length);
+    const resources = Array.from({ length: copyCount }, (_, index) =>
+      feed.resources.map((resource) => ({
+        ...resource,
+        id: `${resource.id}-${index}`,
+      })),
+    ).flat();
+    await page.route(/\/feed\.json/, (route) =>
+      route.fulfill({ json: { ...feed, version: 9, resources } }),
+    );
+    await openApp(page, { path: '/settings' });
+    await page.getByText('Update resource list now').click();
+    await page.getByText('Version 9').waitFor();
+
+    await page.reload();
+
+    await expect(page.getByText('Version 9')).toBeVisible();
+  });
+});
+
+test.describe('phone behavior', () => {
+  test('aligns text to the right in Arabic', async ({ page }) => {
+    await openApp(page, {
+      path: '/resource/il-chicago-alivio',
+      language: 'ar',
+    });
+
+    await expect(page.getByRole('heading', { name: /Alivio/ })).toHaveCSS(
+      'text-align',
+      'right',
+    );
+  });
+
+  test('doubles the font size at 200% text', async ({ page }) => {
+    await openApp(page, { previewSettings: { fontScale: 2 } });
+
+    await expect(page.getByText('Hotlines and urgent help')).toHaveCSS(
+      'font-size',
+      '28px',
+    );
+  });
+
+  test('reports a top safe-area inset', async ({ page }) => {
+    await openApp(page, {
+      path: '/settings',
+      previewSettings: { hasSafeAreaInsets: true },
+    });
+
+    const titleBox = await page
+      .getByRole('heading', { name: 'Settings' })
+      .boundingBox();
+
+    expect(titleBox?.y).toBeGreaterThanOrEqual(47);
+  });
+});
+
+test.describe('map', () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { path: '/nearby', zip: '60601' });
+    await page.getByText('Map', { exact: true }).click();
+    await page.getByTestId('map').getByRole('button').first().waitFor();
+  });
+
+  test('moves its markers with a drag', async ({ page }) => {
+    const marker = page.getByTestId('map').getByRole('button').first();
+    const readMarkerX = () =>
+      marker.evaluate((element) => element.getBoundingClientRect().x);
+    const initialX = await readMarkerX();
+
+    await page.mouse.move(370, 300);
+    await page.mouse.down();
+    await page.mouse.move(340, 300);
+    await page.mouse.up();
+
+    await expect.poll(readMarkerX).toBeCloseTo(initialX - 30, 0);
+  });
+
+  test('reports a zoom, so that clusters merge', async ({ page }) => {
+    const markers = page.getByTestId('map').getByRole('button');
+    const initialCount = await markers.count();
+
+    await page.mouse.move(195, 450);
+    await page.mouse.wheel(0, 600);
+
+    await expect.poll(() => markers.count()).toBeLessThan(initialCount);
+  });
+});
