@@ -1,0 +1,1 @@
+export { CrashLogScreen as default } from '@/features/settings/screens/CrashLogScreen';

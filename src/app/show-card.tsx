@@ -1,0 +1,1 @@
+export { ShowCardScreen as default } from '@/features/resource/screens/ShowCardScreen';

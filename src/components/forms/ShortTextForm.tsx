@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+
+import { FormField } from './FormField';
+import { useSingleFieldForm } from './useSingleFieldForm';
+
+interface ShortTextFormProps {
+  label: string;
+  placeholder: string;
+  initialText: string;
+  schema: z.ZodString;
+  characterLimit: number;
+  /** Resolves with false if the write failed. */
+  saveText: (text: string) => Promise<boolean>;
+  onSaved: () => void;
+}
+
+/** A one-line field and its Save button. */
+export function ShortTextForm({
+  initialText,
+  schema,
+  saveText,
+  onSaved,
+  ...fieldProps
+}: ShortTextFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, submitForm } = useSingleFieldForm({
+    schema,
+    initialText,
+    onSubmit: async (text) => {
+      const isStored = await saveText(text);
+      if (isStored) {
+        onSaved();
+      }
+      return isStored;
+    },
+  });
+
+  return (
+    <>
+      <FormField
+        {...fieldProps}
+        control={control}
+        hint={{ icon: 'lock-outline', text: t('note.privacy') }}
+        autoFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+      />
+      <Button icon="check" label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+
+import { useLanguage } from '@/components/ui/LanguageScope';
+import type { QueryContext } from '@/lib/query/types';
+import { useLocationStore } from '@/stores/hooks';
+
+export function useQueryContext(): QueryContext {
+  const origin = useLocationStore((state) => state.currentLocation);
+  const radiusMiles = useLocationStore((state) => state.radiusMiles);
+  const language = useLanguage();
+
+  return useMemo(
+    () => ({ origin, radiusMiles, language }),
+    [origin, radiusMiles, language],
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  use,
+  useCallback,
+  useState,
+} from 'react';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+
+import { LinkFailureDialog, type LinkKind } from './LinkFailureDialog';
+
+export interface Link {
+  kind: LinkKind;
+  /** Tried in order until one opens. */
+  urls: string[];
+  /** The number or address to show if none opens. */
+  displayText: string;
+}
+
+type OpenLink = (link: Link) => Promise<void>;
+
+const LinkContext = createContext<OpenLink | null>(null);
+
+export function useOpenLink(): OpenLink {
+  const openLink = use(LinkContext);
+  if (openLink === null) {
+    throw new Error('useOpenLink requires a LinkProvider ancestor');
+  }
+  return openLink;
+}
+
+export function LinkProvider({ children }: PropsWithChildren): ReactElement {
+  const { externalApps } = useAdapters();
+  const [failedLink, setFailedLink] = useState<Link | null>(null);
+
+  const openLink = useCallback<OpenLink>(
+    async (link) => {
+      for (const url of link.urls) {
+        try {
+          await externalApps.openUrl(url);
+          return;
+        } catch {
+          // The error holds the URL, so it is never logged.
+        }
+      }
+      setFailedLink(link);
+    },
+    [externalApps],
+  );
+
+  return (
+    <LinkContext value={openLink}>
+      {children}
+      {failedLink && (
+        <LinkFailureDialog
+          kind={failedLink.kind}
+          displayText={failedLink.displayText}
+          onClose={() => setFailedLink(null)}
+        />
+      )}
+    </LinkContext>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ResourceFilter } from '@/lib/query/types';
+
+export const NO_FILTER: ResourceFilter = {
+  categoryIds: [],
+  serviceTypeIds: [],
+  spokenLanguageCode: null,
+};

@@ -1,0 +1,70 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+import type { Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
+
+interface DialogProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  onClose: () => void;
+  /** The buttons, and anything above them. */
+  children: ReactNode;
+}
+
+/** A centered dialog, open for as long as it is mounted. */
+export function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const { colors } = useTheme();
+  useAnnouncement(title);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Overlay
+      accessibilityLabel={title}
+      placement="center"
+      panelStyle={[styles.panel, { backgroundColor: colors.surface }]}
+      onClose={onClose}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={tone} size={52} />
+        </View>
+        <Text role="heading" size="title" weight="semibold" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </Text>
+        {children}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: BORDER_RADIUS.sheet,
+  },
+  content: { gap: SPACING.sm, padding: SPACING.xl },
+  icon: { alignSelf: 'center', marginBottom: SPACING.xs },
+  message: { marginBottom: SPACING.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme/metrics';
+
+import type { IconName } from './Icon';
+import { IconHalo } from './IconHalo';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The buttons that lead on. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <IconHalo icon={icon} />
+      <View style={styles.texts}>
+        <Text role="heading" size="large" weight="semibold" isCentered>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+  texts: {
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+});

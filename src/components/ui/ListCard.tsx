@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+
+import { joinParts } from '@/lib/format/list';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Card } from './Card';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useContentLayout } from './useContentLayout';
+
+export interface ListCardProps {
+  icon: ReactNode;
+  title: string;
+  subtitle: string | null;
+  /** Leads the badge line: a distance or a city. */
+  highlight: string | null;
+  badges: BadgeProps[];
+  /** The round buttons at the end of the card. */
+  buttons: IconButtonProps[];
+  /** Screen readers offer these as the card's actions, in place of `buttons`. */
+  accessibilityActions?: IconButtonProps[];
+  onPress: () => void;
+}
+
+/** An item of a list, and one stop for a screen reader. */
+export function ListCard({
+  icon,
+  title,
+  subtitle,
+  highlight,
+  badges,
+  buttons,
+  accessibilityActions = buttons,
+  onPress,
+}: ListCardProps): ReactElement {
+  const { isStacked } = useContentLayout();
+  const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.sm);
+  const badgeLabels = badges.map((badge) => badge.label);
+
+  function handleAccessibilityAction(event: AccessibilityActionEvent): void {
+    accessibilityActions
+      .find((action) => action.icon === event.nativeEvent.actionName)
+      ?.onPress();
+  }
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={joinParts(
+          [title, subtitle, highlight, ...badgeLabels],
+          '. ',
+        )}
+        accessibilityActions={accessibilityActions.map((action) => ({
+          name: action.icon,
+          label: action.accessibilityLabel,
+        }))}
+        onAccessibilityAction={handleAccessibilityAction}
+        onPress={onPress}
+        style={[styles.body, !isStacked && styles.horizontal]}
+      >
+        {icon}
+        <View style={!isStacked && { flex: 1, marginEnd: buttonsWidth }}>
+          <Text weight="medium">{title}</Text>
+          {subtitle !== null && (
+            <Text size="small" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+          <View style={styles.badges}>
+            {highlight !== null && (
+              <Text size="small" weight="medium" color="primary">
+                {highlight}
+              </Text>
+            )}
+            {badges.map((badge, index) => (
+              <Badge key={index} {...badge} />
+            ))}
+          </View>
+        </View>
+      </Touchable>
+      {/* The buttons lie over the card's own button, because buttons must not nest. */}
+      <View
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        style={[styles.buttons, !isStacked && styles.centeredButtons]}
+      >
+        {buttons.map((button, index) => (
+          <IconButton key={index} {...button} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.md, padding: SPACING.md },
+  horizontal: { flexDirection: 'row' },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+  buttons: {
+    position: 'absolute',
+    top: SPACING.md,
+    end: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  centeredButtons: { bottom: SPACING.md },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
+
+import { ActionMessage, type MessageAction } from './ActionMessage';
+import { FixedBarScope } from './FixedBarScope';
+import { Icon, type IconName } from './Icon';
+import { useTheme } from './ThemeProvider';
+import { type Tone, TONES } from './tones';
+import { useContentLayout } from './useContentLayout';
+
+interface NoticeProps {
+  icon: IconName;
+  message: string;
+  tone?: Tone;
+  action?: MessageAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A tinted message among the content. */
+export function Notice({
+  icon,
+  message,
+  tone = 'warning',
+  action,
+  style,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { fill, content } = TONES[tone];
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
+      <Icon name={icon} size={20} color={content} />
+      <View style={styles.message}>
+        <ActionMessage message={message} color={content} action={action} />
+      </View>
+    </View>
+  );
+}
+
+/** A Notice that spans the screen under the header. */
+export function NoticeBar(noticeProps: NoticeProps): ReactElement {
+  const { gutter } = useContentLayout();
+
+  return (
+    <FixedBarScope>
+      <Notice
+        {...noticeProps}
+        style={[styles.bar, { paddingHorizontal: gutter }]}
+      />
+    </FixedBarScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: BORDER_RADIUS.control,
+  },
+  message: { flex: 1 },
+  bar: { paddingVertical: 0, borderRadius: 0 },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/lib/theme/metrics';
+
+import { FadeInView } from './FadeInView';
+import { useOverlayRegistration } from './OverlayHost';
+
+interface OverlayProps {
+  accessibilityLabel: string;
+  placement: 'bottom' | 'center';
+  panelStyle: StyleProp<ViewStyle>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The modal panel of a Sheet or Dialog. It stays above the keyboard, and closes
+ * on a backdrop tap or Android's Back button. `children` render in OverlayHost,
+ * outside the navigator, so they cannot use a screen's navigation hooks.
+ */
+export function Overlay({
+  accessibilityLabel,
+  placement,
+  panelStyle,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(windowHeight);
+  const marginBottom = placement === 'center' ? insets.bottom : 0;
+  const maxHeight =
+    heightAboveKeyboard - insets.top - marginBottom - SPACING.xl;
+  useOverlayRegistration();
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <FadeInView
+          style={styles.fill}
+          onLayout={(event) =>
+            setHeightAboveKeyboard(event.nativeEvent.layout.height)
+          }
+        >
+          <Modal
+            visible
+            overlayAccessibilityLabel={t('common.close')}
+            onDismiss={onClose}
+            style={[styles[placement], { marginBottom }]}
+            contentContainerStyle={styles.surface}
+          >
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={accessibilityLabel}
+              style={[{ maxHeight }, panelStyle]}
+            >
+              {children}
+            </View>
+          </Modal>
+        </FadeInView>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  surface: { boxShadow: 'none', elevation: 0 },
+});

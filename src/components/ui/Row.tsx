@@ -1,0 +1,126 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinParts } from '@/lib/format/list';
+import type { Language } from '@/lib/i18n/languages';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useContentLayout } from './useContentLayout';
+
+interface RowProps {
+  label: string;
+  /** The language of `label`, if it is not the app's. */
+  language?: Language;
+  /** Small text above the label. */
+  caption?: string;
+  /** Small text after the label, such as a setting's current value. */
+  value?: string;
+  icon?: IconName;
+  /** A category's color, for a solid icon tile. */
+  iconColor?: string;
+  isDestructive?: boolean;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
+  hasChevron?: boolean;
+  /** A decoration at the end of the row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+/** One row of a RowGroup, and one stop for a screen reader. */
+export function Row({
+  label,
+  language,
+  caption,
+  value,
+  icon,
+  iconColor,
+  isDestructive = false,
+  isChecked,
+  hasChevron = false,
+  trailing,
+  onPress,
+}: RowProps): ReactElement {
+  const { isStacked } = useContentLayout();
+  const isRadio = isChecked !== undefined;
+
+  const content = (
+    <>
+      {isRadio && (
+        <Icon
+          name={isChecked ? 'check-circle' : 'circle-outline'}
+          size={26}
+          color={isChecked ? 'primary' : 'inputBorder'}
+        />
+      )}
+      {icon && !isStacked && (
+        <IconTile
+          icon={icon}
+          solidColor={iconColor}
+          tone={isDestructive ? 'danger' : 'primary'}
+        />
+      )}
+      <View style={styles.texts}>
+        {caption !== undefined && (
+          <Text size="small" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+        <View style={styles.labelLine}>
+          <Text
+            language={language}
+            weight={isChecked ? 'medium' : 'regular'}
+            color={isDestructive ? 'danger' : 'text'}
+          >
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text size="small" color="textSecondary">
+              {value}
+            </Text>
+          )}
+        </View>
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isChecked}
+      aria-label={joinParts([caption, label, value], ', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 56,
+    padding: SPACING.md,
+  },
+  texts: { flex: 1 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});

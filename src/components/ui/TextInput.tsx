@@ -1,0 +1,64 @@
+import type { ReactElement, Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
+import { FONT_FAMILIES, FONT_SIZES } from '@/lib/theme/typography';
+
+import { useMaxFontScale } from './FixedBarScope';
+import { useIsRightToLeft } from './LanguageScope';
+import { useTheme } from './ThemeProvider';
+
+export interface TextInputProps extends NativeTextInputProps {
+  ref?: Ref<NativeTextInput>;
+  /** Shows large centered digits, left to right in every language. */
+  isNumeric?: boolean;
+}
+
+/** A bare input with the app's font, colors and direction. Autofill is off, so no other app keeps the text. */
+export function TextInput({
+  isNumeric = false,
+  style,
+  ...inputProps
+}: TextInputProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const maxFontScale = useMaxFontScale(isNumeric ? 'headline' : 'body');
+  // In TextInput, unlike Text, `textAlign` is physical.
+  const textAlign = useIsRightToLeft() ? 'right' : 'left';
+
+  return (
+    <NativeTextInput
+      autoComplete="off"
+      importantForAutofill="no"
+      inputMode={isNumeric ? 'numeric' : 'text'}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={maxFontScale}
+      placeholderTextColor={colors.textSecondary}
+      style={[
+        styles.input,
+        { color: colors.text, textAlign },
+        isNumeric && styles.numeric,
+        style,
+      ]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: FONT_SIZES.body,
+  },
+  numeric: {
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: FONT_SIZES.headline,
+    letterSpacing: 4,
+    textAlign: 'center',
+    writingDirection: 'ltr',
+  },
+});

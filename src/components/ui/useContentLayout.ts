@@ -1,0 +1,35 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme/metrics';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+
+/** Below this width in unscaled points, a long word does not fit between an icon and a button. */
+const MIN_SIDE_BY_SIDE_WIDTH = 270;
+
+const MIN_TALL_WINDOW_HEIGHT = 720;
+
+interface ContentLayout {
+  /** The horizontal padding that centers the content column. */
+  gutter: number;
+  contentWidth: number;
+  /** The factor that applies to body text. */
+  fontScale: number;
+  /** True if large text needs the full width, so that rows must stack their parts. */
+  isStacked: boolean;
+  /** True if illustrations and extras must give way, to keep the main content in view. */
+  isShort: boolean;
+}
+
+export function useContentLayout(): ContentLayout {
+  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALES.body);
+  const contentWidth = Math.min(width - 2 * SPACING.lg, MAX_CONTENT_WIDTH);
+
+  return {
+    gutter: (width - contentWidth) / 2,
+    contentWidth,
+    fontScale,
+    isStacked: contentWidth / fontScale < MIN_SIDE_BY_SIDE_WIDTH,
+    isShort: height / fontScale < MIN_TALL_WINDOW_HEIGHT,
+  };
+}

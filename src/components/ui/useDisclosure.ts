@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+interface Disclosure {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** Holds the open state of a sheet or dialog. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return { isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) };
+}

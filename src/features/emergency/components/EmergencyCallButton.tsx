@@ -1,0 +1,33 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOpenLink } from '@/components/links/LinkProvider';
+import { createPhoneLink, EMERGENCY_NUMBER } from '@/components/links/links';
+import { Button } from '@/components/ui/Button';
+
+type EmergencyCallButtonProps = Pick<
+  ComponentProps<typeof Button>,
+  'size' | 'style'
+>;
+
+/** Opens the dialer with 911. It needs neither the catalog nor a connection. */
+export function EmergencyCallButton({
+  size,
+  style,
+}: EmergencyCallButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const isPill = size === 'pill';
+
+  return (
+    <Button
+      icon="phone"
+      label={isPill ? EMERGENCY_NUMBER : t('emergency.call')}
+      accessibilityLabel={t('emergency.call')}
+      variant={isPill ? 'dangerOutline' : 'danger'}
+      size={size}
+      style={style}
+      onPress={() => openLink(createPhoneLink(EMERGENCY_NUMBER))}
+    />
+  );
+}

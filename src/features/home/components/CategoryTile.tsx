@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { openNearby } from '@/components/navigation';
+import { CategoryIcon } from '@/components/resource/CategoryIcon';
+import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { CategoryId } from '@/lib/catalog/categories';
+import { joinParts } from '@/lib/format/list';
+import { SPACING } from '@/lib/theme/metrics';
+
+import type { TileLayout } from '../tileLayout';
+
+interface CategoryTileProps {
+  categoryId: CategoryId;
+  /** Null while the catalog loads. */
+  countText: string | null;
+  layout: TileLayout;
+}
+
+export function CategoryTile({
+  categoryId,
+  countText,
+  layout,
+}: CategoryTileProps): ReactElement {
+  const { label } = useCategoryDisplay(categoryId);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={joinParts([label, countText], ', ')}
+        onPress={() => openNearby(categoryId)}
+        style={[
+          styles.tile,
+          layout.iconPosition === 'start' && styles.horizontal,
+        ]}
+      >
+        <CategoryIcon categoryId={categoryId} size={40} />
+        <View style={styles.texts}>
+          <Text size={layout.labelSize} weight="medium">
+            {label}
+          </Text>
+          <Text size="small" color="textSecondary">
+            {countText ?? '…'}
+          </Text>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    minHeight: 84,
+    padding: SPACING.md,
+    paddingEnd: SPACING.xs,
+  },
+  horizontal: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+import { FormField } from '@/components/forms/FormField';
+import { useSingleFieldForm } from '@/components/forms/useSingleFieldForm';
+import { Button } from '@/components/ui/Button';
+import type { HintProps } from '@/components/ui/Hint';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import type { ZipRecord } from '@/lib/geo/types';
+import { createZipSchema } from '@/lib/geo/zipInput';
+import { isolateLeftToRight } from '@/lib/i18n/bidi';
+import { formatZipName } from '@/lib/userData/currentLocation';
+
+interface ZipFormProps {
+  autoFocus?: boolean;
+  onSubmit: (zipRecord: ZipRecord) => void;
+}
+
+export function ZipForm({ autoFocus, onSubmit }: ZipFormProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { zipLookup } = useAdapters();
+  const schema = useMemo(() => createZipSchema(zipLookup), [zipLookup]);
+  const { control, text, submitForm } = useSingleFieldForm({
+    schema,
+    onSubmit: (zipRecord) => void onSubmit(zipRecord),
+  });
+
+  const typedZipRecord = schema.safeParse(text).data;
+  const hint: HintProps = typedZipRecord
+    ? {
+        icon: 'check-circle',
+        color: 'success',
+        text: isolateLeftToRight(formatZipName(typedZipRecord), language),
+      }
+    : { icon: 'mailbox-outline', text: t('location.zipHint') };
+
+  return (
+    <>
+      <FormField
+        control={control}
+        label={t('location.zipLabel')}
+        hint={hint}
+        isNumeric
+        autoFocus={autoFocus}
+        submitBehavior="submit"
+        onSubmitEditing={submitForm}
+      />
+      <Button
+        icon="arrow-right"
+        label={t('common.continue')}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

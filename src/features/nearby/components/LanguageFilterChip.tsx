@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
+import { listSpokenLanguageOptions } from '@/components/languageOptions';
+import { Chip } from '@/components/ui/Chip';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Notice } from '@/components/ui/Notice';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useDisclosure } from '@/components/ui/useDisclosure';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import { listSpokenLanguageCodes } from '@/lib/query/spokenLanguages';
+import { useCatalogStore } from '@/stores/hooks';
+
+import type { FilterProps } from './filterProps';
+
+function LanguageFilterSheet({
+  filter,
+  onChangeFilter,
+  onClose,
+}: FilterProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const resources = useCatalogStore((state) => state.resources);
+  const languageOptions = listSpokenLanguageOptions(
+    listSpokenLanguageCodes(resources),
+    useSpokenLanguageCode(),
+    useLanguage(),
+  );
+
+  return (
+    <OptionSheet
+      title={t('nearby.languageFilter')}
+      options={[
+        { value: null, label: t('nearby.anyLanguage') },
+        ...languageOptions,
+      ]}
+      selectedValue={filter.spokenLanguageCode}
+      onSelect={(spokenLanguageCode) =>
+        onChangeFilter({ ...filter, spokenLanguageCode })
+      }
+      onClose={onClose}
+    >
+      <Notice
+        icon="account-voice"
+        tone="primary"
+        message={t('nearby.interpreterNotice')}
+      />
+    </OptionSheet>
+  );
+}
+
+export function LanguageFilterChip(props: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const sheet = useDisclosure();
+  const { spokenLanguageCode, categoryIds } = props.filter;
+  const languageName =
+    spokenLanguageCode && getLanguageName(spokenLanguageCode, language);
+  // The short label leaves room for the service type chips beside it.
+  const idleLabel =
+    categoryIds.length > 0
+      ? t('settings.language')
+      : t('nearby.languageFilter');
+
+  return (
+    <>
+      <Chip
+        kind="menu"
+        icon="account-voice"
+        label={languageName ?? idleLabel}
+        accessibilityLabel={`${t('nearby.languageFilter')}, ${languageName ?? t('nearby.anyLanguage')}`}
+        isSelected={spokenLanguageCode !== null}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && <LanguageFilterSheet {...props} onClose={sheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { createRemoteSections } from '@/components/resource/remoteSections';
+import { ResourceList } from '@/components/resource/ResourceList';
+import { Notice } from '@/components/ui/Notice';
+import type { SectionListHandle } from '@/components/ui/SectionList';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { NearbyResources } from '@/lib/query/findNearbyResources';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { formatResultSummary } from '../resultSummary';
+import { EmptyResults } from './EmptyResults';
+import type { FilterProps } from './filterProps';
+import { ResultSummary } from './ResultSummary';
+
+/** With more local rows than this, the sections after them start off the screen. */
+const MAX_SHORT_LIST_LENGTH = 3;
+
+interface NearbyListProps extends FilterProps {
+  results: NearbyResources;
+}
+
+export function NearbyList({
+  results,
+  filter,
+  onChangeFilter,
+}: NearbyListProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useQueryContext();
+  const listRef = useRef<SectionListHandle>(null);
+  const summary = formatResultSummary(results.local.length, context);
+  useAnnouncement(useIsFocused() ? summary : null);
+  useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
+
+  const remoteSections = useMemo(
+    () => createRemoteSections(results, context),
+    [results, context],
+  );
+  const sections = useMemo(
+    () => [
+      { title: null, items: results.local },
+      { title: t('sections.closest'), items: results.closest },
+      ...remoteSections,
+    ],
+    [results, remoteSections, t],
+  );
+
+  const remoteTitle = remoteSections.find(
+    ({ items }) => items.length > 0,
+  )?.title;
+  const jumpToRemote =
+    remoteTitle && results.local.length > MAX_SHORT_LIST_LENGTH
+      ? (): void => listRef.current?.scrollToSection(remoteTitle)
+      : null;
+
+  const header = (
+    <>
+      {filter.spokenLanguageCode !== null && (
+        <Notice
+          icon="account-voice"
+          tone="primary"
+          message={t('nearby.interpreterNotice')}
+          style={styles.notice}
+        />
+      )}
+      {results.local.length > 0 ? (
+        <ResultSummary summary={summary} onJumpToRemote={jumpToRemote} />
+      ) : (
+        <EmptyResults
+          title={summary}
+          closest={results.closest[0]}
+          filter={filter}
+          onChangeFilter={onChangeFilter}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ResourceList
+      ref={listRef}
+      header={header}
+      sections={sections}
+      filter={filter}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: SPACING.md },
+});

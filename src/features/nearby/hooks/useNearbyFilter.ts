@@ -1,0 +1,55 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+
+import { isCategoryId } from '@/lib/catalog/categories';
+import {
+  CATEGORY_ID_BY_SERVICE_TYPE,
+  isServiceTypeId,
+} from '@/lib/catalog/serviceTypes';
+import type { ResourceFilter } from '@/lib/query/types';
+
+const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/;
+
+/** A link can repeat a parameter, which makes its value an array. */
+function splitParam(value: string | string[] | undefined): string[] {
+  return String(value ?? '').split(',');
+}
+
+/** Drops each service type whose category is not selected. */
+function normalizeFilter(filter: ResourceFilter): ResourceFilter {
+  return {
+    ...filter,
+    serviceTypeIds: filter.serviceTypeIds.filter((id) =>
+      filter.categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
+    ),
+  };
+}
+
+function setFilter(filter: ResourceFilter): void {
+  const { categoryIds, serviceTypeIds, spokenLanguageCode } =
+    normalizeFilter(filter);
+  router.setParams({
+    categories: categoryIds.join(','),
+    services: serviceTypeIds.join(','),
+    speaks: spokenLanguageCode ?? '',
+  });
+}
+
+/** Keeps the filter in the route's parameters, so that other screens can set it. Ignores invalid values. */
+export function useNearbyFilter(): [ResourceFilter, typeof setFilter] {
+  const { categories, services, speaks } = useLocalSearchParams();
+
+  const filter = useMemo(
+    () =>
+      normalizeFilter({
+        categoryIds: splitParam(categories).filter(isCategoryId),
+        serviceTypeIds: splitParam(services).filter(isServiceTypeId),
+        spokenLanguageCode:
+          splitParam(speaks).find((code) => LANGUAGE_CODE_PATTERN.test(code)) ??
+          null,
+      }),
+    [categories, services, speaks],
+  );
+
+  return [filter, setFilter];
+}

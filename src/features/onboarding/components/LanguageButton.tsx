@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/ThemeProvider';
+import { Touchable } from '@/components/ui/Touchable';
+import { type Language, LANGUAGE_ENDONYMS } from '@/lib/i18n/languages';
+import { SPACING } from '@/lib/theme/metrics';
+
+interface LanguageButtonProps {
+  language: Language;
+  isDefault: boolean;
+  onPress: () => void;
+}
+
+export function LanguageButton({
+  language,
+  isDefault,
+  onPress,
+}: LanguageButtonProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Card style={isDefault && { borderWidth: 2, borderColor: colors.primary }}>
+      <Touchable
+        accessibilityLanguage={language}
+        accessibilityState={{ selected: isDefault }}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <Text
+          language={language}
+          size="title"
+          weight="medium"
+          color={isDefault ? 'primary' : 'text'}
+          isCentered
+        >
+          {LANGUAGE_ENDONYMS[language]}
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', minHeight: 62, padding: SPACING.sm },
+});

@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type Link, useOpenLink } from '@/components/links/LinkProvider';
+import {
+  getCallLink,
+  getDirectionsLink,
+  getWebsiteLink,
+} from '@/components/resource/resourceLinks';
+import { ShareSheet } from '@/components/share/ShareSheet';
+import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
+import type { IconName } from '@/components/ui/Icon';
+import { useContentLayout } from '@/components/ui/useContentLayout';
+import { useDisclosure } from '@/components/ui/useDisclosure';
+import type { Resource } from '@/lib/catalog/types';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { ActionTile } from './ActionTile';
+import { SaveTile } from './SaveTile';
+
+/** The unscaled content width at which the longest label, "Compartir", fits four tiles in a row. */
+const MIN_FOUR_COLUMN_WIDTH = 320;
+
+const MAIN_BUTTON_COUNT = 2;
+
+interface LinkAction {
+  name: 'call' | 'directions' | 'website';
+  icon: IconName;
+  link: Link;
+}
+
+/** Returns the actions that `resource` has the data for, most useful first. */
+function listLinkActions(resource: Resource): LinkAction[] {
+  const actions = [
+    { name: 'call', icon: 'phone', link: getCallLink(resource) },
+    {
+      name: 'directions',
+      icon: 'directions',
+      link: getDirectionsLink(resource),
+    },
+    { name: 'website', icon: 'web', link: getWebsiteLink(resource) },
+  ] as const;
+  return actions.flatMap(({ name, icon, link }) =>
+    link ? [{ name, icon, link }] : [],
+  );
+}
+
+export function ResourceActions({
+  resource,
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { contentWidth, fontScale, isStacked } = useContentLayout();
+  const openLink = useOpenLink();
+  const shareSheet = useDisclosure();
+  const linkActions = listLinkActions(resource);
+  const fitsFourColumns = contentWidth / fontScale >= MIN_FOUR_COLUMN_WIDTH;
+
+  return (
+    <View style={styles.actions}>
+      <Grid columnCount={isStacked ? 1 : 2}>
+        {linkActions
+          .slice(0, MAIN_BUTTON_COUNT)
+          .map(({ name, icon, link }, index) => (
+            <Button
+              key={name}
+              variant={index === 0 ? 'primary' : 'outline'}
+              icon={icon}
+              label={t(`resource.${name}`)}
+              onPress={() => openLink(link)}
+              style={styles.button}
+            />
+          ))}
+      </Grid>
+      <Grid columnCount={fitsFourColumns ? 4 : 2}>
+        <SaveTile resource={resource} />
+        {linkActions.slice(MAIN_BUTTON_COUNT).map(({ name, icon, link }) => (
+          <ActionTile
+            key={name}
+            icon={icon}
+            label={t(`resource.${name}`)}
+            onPress={() => openLink(link)}
+          />
+        ))}
+        <ActionTile
+          icon="share-variant"
+          label={t('share.title')}
+          onPress={shareSheet.open}
+        />
+        <ActionTile
+          icon="card-text-outline"
+          label={t('showCard.action')}
+          onPress={() =>
+            router.navigate({
+              pathname: '/show-card',
+              params: { id: resource.id },
+            })
+          }
+        />
+      </Grid>
+      {shareSheet.isOpen && (
+        <ShareSheet
+          title={t('share.title')}
+          resources={[resource]}
+          onClose={shareSheet.close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.sm },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});

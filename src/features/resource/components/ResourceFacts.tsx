@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryRow } from '@/components/resource/CategoryRow';
+import { Hint } from '@/components/ui/Hint';
+import type { IconName } from '@/components/ui/Icon';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import {
+  CATEGORY_ID_BY_SERVICE_TYPE,
+  getServiceTypeText,
+} from '@/lib/catalog/serviceTypes';
+import type { Resource } from '@/lib/catalog/types';
+import {
+  listResourceFields,
+  type ResourceFieldName,
+} from '@/lib/format/resourceFields';
+import { formatSource } from '@/lib/format/resourceText';
+
+const FIELD_ICONS: Record<ResourceFieldName, IconName> = {
+  address: 'map-marker-outline',
+  serviceArea: 'map-outline',
+  phone: 'phone-outline',
+  website: 'web',
+  hours: 'clock-outline',
+  languages: 'translate',
+  cost: 'cash',
+};
+
+export function ResourceFacts({
+  resource,
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const source = formatSource(resource, language);
+
+  return (
+    <>
+      <RowGroup>
+        {listResourceFields(resource, language).map(
+          ({ name, label, value }) => (
+            <Row
+              key={name}
+              icon={FIELD_ICONS[name]}
+              caption={label}
+              label={value}
+            />
+          ),
+        )}
+      </RowGroup>
+      <RowGroup title={t('resource.services')}>
+        {resource.serviceTypeIds?.map((id) => (
+          <CategoryRow
+            key={id}
+            categoryId={CATEGORY_ID_BY_SERVICE_TYPE[id]}
+            label={getServiceTypeText(id, language).label}
+          />
+        ))}
+      </RowGroup>
+      {source !== null && <Hint icon="information-outline" text={source} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useDistanceText } from '@/components/hooks/useDistanceText';
+import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { Gradient } from '@/components/ui/Gradient';
+import { Text } from '@/components/ui/Text';
+import { useContentLayout } from '@/components/ui/useContentLayout';
+import type { Resource } from '@/lib/catalog/types';
+import { joinParts } from '@/lib/format/list';
+import { formatName } from '@/lib/format/resourceText';
+import { resolveText } from '@/lib/i18n/localizedText';
+import { createListedResource } from '@/lib/query/listedResource';
+import { SPACING } from '@/lib/theme/metrics';
+import { useCatalogStore } from '@/stores/hooks';
+
+/** Continues the header's gradient, and scrolls away so that a long name leaves room for content. */
+export function ResourceTitle({
+  resource,
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { gutter } = useContentLayout();
+  const { origin, language } = useQueryContext();
+  const categories = useCatalogStore((state) => state.categories);
+  const distanceText = useDistanceText(
+    createListedResource(resource, origin),
+    'long',
+  );
+  const nameLanguage = resolveText(resource.name, language).language;
+  const categoryLabels = resource.categoryIds.map((id) =>
+    formatName(categories[id].label, language),
+  );
+
+  return (
+    <Gradient style={[styles.container, { paddingHorizontal: gutter }]}>
+      <Text
+        role="heading"
+        language={nameLanguage}
+        size="headline"
+        weight="semibold"
+        color="onFill"
+      >
+        {formatName(resource.name, language)}
+        {nameLanguage !== language && (
+          <Text size="small" color="onFill" style={styles.fallbackMarker}>
+            {` ${t('common.englishFallback')}`}
+          </Text>
+        )}
+      </Text>
+      <Text size="small" color="onFill">
+        {joinParts([...categoryLabels, distanceText], ' · ')}
+      </Text>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.xs, paddingBottom: SPACING.lg },
+  // A nested line height would replace the title's on the last line.
+  fallbackMarker: { lineHeight: undefined },
+});

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/BackHeader';
+import { useResource } from '@/components/hooks/useCatalog';
+import { SpeakButton } from '@/components/SpeakButton';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { PrivateDetails } from '@/features/saved/components/PrivateDetails';
+import { MissingResourceScreen } from '@/features/saved/screens/MissingResourceScreen';
+import { createResourceUtterances } from '@/lib/format/utterances';
+
+import { ReportProblemButton } from '../components/ReportProblemButton';
+import { ResourceActions } from '../components/ResourceActions';
+import { ResourceDescription } from '../components/ResourceDescription';
+import { ResourceFacts } from '../components/ResourceFacts';
+import { ResourceTitle } from '../components/ResourceTitle';
+
+export function ResourceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const resource = useResource(id);
+
+  if (!resource) {
+    return <MissingResourceScreen resourceId={id} />;
+  }
+
+  return (
+    <Screen>
+      <BackHeader>
+        <SpeakButton
+          variant="header"
+          size="pill"
+          label={t('speech.listen')}
+          utterances={createResourceUtterances(resource, language)}
+        />
+      </BackHeader>
+      <ScrollContent hero={<ResourceTitle resource={resource} />}>
+        <ResourceActions resource={resource} />
+        <ResourceDescription resource={resource} />
+        <PrivateDetails resourceId={resource.id} />
+        <ResourceFacts resource={resource} />
+        <ReportProblemButton resource={resource} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BackHeader } from '@/components/BackHeader';
+import { useResource } from '@/components/hooks/useCatalog';
+import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
+import { useWriteReporter } from '@/components/hooks/useWriteReporter';
+import { listSpokenLanguageOptions } from '@/components/languageOptions';
+import { SpeakButton } from '@/components/SpeakButton';
+import { Card } from '@/components/ui/Card';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import {
+  createCardUtterance,
+  formatCardMeaning,
+} from '@/lib/format/showCardText';
+import { NAMED_LANGUAGE_CODES } from '@/lib/i18n/languageNames';
+import { useSettingsStore } from '@/stores/hooks';
+
+import { EnglishCard } from '../components/EnglishCard';
+
+export function ShowCardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const resource = useResource(id);
+  const spokenLanguageCode = useSpokenLanguageCode();
+  const reportWrite = useWriteReporter();
+  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const languageOptions = useMemo(
+    () => listSpokenLanguageOptions(NAMED_LANGUAGE_CODES, language, language),
+    [language],
+  );
+
+  return (
+    <Screen>
+      <BackHeader title={t('showCard.title')} />
+      <ScrollContent>
+        <EnglishCard
+          spokenLanguageCode={spokenLanguageCode}
+          resource={resource}
+        />
+        {language !== 'en' && (
+          <Card isPadded style={styles.meaning}>
+            <Text size="small" color="textSecondary">
+              {t('showCard.meaning')}
+            </Text>
+            <Text>
+              {formatCardMeaning(spokenLanguageCode, resource, language)}
+            </Text>
+          </Card>
+        )}
+        <RowGroup>
+          <OptionRow
+            icon="translate"
+            title={t('showCard.spokenLanguage')}
+            options={languageOptions}
+            selectedValue={spokenLanguageCode}
+            onSelect={(code) =>
+              reportWrite(updateSettings({ spokenLanguageCode: code }))
+            }
+          />
+        </RowGroup>
+        <View style={styles.footer}>
+          <SpeakButton
+            label={t('showCard.speak')}
+            utterances={[createCardUtterance(spokenLanguageCode, resource)]}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  meaning: { gap: 0 },
+  footer: { marginTop: 'auto' },
+});

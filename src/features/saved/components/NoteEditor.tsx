@@ -1,0 +1,102 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BackHeader } from '@/components/BackHeader';
+import { FormField } from '@/components/forms/FormField';
+import { useSingleFieldForm } from '@/components/forms/useSingleFieldForm';
+import { goBack } from '@/components/navigation';
+import { CategoryIcon } from '@/components/resource/CategoryIcon';
+import { Button } from '@/components/ui/Button';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import type { Resource } from '@/lib/catalog/types';
+import { formatName } from '@/lib/format/resourceText';
+import { normalizeUserText } from '@/lib/format/userText';
+import { SPACING } from '@/lib/theme/metrics';
+import { MAX_NOTE_LENGTH, noteTextSchema } from '@/lib/userData/textSchemas';
+import { useSavedStore } from '@/stores/hooks';
+
+import { UnsavedTextGuard } from './UnsavedTextGuard';
+import { useSavedDeletion } from '../hooks/useSavedDeletion';
+import { useNote } from '../hooks/useSavedItems';
+
+export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const note = useNote(resource.id);
+  const saveNote = useSavedStore((state) => state.saveNote);
+  const deleteSavedItems = useSavedDeletion();
+  const [isFinished, setIsFinished] = useState(false);
+  const storedText = note?.text ?? '';
+
+  const { control, text, submitForm } = useSingleFieldForm({
+    schema: noteTextSchema,
+    initialText: storedText,
+    onSubmit: async (validText) => {
+      const isStored = await saveNote(resource, validText);
+      setIsFinished(isStored);
+      return isStored;
+    },
+  });
+
+  // Leaves only after the render that lifts UnsavedTextGuard.
+  useEffect(() => {
+    if (isFinished) {
+      goBack();
+    }
+  }, [isFinished]);
+
+  function deleteNote(): void {
+    deleteSavedItems({ note });
+    setIsFinished(true);
+  }
+
+  return (
+    <Screen>
+      {/* Save is in the header, where the keyboard never covers it. */}
+      <BackHeader title={t('note.title')}>
+        <Button
+          variant="headerSolid"
+          size="pill"
+          icon="check"
+          label={t('common.save')}
+          onPress={submitForm}
+        />
+      </BackHeader>
+      <ScrollContent>
+        <View style={styles.resource}>
+          <CategoryIcon categoryId={resource.categoryIds[0]} size={40} />
+          <Text weight="medium">{formatName(resource.name, language)}</Text>
+        </View>
+        <FormField
+          control={control}
+          label={t('note.badge')}
+          placeholder={t('note.placeholder')}
+          hint={{ icon: 'lock-outline', text: t('note.privacy') }}
+          characterLimit={MAX_NOTE_LENGTH}
+          multiline
+          autoFocus
+        />
+        <Button variant="outline" label={t('common.cancel')} onPress={goBack} />
+        {note && (
+          <Button
+            variant="dangerText"
+            icon="trash-can-outline"
+            label={t('note.delete')}
+            onPress={deleteNote}
+          />
+        )}
+      </ScrollContent>
+      <UnsavedTextGuard
+        hasUnsavedText={!isFinished && normalizeUserText(text) !== storedText}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  resource: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

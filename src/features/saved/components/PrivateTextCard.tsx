@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { isolateUserText } from '@/lib/i18n/bidi';
+import { SPACING } from '@/lib/theme/metrics';
+
+interface PrivateTextCardProps {
+  title: string;
+  text: string;
+  onEdit: () => void;
+}
+
+/** Shows the user's own note or label, set apart from the public facts. */
+export function PrivateTextCard({
+  title,
+  text,
+  onEdit,
+}: PrivateTextCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  return (
+    <Card variant="note">
+      <Touchable
+        aria-label={`${title}: ${text}. ${t('common.edit')}`}
+        onPress={onEdit}
+        style={styles.content}
+      >
+        <View style={styles.titleLine}>
+          <Icon name="lock-outline" size={18} color="text" />
+          <Text weight="medium">{title}</Text>
+          <Text weight="medium" color="primary" style={styles.editLabel}>
+            {t('common.edit')}
+          </Text>
+        </View>
+        <Text>{isolateUserText(text, language)}</Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+  },
+  editLabel: { marginStart: 'auto' },
+});

@@ -1,0 +1,90 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useResource } from '@/components/hooks/useCatalog';
+import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { NO_FILTER } from '@/components/resource/noFilter';
+import { useResourceCard } from '@/components/resource/useResourceCard';
+import type { IconButtonProps } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import type { Resource } from '@/lib/catalog/types';
+import { isolateUserText } from '@/lib/i18n/bidi';
+import { createListedResource } from '@/lib/query/listedResource';
+import type { SavedResource } from '@/lib/userData/types';
+
+import { useSavedDeletion } from '../hooks/useSavedDeletion';
+import type { SavedEntry } from '../savedEntries';
+import { UnlistedCard } from './UnlistedCard';
+
+interface SavedRowProps extends SavedEntry {
+  /** Replaces the Call button with Rename and Delete. */
+  isEditing: boolean;
+  onRename: (savedResource: SavedResource) => void;
+}
+
+function ListedCard({
+  resource,
+  savedResource,
+  note,
+  isEditing,
+  onRename,
+}: SavedRowProps & { resource: Resource }): ReactElement {
+  const { t } = useTranslation();
+  const { origin, language } = useQueryContext();
+  const deleteSavedItems = useSavedDeletion();
+  const card = useResourceCard(
+    createListedResource(resource, origin),
+    NO_FILTER,
+  );
+  const label = isolateUserText(savedResource?.label ?? '', language);
+  const title = label || card.title;
+
+  // Unsaving keeps the note, which then appears in the Notes section.
+  function deleteEntry(): void {
+    deleteSavedItems(savedResource ? { savedResource } : { note });
+  }
+
+  const editButtons: IconButtonProps[] = [
+    {
+      icon: 'trash-can-outline',
+      tone: 'danger',
+      accessibilityLabel: t('common.deleteItem', { name: title }),
+      onPress: deleteEntry,
+    },
+  ];
+  if (savedResource) {
+    editButtons.unshift({
+      icon: 'pencil-outline',
+      accessibilityLabel: t('common.renameItem', { name: title }),
+      onPress: () => onRename(savedResource),
+    });
+  }
+
+  return (
+    // The key closes an open swipe when the list recycles this row.
+    <SwipeToDelete key={savedResource?.id ?? note?.id} onDelete={deleteEntry}>
+      <ListCard
+        {...card}
+        title={title}
+        subtitle={label ? card.title : card.subtitle}
+        badges={
+          note ? [{ label: t('note.badge'), icon: 'note-text-outline' }] : []
+        }
+        buttons={isEditing ? editButtons : card.buttons}
+        accessibilityActions={[...card.buttons, ...editButtons]}
+      />
+    </SwipeToDelete>
+  );
+}
+
+export const SavedRow = memo(function SavedRow(
+  props: SavedRowProps,
+): ReactElement {
+  const resource = useResource(props.resourceId);
+  return resource ? (
+    <ListedCard {...props} resource={resource} />
+  ) : (
+    <UnlistedCard {...props} />
+  );
+});

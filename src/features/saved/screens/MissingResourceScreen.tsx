@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackHeader } from '@/components/BackHeader';
+import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
+import { openNearby } from '@/components/navigation';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+import { UnlistedCard } from '../components/UnlistedCard';
+import { useNote, useSavedResource } from '../hooks/useSavedItems';
+
+interface MissingResourceProps {
+  resourceId: string;
+}
+
+function UnlistedState({ resourceId }: MissingResourceProps): ReactElement {
+  const { t } = useTranslation();
+  const savedResource = useSavedResource(resourceId);
+  const note = useNote(resourceId);
+  const resourceName = (savedResource ?? note)?.resourceName;
+
+  return (
+    <>
+      {resourceName && (
+        <UnlistedCard
+          resourceName={resourceName}
+          savedResource={savedResource}
+          note={note}
+        />
+      )}
+      <EmptyState
+        icon="map-marker-off-outline"
+        title={t('resource.unlistedTitle')}
+        message={t('resource.unlistedMessage')}
+      >
+        <Button
+          icon="map-marker"
+          label={t('saved.findHelp')}
+          onPress={() => openNearby()}
+        />
+      </EmptyState>
+    </>
+  );
+}
+
+/** Stands in for a resource's screen while the catalog loads, or if it does not list `resourceId`. */
+export function MissingResourceScreen(
+  props: MissingResourceProps,
+): ReactElement {
+  const { t } = useTranslation();
+  const isCatalogLoaded = useIsCatalogLoaded();
+
+  return (
+    <Screen>
+      <BackHeader title={t('common.appName')} />
+      <ScrollContent>
+        {isCatalogLoaded ? <UnlistedState {...props} /> : <LoadingState />}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { useResource } from '@/components/hooks/useCatalog';
+
+import { MissingResourceScreen } from './MissingResourceScreen';
+import { NoteEditor } from '../components/NoteEditor';
+
+export function NoteScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const listedResource = useResource(id);
+
+  // Keeps the editor, and the typed text, if an update removes the resource meanwhile.
+  const [resource, setResource] = useState(listedResource);
+  if (listedResource && !resource) {
+    setResource(listedResource);
+  }
+
+  return resource ? (
+    <NoteEditor resource={resource} />
+  ) : (
+    <MissingResourceScreen resourceId={id} />
+  );
+}

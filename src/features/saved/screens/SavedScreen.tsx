@@ -1,0 +1,73 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
+import { openNearby } from '@/components/navigation';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header, HeaderTitle } from '@/components/ui/Header';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useSavedStore } from '@/stores/hooks';
+
+import { SavedList } from '../components/SavedList';
+import { ShareListButton } from '../components/ShareListButton';
+
+function NothingSavedState(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="star-outline"
+      title={t('saved.empty')}
+      message={t('saved.emptyMessage')}
+    >
+      <Button
+        icon="map-marker"
+        label={t('saved.findHelp')}
+        onPress={() => openNearby()}
+      />
+    </EmptyState>
+  );
+}
+
+export function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isCatalogLoaded = useIsCatalogLoaded();
+  const isEmpty = useSavedStore(
+    (state) => state.savedResources.length === 0 && state.notes.length === 0,
+  );
+  const [isEditing, setIsEditing] = useState(false);
+  const showsList = isCatalogLoaded && !isEmpty;
+
+  if (isEditing && !isFocused) {
+    setIsEditing(false);
+  }
+
+  return (
+    <Screen>
+      <Header>
+        <HeaderTitle title={t('tabs.saved')} />
+        {showsList && (
+          <Button
+            variant={isEditing ? 'headerSolid' : 'header'}
+            size="pill"
+            label={isEditing ? t('common.done') : t('common.edit')}
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        )}
+        <ShareListButton />
+      </Header>
+      {showsList ? (
+        <SavedList isEditing={isEditing} />
+      ) : (
+        <ScrollContent>
+          {isEmpty ? <NothingSavedState /> : <LoadingState />}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

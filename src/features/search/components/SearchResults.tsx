@@ -1,0 +1,67 @@
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+
+import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { NO_FILTER } from '@/components/resource/noFilter';
+import { createRemoteSections } from '@/components/resource/remoteSections';
+import { ResourceList } from '@/components/resource/ResourceList';
+import type { Section, SectionListHandle } from '@/components/ui/SectionList';
+import { getTranslator } from '@/lib/i18n/i18n';
+import type { ListedResource, QueryContext } from '@/lib/query/types';
+import type { SearchIndex } from '@/lib/search/searchIndex';
+import {
+  searchResources,
+  type SearchResult,
+} from '@/lib/search/searchResources';
+
+import { SearchSummary } from './SearchSummary';
+
+function createSections(
+  { sections, isDanger }: SearchResult,
+  context: QueryContext,
+): Section<ListedResource>[] {
+  const t = getTranslator(context.language);
+  return [
+    {
+      title: isDanger ? t('sections.hotlines') : t('sections.top'),
+      items: sections.top,
+    },
+    {
+      title: context.origin ? t('sections.local') : t('sections.alphabetical'),
+      items: sections.local,
+    },
+    ...createRemoteSections(sections, context),
+    { title: t('sections.farther'), items: sections.farther },
+  ];
+}
+
+interface SearchResultsProps {
+  searchIndex: SearchIndex;
+  query: string;
+}
+
+/** Memoized, so that a keystroke updates the input before the deferred query updates the list. */
+export const SearchResults = memo(function SearchResults({
+  searchIndex,
+  query,
+}: SearchResultsProps): ReactElement {
+  const context = useQueryContext();
+  const listRef = useRef<SectionListHandle>(null);
+  const result = useMemo(
+    () => searchResources(searchIndex, query),
+    [searchIndex, query],
+  );
+  const sections = useMemo(
+    () => createSections(result, context),
+    [result, context],
+  );
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  return (
+    <ResourceList
+      ref={listRef}
+      header={<SearchSummary query={query} result={result} />}
+      sections={sections}
+      filter={NO_FILTER}
+    />
+  );
+});

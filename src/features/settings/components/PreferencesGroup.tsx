@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWriteReporter } from '@/components/hooks/useWriteReporter';
+import { APP_LANGUAGE_OPTIONS } from '@/components/languageOptions';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { listRadiusOptions } from '@/features/location/radiusOptions';
+import { APPEARANCES } from '@/lib/userData/types';
+import { useSettingsStore } from '@/stores/hooks';
+
+export function PreferencesGroup(): ReactElement {
+  const { t } = useTranslation();
+  const reportWrite = useWriteReporter();
+  const { settings, updateSettings, changeLanguage } = useSettingsStore(
+    (state) => state,
+  );
+
+  return (
+    <RowGroup title={t('settings.preferences')}>
+      <OptionRow
+        icon="translate"
+        title={t('settings.language')}
+        options={APP_LANGUAGE_OPTIONS}
+        selectedValue={settings.language}
+        onSelect={(language) =>
+          reportWrite(changeLanguage(language, '/settings'))
+        }
+      />
+      <OptionRow
+        icon="radius-outline"
+        title={t('radius.title')}
+        options={listRadiusOptions(t, 'long')}
+        selectedValue={settings.radiusMiles}
+        onSelect={(radiusMiles) => reportWrite(updateSettings({ radiusMiles }))}
+      />
+      <OptionRow
+        icon="theme-light-dark"
+        title={t('settings.appearance')}
+        options={APPEARANCES.map((appearance) => ({
+          value: appearance,
+          label: t(`settings.appearances.${appearance}`),
+        }))}
+        selectedValue={settings.appearance}
+        onSelect={(appearance) => reportWrite(updateSettings({ appearance }))}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+import { BackHeader } from '@/components/BackHeader';
+import { Brand } from '@/components/Brand';
+import { Gradient } from '@/components/ui/Gradient';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { useContentLayout } from '@/components/ui/useContentLayout';
+import { isolateLeftToRight } from '@/lib/i18n/bidi';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { OrganizationRow } from '../components/OrganizationRow';
+
+const CREDITS = [
+  {
+    captionKey: 'about.listingCredit',
+    icon: 'database-outline',
+    sources: 'SUCCURRO (CC BY-NC 4.0)\nPolar Star Project (CC BY 4.0)',
+  },
+  {
+    captionKey: 'about.zipCredit',
+    icon: 'mailbox-outline',
+    sources: 'GeoNames (CC BY 4.0)',
+  },
+  {
+    captionKey: 'about.designCredit',
+    icon: 'format-font',
+    sources: 'Readex Pro (OFL 1.1)\nMaterial Design Icons (Apache 2.0)',
+  },
+] as const;
+
+function Mission(): ReactElement {
+  const { t } = useTranslation();
+  const { gutter } = useContentLayout();
+  const { appVersion } = useAdapters().appConfig;
+
+  return (
+    <Gradient style={[styles.mission, { paddingHorizontal: gutter }]}>
+      <Brand logoSize={72} />
+      <Text color="onFill" isCentered>
+        {t('about.mission')}
+      </Text>
+      <Text size="small" color="onFill" isCentered>
+        {t('about.appVersion', { version: appVersion })}
+      </Text>
+    </Gradient>
+  );
+}
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { publisher, partner } = useAdapters().appConfig;
+
+  return (
+    <Screen>
+      <BackHeader title={t('about.title')} />
+      <ScrollContent hero={<Mission />}>
+        <RowGroup title={t('about.whoWeAre')}>
+          <Row icon="hand-heart-outline" label={t('about.partnership')} />
+          {publisher && (
+            <OrganizationRow
+              caption={t('about.publisher')}
+              organization={publisher}
+            />
+          )}
+          {partner && (
+            <OrganizationRow
+              caption={t('about.partner')}
+              organization={partner}
+            />
+          )}
+          <Row icon="bank-off-outline" label={t('about.notGovernment')} />
+          <Row icon="scale-balance" label={t('about.notLegalAdvice')} />
+        </RowGroup>
+        <RowGroup title={t('settings.privacy')}>
+          <Row icon="account-off-outline" label={t('about.noTracking')} />
+          <Row icon="cellphone-lock" label={t('about.localData')} />
+          <Row icon="wifi" label={t('about.network')} />
+          <Row icon="volume-high" label={t('about.voice')} />
+          <Row
+            icon="bug-outline"
+            label={t('crashLog.title')}
+            hasChevron
+            onPress={() => router.navigate('/crash-log')}
+          />
+        </RowGroup>
+        <RowGroup title={t('about.credits')}>
+          <Row icon="alert-outline" label={t('about.dataQuality')} />
+          {CREDITS.map(({ captionKey, icon, sources }) => (
+            <Row
+              key={captionKey}
+              icon={icon}
+              caption={t(captionKey)}
+              label={isolateLeftToRight(sources, language)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mission: { gap: SPACING.sm, paddingBottom: SPACING.xl },
+});

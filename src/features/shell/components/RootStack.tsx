@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '@/components/ui/ThemeProvider';
+import { useSettingsStore } from '@/stores/hooks';
+
+/** The guards lead through onboarding, and keep a deep link from skipping it. */
+export function RootStack(): ReactElement {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const hasChosenLanguage = useSettingsStore(
+    (state) => state.settings.hasChosenLanguage,
+  );
+  const onboardingDone = useSettingsStore(
+    (state) => state.settings.onboardingDone,
+  );
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
+      <Stack.Protected guard={!onboardingDone && !hasChosenLanguage}>
+        <Stack.Screen name="language" />
+      </Stack.Protected>
+      <Stack.Protected guard={!onboardingDone && hasChosenLanguage}>
+        <Stack.Screen name="location-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={onboardingDone}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="search" />
+        <Stack.Screen name="emergency" />
+        <Stack.Screen name="resource/[id]" />
+        <Stack.Screen name="note/[id]" />
+        <Stack.Screen name="show-card" />
+        <Stack.Screen name="about" />
+        <Stack.Screen name="crash-log" />
+        <Stack.Screen name="[...unknownPath]" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

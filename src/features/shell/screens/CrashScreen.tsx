@@ -1,0 +1,139 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+
+import { useAdapters } from '@/adapters/AdaptersContext';
+import { EMERGENCY_NUMBER } from '@/components/links/links';
+import ar from '@/lib/i18n/locales/ar/app.json';
+import en from '@/lib/i18n/locales/en/app.json';
+import es from '@/lib/i18n/locales/es/app.json';
+import { LIGHT_COLORS } from '@/lib/theme/colors';
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
+import {
+  FONT_FAMILIES,
+  FONT_SIZES,
+  getLineHeight,
+} from '@/lib/theme/typography';
+import { useStores } from '@/stores/hooks';
+
+/** Returns one line per language, because the user's language may be unknown after a crash. */
+function joinTranslations(getText: (locale: typeof en) => string): string {
+  return [en, es, ar].map(getText).join('\n');
+}
+
+/**
+ * Replaces the root layout and its providers after a render error, so it uses
+ * no store state, theme or translation context, and no component that does.
+ */
+export function CrashScreen({
+  error,
+  retry,
+}: ErrorBoundaryProps): ReactElement {
+  const { appLifecycle, externalApps } = useAdapters();
+  const { crashLog } = useStores();
+
+  useEffect(() => {
+    crashLog.recordError('render_error', error);
+    appLifecycle.hideSplashScreen();
+  }, [appLifecycle, crashLog, error]);
+
+  function callEmergencyNumber(): void {
+    externalApps.openUrl(`tel:${EMERGENCY_NUMBER}`).catch(() => {
+      // The button already shows the number large.
+    });
+  }
+
+  return (
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar style="dark" />
+      <View aria-hidden style={styles.halo}>
+        <MaterialCommunityIcons
+          name="alert-circle-outline"
+          size={52}
+          color={LIGHT_COLORS.primary}
+        />
+      </View>
+      <Text role="heading" style={[styles.text, styles.title]}>
+        {joinTranslations((locale) => locale.crash.title)}
+      </Text>
+      <Pressable
+        role="button"
+        aria-label={joinTranslations((locale) => locale.emergency.call)}
+        onPress={callEmergencyNumber}
+        style={({ pressed }) => [
+          styles.button,
+          styles.emergencyButton,
+          pressed && styles.pressed,
+        ]}
+      >
+        <MaterialCommunityIcons
+          name="phone"
+          size={32}
+          color={LIGHT_COLORS.onFill}
+        />
+        <Text style={styles.emergencyNumber}>{EMERGENCY_NUMBER}</Text>
+      </Pressable>
+      <Pressable
+        role="button"
+        onPress={retry}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Text style={styles.text}>
+          {joinTranslations((locale) => locale.crash.retry)}
+        </Text>
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: LIGHT_COLORS.background },
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    width: '100%',
+    maxWidth: 440,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: 2 * SPACING.xxl,
+  },
+  halo: {
+    alignSelf: 'center',
+    padding: SPACING.xl,
+    borderRadius: BORDER_RADIUS.pill,
+    backgroundColor: LIGHT_COLORS.primaryContainer,
+  },
+  text: {
+    color: LIGHT_COLORS.primary,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: FONT_SIZES.body,
+    lineHeight: getLineHeight('body', 'ar'),
+    textAlign: 'center',
+  },
+  title: {
+    color: LIGHT_COLORS.text,
+    fontSize: FONT_SIZES.title,
+    lineHeight: getLineHeight('title', 'ar'),
+  },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderColor: LIGHT_COLORS.border,
+    borderRadius: BORDER_RADIUS.control,
+    backgroundColor: LIGHT_COLORS.surface,
+  },
+  emergencyButton: { borderWidth: 0, backgroundColor: LIGHT_COLORS.dangerFill },
+  emergencyNumber: {
+    color: LIGHT_COLORS.onFill,
+    fontFamily: FONT_FAMILIES.semibold,
+    fontSize: FONT_SIZES.display,
+  },
+  pressed: { opacity: 0.7 },
+});

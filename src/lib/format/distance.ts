@@ -1,0 +1,27 @@
+import { getTranslator } from '@/lib/i18n/i18n';
+import type { Language } from '@/lib/i18n/languages';
+import type { ListedResource } from '@/lib/query/types';
+
+export type DistanceStyle = 'short' | 'long';
+
+interface DistanceOptions {
+  style: DistanceStyle;
+  isOriginApproximate: boolean;
+  language: Language;
+}
+
+/** Returns "0.8 mi" or "0.8 miles away", or null for a resource with no distance. */
+export function formatDistance(
+  { resource, distanceMiles }: ListedResource,
+  { style, isOriginApproximate, language }: DistanceOptions,
+): string | null {
+  if (distanceMiles === null) {
+    return null;
+  }
+
+  const t = getTranslator(language);
+  const miles = distanceMiles.toFixed(1);
+  return isOriginApproximate || resource.isLocationApproximate
+    ? t(`distance.${style}Approximate`, { miles })
+    : t(`distance.${style}`, { miles });
+}

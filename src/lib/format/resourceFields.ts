@@ -1,0 +1,106 @@
+import type { Resource } from '@/lib/catalog/types';
+import { getStateName } from '@/lib/geo/states';
+import { isolateLeftToRight } from '@/lib/i18n/bidi';
+import { getTranslator } from '@/lib/i18n/i18n';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import type { Language } from '@/lib/i18n/languages';
+import { type LocalizedText, resolveText } from '@/lib/i18n/localizedText';
+import { isLocalResource } from '@/lib/query/resourceScope';
+
+import { formatAddress } from './address';
+import { formatList, joinParts } from './list';
+import { parsePhone, type Phone } from './phone';
+import { markEnglishFallback } from './resourceText';
+
+/** In display order. Each is also the key of its label under `resource`. */
+const FIELD_NAMES = [
+  'address',
+  'serviceArea',
+  'phone',
+  'website',
+  'hours',
+  'languages',
+  'cost',
+] as const;
+
+export type ResourceFieldName = (typeof FIELD_NAMES)[number];
+
+export interface ResourceField {
+  name: ResourceFieldName;
+  label: string;
+  value: string;
+}
+
+export function getResourcePhone(resource: Resource): Phone | null {
+  return resource.phone ? parsePhone(resource.phone) : null;
+}
+
+/** Returns "(312) 555-0199 ext. 212". */
+export function formatPhone(phone: Phone, language: Language): string {
+  const t = getTranslator(language);
+  const { displayText, extension } = phone;
+  return joinParts(
+    [
+      isolateLeftToRight(displayText, language),
+      extension && t('resource.extension', { extension }),
+    ],
+    ' ',
+  );
+}
+
+/** Returns the names of the states that `resource` serves, or an empty string. */
+export function formatServiceStates(resource: Resource): string {
+  return (resource.serviceStates ?? [])
+    .map((state) => getStateName(state) ?? state)
+    .join(', ');
+}
+
+function formatOptionalText(
+  text: LocalizedText | undefined,
+  language: Language,
+): string {
+  return text ? markEnglishFallback(resolveText(text, language), language) : '';
+}
+
+/** Returns the display text of each field. An unknown value is an empty string. */
+function formatFieldValues(
+  resource: Resource,
+  language: Language,
+): Record<ResourceFieldName, string> {
+  const t = getTranslator(language);
+  const phone = getResourcePhone(resource);
+  const languageNames = resource.languagesSpoken.map((code) =>
+    getLanguageName(code, language),
+  );
+
+  return {
+    address: isLocalResource(resource)
+      ? isolateLeftToRight(formatAddress(resource), language)
+      : '',
+    serviceArea: resource.nationwide
+      ? t('sections.nationwide')
+      : isolateLeftToRight(formatServiceStates(resource), language),
+    phone: phone ? formatPhone(phone, language) : '',
+    website: isolateLeftToRight(resource.website ?? '', language),
+    hours: formatOptionalText(resource.hours, language),
+    languages: formatList(languageNames, language),
+    cost:
+      resource.costType && !resource.costNote
+        ? t(`resource.costTypes.${resource.costType}`)
+        : formatOptionalText(resource.costNote, language),
+  };
+}
+
+/** Lists the known public facts of `resource`, for Resource detail, sharing and read aloud. */
+export function listResourceFields(
+  resource: Resource,
+  language: Language,
+): ResourceField[] {
+  const t = getTranslator(language);
+  const values = formatFieldValues(resource, language);
+  return FIELD_NAMES.filter((name) => values[name] !== '').map((name) => ({
+    name,
+    label: t(`resource.${name}`),
+    value: values[name],
+  }));
+}

@@ -1,0 +1,94 @@
+import type { Resource } from '@/lib/catalog/types';
+import { getStateName } from '@/lib/geo/states';
+import { getTranslator } from '@/lib/i18n/i18n';
+import type { Language } from '@/lib/i18n/languages';
+import { resolveText, type TaggedText } from '@/lib/i18n/localizedText';
+
+import { joinParts } from './list';
+import type { Phone } from './phone';
+import {
+  formatServiceStates,
+  getResourcePhone,
+  listResourceFields,
+  type ResourceField,
+} from './resourceFields';
+import { getDescription } from './resourceText';
+
+/** Ten-digit numbers and the short codes that names and descriptions mention. */
+const PHONE_IN_TEXT_PATTERN =
+  /\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b(?:211|911|988)\b/g;
+
+/** Turns "(312) 555" into "3 1 2, 5 5 5", which a voice reads digit by digit. */
+function separateDigits(text: string): string {
+  const digitGroups = text.match(/\d+/g) ?? [];
+  return digitGroups.map((group) => group.split('').join(' ')).join(', ');
+}
+
+export function formatSpokenAddress(resource: Resource): string {
+  const { street, city, state, zip } = resource;
+  return joinParts(
+    [street, city, state && getStateName(state), zip && separateDigits(zip)],
+    ', ',
+  );
+}
+
+export function formatSpokenPhone(phone: Phone, language: Language): string {
+  const t = getTranslator(language);
+  const { displayText, extension } = phone;
+  return joinParts(
+    [
+      separateDigits(displayText),
+      extension &&
+        t('speech.extension', { extension: separateDigits(extension) }),
+    ],
+    ', ',
+  );
+}
+
+function getSpokenValue(
+  field: ResourceField,
+  resource: Resource,
+  language: Language,
+): TaggedText {
+  const phone = getResourcePhone(resource);
+  if (field.name === 'address') {
+    return { text: formatSpokenAddress(resource), language: 'en' };
+  }
+  if (field.name === 'serviceArea' && !resource.nationwide) {
+    return { text: formatServiceStates(resource), language: 'en' };
+  }
+  if (field.name === 'phone' && phone) {
+    return { text: formatSpokenPhone(phone, language), language };
+  }
+  if (field.name === 'hours' && resource.hours) {
+    return resolveText(resource.hours, language);
+  }
+  if (field.name === 'cost' && resource.costNote) {
+    return resolveText(resource.costNote, language);
+  }
+  return { text: field.value, language };
+}
+
+/** Returns what read aloud says for `resource`, each part tagged with the voice that it needs. */
+export function createResourceUtterances(
+  resource: Resource,
+  language: Language,
+): TaggedText[] {
+  const description = getDescription(resource, language);
+  const introduction = [
+    resolveText(resource.name, language),
+    ...(description ? [description] : []),
+  ].map((utterance) => ({
+    ...utterance,
+    text: utterance.text.replace(PHONE_IN_TEXT_PATTERN, separateDigits),
+  }));
+
+  const fieldUtterances = listResourceFields(resource, language)
+    .filter((field) => field.name !== 'website')
+    .flatMap((field) => [
+      { text: field.label, language },
+      getSpokenValue(field, resource, language),
+    ]);
+
+  return [...introduction, ...fieldUtterances];
+}

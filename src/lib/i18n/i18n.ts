@@ -1,0 +1,45 @@
+// Hermes has no Intl.PluralRules, and i18next needs it for Arabic's six forms.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
+
+import type { Language } from './languages';
+import ar from './locales/ar/app.json';
+import en from './locales/en/app.json';
+import es from './locales/es/app.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const TRANSLATIONS: Record<Language, typeof en> = { en, es, ar };
+
+const i18nByLanguage = new Map<Language, I18n>();
+
+function createI18n(language: Language): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  // Spanish writes a language's name in lower case inside a sentence.
+  i18n.services.formatter?.add('lowercase', (value: string) =>
+    value.toLowerCase(),
+  );
+  return i18n;
+}
+
+/** Returns the instance fixed to `language`, so that one screen can mix languages. */
+export function getI18n(language: Language): I18n {
+  const i18n = i18nByLanguage.get(language) ?? createI18n(language);
+  i18nByLanguage.set(language, i18n);
+  return i18n;
+}
+
+export function getTranslator(language: Language): TFunction {
+  return getI18n(language).t;
+}
