@@ -2,8 +2,9 @@
 const MODULE_RULES = [
   {
     scope: /\.(ttf|otf)$/,
+    // On Android, every expo-router layout imports Material Symbols, with no option to omit it.
     allowed:
-      /\/(ReadexPro_(400Regular|500Medium|600SemiBold)|MaterialCommunityIcons)\.ttf$/,
+      /\/(ReadexPro_(400Regular|500Medium|600SemiBold)|MaterialCommunityIcons|MaterialSymbols_400Regular)\.ttf$/,
   },
   { scope: /\/glyphmaps\//, allowed: /\/MaterialCommunityIcons\.json$/ },
   {

@@ -15,7 +15,7 @@ const PREBUILD_INPUT_PATHS = [
 
 const SAMPLE_MAPS_API_KEY = 'AIza'.padEnd(39, '0');
 
-/** Runs in a copy of the project, because prebuild rewrites package.json. */
+/** Runs in a copy of the project, because prebuild writes into the project directory. */
 async function checkNativeProjects(mapsApiKey: string | null): Promise<void> {
   const projectDirectory = mkdtempSync(path.join(tmpdir(), 'candil-prebuild-'));
   try {

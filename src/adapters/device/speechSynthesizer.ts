@@ -1,18 +1,17 @@
 import * as Speech from 'expo-speech';
 
 import type { SpeechSynthesizer } from '@/adapters/speechSynthesizer';
+import { applyTimeout } from '@/lib/async/timeout';
 import type { TaggedText } from '@/lib/i18n/localizedText';
 
 const VOICE_QUERY_TIMEOUT_MS = 5000;
 
 /** Resolves with no voices if the query fails, or if the speech engine never starts. */
 function getVoices(): Promise<Speech.Voice[]> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve([]), VOICE_QUERY_TIMEOUT_MS);
-    Speech.getAvailableVoicesAsync()
-      .then(resolve, () => resolve([]))
-      .finally(() => clearTimeout(timer));
-  });
+  return applyTimeout(
+    Speech.getAvailableVoicesAsync(),
+    VOICE_QUERY_TIMEOUT_MS,
+  ).catch(() => []);
 }
 
 /** Splits at spaces where possible. Android drops text over its limit with no error event. */

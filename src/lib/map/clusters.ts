@@ -9,8 +9,8 @@ import { getZoomSpanDegrees, type Viewport } from './viewport';
 
 const MAX_CLUSTER_COUNT = 150;
 
-/** A share of the zoom's span, and at least one pin wide on a phone. */
-const CLUSTER_RADIUS = 1 / 6;
+/** A share of the zoom's span: one to two pins wide on a phone. */
+const CLUSTER_RADIUS = 1 / 7;
 const RADIUS_GROWTH_FACTOR = 1.25;
 const GRID_CELL_SIZE = CLUSTER_RADIUS / 3;
 
@@ -105,8 +105,8 @@ function mergeCell(cluster: Cluster, cell: Cluster): Cluster {
 
 /**
  * Returns at most MAX_CLUSTER_COUNT clusters that hold each local resource in
- * `viewport` once. A cluster lies on its largest cell, which supercluster grew
- * it from: unlike centroids, those are a radius apart and never in a lake.
+ * `viewport` once. A cluster is positioned on its largest cell, supercluster's
+ * seed point: seed points are at least a radius apart, while centroids overlap.
  */
 export function clusterResources(
   listedResources: readonly ListedResource[],
