@@ -65,10 +65,6 @@ export function useSpeech(): Speech {
           .speakUtterances(utterances)
           .catch(() => showSnackbar({ message: t('speech.failed') }));
       }
-
-      if (!signal.aborted) {
-        setActiveUtterances(null);
-      }
     },
   );
 
@@ -78,7 +74,12 @@ export function useSpeech(): Speech {
     }
 
     const abortController = new AbortController();
-    void speakUtterances(activeUtterances, abortController.signal);
+    const { signal } = abortController;
+    void speakUtterances(activeUtterances, signal).then(() => {
+      if (!signal.aborted) {
+        setActiveUtterances(null);
+      }
+    });
     return () => {
       abortController.abort();
       speechSynthesizer.stopSpeaking();

@@ -9,10 +9,12 @@ type SavedItems = Pick<SavedEntry, 'savedResource' | 'note'>;
 
 /** Resolves with false if any of `writes` failed. An undefined entry is no write. */
 async function combineWrites(
-  ...writes: [Promise<boolean>?, Promise<boolean>?]
+  ...writes: (Promise<boolean> | undefined)[]
 ): Promise<boolean> {
-  const results = await Promise.all(writes);
-  return !results.includes(false);
+  const results = await Promise.all(
+    writes.filter((write) => write !== undefined),
+  );
+  return results.every(Boolean);
 }
 
 /** Returns a function that deletes a saved item, a note or both, and offers Undo. */

@@ -1,0 +1,18 @@
+import { HOME_SCENES } from './homeScenes';
+import { NEARBY_SCENES } from './nearbyScenes';
+import { ONBOARDING_SCENES } from './onboardingScenes';
+import { RESOURCE_SCENES } from './resourceScenes';
+import { SAVED_SCENES } from './savedScenes';
+import type { Scene } from './scene';
+import { SEARCH_SCENES } from './searchScenes';
+import { SETTINGS_SCENES } from './settingsScenes';
+
+export const ALL_SCENES: Scene[] = [
+  ...ONBOARDING_SCENES,
+  ...HOME_SCENES,
+  ...NEARBY_SCENES,
+  ...RESOURCE_SCENES,
+  ...SEARCH_SCENES,
+  ...SAVED_SCENES,
+  ...SETTINGS_SCENES,
+];

@@ -1,0 +1,60 @@
+import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+
+export const HOME_SCENES: Scene[] = [
+  {
+    name: 'home',
+    options: { zip: CHICAGO_ZIP },
+    getExpectedText: (t) => t('home.nearbyCount', { count: 10 }),
+  },
+  {
+    name: 'home-offline-rural',
+    options: { zip: '69201', previewSettings: { isOffline: true } },
+    getExpectedText: (t) => t('home.remoteOnly'),
+  },
+  {
+    name: 'home-no-location-old-list',
+    options: { settings: { lastSyncSuccess: '2026-01-01T00:00:00.000Z' } },
+    getExpectedText: (t) => t('home.staleCatalog'),
+  },
+  {
+    name: 'home-loading',
+    options: { zip: CHICAGO_ZIP, previewSettings: { canLoadCatalog: false } },
+    getExpectedText: (t) => t('emergency.call'),
+  },
+  {
+    name: 'home-location-sheet',
+    options: { zip: CHICAGO_ZIP, inactiveLocations: [{ zip: '77002' }] },
+    interact: (page, t) => tapButton(page, t('location.change')),
+    getExpectedText: (t) => t('location.title'),
+  },
+  {
+    name: 'home-language-sheet',
+    options: { zip: CHICAGO_ZIP },
+    interact: (page, t) => tapButton(page, t('settings.language')),
+    getExpectedText: () => 'Español',
+  },
+  {
+    name: 'home-dialer-failed',
+    options: { zip: CHICAGO_ZIP, previewSettings: { canOpenLinks: false } },
+    interact: (page, t) => tapButton(page, t('emergency.call')),
+    getExpectedText: (t) => t('linkFailure.phone.title'),
+  },
+  {
+    name: 'emergency',
+    options: { zip: CHICAGO_ZIP, path: '/emergency' },
+    getExpectedText: (t) => t('sections.nationwide'),
+  },
+  {
+    name: 'unknown-link',
+    options: { path: '/no/such/page' },
+    getExpectedText: (t) => t('notFound.title'),
+  },
+  {
+    name: 'crash',
+    options: { path: '/nearby', previewSettings: { map: 'crash' } },
+    interact: (page, t) =>
+      page.getByRole('radio', { name: t('nearby.map') }).click(),
+    getExpectedText: (t) => t('crash.title'),
+    expectedConsoleError: /./,
+  },
+];

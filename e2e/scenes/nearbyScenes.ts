@@ -1,0 +1,86 @@
+import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+
+const LEGAL_IN_CHICAGO = { zip: CHICAGO_ZIP, path: '/nearby?categories=legal' };
+const LEGAL_IN_VALENTINE = { ...LEGAL_IN_CHICAGO, zip: '69201' };
+
+const openMap: NonNullable<Scene['interact']> = (page, t) =>
+  page.getByRole('radio', { name: t('nearby.map') }).click();
+
+export const NEARBY_SCENES: Scene[] = [
+  {
+    name: 'nearby-list',
+    options: LEGAL_IN_CHICAGO,
+    getExpectedText: () => 'National Immigrant Justice Center',
+  },
+  {
+    name: 'nearby-list-no-location',
+    options: { path: '/nearby' },
+    getExpectedText: (t) => t('nearby.jumpToRemote'),
+  },
+  {
+    name: 'nearby-list-remote-sections',
+    options: LEGAL_IN_CHICAGO,
+    interact: (page, t) => tapButton(page, t('nearby.jumpToRemote')),
+    getExpectedText: (t) => t('sections.statewide'),
+  },
+  {
+    name: 'nearby-loading',
+    options: {
+      ...LEGAL_IN_CHICAGO,
+      previewSettings: { canLoadCatalog: false },
+    },
+    getExpectedText: (t) => t('common.loading'),
+  },
+  {
+    name: 'nearby-empty-radius',
+    options: LEGAL_IN_VALENTINE,
+    getExpectedText: (t) => t('sections.closest'),
+  },
+  {
+    name: 'nearby-radius-sheet',
+    options: LEGAL_IN_CHICAGO,
+    interact: (page, t) => tapButton(page, t('radius.title')),
+    getExpectedText: (t) => t('radius.title'),
+  },
+  {
+    name: 'nearby-language-sheet',
+    options: LEGAL_IN_CHICAGO,
+    interact: (page, t) => tapButton(page, t('nearby.languageFilter')),
+    getExpectedText: (t) => t('nearby.anyLanguage'),
+  },
+  {
+    name: 'nearby-language-filter',
+    options: { zip: CHICAGO_ZIP, path: '/nearby?speaks=ar' },
+    getExpectedText: (t) => t('nearby.interpreterNotice'),
+  },
+  {
+    name: 'nearby-map',
+    options: { zip: CHICAGO_ZIP, path: '/nearby' },
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-country',
+    options: { path: '/nearby' },
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-empty',
+    options: LEGAL_IN_VALENTINE,
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-offline',
+    options: { ...LEGAL_IN_CHICAGO, previewSettings: { isOffline: true } },
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.mapOffline'),
+  },
+  {
+    name: 'nearby-map-unavailable',
+    options: { ...LEGAL_IN_CHICAGO, previewSettings: { map: 'unavailable' } },
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.mapUnavailable'),
+  },
+];

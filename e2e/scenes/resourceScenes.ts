@@ -1,0 +1,95 @@
+import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+
+const RESOURCE_ID = 'il-chicago-nijc';
+const AT_RESOURCE = { zip: CHICAGO_ZIP, path: `/resource/${RESOURCE_ID}` };
+const AT_SHOW_CARD = { path: `/show-card?id=${RESOURCE_ID}` };
+
+export const RESOURCE_SCENES: Scene[] = [
+  {
+    name: 'resource',
+    options: AT_RESOURCE,
+    getExpectedText: (t) => t('resource.directions'),
+  },
+  {
+    name: 'resource-saved-with-note',
+    options: {
+      ...AT_RESOURCE,
+      savedResources: [{ resourceId: RESOURCE_ID }],
+      notes: [
+        {
+          resourceId: RESOURCE_ID,
+          text: 'Tuesday at 10. Bring the court letter.',
+        },
+      ],
+    },
+    getExpectedText: (t) => t('saved.addLabel'),
+  },
+  {
+    name: 'resource-hotline',
+    options: { path: '/resource/us-domestic-violence' },
+    getExpectedText: (t) => t('resource.serviceArea'),
+  },
+  {
+    name: 'resource-missing-fields',
+    options: { path: '/resource/us-upwardly-global' },
+    getExpectedText: (t) => t('resource.serviceArea'),
+  },
+  {
+    name: 'resource-long-name',
+    options: {
+      zip: '33030',
+      path: '/resource/fl-homestead-chi-clinica-campesina',
+    },
+    getExpectedText: (t) => t('resource.directions'),
+  },
+  {
+    name: 'resource-no-longer-listed',
+    options: {
+      path: '/resource/closed-pantry',
+      savedResources: [
+        { resourceId: 'closed-pantry', resourceName: { en: 'Sample Pantry' } },
+      ],
+    },
+    getExpectedText: (t) => t('resource.unlisted'),
+  },
+  {
+    name: 'resource-share-sheet',
+    options: AT_RESOURCE,
+    interact: (page, t) => tapButton(page, t('share.title')),
+    getExpectedText: (t) => t('share.qrHint'),
+  },
+  {
+    name: 'resource-report-sheet',
+    options: AT_RESOURCE,
+    interact: (page, t) => tapButton(page, t('report.title')),
+    getExpectedText: (t) => t('report.privacy'),
+  },
+  {
+    name: 'resource-no-voice',
+    options: { ...AT_RESOURCE, previewSettings: { voice: 'missing' } },
+    interact: (page, t) => tapButton(page, t('speech.listen')),
+    getExpectedText: (t) => t('speech.noVoice', { language: '' }).slice(-20),
+  },
+  {
+    name: 'resource-directions-failed',
+    options: { ...AT_RESOURCE, previewSettings: { canOpenLinks: false } },
+    interact: (page, t) => tapButton(page, t('resource.directions')),
+    getExpectedText: (t) => t('linkFailure.directions.title'),
+  },
+  {
+    name: 'show-card',
+    options: { ...AT_SHOW_CARD, settings: { spokenLanguageCode: 'ar' } },
+    getExpectedText: () => 'I am trying to get to',
+  },
+  {
+    name: 'show-card-no-resource',
+    options: { path: '/show-card' },
+    getExpectedText: (t) => t('showCard.speak'),
+  },
+  {
+    name: 'show-card-language-sheet',
+    options: AT_SHOW_CARD,
+    interact: (page, t) => tapButton(page, t('showCard.spokenLanguage')),
+    getExpectedText: (t) => t('showCard.spokenLanguage'),
+  },
+];

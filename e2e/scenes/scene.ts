@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { getTranslator } from '@/lib/i18n/i18n';
+
+import { expect } from '../support/fixtures';
+import { openApp, type OpenAppOptions } from '../support/preview';
+
+/** One screen, sheet, dialog or state, and the way to reach it. */
+export interface Scene {
+  name: string;
+  options?: OpenAppOptions;
+  /** Acts as the user would, with the labels of the app's language. */
+  interact?: (page: Page, t: TFunction) => Promise<unknown>;
+  /** Returns text that shows once the scene is reached. */
+  getExpectedText: (t: TFunction) => string;
+  expectedConsoleError?: RegExp;
+}
+
+export const CHICAGO_ZIP = '60601';
+
+/** Taps the last match, which is the one in a sheet if a sheet is open. */
+export async function tapButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+export async function openScene(
+  page: Page,
+  scene: Scene,
+  variantOptions: OpenAppOptions,
+): Promise<void> {
+  const t = getTranslator(variantOptions.language ?? 'en');
+  await openApp(page, {
+    ...variantOptions,
+    ...scene.options,
+    previewSettings: {
+      ...variantOptions.previewSettings,
+      ...scene.options?.previewSettings,
+    },
+  });
+
+  await scene.interact?.(page, t);
+
+  await expect(
+    page.getByText(scene.getExpectedText(t)).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await page.mouse.move(0, 0);
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ effect, playState }) =>
+          playState === 'finished' ||
+          effect?.getTiming().iterations === Infinity,
+      ),
+  );
+}
