@@ -60,6 +60,16 @@ test.describe('wide window', () => {
     });
   });
 
+  test('serves feed version 6 after a switch', async ({ page }) => {
+    await openApp(page, { path: '/settings' });
+    const app = page.frameLocator('iframe');
+
+    await page.getByRole('radio', { name: 'Version 6' }).check();
+    await app.getByText('Update resource list now').click();
+
+    await expect(app.getByText('Version 6')).toBeVisible();
+  });
+
   test('takes the app offline with a switch', async ({ page }) => {
     await openApp(page);
     const app = page.frameLocator('iframe');
