@@ -1,16 +1,19 @@
-import { runSteps, type Steps } from '@/lib/async/steps';
+import type { Steps } from '@/lib/async/steps';
 import type { Resource } from '@/lib/catalog/types';
+import type { Origin } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
 import { foldText } from '@/lib/search/text/foldText';
 
 import { createListedResource } from './listedResource';
-import { mapInSteps, sortInSteps } from './sortInSteps';
-import type { ListedResource, QueryContext } from './types';
+import { ITEMS_PER_STEP, mapInSteps, sortInSteps } from './sortInSteps';
+import type { ListedResource } from './types';
 
-/** Returns the displayed name without case, accents or punctuation. */
-export function getNameKey(resource: Resource, language: Language): string {
-  return foldText(resolveText(resource.name, language).text);
+/** For so few ties, the setup of `sortInSteps` costs more than the sort. */
+const MAX_DIRECT_SORT_COUNT = 16;
+
+function compareKeys(first: string, second: string): number {
+  return first < second ? -1 : Number(first > second);
 }
 
 /**
@@ -34,26 +37,33 @@ export function* sortByDistance<Item extends ListedResource>(
 
   const distances = new Float64Array(Array.from(itemsByDistance.keys())).sort();
   const sortedItems: Item[] = [];
+  let nextYieldCount = ITEMS_PER_STEP;
   for (const distanceMiles of distances) {
-    const ties = itemsByDistance.get(distanceMiles) ?? [];
-    const sortedTies =
-      ties.length > 1 ? yield* sortInSteps(ties, getKey) : ties;
-    for (const item of sortedTies) {
+    let ties = itemsByDistance.get(distanceMiles) ?? [];
+    if (ties.length > MAX_DIRECT_SORT_COUNT) {
+      ties = yield* sortInSteps(ties, getKey);
+    } else if (ties.length > 1) {
+      ties.sort((first, second) => compareKeys(getKey(first), getKey(second)));
+    }
+    for (const item of ties) {
       sortedItems.push(item);
+    }
+    if (sortedItems.length >= nextYieldCount) {
+      nextYieldCount = sortedItems.length + ITEMS_PER_STEP;
+      yield;
     }
   }
   return sortedItems;
 }
 
-/** Lists `resources` by distance, then by displayed name. */
+/** Lists `resources` by distance from `origin`, then by displayed name. */
 export function listResourcesInOrder(
   resources: readonly Resource[],
-  { origin, language }: QueryContext,
-): ListedResource[] {
-  return runSteps(
-    sortByDistance(
-      resources.map((resource) => createListedResource(resource, origin)),
-      ({ resource }) => getNameKey(resource, language),
-    ),
+  language: Language,
+  origin: Origin | null = null,
+): Steps<ListedResource[]> {
+  return sortByDistance(
+    resources.map((resource) => createListedResource(resource, origin)),
+    ({ resource }) => foldText(resolveText(resource.name, language).text),
   );
 }

@@ -1,6 +1,6 @@
 import type { Steps } from '@/lib/async/steps';
 
-const ITEMS_PER_STEP = 1000;
+export const ITEMS_PER_STEP = 1000;
 
 interface KeyedItem<Item> {
   item: Item;
@@ -10,11 +10,11 @@ interface KeyedItem<Item> {
 /** Like `items.map(transform)`, but yields after each ITEMS_PER_STEP items. */
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
-  transform: (item: Item) => Result,
+  transform: (item: Item, index: number) => Result,
 ): Steps<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
-    if (results.push(transform(item)) % ITEMS_PER_STEP === 0) {
+    if (results.push(transform(item, results.length)) % ITEMS_PER_STEP === 0) {
       yield;
     }
   }

@@ -1,12 +1,16 @@
 import type { LocationMatch } from './locationMatch';
 import type { ParsedQuery } from './parseQuery';
 import { isSentence } from './queryWords';
-import { isInArea, type SearchEntry } from './searchIndex';
-import { filterByWords } from './textMatches';
+import { isInArea, mergeEntries, type SearchEntry } from './searchEntry';
+import type { SearchIndex } from './searchIndex';
+import { listCategoryIds } from './selectTopics';
+import { createServiceMask, masksOverlap } from './serviceMask';
 import {
-  createCombinedTopicPredicate,
-  listTopicCategoryIds,
-} from './topicMatches';
+  filterByNameWords,
+  findTextMatches,
+  hasTextMatch,
+} from './textMatches';
+import { filterByTopics } from './topicMatches';
 
 /** A keyword in the text of so few resources is part of a name, not an accident. */
 const MAX_RARE_MATCH_COUNT = 2;
@@ -27,77 +31,79 @@ function filterByLocation(
   });
 }
 
-/** Returns the entries that have every one of the query's other words that any entry has. */
-function findWordMatches(
-  entries: readonly SearchEntry[],
-  { otherWords, location }: ParsedQuery,
+/** A location in which nothing matches does not empty the results. */
+function narrowByLocation(
+  matches: readonly SearchEntry[],
+  location: LocationMatch | null,
 ): readonly SearchEntry[] {
-  const knownWords = otherWords.filter(
-    (word) => filterByWords(entries, [word], 'fullText').length > 0,
-  );
-  return knownWords.length > 0 || location !== null
-    ? filterByWords(entries, knownWords, 'fullText')
-    : [];
+  const narrowedMatches = location ? filterByLocation(matches, location) : [];
+  return narrowedMatches.length > 0 ? narrowedMatches : matches;
 }
 
-/** Narrows "catholic charities food" to that name, but not "food for the whole week". */
+/** Narrows "catholic charities food" to that name, but not "food for the whole month". */
 function narrowByName(
   matches: readonly SearchEntry[],
   { words, otherWords }: ParsedQuery,
 ): readonly SearchEntry[] {
-  const namedMatches = filterByWords(matches, otherWords, 'nameText');
+  if (
+    otherWords.length === 0 ||
+    (otherWords.length === 1 && isSentence(words))
+  ) {
+    return matches;
+  }
+
+  const namedMatches = filterByNameWords(matches, otherWords);
   const isName =
     otherWords.length > 1
       ? namedMatches.length > 0
-      : !isSentence(words) && namedMatches.some(isInArea);
+      : namedMatches.some(isInArea);
   return isName ? namedMatches : matches;
 }
 
-function findTopicMatches(
-  entries: readonly SearchEntry[],
-  query: ParsedQuery,
+/** "dental" in a clinic's name is a match; "work" in a law office's name is not. */
+function removeAccidentalMatches(
   textMatches: readonly SearchEntry[],
+  { topics }: ParsedQuery,
 ): readonly SearchEntry[] {
-  const servesTopics = createCombinedTopicPredicate(entries, query.topics);
-  const categoryIds = listTopicCategoryIds(query.topics);
-  // "dental" in a clinic's name is a match; "work" in a law office's name is not.
-  const relevantTextMatches = new Set(
-    textMatches.filter(
-      (entry) =>
-        !servesTopics(entry) &&
-        (textMatches.length <= MAX_RARE_MATCH_COUNT ||
-          entry.resource.categoryIds.some((id) => categoryIds.includes(id))),
-    ),
-  );
-  return narrowByName(
-    entries.filter(
-      (entry) => servesTopics(entry) || relevantTextMatches.has(entry),
-    ),
-    query,
-  );
+  if (textMatches.length <= MAX_RARE_MATCH_COUNT) {
+    return textMatches;
+  }
+  const categoryMask = createServiceMask(topics.flatMap(listCategoryIds), []);
+  return textMatches.filter((entry) => masksOverlap(entry, categoryMask));
+}
+
+function findMatchesWithoutTopic(
+  index: SearchIndex,
+  { otherWords, location }: ParsedQuery,
+): readonly SearchEntry[] {
+  const knownWords = otherWords.filter((word) => hasTextMatch(index, word));
+  return knownWords.length === 0 && location !== null
+    ? filterByLocation(index.entries, location)
+    : narrowByLocation(findTextMatches(index, knownWords), location);
 }
 
 /**
  * Returns the entries that answer the meaning of `query`, in index order.
- * `textMatches` are the entries whose text has every word of the query.
+ * `textMatches` are the entries whose text has every word that was typed.
  */
 export function findMatches(
-  entries: readonly SearchEntry[],
+  index: SearchIndex,
   query: ParsedQuery,
   textMatches: readonly SearchEntry[],
 ): readonly SearchEntry[] {
   const { location, topics } = query;
-  const candidates =
-    location === null ? entries : filterByLocation(entries, location);
   if (topics.length === 0) {
-    return findWordMatches(candidates, query);
+    return textMatches.length > 0 && location === null
+      ? textMatches
+      : findMatchesWithoutTopic(index, query);
   }
 
-  const matches = findTopicMatches(candidates, query, textMatches);
-  if (matches.length > 0) {
-    return matches;
-  }
-  return textMatches.length > 0 || location === null
+  const matches = mergeEntries(
+    index.entries,
+    filterByTopics(index.entries, topics),
+    removeAccidentalMatches(textMatches, query),
+  );
+  return matches.length === 0
     ? textMatches
-    : findTopicMatches(entries, query, textMatches);
+    : narrowByName(narrowByLocation(matches, location), query);
 }

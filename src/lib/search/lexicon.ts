@@ -20,13 +20,16 @@ export const VOCABULARIES: Record<Language, Vocabulary<TopicId>> = {
   ar,
 };
 
+/** Every role but `content` is a kind of filler word; see `Vocabulary`. */
+type WordRole = 'content' | 'filler' | 'negation' | 'request';
+
 export interface LexiconWord {
   /** The folded form. */
   text: string;
   stem: string;
   /** The form that the vocabulary has, to show in a corrected query. */
   spelling: string;
-  role: 'content' | 'filler' | 'negation';
+  role: WordRole;
   /** How many keywords have this word. Ranks corrections and completions. */
   keywordCount: number;
 }
@@ -40,12 +43,13 @@ export interface Keyword {
 
 /** The vocabularies of all languages, compiled for lookup. */
 export interface Lexicon {
+  words: LexiconWord[];
   wordsByText: Map<string, LexiconWord>;
   /** Keyed by the stem of the first of `requiredWords`. */
   keywordsByStem: Map<string, Keyword[]>;
 }
 
-interface LexiconDraft extends Lexicon {
+interface LexiconDraft extends Omit<Lexicon, 'words'> {
   /** Lets each distinct spelling be folded once. */
   wordsBySpelling: Map<string, LexiconWord[]>;
 }
@@ -86,7 +90,9 @@ function addKeyword(
   // Around a single content word the fillers carry the meaning: "want to die".
   const requiredWords =
     contentWordCount > 1 && contentWordCount < words.length
-      ? words.filter((word) => word.role !== 'filler')
+      ? words.filter(
+          (word) => word.role === 'content' || word.role === 'negation',
+        )
       : words;
   const stem = requiredWords[0]?.stem;
   if (stem !== undefined) {
@@ -120,11 +126,10 @@ export function* compileLexicon(categories: CategoriesById): Steps<Lexicon> {
     wordsBySpelling: new Map(),
   };
 
-  for (const { fillerWords, negationWords = [] } of Object.values(
-    VOCABULARIES,
-  )) {
-    addWords(draft, fillerWords, 'filler');
-    addWords(draft, negationWords, 'negation');
+  for (const vocabulary of Object.values(VOCABULARIES)) {
+    addWords(draft, vocabulary.fillerWords, 'filler');
+    addWords(draft, vocabulary.negationWords ?? [], 'negation');
+    addWords(draft, vocabulary.requestWords, 'request');
   }
 
   for (const language of LANGUAGES) {
@@ -143,5 +148,9 @@ export function* compileLexicon(categories: CategoriesById): Steps<Lexicon> {
   }
 
   const { wordsByText, keywordsByStem } = draft;
-  return { wordsByText, keywordsByStem };
+  return {
+    words: Array.from(wordsByText.values()),
+    wordsByText,
+    keywordsByStem,
+  };
 }

@@ -1,4 +1,3 @@
-import type { Steps } from '@/lib/async/steps';
 import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 
 import type { KeywordMatch } from './keywordMatches';
@@ -16,6 +15,8 @@ const LOCATIVE_WORDS = ['in', 'near', 'en', 'في', 'قرب', 'مدينه', 'و�
 
 /** Every key and city name is folded text. */
 export interface Gazetteer {
+  /** Every city, state and alias. */
+  names: readonly string[];
   resourceCountByCity: ReadonlyMap<string, number>;
   stateCodeByName: ReadonlyMap<string, string>;
   nameByAlias: ReadonlyMap<string, string>;
@@ -29,9 +30,9 @@ export interface LocationMatch {
   words: QueryWord[];
 }
 
-export function* buildGazetteer(
+export function buildGazetteer(
   resourceCountByCity: ReadonlyMap<string, number>,
-): Steps<Gazetteer> {
+): Gazetteer {
   const stateCodeByName = new Map(
     Array.from(STATE_NAME_BY_CODE, ([code, name]) => [foldText(name), code]),
   );
@@ -40,8 +41,10 @@ export function* buildGazetteer(
       .flatMap(({ cityAliases = {} }) => Object.entries(cityAliases))
       .map(([alias, name]) => [foldText(alias), foldText(name)]),
   );
-  yield;
-  return { resourceCountByCity, stateCodeByName, nameByAlias };
+  const names = [resourceCountByCity, stateCodeByName, nameByAlias].flatMap(
+    (map) => Array.from(map.keys()),
+  );
+  return { names, resourceCountByCity, stateCodeByName, nameByAlias };
 }
 
 function isMajorCity(gazetteer: Gazetteer, name: string): boolean {

@@ -2,7 +2,7 @@ import { findKeywordMatches, type KeywordMatch } from './keywordMatches';
 import { findLocationMatch, type LocationMatch } from './locationMatch';
 import type { QueryWord } from './queryWords';
 import type { SearchIndex } from './searchIndex';
-import { selectTopics } from './topicMatches';
+import { selectTopics } from './selectTopics';
 import type { Topic } from './vocabulary/types';
 
 export interface ParsedQuery {
@@ -30,7 +30,7 @@ export function parseQuery(
   return {
     words,
     keywordMatches,
-    topics: selectTopics(keywordMatches),
+    topics: selectTopics(keywordMatches, words),
     location,
     otherWords: words.filter(
       (word) =>
@@ -39,4 +39,12 @@ export function parseQuery(
         !locationWords.includes(word),
     ),
   };
+}
+
+export function hasNeed({ topics }: ParsedQuery): boolean {
+  return topics.some((topic) => !topic.isContext);
+}
+
+export function hasDanger({ topics }: ParsedQuery): boolean {
+  return topics.some((topic) => topic.isDanger);
 }

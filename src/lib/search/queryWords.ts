@@ -10,6 +10,8 @@ export interface QueryWord {
   /** The word's own stem, then the stems of its possible base forms. */
   stems: string[];
   isFiller: boolean;
+  /** True for a filler such as "need". */
+  isRequest: boolean;
   /** True if the user may still be typing this word. */
   isPrefix: boolean;
 }
@@ -30,6 +32,7 @@ export function createQueryWord(
     spelling,
     stems: forms.map(getStem),
     isFiller: lexiconWord !== undefined && lexiconWord.role !== 'content',
+    isRequest: lexiconWord?.role === 'request',
     isPrefix: false,
   };
 }

@@ -1,9 +1,10 @@
-import { type ParsedQuery, parseQuery } from './parseQuery';
+import { hasDanger, hasNeed, type ParsedQuery, parseQuery } from './parseQuery';
 import { isSentence, type QueryWord, splitQueryWords } from './queryWords';
-import { isInArea, type SearchIndex } from './searchIndex';
+import { isInArea } from './searchEntry';
+import type { SearchIndex } from './searchIndex';
 import { listCompletions, listCorrections } from './spellingCandidates';
 import { MINOR_TYPO_COST } from './text/typoCost';
-import { filterByWords } from './textMatches';
+import { hasTextMatch } from './textMatches';
 
 /** Bounds the work that a long sentence causes on each keystroke. */
 const MAX_CORRECTED_WORD_COUNT = 4;
@@ -12,7 +13,7 @@ const MIN_WORD_LENGTH = 3;
 /** A word this long is rarely one error away from an unrelated word. */
 const DISTINCTIVE_WORD_LENGTH = 6;
 
-export interface RepairedQuery {
+interface RepairedQuery {
   query: ParsedQuery;
   /** True if a typo was corrected. Completing the last word is not a correction. */
   isCorrected: boolean;
@@ -50,64 +51,71 @@ function replaceWord(
   return { query, role: query.otherWords.some(isNewWord) ? 'none' : 'filler' };
 }
 
-function hasNeed({ topics }: ParsedQuery): boolean {
-  return topics.some((topic) => !topic.isContext);
+function isNearbyName({ blocks }: SearchIndex, word: QueryWord): boolean {
+  const text = ` ${word.text} `;
+  return blocks.some(
+    ({ entries, fullText }) =>
+      fullText.includes(word.text) &&
+      entries.some((entry) => isInArea(entry) && entry.nameText.includes(text)),
+  );
 }
 
-export function hasDanger({ topics }: ParsedQuery): boolean {
-  return topics.some((topic) => topic.isDanger);
-}
-
+/** Returns the acceptable completions of an unfinished `word`, the likeliest first. */
 function completeWord(
   index: SearchIndex,
   query: ParsedQuery,
   word: QueryWord,
-): ParsedQuery | undefined {
-  const replacements = listCompletions(index.lexicon, word.text)
+): Replacement[] {
+  if (!word.isPrefix || word.text.length < 2 || isNearbyName(index, word)) {
+    return [];
+  }
+
+  const canAddTopic = !hasNeed(query) && word.text.length >= MIN_WORD_LENGTH;
+  const canAddDanger = word.text.length > MIN_WORD_LENGTH;
+  return listCompletions(index.lexicon, word.text)
     .map(({ spelling }) => replaceWord(index, query, word, spelling))
     .filter(
-      (replacement) =>
-        !hasDanger(replacement.query) || word.text.length > MIN_WORD_LENGTH,
-    );
-  const canAddTopic = !hasNeed(query) && word.text.length >= MIN_WORD_LENGTH;
-
-  return (
-    replacements.find(({ role }) => role === 'phrase') ??
-    replacements.find(({ role }) => role === 'keyword' && canAddTopic)
-  )?.query;
+      ({ role }) => role === 'phrase' || (role === 'keyword' && canAddTopic),
+    )
+    .filter((replacement) => canAddDanger || !hasDanger(replacement.query));
 }
 
 /**
- * The vocabulary is not a dictionary: an unknown word is often spelled right.
- * So a correction needs support from its neighbors or must be very likely.
+ * Returns the acceptable corrections of `word`, the likeliest first. The
+ * vocabulary is not a dictionary, and an unknown word is often spelled right:
+ * a correction needs the support of its neighbors, or must be very likely.
  */
 function correctWord(
   index: SearchIndex,
   query: ParsedQuery,
   word: QueryWord,
-): ParsedQuery | undefined {
+): Replacement[] {
+  if (
+    word.text.length < MIN_WORD_LENGTH ||
+    index.lexicon.wordsByText.has(word.text) ||
+    hasTextMatch(index, word)
+  ) {
+    return [];
+  }
+
   const isOnlyTerm = query.topics.length === 0 && query.otherWords.length === 1;
-  const replacements = listCorrections(index, word.text).flatMap(
-    ({ spelling, cost }) => {
-      const replacement = replaceWord(index, query, word, spelling);
-      const isLikely =
-        cost <= MINOR_TYPO_COST ||
-        (cost <= 1 && word.text.length >= DISTINCTIVE_WORD_LENGTH);
-      const isPlausible = isLikely || isOnlyTerm || !isSentence(query.words);
-      const isAcceptedByRole = {
-        phrase: true,
-        keyword:
-          !hasNeed(query) &&
-          (hasDanger(replacement.query) ? isLikely : isPlausible),
-        location: isPlausible,
-        filler: cost <= MINOR_TYPO_COST,
-        none: false,
-      };
-      return isAcceptedByRole[replacement.role] ? [replacement] : [];
-    },
-  );
-  return (replacements.find(({ role }) => role === 'phrase') ?? replacements[0])
-    ?.query;
+  const isDistinctive =
+    word.text.length >= DISTINCTIVE_WORD_LENGTH - (isOnlyTerm ? 1 : 0);
+  return listCorrections(index, word.text).flatMap(({ spelling, cost }) => {
+    const replacement = replaceWord(index, query, word, spelling);
+    const isLikely = cost <= (isDistinctive ? 1 : MINOR_TYPO_COST);
+    const isPlausible = isLikely || isOnlyTerm || !isSentence(query.words);
+    const isAcceptedByRole = {
+      phrase: true,
+      keyword:
+        !hasNeed(query) &&
+        (hasDanger(replacement.query) ? isLikely : isPlausible),
+      location: hasNeed(query) ? isLikely : isPlausible,
+      filler: cost <= MINOR_TYPO_COST,
+      none: false,
+    };
+    return isAcceptedByRole[replacement.role] ? [replacement] : [];
+  });
 }
 
 /** Completes an unfinished last word and corrects the words that match nothing. */
@@ -119,36 +127,18 @@ export function repairQuery(
   let isCorrected = false;
 
   for (const word of typedQuery.otherWords.slice(-MAX_CORRECTED_WORD_COUNT)) {
-    if (
-      !query.otherWords.includes(word) ||
-      word.text.length < 2 ||
-      /\d/.test(word.text)
-    ) {
+    if (!query.otherWords.includes(word) || /\d/.test(word.text)) {
       continue;
     }
 
-    const textMatches = filterByWords(index.entries, [word], 'fullText');
-    const isNearbyName =
-      filterByWords(
-        textMatches.filter(isInArea),
-        [{ ...word, isPrefix: false }],
-        'nameText',
-      ).length > 0;
-    const completedQuery =
-      word.isPrefix && !isNearbyName
-        ? completeWord(index, query, word)
-        : undefined;
-    const canCorrect =
-      completedQuery === undefined &&
-      textMatches.length === 0 &&
-      word.text.length >= MIN_WORD_LENGTH &&
-      !index.lexicon.wordsByText.has(word.text);
-    const correctedQuery = canCorrect
-      ? correctWord(index, query, word)
-      : undefined;
-
-    query = completedQuery ?? correctedQuery ?? query;
-    isCorrected ||= correctedQuery !== undefined;
+    const corrections = correctWord(index, query, word);
+    const replacements = [...completeWord(index, query, word), ...corrections];
+    const replacement =
+      replacements.find(({ role }) => role === 'phrase') ?? replacements[0];
+    if (replacement !== undefined) {
+      query = replacement.query;
+      isCorrected ||= corrections.includes(replacement);
+    }
   }
   return { query, isCorrected };
 }

@@ -1,8 +1,8 @@
 import type { ListedResource } from '@/lib/query/types';
 
-import type { EntrySection, SearchEntry } from './searchIndex';
+import { hasDanger, type ParsedQuery } from './parseQuery';
+import type { EntrySection, SearchEntry } from './searchEntry';
 import { listTopicResourceIds } from './topicMatches';
-import type { Topic } from './vocabulary/types';
 
 /** The results in screen order. No resource is in two sections. */
 export interface SearchSections {
@@ -20,7 +20,7 @@ export interface SearchSections {
 export function groupIntoSections(
   matches: readonly SearchEntry[],
   namedEntries: readonly SearchEntry[],
-  topics: readonly Topic[],
+  query: ParsedQuery,
 ): SearchSections {
   const entriesBySection: Record<EntrySection, SearchEntry[]> = {
     local: [],
@@ -31,19 +31,19 @@ export function groupIntoSections(
   };
   const namedEntrySet = new Set(namedEntries);
   for (const entry of matches) {
-    if (!namedEntrySet.has(entry)) {
+    if (namedEntries.length === 0 || !namedEntrySet.has(entry)) {
       entriesBySection[entry.section].push(entry);
     }
   }
 
   const { local, statewide, nationwide, farther } = entriesBySection;
-  const leadingEntries = Array.from(
-    new Set(listTopicResourceIds(topics)),
-  ).flatMap((id) => nationwide.filter(({ resource }) => resource.id === id));
+  const leadingEntries = listTopicResourceIds(query.topics).flatMap((id) =>
+    nationwide.filter(({ resource }) => resource.id === id),
+  );
   const otherEntries = nationwide.filter(
     (entry) => !leadingEntries.includes(entry),
   );
-  const isDanger = topics.some((topic) => topic.isDanger);
+  const isDanger = hasDanger(query);
 
   return {
     top: [...namedEntries, ...(isDanger ? leadingEntries : [])],

@@ -1,18 +1,52 @@
-import { FIELD_SEPARATOR } from './catalogText';
 import type { QueryWord } from './queryWords';
-import type { SearchEntry } from './searchIndex';
-import { createWordMatcher } from './text/wordMatcher';
+import type { SearchEntry } from './searchEntry';
+import type { SearchIndex } from './searchIndex';
+import { FIELD_SEPARATOR } from './searchRecords';
+import { createWordMatcher, type TextMatcher } from './text/wordMatcher';
 
-/** Returns the entries whose `field` has every one of `words`, in any order. */
-export function filterByWords(
+function createTextMatcher(words: readonly QueryWord[]): TextMatcher {
+  const [firstMatcher, ...otherMatchers] = words.map((word) =>
+    createWordMatcher(word.text, word.isPrefix),
+  );
+  return otherMatchers.reduce(
+    (first, second) => (text) => first(text) && second(text),
+    firstMatcher ?? (() => false),
+  );
+}
+
+/** Returns true if the name, city or description of any entry has `word`. */
+export function hasTextMatch(
+  { blocks }: SearchIndex,
+  word: QueryWord,
+): boolean {
+  const matchesText = createTextMatcher([word]);
+  return blocks.some((block) => matchesText(block.fullText));
+}
+
+/** Returns the entries whose name, city and description have all `words`; none if `words` is empty. */
+export function findTextMatches(
+  { blocks }: SearchIndex,
+  words: readonly QueryWord[],
+): SearchEntry[] {
+  const matchesText = createTextMatcher(words);
+  const matches: SearchEntry[] = [];
+  for (const block of blocks.filter(({ fullText }) => matchesText(fullText))) {
+    for (const entry of block.entries) {
+      if (matchesText(entry.fullText)) {
+        matches.push(entry);
+      }
+    }
+  }
+  return matches;
+}
+
+/** Returns the entries whose name has all `words` in any order; none if `words` is empty. */
+export function filterByNameWords(
   entries: readonly SearchEntry[],
   words: readonly QueryWord[],
-  field: 'nameText' | 'fullText',
-): readonly SearchEntry[] {
-  return words.reduce((remainingEntries, word) => {
-    const matchesText = createWordMatcher(word.text, word.isPrefix);
-    return remainingEntries.filter((entry) => matchesText(entry[field]));
-  }, entries);
+): SearchEntry[] {
+  const matchesText = createTextMatcher(words);
+  return entries.filter((entry) => matchesText(entry.nameText));
 }
 
 function joinWords(words: readonly QueryWord[]): string {
@@ -34,14 +68,11 @@ export function filterByExactName(
   entries: readonly SearchEntry[],
   words: readonly QueryWord[],
 ): SearchEntry[] {
-  const name = joinWords(words);
-  const onlyName = ` ${name} `;
-  const firstName = ` ${name}${FIELD_SEPARATOR}`;
-  const lastName = `${FIELD_SEPARATOR}${name} `;
+  const name = ` ${joinWords(words)} `;
   return entries.filter(
     ({ nameText }) =>
-      nameText === onlyName ||
-      nameText.startsWith(firstName) ||
-      nameText.endsWith(lastName),
+      nameText === name ||
+      (nameText.includes(FIELD_SEPARATOR) &&
+        nameText.split(FIELD_SEPARATOR).includes(name)),
   );
 }

@@ -1,4 +1,4 @@
-/** Every function here takes one word that `foldText` produced. */
+// Every function here takes one word that `foldText` produced.
 
 /** "al-", alone or after an attached conjunction or preposition. */
 const ARTICLE_PATTERN = /^(?:و?[بكف]?ال|و?لل)(?:ال)?(?=..)/;
@@ -9,10 +9,23 @@ const ARABIC_SUFFIX_PATTERN = /^(...+?)(?:ي?[يو]ن)?(?:ها|هم|كم|نا|ي
 /** The conjunction "wa-" and the prepositions "bi-", "li-" and "'a-". */
 const ARABIC_PREFIX_PATTERN = /^(?:و(?=..)|[بل](?=...)|ع(?=ال...))/;
 
-const LATIN_PLURAL_RULES: [RegExp, string][] = [
+type Rule = [pattern: RegExp, replacement: string];
+
+const LATIN_PLURAL_RULES: Rule[] = [
   [/(..)(?:ie|ye)s$/, '$1y'], // pantries, leyes
   [/xes$/, 'x'], // taxes
   [/(..[^s])s$/, '$1'], // jobs, but not gas or class
+];
+
+const LATIN_BASE_RULES: Rule[] = [
+  ...LATIN_PLURAL_RULES,
+  [/(...[dlnr])es$/, '$1'], // organizaciones
+  [/(.....)as?$/, '$1o'], // abogada
+];
+
+const ARABIC_BASE_RULES: Rule[] = [
+  [/(...)ات$/, '$1ه'], // A feminine plural
+  [/(...)(?:ات|[هكا])$/, '$1'], // A feminine ending, pronoun or accusative
 ];
 
 export function isArabicWord(word: string): boolean {
@@ -57,14 +70,12 @@ export function getStem(word: string): string {
  * are also ordinary first and last letters, so the caller must check each guess.
  */
 export function listBaseForms(word: string): string[] {
-  if (!isArabicWord(word)) {
-    const isFeminine = word.length > 5 && /as?$/.test(word);
-    return isFeminine ? [word, word.replace(/as?$/, 'o')] : [word];
-  }
-
-  const masculineForm = word.replace(/(...)(?:ات|[هكا])$/, '$1');
-  const forms = masculineForm === word ? [word] : [word, masculineForm];
-  return ARABIC_PREFIX_PATTERN.test(word)
-    ? forms.concat(listBaseForms(word.slice(1)))
-    : forms;
+  const rules = isArabicWord(word) ? ARABIC_BASE_RULES : LATIN_BASE_RULES;
+  const forms = rules
+    .filter(([pattern]) => pattern.test(word))
+    .map(([pattern, replacement]) => word.replace(pattern, replacement));
+  const unprefixedForms = ARABIC_PREFIX_PATTERN.test(word)
+    ? listBaseForms(word.slice(1))
+    : [];
+  return [word, ...forms, ...unprefixedForms];
 }

@@ -23,13 +23,36 @@ const PHONETIC_RULES: [RegExp, string][] = [
 /** The cost of a spelling that sounds right, or that swaps two adjacent letters. */
 export const MINOR_TYPO_COST = 0.5;
 
-/** A phonetic spelling can be this many edits from the word. */
+/** The cost of a wrong vowel, or of the key beside the right one. */
+const LIKELY_TYPO_COST = 0.75;
+
+/** A phonetic spelling of a long word can be this many edits from it. */
 const MAX_EDIT_DISTANCE = 3;
+
+const KEYBOARD_ROWS =
+  'qwertyuiop asdfghjkl zxcvbnm ضصثقفغعهخحج شسيبلاتنمكط ظطذدزروه';
+
+/** Holds at most the words of the vocabulary and the names of the cities. */
+const phoneticKeyCache = new Map<string, string>();
 
 function getPhoneticKey(word: string): string {
   return PHONETIC_RULES.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     word,
+  );
+}
+
+/** `first` and `second` must differ in exactly one letter. */
+function isLikelySubstitution(first: string, second: string): boolean {
+  const index = Array.from(first).findIndex(
+    (letter, letterIndex) => letter !== second[letterIndex],
+  );
+  const firstLetter = first.charAt(index);
+  const secondLetter = second.charAt(index);
+  return (
+    /[aeiou]{2}/.test(firstLetter + secondLetter) ||
+    KEYBOARD_ROWS.includes(firstLetter + secondLetter) ||
+    KEYBOARD_ROWS.includes(secondLetter + firstLetter)
   );
 }
 
@@ -51,21 +74,31 @@ export function createTypoCostFunction(
   const typedKey = getPhoneticKey(typedWord);
   const transpositions = listTranspositions(typedWord);
   const maxDistance = typedWord.length > 6 ? MAX_EDIT_DISTANCE : 2;
+  const lastLetter = typedWord[typedWord.length - 1];
 
   return (word) => {
-    if (Math.abs(word.length - typedWord.length) > 2) {
-      return Infinity;
-    }
-    const editDistance = distance(typedWord, word);
+    const lengthDifference = word.length - typedWord.length;
+    const isComparable =
+      lengthDifference >= -2 &&
+      lengthDifference <= 2 &&
+      (word[0] === typedWord[0] || word[word.length - 1] === lastLetter);
+    const editDistance = isComparable ? distance(typedWord, word) : Infinity;
     if (editDistance > maxDistance) {
       return Infinity;
     }
     if (transpositions.includes(word)) {
       return MINOR_TYPO_COST;
     }
+
+    const key = phoneticKeyCache.get(word) ?? getPhoneticKey(word);
+    phoneticKeyCache.set(word, key);
+    const isLikelyTypo =
+      editDistance === 1 &&
+      lengthDifference === 0 &&
+      isLikelySubstitution(typedWord, word);
     return Math.min(
-      editDistance,
-      distance(typedKey, getPhoneticKey(word)) + MINOR_TYPO_COST,
+      isLikelyTypo ? LIKELY_TYPO_COST : editDistance,
+      distance(typedKey, key) + MINOR_TYPO_COST,
     );
   };
 }

@@ -337,24 +337,25 @@ export const TOPICS = {
   medical_emergency: { serviceTypeIds: ['crisis_hotline'], isDanger: true },
   general_danger: { serviceTypeIds: ['crisis_hotline'], isDanger: true },
 
-  // Context
-  context_child: { categoryIds: ['youth'], isContext: true },
-  context_family: { serviceTypeIds: ['family_support'], isContext: true },
-  context_woman: {
-    serviceTypeIds: ['family_support', 'community_center'],
+  // Context, in order of precedence.
+  context_job_loss: {
+    serviceTypeIds: ['job_search'],
+    resourceIds: ['us-careeronestop'],
     isContext: true,
   },
-  context_origin: {
-    serviceTypeIds: ['cultural_association', 'community_center'],
+  context_work: { categoryIds: ['jobs'], isContext: true },
+  context_no_english: {
+    serviceTypeIds: ['english_classes'],
+    resourceIds: ['us-usa-learns', 'us-literacy-directory'],
     isContext: true,
   },
-  context_immigrant: { categoryIds: ['immigration'], isContext: true },
+  context_school: { categoryIds: ['education'], isContext: true },
+  context_home: { serviceTypeIds: ['housing_assistance'], isContext: true },
   context_refugee: {
     serviceTypeIds: ['refugee_resettlement'],
     resourceIds: ['us-refugee-coordinators'],
     isContext: true,
   },
-  context_home: { serviceTypeIds: ['housing_assistance'], isContext: true },
   context_money: {
     serviceTypeIds: [
       'public_benefits',
@@ -363,9 +364,26 @@ export const TOPICS = {
     ],
     isContext: true,
   },
-  context_work: { categoryIds: ['jobs'], isContext: true },
-  context_school: { categoryIds: ['education'], isContext: true },
   context_urgent: { categoryIds: ['emergency'], isContext: true },
+  context_child: { categoryIds: ['youth'], isContext: true },
+  context_immigrant: { categoryIds: ['immigration'], isContext: true },
+  context_origin: {
+    serviceTypeIds: ['cultural_association', 'community_center'],
+    isContext: true,
+  },
+  context_woman: {
+    serviceTypeIds: ['family_support', 'community_center'],
+    isContext: true,
+  },
+  context_family: { serviceTypeIds: ['family_support'], isContext: true },
+  context_organization: {
+    serviceTypeIds: [
+      'community_center',
+      'cultural_association',
+      'family_support',
+    ],
+    isContext: true,
+  },
   context_help: {
     serviceTypeIds: ['emergency_assistance', 'crisis_hotline'],
     resourceIds: ['us-211'],

@@ -13,7 +13,7 @@ export interface Topic {
   isDanger?: boolean;
   /**
    * Words that usually describe who asks or the setting ("my son", "at work").
-   * The topic applies only if the query names no other topic.
+   * The topic applies only if the query names no need. Of several, the first in TOPICS applies.
    */
   isContext?: boolean;
 }
@@ -24,6 +24,8 @@ export interface Vocabulary<TopicId extends string> {
   fillerWords: string[];
   /** Filler words that a query cannot omit from a keyword. */
   negationWords?: string[];
+  /** Filler words that introduce the main need of a sentence. */
+  requestWords: string[];
   keywords: Partial<Record<TopicId, string[]>>;
   /** Maps another spelling of a city or state to the one in the catalog. */
   cityAliases?: Record<string, string>;

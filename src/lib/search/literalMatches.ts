@@ -1,0 +1,63 @@
+import type { ParsedQuery } from './parseQuery';
+import { isInArea, type SearchEntry } from './searchEntry';
+import type { SearchIndex } from './searchIndex';
+import {
+  filterByExactName,
+  filterByNamePhrase,
+  findTextMatches,
+} from './textMatches';
+
+/** A phrase in more names than this describes a kind of resource, not one organization. */
+const MAX_PARTIAL_NAME_COUNT = 2;
+
+/** The entries that match the words of a query, whatever those words mean. */
+interface LiteralMatches {
+  /** The name, city and description have every word but the fillers. */
+  textMatches: readonly SearchEntry[];
+  /** Too close to the query to be accidents, so they are results in any category. */
+  strongMatches: readonly SearchEntry[];
+  /** The query is their name, or a part that few other names have. */
+  namedEntries: readonly SearchEntry[];
+}
+
+function findNamedEntries(
+  phraseMatches: readonly SearchEntry[],
+  { words, otherWords, location }: ParsedQuery,
+): readonly SearchEntry[] {
+  const exactMatches = filterByExactName(phraseMatches, words);
+  const isSpecific =
+    words.length > 2 ||
+    (words.length === 2 && (otherWords.length > 0 || location !== null));
+  if (exactMatches.length > 0 || !isSpecific) {
+    return exactMatches;
+  }
+  return phraseMatches.length <= MAX_PARTIAL_NAME_COUNT ? phraseMatches : [];
+}
+
+export function findLiteralMatches(
+  index: SearchIndex,
+  query: ParsedQuery,
+): LiteralMatches {
+  const { words, keywordMatches, topics } = query;
+  const contentWords = words.filter((word) => !word.isFiller);
+  const textWords = contentWords.length > 0 ? contentWords : words;
+
+  if (keywordMatches.some((match) => match.words.length === words.length)) {
+    const textMatches = findTextMatches(
+      index,
+      textWords.map((word) => ({ ...word, isPrefix: false })),
+    );
+    // Some clinic in another state is named just "Dental Clinic".
+    const namedEntries = filterByExactName(textMatches.filter(isInArea), words);
+    return { textMatches, strongMatches: [], namedEntries };
+  }
+
+  const textMatches = findTextMatches(index, textWords);
+  const phraseMatches =
+    words.length > 1 ? filterByNamePhrase(textMatches, words) : textMatches;
+  return {
+    textMatches,
+    strongMatches: topics.length === 0 ? textMatches : phraseMatches,
+    namedEntries: findNamedEntries(phraseMatches, query),
+  };
+}

@@ -1,0 +1,71 @@
+import type { Steps } from '@/lib/async/steps';
+import type { Resource } from '@/lib/catalog/types';
+import type { Language } from '@/lib/i18n/languages';
+import type { LocalizedText } from '@/lib/i18n/localizedText';
+import { mapInSteps } from '@/lib/query/sortInSteps';
+
+import { buildGazetteer, type Gazetteer } from './locationMatch';
+import { getResourceMask, type ServiceMask } from './serviceMask';
+import { foldText } from './text/foldText';
+
+/** Stands between fields, so that no phrase matches across two of them. */
+export const FIELD_SEPARATOR = '|';
+
+/** What search reads of a resource. Each field of the text is folded and has a space on both sides. */
+export interface SearchRecord extends ServiceMask {
+  resource: Resource;
+  /** The displayed name, then the English one if they differ. */
+  nameText: string;
+  /** The names, the city and the descriptions. */
+  fullText: string;
+}
+
+function foldTranslations(text: LocalizedText, language: Language): string {
+  const englishField = ' ' + foldText(text.en) + ' ';
+  const translation = text[language];
+  return translation === undefined || translation === text.en
+    ? englishField
+    : ` ${foldText(translation)} ${FIELD_SEPARATOR}${englishField}`;
+}
+
+/** Folds the text of `resources` in `language` and English, and collects their cities. */
+export function* buildSearchRecords(
+  resources: readonly Resource[],
+  language: Language,
+): Steps<{ records: SearchRecord[]; gazetteer: Gazetteer }> {
+  const cities = new Map<
+    string,
+    { name: string; field: string; resourceCount: number }
+  >();
+
+  function addCity(spelling: string): string {
+    let city = cities.get(spelling);
+    if (city === undefined) {
+      const name = foldText(spelling);
+      city = { name, field: `${FIELD_SEPARATOR} ${name} `, resourceCount: 0 };
+      cities.set(spelling, city);
+    }
+    city.resourceCount += 1;
+    return city.field;
+  }
+
+  const records = yield* mapInSteps(resources, (resource) => {
+    const { name, city, description } = resource;
+    const { lowBits, highBits } = getResourceMask(resource);
+    const nameText = foldTranslations(name, language);
+    let fullText = city === undefined ? nameText : nameText + addCity(city);
+    if (description !== undefined) {
+      fullText += FIELD_SEPARATOR + foldTranslations(description, language);
+    }
+    return { resource, nameText, fullText, lowBits, highBits };
+  });
+
+  const resourceCountByCity = new Map<string, number>();
+  cities.forEach(({ name, resourceCount }) => {
+    resourceCountByCity.set(
+      name,
+      (resourceCountByCity.get(name) ?? 0) + resourceCount,
+    );
+  });
+  return { records, gazetteer: buildGazetteer(resourceCountByCity) };
+}

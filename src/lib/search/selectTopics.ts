@@ -1,0 +1,124 @@
+import type { CategoryId } from '@/lib/catalog/categories';
+import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
+
+import type { KeywordMatch } from './keywordMatches';
+import type { QueryWord } from './queryWords';
+import { TOPIC_IDS, TOPICS } from './vocabulary/topics';
+import type { Topic } from './vocabulary/types';
+
+const CONJUNCTIONS = ['and', 'or', 'y', 'e', 'o', 'ni', 'و', 'او', 'ولا'];
+
+/** What "need" or "busco" adds to the keyword that follows it, in words. */
+const REQUEST_WEIGHT = 2.5;
+
+function getTopic({ topicId }: KeywordMatch): Topic {
+  return TOPICS[topicId];
+}
+
+export function listCategoryIds({
+  categoryIds = [],
+  serviceTypeIds = [],
+}: Topic): CategoryId[] {
+  return [
+    ...categoryIds,
+    ...serviceTypeIds.map((id) => CATEGORY_ID_BY_SERVICE_TYPE[id]),
+  ];
+}
+
+function getCategoryId(match: KeywordMatch): CategoryId | undefined {
+  return listCategoryIds(getTopic(match))[0];
+}
+
+/** Returns the words before `match`, the nearest first. */
+function listPrecedingWords(
+  match: KeywordMatch,
+  words: readonly QueryWord[],
+): QueryWord[] {
+  return words
+    .slice(
+      0,
+      words.findIndex((word) => match.words.includes(word)),
+    )
+    .reverse();
+}
+
+function getWeight(match: KeywordMatch, words: readonly QueryWord[]): number {
+  const previousWord = listPrecedingWords(match, words).find(
+    (word) => word.isRequest || !word.isFiller,
+  );
+  const isRequested = [previousWord, ...match.words].some(
+    (word) => word?.isRequest,
+  );
+  const contentWordCount = match.words.filter((word) => !word.isFiller).length;
+  return contentWordCount + (isRequested ? REQUEST_WEIGHT : 0);
+}
+
+/** Returns true if a conjunction alone joins two of `matches`, as in "food and English classes". */
+function isList(
+  matches: readonly KeywordMatch[],
+  words: readonly QueryWord[],
+): boolean {
+  return matches.some((match) => {
+    const precedingWords = listPrecedingWords(match, words);
+    const hasConjunction =
+      CONJUNCTIONS.includes(precedingWords[0]?.text ?? '') ||
+      match.words[0]?.text.startsWith('و');
+    const previousWord = precedingWords.find(
+      (word) => !CONJUNCTIONS.includes(word.text),
+    );
+    return (
+      hasConjunction &&
+      matches.some(
+        (other) =>
+          getCategoryId(other) !== getCategoryId(match) &&
+          other.words.some((word) => word === previousWord),
+      )
+    );
+  });
+}
+
+/** Keeps the category with the most weight, so that "my stomach hurts after eating" is not about food. */
+function selectMainNeeds(
+  matches: readonly KeywordMatch[],
+  words: readonly QueryWord[],
+): readonly KeywordMatch[] {
+  if (isList(matches, words)) {
+    return matches;
+  }
+
+  // A keyword that several topics or languages list counts once.
+  const countedMatches = matches.filter(
+    (match) =>
+      match ===
+      matches.find(
+        (other) =>
+          other.words[0] === match.words[0] &&
+          getCategoryId(other) === getCategoryId(match),
+      ),
+  );
+  const categoryWeights = matches.map((match) =>
+    countedMatches
+      .filter((other) => getCategoryId(other) === getCategoryId(match))
+      .reduce((sum, other) => sum + getWeight(other, words), 0),
+  );
+  const maxWeight = Math.max(...categoryWeights);
+  return matches.filter((_, index) => categoryWeights[index] === maxWeight);
+}
+
+/** Returns the topics of danger; if there are none, the main needs; if there are none, one context topic. */
+export function selectTopics(
+  matches: readonly KeywordMatch[],
+  words: readonly QueryWord[],
+): Topic[] {
+  const dangers = matches.filter((match) => getTopic(match).isDanger);
+  const needs = matches.filter((match) => !getTopic(match).isContext);
+  if (needs.length > 0) {
+    const selectedMatches =
+      dangers.length > 0 ? dangers : selectMainNeeds(needs, words);
+    return Array.from(new Set(selectedMatches.map(getTopic)));
+  }
+
+  const contextTopicIds = new Set(matches.map((match) => match.topicId));
+  const topicId = TOPIC_IDS.find((id) => contextTopicIds.has(id));
+  return topicId === undefined ? [] : [TOPICS[topicId]];
+}
