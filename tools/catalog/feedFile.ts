@@ -12,7 +12,7 @@ function serializeList(records: object[]): string {
 }
 
 /** Returns compact JSON with one record a line, so that a diff shows which records changed. */
-export function serializeFeed({
+function serializeFeed({
   version,
   publishedAt,
   categories,

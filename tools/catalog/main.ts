@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { createBuildCommand } from './build/buildCommand';
 import { createImportCommand } from './import/importCommand';
+import { createSearchCommand } from './search/searchCommand';
 
 void new Command('npm run catalog --')
   .description(
@@ -9,4 +10,5 @@ void new Command('npm run catalog --')
   )
   .addCommand(createBuildCommand())
   .addCommand(createImportCommand())
+  .addCommand(createSearchCommand())
   .parseAsync();

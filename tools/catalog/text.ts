@@ -11,7 +11,7 @@ export function createLookupKey(text: string): string {
 }
 
 /** Maps the spellings of a closed set of values to those values. */
-export interface Vocabulary<Value> {
+interface Vocabulary<Value> {
   findValue(text: string): Value | undefined;
   findClosestValue(text: string): Value | undefined;
 }

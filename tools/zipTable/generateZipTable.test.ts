@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 
 import { getDistanceMiles } from '@/lib/geo/distance';
 import { bundledZipLookup } from '@/lib/geo/zipTable';

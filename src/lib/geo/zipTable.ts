@@ -106,5 +106,10 @@ function findNearest(coordinates: Coordinates): ZipRecord | null {
   return nearestRecord;
 }
 
+/** Decodes the whole table, which is too slow for the app. */
+export function listZipRecords(): ZipRecord[] {
+  return getIndex().areas.flatMap(getRecords);
+}
+
 /** Looks ZIP codes up in the bundled table, which loads on first use. */
 export const bundledZipLookup: ZipLookup = { findByZip, findNearest };

@@ -1,6 +1,9 @@
 import { Command, InvalidArgumentError } from 'commander';
 
-import { parseDateOption } from '../dateOption';
+import { timestampSchema } from '@/lib/catalog/fieldSchemas';
+
+import { CellError } from '../cells/cellError';
+import { parseDate } from '../cells/date';
 import { runCommand } from '../runCommand';
 import {
   type BuildOptions,
@@ -13,6 +16,20 @@ function parseVersionOption(text: string): number {
     throw new InvalidArgumentError('Write a whole number, such as 7.');
   }
   return Number(text);
+}
+
+/** Returns an ISO 8601 timestamp as given, and any other date at midnight UTC. */
+function parseDateOption(text: string): string {
+  if (text.includes('T') && timestampSchema.safeParse(text).success) {
+    return text;
+  }
+  try {
+    return parseDate(text, 'monthFirst');
+  } catch (error) {
+    throw error instanceof CellError
+      ? new InvalidArgumentError(error.message)
+      : error;
+  }
 }
 
 export function createBuildCommand(): Command {

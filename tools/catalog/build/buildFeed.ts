@@ -3,10 +3,10 @@ import type { Feed, Resource } from '@/lib/catalog/types';
 import { foldText } from '@/lib/search/text/foldText';
 
 import { InputError } from '../problems';
-import { type ParsedTable, readRows } from '../rows/readRows';
 import { fillMissingDates } from './changes';
 import { type Duplicate, removeDuplicates } from './duplicates';
 import { findExposedAddresses } from './exposedAddresses';
+import { type ParsedTable, readRows } from '../rows/readRows';
 
 interface FeedSettings {
   version: number;

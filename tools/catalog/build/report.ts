@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import type { Feed, Resource } from '@/lib/catalog/types';
+import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
 
 import { formatPosition } from '../problems';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../text';
 import type { BuildResult } from './buildFeed';
 import type { Changes } from './changes';
+import { getZipCoverage } from './zipCoverage';
 
 const MAX_LISTED_ITEM_COUNT = 20;
 
@@ -28,11 +30,9 @@ function describeResource({ id, name }: Resource): string {
 }
 
 export function describeInput({ tables, duplicates }: BuildResult): string[] {
-  const tableLines = tables.flatMap(({ file, rows, ignoredHeadings }) => [
+  const tableLines = tables.flatMap(({ file, rows, notices }) => [
     `Read ${formatCount(rows.length, 'row')} from ${file}`,
-    ...ignoredHeadings.map(
-      (heading) => `  The column "${heading}" is not published.`,
-    ),
+    ...notices.map((notice) => `  ${notice}`),
   ]);
   const duplicateItems = duplicates.map(
     ({ skippedRow, keptRow }) =>
@@ -74,8 +74,10 @@ export function describeOutput(
 ): string[] {
   const size = formatSize(Buffer.byteLength(feedText));
   const gzippedSize = formatSize(gzipSync(feedText).length);
+  const coveragePercent = formatNumber(getZipCoverage(resources) * 100);
   return [
     '',
+    `ZIP codes with a resource within ${DEFAULT_RADIUS_MILES} miles: ${coveragePercent}%`,
     'Resources by category',
     ...categories.map(({ id, label }) =>
       formatCountLine(

@@ -61,7 +61,7 @@ function getNameWords({ name }: Resource): string[] {
 }
 
 function getWebsiteHost({ website }: Resource): string | undefined {
-  return website && new URL(website).hostname.replace(/^www\./, '');
+  return website?.split('/')[2]?.replace(/^www\./, '');
 }
 
 function hasSameContact(left: Resource, right: Resource): boolean {

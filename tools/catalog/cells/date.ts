@@ -3,7 +3,7 @@ import { addDays, isValid, lightFormat, parse } from 'date-fns';
 import { CellError } from './cellError';
 
 /** Whether 3/4/2026 means March 4 or April 3. */
-export type DateOrder = 'monthFirst' | 'dayFirst' | 'unknown';
+type DateOrder = 'monthFirst' | 'dayFirst' | 'unknown';
 
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
@@ -61,13 +61,22 @@ export function inferDateOrder(
   return hasForeignLocale || hasDottedDate ? 'unknown' : 'monthFirst';
 }
 
-function selectFormats(text: string, columnOrder: DateOrder): string[] {
+/** Returns true if `text` is a different date in each order. */
+export function isAmbiguousDate(text: string): boolean {
   const [, first, second] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
-  if (first === undefined) {
+  return (
+    first !== undefined &&
+    Number(first) !== Number(second) &&
+    getProvenOrder(text) === 'unknown'
+  );
+}
+
+function selectFormats(text: string, columnOrder: DateOrder): string[] {
+  if (!NUMERIC_DATE_PATTERN.test(text)) {
     return UNAMBIGUOUS_FORMATS;
   }
   const order = columnOrder === 'unknown' ? getProvenOrder(text) : columnOrder;
-  if (order === 'unknown' && Number(first) !== Number(second)) {
+  if (order === 'unknown' && isAmbiguousDate(text)) {
     throw new CellError(
       `In "${text}" either number could be the month. Write year-month-day, such as 2026-10-18.`,
     );

@@ -46,7 +46,7 @@ export function parseServiceArea(text: string): 'nationwide' | string[] {
   });
 }
 
-export function parseZip(text: string): ZipRecord {
+export function parseZipCell(text: string): ZipRecord {
   const zip = ZIP_PATTERN.exec(convertDigitsToAscii(text))?.[1]?.padStart(
     5,
     '0',
@@ -68,7 +68,7 @@ export function parseZip(text: string): ZipRecord {
 /** Parses decimal degrees, with a decimal point or comma and a sign or compass letter. */
 export function parseCoordinate(text: string): number {
   const [, sign = '', digits = '', direction = ''] =
-    COORDINATE_PATTERN.exec(text) ?? [];
+    COORDINATE_PATTERN.exec(convertDigitsToAscii(text)) ?? [];
   const degrees = Number.parseFloat(digits.replace(',', '.'));
   if (Number.isNaN(degrees) || degrees > 180) {
     throw new CellError(

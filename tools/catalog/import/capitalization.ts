@@ -10,8 +10,12 @@ const ACRONYM_PATTERN =
 
 const VOWELLESS_ABBREVIATIONS = new Set(
   `bldg blvd br brch cnty cntr ct ctr ctrs dr fl flr ft hlth hts jct jr lk ln ltd mc mr mrs mt mtn pk pl
-  plz pt rd rm rt sgt sq sr st svc svcs trl twp wm`.split(/\s+/),
+  plz pt rd rm rt sgt sq sr st svc svcs svs trl twp twsp wm`.split(/\s+/),
 );
+
+/** Two or more long words in capitals. One alone may be an acronym. */
+const CAPITALIZED_PHRASE_PATTERN =
+  /\b[A-Z]{5,} (?:[A-Z&,'-]+ )*[A-Z][A-Z']{3,}\b/g;
 
 function isAcronym(word: string): boolean {
   return (
@@ -21,14 +25,12 @@ function isAcronym(word: string): boolean {
   );
 }
 
-/** Returns `text` in title case if it is all in capitals, and unchanged otherwise. */
-export function fixCapitalization(text: string): string {
-  if (text !== text.toUpperCase()) {
-    return text;
-  }
+function convertToTitleCase(text: string): string {
   return (
     titleCase(text.toLowerCase().replaceAll('`', "'"), {
       smallWords: SMALL_WORDS,
+      // A period follows an initial or an abbreviation; it does not start a new title.
+      titleTerminators: new Set([':']),
     })
       // titleCase skips words that punctuation joins, as in "ST.JOHN" and "A&B".
       .replace(
@@ -43,4 +45,11 @@ export function fixCapitalization(text: string): string {
         letter.toUpperCase(),
       )
   );
+}
+
+/** Converts text or phrases that are all in capitals to title case, and keeps the rest as written. */
+export function fixCapitalization(text: string): string {
+  return text === text.toUpperCase()
+    ? convertToTitleCase(text)
+    : text.replace(CAPITALIZED_PHRASE_PATTERN, convertToTitleCase);
 }

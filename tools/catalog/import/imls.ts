@@ -1,4 +1,3 @@
-import type { RowCells } from '../rows/rowReader';
 import { fixCapitalization } from './capitalization';
 import {
   createWordPattern,
@@ -6,8 +5,9 @@ import {
   type NameRule,
 } from './siteNames';
 import type { Importer, SkipReason } from './types';
+import type { RowCells } from '../rows/rowReader';
 
-const HEADINGS = [
+const REQUIRED_HEADINGS = [
   'FSCSKEY',
   'FSCS_SEQ',
   'LIBNAME',
@@ -15,15 +15,13 @@ const HEADINGS = [
   'CITY',
   'STABR',
   'ZIP',
-  'PHONE',
   'C_OUT_TY',
   'STATSTRU',
   'LATITUDE',
   'LONGITUD',
-  'YR_SUB',
 ] as const;
 
-type Heading = (typeof HEADINGS)[number];
+type Heading = (typeof REQUIRED_HEADINGS)[number] | 'PHONE' | 'YR_SUB';
 
 /** Bookmobiles and books-by-mail services. */
 const MOBILE_OUTLET_TYPES = ['BS', 'BM'];
@@ -34,12 +32,26 @@ const CLOSED_STRUCTURE_CODES = [3, 23];
 const NO_VALUE_CODES = ['-1', '-3', '-4'];
 
 const NAME_RULES: NameRule[] = [
-  [
-    'mobile or by mail',
-    createWordPattern('book ?mobile|by mail|mobile library|kiosk|lockers?'),
-  ],
-  ['closed', createWordPattern('closed')],
+  {
+    reason: 'mobile or by mail',
+    pattern: createWordPattern(
+      'book ?mobile|by mail|mobile library|kiosk|lockers?',
+    ),
+  },
 ];
+
+const SELF_EXPLANATORY_NAME_PATTERN =
+  /\b(?:lib\b|libr|bibl|cent(?:er|re|ro)\b|athena?eum|room\b)/i;
+
+/** Many outlets are listed only by their town, followed at most by "BRANCH" or "PL". */
+function formatLibraryName(sourceName: string): string {
+  const name = fixCapitalization(
+    sourceName.replace(/\bP\.?L\b\.?/, 'PUBLIC LIBRARY'),
+  );
+  return name === '' || SELF_EXPLANATORY_NAME_PATTERN.test(name)
+    ? name
+    : `${name} Library`;
+}
 
 function findSkipReason(
   getCell: (heading: Heading) => string,
@@ -63,7 +75,7 @@ function convertRow(getCell: (heading: Heading) => string): RowCells {
     // The padding keeps the id stable if Excel has stripped the sequence number's zeros.
     id:
       systemKey && `imls-${systemKey}-${getValue('FSCS_SEQ').padStart(3, '0')}`,
-    name: fixCapitalization(getValue('LIBNAME')),
+    name: formatLibraryName(getValue('LIBNAME')),
     service_types: 'public_library',
     street: fixCapitalization(getValue('ADDRESS')),
     city: fixCapitalization(getValue('CITY')),
@@ -81,7 +93,7 @@ function convertRow(getCell: (heading: Heading) => string): RowCells {
 
 export const imlsImporter: Importer<Heading> = {
   fileDescription: "the outlet file of IMLS's Public Libraries Survey",
-  headings: HEADINGS,
+  requiredHeadings: REQUIRED_HEADINGS,
   findSkipReason,
   convertRow,
 };

@@ -40,9 +40,9 @@ async function readSourceTable(
   filePath: string,
 ): Promise<Table> {
   const [table] = await readTables(filePath, (cells) =>
-    importer.headings.some((heading) => cells.includes(heading)),
+    importer.requiredHeadings.some((heading) => cells.includes(heading)),
   );
-  const missingHeading = importer.headings.find(
+  const missingHeading = importer.requiredHeadings.find(
     (heading) => !table?.header.cells.includes(heading),
   );
   if (!table || missingHeading) {

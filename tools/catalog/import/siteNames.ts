@@ -2,8 +2,12 @@ import { foldText } from '@/lib/search/text/foldText';
 
 import type { SkipReason } from './types';
 
-/** A reason to skip a site, and a pattern that finds it in a folded name. */
-export type NameRule = [reason: SkipReason, pattern: RegExp];
+/** Applies to a folded name that matches `pattern` and not `exception`. */
+export interface NameRule {
+  reason: SkipReason;
+  pattern: RegExp;
+  exception?: RegExp;
+}
 
 /** Returns a pattern for any of `alternatives` as whole words. */
 export function createWordPattern(...alternatives: string[]): RegExp {
@@ -11,56 +15,63 @@ export function createWordPattern(...alternatives: string[]): RegExp {
 }
 
 /** Towns and streets whose names contain a word that the rules look for. */
-const PLACE_NAME_PATTERN = createWordPattern(
-  'shelter (?:cove|island|rock)',
-  '(?:academy|school) (?:ave|avenue|blvd|rd|road|st|street)',
-  '(?:court|fire|white) house',
+const TOPONYM_PATTERN = createWordPattern(
+  'shelter (?:cove|island|rock)|college (?:hill|park|place|station)',
+  '(?:academy|college|school) (?:ave|avenue|blvd|rd|road|st|street|way)',
+  '(?:court|fire|white) house|(?:deer|medicine|red) lodge',
 );
-
-const SERVICE_WORDS =
-  'and|behavioral|branch|clinic|clinical|dental|medical|medicine|service';
 
 /** The publishers' own site types miss many of these, so names are checked too. */
 const COMMON_RULES: NameRule[] = [
-  [
-    'domestic-violence site, shelter or residence',
-    createWordPattern(
-      'shelters?|albergue|battered|domestic|dv|violence|victims?|survivors?|ywca',
+  {
+    reason: 'domestic-violence site, shelter or residence',
+    pattern: createWordPattern(
+      'shelter\\w*|albergue|abused|battered|domestic|dv|violence|victims?|survivors?|ywca',
       'safe ?(?:harbor|haven|home|house|place|space)|family justice|child(?:rens)? advocacy',
     ),
-  ],
-  [
-    'jail or prison',
-    createWordPattern(
-      'jail|prison|correction(?:al|s)?|detention|inmates?|juvenile|penitentiary|probation|re ?entry|justice center',
+  },
+  {
+    reason: 'jail or prison',
+    pattern: createWordPattern(
+      'jail|prison|correction(?:al|s)?|detention|inmates?|justice center',
+      'juvenile|penitentiary|probation|re ?entry',
     ),
-  ],
-  [
-    'school',
-    createWordPattern(
+  },
+  {
+    reason: 'school',
+    pattern: createWordPattern(
       '(?:high|pre)?schools?|schl?|elem|elementary|academy|escuela|head ?start|students?',
       'sbhc|sb health|hs|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
     ),
-  ],
-  [
-    'administrative or storage site',
-    // "Dental Clinic and Administration" serves the public; "Administrative Annex" does not.
-    new RegExp(
-      `^(?!.*\\b(?:${SERVICE_WORDS})\\b).*\\badmin(?:istration|istrative)?\\b|\\b(?:billing|call center|corporate (?:headquarters|offices?)|storage|warehouse)\\b`,
+  },
+  {
+    reason: 'administrative or storage site',
+    pattern: createWordPattern(
+      'admin|administration|administrative|billing|call center',
+      'corporate (?:headquarters|offices?)|storage|warehouse',
     ),
-  ],
+    // "Dental Clinic and Administration" serves the public.
+    exception: createWordPattern(
+      'and|behavioral|branch|dental|medical|medicine',
+    ),
+  },
+  {
+    reason: 'closed',
+    pattern: createWordPattern('closed|decommission(?:ed)?'),
+  },
 ];
 
-/** Returns why a site called `name` is no place to send a member of the public, if it is not. */
+/** Returns the reason not to list a site called `name`, or undefined if there is none. */
 export function findSkipReasonByName(
   name: string,
   publisherRules: NameRule[],
 ): SkipReason | undefined {
   const foldedName = foldText(name.replace(/[&/]/g, ' and ')).replace(
-    PLACE_NAME_PATTERN,
+    TOPONYM_PATTERN,
     '',
   );
-  return [...COMMON_RULES, ...publisherRules].find(([, pattern]) =>
-    pattern.test(foldedName),
-  )?.[0];
+  return [...COMMON_RULES, ...publisherRules].find(
+    ({ pattern, exception }) =>
+      pattern.test(foldedName) && !exception?.test(foldedName),
+  )?.reason;
 }

@@ -1,6 +1,6 @@
 import type { RowCells } from '../rows/rowReader';
 
-/** Completes "Skipped …" in the import report. */
+/** Labels a count in the import report. */
 export type SkipReason =
   | 'administrative or storage site'
   | 'closed'
@@ -10,6 +10,7 @@ export type SkipReason =
   | 'mobile or by mail'
   | 'no public address or coordinates'
   | 'nursing home'
+  | 'pharmacy or other single service'
   | 'repeats a name and address'
   | 'school'
   | 'seasonal'
@@ -19,7 +20,8 @@ export type SkipReason =
 export interface Importer<Heading extends string = string> {
   /** Names the file in an error message. */
   fileDescription: string;
-  headings: readonly Heading[];
+  /** Any other column that the file lacks reads as empty. */
+  requiredHeadings: readonly Heading[];
   findSkipReason(getCell: (heading: Heading) => string): SkipReason | undefined;
   convertRow(getCell: (heading: Heading) => string): RowCells;
 }

@@ -3,7 +3,7 @@ import { type Coordinates, getDistanceMiles } from '@/lib/geo/distance';
 import type { ZipRecord } from '@/lib/geo/types';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
-import { parseCoordinate, parseState, parseZip } from '../cells/geography';
+import { parseCoordinate, parseState, parseZipCell } from '../cells/geography';
 import { formatCount } from '../text';
 import type { RowReader } from './rowReader';
 
@@ -95,7 +95,7 @@ export function readAddress(row: RowReader): Address {
   const street = row.readText('street');
   const city = row.readText('city');
   const state = row.readCell('state', parseState);
-  const zipRecord = row.readCell('zip', parseZip);
+  const zipRecord = row.readCell('zip', parseZipCell);
   const coordinates = readCoordinates(row);
 
   const isZipOutsideState = state && zipRecord && zipRecord.state !== state;

@@ -4,7 +4,7 @@ import type { Problem } from '../problems';
 import type { Table } from '../spreadsheet/types';
 import { createLookupKey, createVocabulary } from '../text';
 
-export const COLUMNS = [
+const COLUMNS = [
   'id',
   'name',
   'name_es',
@@ -58,9 +58,15 @@ const SECRECY_PATTERN =
 /** A heading is a misspelled column if at most this share of its letters differs. */
 const MAX_MISSPELLING_RATIO = 0.25;
 
-/** A title above the header can name one column by chance, but not two. */
+/** Returns true if `cells` name a required column and one more. A title can name one by chance. */
 export function isEditorHeader(cells: string[]): boolean {
-  return cells.filter((cell) => COLUMN_VOCABULARY.findValue(cell)).length >= 2;
+  const columns = cells.flatMap(
+    (cell) => COLUMN_VOCABULARY.findValue(cell) ?? [],
+  );
+  return (
+    columns.length >= 2 &&
+    columns.some((column) => REQUIRED_COLUMNS.includes(column))
+  );
 }
 
 /** Returns the column that an unknown `heading` was probably meant to be. */

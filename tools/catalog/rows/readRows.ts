@@ -1,6 +1,10 @@
 import { MAX_RESOURCE_COUNT } from '@/lib/catalog/feedLimits';
 
-import { createDateParser, inferDateOrder } from '../cells/date';
+import {
+  createDateParser,
+  inferDateOrder,
+  isAmbiguousDate,
+} from '../cells/date';
 import {
   collectProblems,
   createFileError,
@@ -19,7 +23,8 @@ export interface ParsedTable {
   file: string;
   /** Only the rows that have no problem. */
   rows: ParsedRow[];
-  ignoredHeadings: string[];
+  /** Tell the editor how an unclear part of the table was read. */
+  notices: string[];
 }
 
 function createRowReader(
@@ -75,9 +80,8 @@ function parseTable(
   const header = mapHeader(table);
   const readers = table.rows.map((row) => createRowReader(table, header, row));
   const dateTexts = readers.map((row) => row.getText('source_date') ?? '');
-  const parseSourceDate = createDateParser(
-    inferDateOrder(dateTexts, table.hasForeignLocale),
-  );
+  const dateOrder = inferDateOrder(dateTexts, table.hasForeignLocale);
+  const parseSourceDate = createDateParser(dateOrder);
 
   // A faulty heading is reported once, not again for the empty cell of each row.
   function isCausedByHeader(problem: Problem): boolean {
@@ -96,7 +100,18 @@ function parseTable(
     );
     return parsedRow ?? [];
   });
-  return { file: table.file, rows, ignoredHeadings: header.ignoredHeadings };
+
+  const notices = header.ignoredHeadings.map(
+    (heading) => `The column "${heading}" is not published.`,
+  );
+  const ambiguousDate = dateTexts.find(isAmbiguousDate);
+  if (ambiguousDate) {
+    const firstPart = dateOrder === 'dayFirst' ? 'day' : 'month';
+    notices.push(
+      `Dates such as ${ambiguousDate} were read with the ${firstPart} first.`,
+    );
+  }
+  return { file: table.file, rows, notices };
 }
 
 async function readEditorTables(filePath: string): Promise<Table[]> {

@@ -1,10 +1,10 @@
-import readExcelFile from 'read-excel-file/node';
+import readExcelFile, { type CellValue } from 'read-excel-file/node';
 
 import { createFileError } from '../problems';
 import type { Sheet } from './types';
 
 /** A date cell arrives as a Date in UTC; it becomes `YYYY-MM-DD`. */
-function convertCellToText(value: unknown): string {
+function convertCellToText(value: CellValue | null): string {
   if (value instanceof Date) {
     return value.toISOString().slice(0, 10);
   }

@@ -1,0 +1,63 @@
+import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
+import { foldText } from '@/lib/search/text/foldText';
+
+import { createWordPattern, type NameRule } from './siteNames';
+
+export const CLINIC_NAME_RULES: NameRule[] = [
+  {
+    reason: 'domestic-violence site, shelter or residence',
+    // Many shelters are called only "… House" or "…'s Place". Losing a clinic is the smaller harm.
+    pattern: createWordPattern(
+      'house|hotel|inn|lodge|motel|\\w+s place|amparo|hogar|refuge|sanctuary|safe center',
+      'crisis|homeless|housing|homes|home for|residence|residential|respite|transitional',
+      'wom[ae]ns? (?:center|lunch|resource)|center for women',
+      'salvation army|(?:at .+|city|door|faith|gospel|rescue|union) mission|mission center',
+    ),
+  },
+  { reason: 'school', pattern: createWordPattern('college') },
+  {
+    reason: 'nursing home',
+    pattern: createWordPattern(
+      'assisted living|eldercare|nursing (?:facility|home)|skilled nursing|(?:soldiers?|veterans|vets) home',
+    ),
+  },
+  {
+    reason: 'mobile or by mail',
+    // Mobile is also a city, and Van Nuys and Van Buren are towns.
+    pattern: createWordPattern(
+      'mobile (?:clinic|dental|eye|health (?:clinic|services)|med|medical|unit|van)',
+      '(?:dental|health|medical) (?:bus|mobile|van$)',
+    ),
+  },
+  {
+    reason: 'pharmacy or other single service',
+    // PACE centers serve only the older adults who are enrolled in them.
+    pattern: createWordPattern(
+      'eye|imaging|lab|laboratory|optical|optometry|pace|pharmacy|rx|vision|wic',
+    ),
+    exception: createWordPattern('and|behavioral|dental|primary'),
+  },
+];
+
+const GENERAL_CARE_PATTERN = createWordPattern(
+  'medical|medicine|primary|(?<!behavioral |mental )health (?:and )?dental',
+);
+
+const SPECIALTIES: [ServiceTypeId, RegExp][] = [
+  ['dental_care', createWordPattern('dental|dentistry|oral health')],
+  [
+    'mental_health',
+    createWordPattern('behavioral|mental|counseling|psychiatr(?:ic|y)'),
+  ],
+];
+
+/** HRSA lists no services, so a site offers primary care unless its name gives only a specialty. */
+export function inferServiceTypes(name: string): ServiceTypeId[] {
+  const foldedName = foldText(name);
+  const specialtyIds = SPECIALTIES.filter(([, pattern]) =>
+    pattern.test(foldedName),
+  ).map(([id]) => id);
+  return specialtyIds.length === 0 || GENERAL_CARE_PATTERN.test(foldedName)
+    ? ['primary_care', ...specialtyIds]
+    : specialtyIds;
+}
