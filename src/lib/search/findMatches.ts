@@ -1,5 +1,7 @@
+import { inferTopics } from './inferTopics';
+import type { LiteralMatches } from './literalMatches';
 import type { LocationMatch } from './locationMatch';
-import type { ParsedQuery } from './parseQuery';
+import { hasDanger, hasNeed, type ParsedQuery } from './parseQuery';
 import { isSentence } from './queryWords';
 import { isInArea, mergeEntries, type SearchEntry } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
@@ -8,7 +10,7 @@ import { createServiceMask, masksOverlap } from './serviceMask';
 import {
   filterByNameWords,
   findTextMatches,
-  hasTextMatch,
+  getTextFrequency,
 } from './textMatches';
 import { filterByTopics } from './topicMatches';
 
@@ -43,21 +45,26 @@ function narrowByLocation(
 /** Narrows "catholic charities food" to that name, but not "food for the whole month". */
 function narrowByName(
   matches: readonly SearchEntry[],
-  { words, otherWords }: ParsedQuery,
+  { words, otherWords, unusedWords }: ParsedQuery,
 ): readonly SearchEntry[] {
-  if (
-    otherWords.length === 0 ||
-    (otherWords.length === 1 && isSentence(words))
-  ) {
+  if (otherWords.length === 0) {
     return matches;
   }
 
-  const namedMatches = filterByNameWords(matches, otherWords);
-  const isName =
-    otherWords.length > 1
-      ? namedMatches.length > 0
-      : namedMatches.some(isInArea);
-  return isName ? namedMatches : matches;
+  for (const nameWords of [unusedWords, otherWords]) {
+    const namedMatches =
+      nameWords.length > 1 || !isSentence(words)
+        ? filterByNameWords(matches, nameWords)
+        : [];
+    // One word alone is often in some distant name by chance.
+    if (namedMatches.some((entry) => nameWords.length > 1 || isInArea(entry))) {
+      return namedMatches;
+    }
+    if (unusedWords.length === otherWords.length) {
+      break;
+    }
+  }
+  return matches;
 }
 
 /** "dental" in a clinic's name is a match; "work" in a law office's name is not. */
@@ -76,34 +83,63 @@ function findMatchesWithoutTopic(
   index: SearchIndex,
   { otherWords, location }: ParsedQuery,
 ): readonly SearchEntry[] {
-  const knownWords = otherWords.filter((word) => hasTextMatch(index, word));
+  const knownWords = otherWords.filter(
+    (word) => getTextFrequency(index, word) !== 'absent',
+  );
   return knownWords.length === 0 && location !== null
     ? filterByLocation(index.entries, location)
     : narrowByLocation(findTextMatches(index, knownWords), location);
 }
 
-/**
- * Returns the entries that answer the meaning of `query`, in index order.
- * `textMatches` are the entries whose text has every word that was typed.
- */
-export function findMatches(
-  index: SearchIndex,
+function findTopicMatches(
+  { entries }: SearchIndex,
   query: ParsedQuery,
   textMatches: readonly SearchEntry[],
 ): readonly SearchEntry[] {
-  const { location, topics } = query;
-  if (topics.length === 0) {
-    return textMatches.length > 0 && location === null
-      ? textMatches
-      : findMatchesWithoutTopic(index, query);
-  }
-
   const matches = mergeEntries(
-    index.entries,
-    filterByTopics(index.entries, topics),
+    entries,
+    filterByTopics(entries, query.topics),
     removeAccidentalMatches(textMatches, query),
   );
   return matches.length === 0
     ? textMatches
-    : narrowByName(narrowByLocation(matches, location), query);
+    : narrowByName(narrowByLocation(matches, query.location), query);
+}
+
+/** Returns true for "jewish family", of which only a part is a keyword. */
+function isPartialName(
+  query: ParsedQuery,
+  { isCommonNamePart }: LiteralMatches,
+): boolean {
+  return (
+    isCommonNamePart &&
+    !hasDanger(query) &&
+    (query.otherWords.some((word) => word.text.length > 2) ||
+      (query.words.length > 2 && !hasNeed(query)))
+  );
+}
+
+/** Returns the entries that answer `query`, in index order. `literalMatches` are those of the query as typed. */
+export function findMatches(
+  index: SearchIndex,
+  query: ParsedQuery,
+  literalMatches: LiteralMatches,
+): readonly SearchEntry[] {
+  const { textMatches, strongMatches } = literalMatches;
+  const isPlainText = query.topics.length === 0 && query.location === null;
+  if (
+    isPlainText ? textMatches.length > 0 : isPartialName(query, literalMatches)
+  ) {
+    return textMatches;
+  }
+
+  const topics =
+    query.topics.length === 0 && textMatches.length === 0
+      ? inferTopics(index.lexicon, query.otherWords)
+      : query.topics;
+  const matches =
+    topics.length === 0
+      ? findMatchesWithoutTopic(index, query)
+      : findTopicMatches(index, { ...query, topics }, textMatches);
+  return mergeEntries(index.entries, matches, strongMatches);
 }

@@ -62,11 +62,20 @@ function matchKeyword(
   return match.words.length === requiredWords.length ? match : null;
 }
 
+export function listContentWords({ words }: KeywordMatch): QueryWord[] {
+  return words.filter((word) => !word.isFiller);
+}
+
 function isSupersededBy(match: KeywordMatch, other: KeywordMatch): boolean {
+  const contentWords = listContentWords(match);
+  const isCovered = (
+    contentWords.length > 0 ? contentWords : match.words
+  ).every((word) => other.words.includes(word));
   return (
-    match.words.every((word) => other.words.includes(word)) &&
-    (other.words.length > match.words.length ||
-      other.exactness > match.exactness)
+    isCovered &&
+    (listContentWords(other).length - contentWords.length ||
+      other.words.length - match.words.length ||
+      other.exactness - match.exactness) > 0
   );
 }
 

@@ -30,8 +30,8 @@ export interface LexiconWord {
   /** The form that the vocabulary has, to show in a corrected query. */
   spelling: string;
   role: WordRole;
-  /** How many keywords have this word. Ranks corrections and completions. */
-  keywordCount: number;
+  /** The topic of each keyword that has this word. */
+  topicIds: TopicId[];
 }
 
 export interface Keyword {
@@ -62,7 +62,7 @@ function addSpelling(draft: LexiconDraft, spelling: string): LexiconWord[] {
       stem: getStem(text),
       spelling: texts.length === 1 ? spelling : text,
       role: 'content',
-      keywordCount: 0,
+      topicIds: [],
     };
     draft.wordsByText.set(text, word);
     return word;
@@ -82,7 +82,7 @@ function addKeyword(
     for (const word of draft.wordsBySpelling.get(spelling) ??
       addSpelling(draft, spelling)) {
       words.push(word);
-      word.keywordCount += 1;
+      word.topicIds.push(topicId);
       contentWordCount += word.role === 'content' ? 1 : 0;
     }
   }

@@ -11,13 +11,15 @@ import {
 const MAX_PARTIAL_NAME_COUNT = 2;
 
 /** The entries that match the words of a query, whatever those words mean. */
-interface LiteralMatches {
+export interface LiteralMatches {
   /** The name, city and description have every word but the fillers. */
   textMatches: readonly SearchEntry[];
   /** Too close to the query to be accidents, so they are results in any category. */
   strongMatches: readonly SearchEntry[];
   /** The query is their name, or a part that few other names have. */
   namedEntries: readonly SearchEntry[];
+  /** True if many names have the query's words in sequence, and those are not one keyword. */
+  isCommonNamePart: boolean;
 }
 
 function findNamedEntries(
@@ -49,7 +51,12 @@ export function findLiteralMatches(
     );
     // Some clinic in another state is named just "Dental Clinic".
     const namedEntries = filterByExactName(textMatches.filter(isInArea), words);
-    return { textMatches, strongMatches: [], namedEntries };
+    return {
+      textMatches,
+      strongMatches: [],
+      namedEntries,
+      isCommonNamePart: false,
+    };
   }
 
   const textMatches = findTextMatches(index, textWords);
@@ -59,5 +66,7 @@ export function findLiteralMatches(
     textMatches,
     strongMatches: topics.length === 0 ? textMatches : phraseMatches,
     namedEntries: findNamedEntries(phraseMatches, query),
+    isCommonNamePart:
+      words.length > 1 && phraseMatches.length > MAX_PARTIAL_NAME_COUNT,
   };
 }

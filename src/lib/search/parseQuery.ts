@@ -2,7 +2,7 @@ import { findKeywordMatches, type KeywordMatch } from './keywordMatches';
 import { findLocationMatch, type LocationMatch } from './locationMatch';
 import type { QueryWord } from './queryWords';
 import type { SearchIndex } from './searchIndex';
-import { selectTopics } from './selectTopics';
+import { getTopic, selectTopics } from './selectTopics';
 import type { Topic } from './vocabulary/types';
 
 export interface ParsedQuery {
@@ -12,6 +12,8 @@ export interface ParsedQuery {
   location: LocationMatch | null;
   /** The words that are not a filler, a keyword or the location: a name, a typo or noise. */
   otherWords: QueryWord[];
+  /** `otherWords`, and the words of the keywords that yielded to `topics`. */
+  unusedWords: QueryWord[];
 }
 
 export function parseQuery(
@@ -25,18 +27,24 @@ export function parseQuery(
   const keywordMatches = allMatches.filter(
     (match) => !match.words.every((word) => locationWords.includes(word)),
   );
-  const keywordWords = keywordMatches.flatMap((match) => match.words);
+  const topics = selectTopics(keywordMatches, words);
+
+  const listWordsOutside = (matches: KeywordMatch[]): QueryWord[] =>
+    words.filter(
+      (word) =>
+        !word.isFiller &&
+        !locationWords.includes(word) &&
+        !matches.some((match) => match.words.includes(word)),
+    );
 
   return {
     words,
     keywordMatches,
-    topics: selectTopics(keywordMatches, words),
+    topics,
     location,
-    otherWords: words.filter(
-      (word) =>
-        !word.isFiller &&
-        !keywordWords.includes(word) &&
-        !locationWords.includes(word),
+    otherWords: listWordsOutside(keywordMatches),
+    unusedWords: listWordsOutside(
+      keywordMatches.filter((match) => topics.includes(getTopic(match))),
     ),
   };
 }

@@ -1,10 +1,10 @@
 import { hasDanger, hasNeed, type ParsedQuery, parseQuery } from './parseQuery';
-import { isSentence, type QueryWord, splitQueryWords } from './queryWords';
+import { type QueryWord, splitQueryWords } from './queryWords';
 import { isInArea } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
 import { listCompletions, listCorrections } from './spellingCandidates';
+import { removeArticle } from './text/stemming';
 import { MINOR_TYPO_COST } from './text/typoCost';
-import { hasTextMatch } from './textMatches';
 
 /** Bounds the work that a long sentence causes on each keystroke. */
 const MAX_CORRECTED_WORD_COUNT = 4;
@@ -92,30 +92,36 @@ function correctWord(
 ): Replacement[] {
   if (
     word.text.length < MIN_WORD_LENGTH ||
-    index.lexicon.wordsByText.has(word.text) ||
-    hasTextMatch(index, word)
+    index.lexicon.wordsByText.has(word.text)
   ) {
     return [];
   }
 
-  const isOnlyTerm = query.topics.length === 0 && query.otherWords.length === 1;
+  const isOnlyTerm = query.otherWords.length === 1 && query.topics.length === 0;
+  const isOnlyUnknownTerm =
+    query.otherWords.length === 1 &&
+    !query.words.some(({ isFiller }) => isFiller);
   const isDistinctive =
-    word.text.length >= DISTINCTIVE_WORD_LENGTH - (isOnlyTerm ? 1 : 0);
-  return listCorrections(index, word.text).flatMap(({ spelling, cost }) => {
-    const replacement = replaceWord(index, query, word, spelling);
-    const isLikely = cost <= (isDistinctive ? 1 : MINOR_TYPO_COST);
-    const isPlausible = isLikely || isOnlyTerm || !isSentence(query.words);
-    const isAcceptedByRole = {
-      phrase: true,
-      keyword:
-        !hasNeed(query) &&
-        (hasDanger(replacement.query) ? isLikely : isPlausible),
-      location: hasNeed(query) ? isLikely : isPlausible,
-      filler: cost <= MINOR_TYPO_COST,
-      none: false,
-    };
-    return isAcceptedByRole[replacement.role] ? [replacement] : [];
-  });
+    removeArticle(word.text).length >=
+    DISTINCTIVE_WORD_LENGTH - (isOnlyTerm ? 1 : 0);
+  return listCorrections(index, word).flatMap(
+    ({ spelling, cost, isCommon }) => {
+      const replacement = replaceWord(index, query, word, spelling);
+      const isLikely = cost <= (isDistinctive ? 1 : MINOR_TYPO_COST);
+      const isPlausible =
+        isLikely || isOnlyTerm || isOnlyUnknownTerm || (isCommon && cost < 1);
+      const isAcceptedByRole = {
+        phrase: true,
+        keyword:
+          !hasNeed(query) &&
+          (hasDanger(replacement.query) ? isLikely : isPlausible),
+        location: hasNeed(query) ? isLikely : isPlausible,
+        filler: cost <= MINOR_TYPO_COST,
+        none: false,
+      };
+      return isAcceptedByRole[replacement.role] ? [replacement] : [];
+    },
+  );
 }
 
 /** Completes an unfinished last word and corrects the words that match nothing. */

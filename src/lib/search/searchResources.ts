@@ -5,7 +5,6 @@ import { findLiteralMatches } from './literalMatches';
 import { hasDanger, parseQuery } from './parseQuery';
 import { splitQueryWords } from './queryWords';
 import { repairQuery } from './repairQuery';
-import { mergeEntries } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
 import {
   groupIntoSections,
@@ -38,16 +37,12 @@ export function searchResources(
   );
   const { query, isCorrected } = repairQuery(searchIndex, typedQuery);
 
-  const { textMatches, strongMatches, namedEntries } = findLiteralMatches(
-    searchIndex,
-    typedQuery,
+  const literalMatches = findLiteralMatches(searchIndex, typedQuery);
+  const sections = groupIntoSections(
+    findMatches(searchIndex, query, literalMatches),
+    literalMatches.namedEntries,
+    query,
   );
-  const matches = mergeEntries(
-    searchIndex.entries,
-    findMatches(searchIndex, query, textMatches),
-    strongMatches,
-  );
-  const sections = groupIntoSections(matches, namedEntries, query);
 
   return {
     sections,

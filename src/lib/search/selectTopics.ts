@@ -1,7 +1,7 @@
 import type { CategoryId } from '@/lib/catalog/categories';
 import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
 
-import type { KeywordMatch } from './keywordMatches';
+import { type KeywordMatch, listContentWords } from './keywordMatches';
 import type { QueryWord } from './queryWords';
 import { TOPIC_IDS, TOPICS } from './vocabulary/topics';
 import type { Topic } from './vocabulary/types';
@@ -11,7 +11,7 @@ const CONJUNCTIONS = ['and', 'or', 'y', 'e', 'o', 'ni', 'و', 'او', 'ولا'];
 /** What "need" or "busco" adds to the keyword that follows it, in words. */
 const REQUEST_WEIGHT = 2.5;
 
-function getTopic({ topicId }: KeywordMatch): Topic {
+export function getTopic({ topicId }: KeywordMatch): Topic {
   return TOPICS[topicId];
 }
 
@@ -49,8 +49,7 @@ function getWeight(match: KeywordMatch, words: readonly QueryWord[]): number {
   const isRequested = [previousWord, ...match.words].some(
     (word) => word?.isRequest,
   );
-  const contentWordCount = match.words.filter((word) => !word.isFiller).length;
-  return contentWordCount + (isRequested ? REQUEST_WEIGHT : 0);
+  return listContentWords(match).length + (isRequested ? REQUEST_WEIGHT : 0);
 }
 
 /** Returns true if a conjunction alone joins two of `matches`, as in "food and English classes". */
@@ -110,8 +109,8 @@ export function selectTopics(
   matches: readonly KeywordMatch[],
   words: readonly QueryWord[],
 ): Topic[] {
-  const dangers = matches.filter((match) => getTopic(match).isDanger);
   const needs = matches.filter((match) => !getTopic(match).isContext);
+  const dangers = needs.filter((match) => getTopic(match).isDanger);
   if (needs.length > 0) {
     const selectedMatches =
       dangers.length > 0 ? dangers : selectMainNeeds(needs, words);

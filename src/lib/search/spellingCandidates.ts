@@ -1,20 +1,34 @@
+import { distance } from 'fastest-levenshtein';
+
 import type { Lexicon, LexiconWord } from './lexicon';
+import type { QueryWord } from './queryWords';
 import type { SearchIndex } from './searchIndex';
 import { removeArticle } from './text/stemming';
 import { createTypoCostFunction, MINOR_TYPO_COST } from './text/typoCost';
+import { getTextFrequency } from './textMatches';
 
 const MAX_CANDIDATE_COUNT = 12;
 const COMMON_WORD_USE_COUNT = 10;
-const LOCATION_PENALTY = 0.3;
+
+/** A city with this many resources is as likely a query as a word of one keyword. */
+const RESOURCES_PER_USE = 20;
+
+// These order the candidates of similar cost. People rarely mistype the first letter.
+const EDIT_PENALTY = 0.15;
+const RARITY_PENALTY = 0.6;
+const INITIAL_PENALTY = 0.3;
 
 /** A word, or a city of several words, that the user may have meant. */
 export interface SpellingCandidate {
   spelling: string;
   /** The estimated number of typing errors. */
   cost: number;
+  /** True if many keywords have the word. */
+  isCommon: boolean;
 }
 
 interface RankedCandidate extends SpellingCandidate {
+  /** Lower is likelier. */
   rank: number;
 }
 
@@ -32,30 +46,21 @@ export function listCompletions(
     )
     .sort(
       (first, second) =>
-        second.keywordCount - first.keywordCount ||
+        second.topicIds.length - first.topicIds.length ||
         first.text.length - second.text.length,
     )
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Short words have many neighbors, so they tolerate fewer errors. */
-function getMaxCost(wordLength: number, useCount: number): number {
-  if (wordLength < 4 && useCount < COMMON_WORD_USE_COUNT) {
+function getMaxCost(wordLength: number, isCommon: boolean): number {
+  if (wordLength < 4 && !isCommon) {
     return MINOR_TYPO_COST;
   }
   if (wordLength < 6) {
     return 1;
   }
   return wordLength < 8 ? 1 + MINOR_TYPO_COST : 2;
-}
-
-/** Lower is likelier. Use breaks ties, and people rarely mistype the first letter. */
-function getRank(
-  cost: number,
-  useCount: number,
-  hasSameInitial: boolean,
-): number {
-  return cost + 0.4 / (1 + useCount) + (hasSameInitial ? 0 : 0.3);
 }
 
 function capitalizeWords(text: string): string {
@@ -71,34 +76,63 @@ function listRankedCandidates(
   const wordLength = removeArticle(typedWord).length;
   const initial = typedWord.charAt(0);
 
-  for (const { text, spelling, keywordCount } of lexicon.words) {
-    const cost = getCost(text);
-    if (cost <= getMaxCost(wordLength, keywordCount)) {
-      const rank = getRank(cost, keywordCount, text.startsWith(initial));
-      candidates.push({ spelling, cost, rank });
+  function addCandidate(
+    text: string,
+    spelling: string,
+    cost: number,
+    useCount: number,
+  ): void {
+    const isCommon = useCount >= COMMON_WORD_USE_COUNT;
+    if (cost <= getMaxCost(wordLength, isCommon)) {
+      const rank =
+        cost +
+        EDIT_PENALTY * distance(text, typedWord) +
+        RARITY_PENALTY / (1 + useCount) +
+        (text.startsWith(initial) ? 0 : INITIAL_PENALTY);
+      candidates.push({ spelling, cost, isCommon, rank });
     }
   }
-  for (const name of gazetteer.names.filter((text) =>
-    text.startsWith(initial),
-  )) {
-    const cost = getCost(name);
-    if (cost <= getMaxCost(wordLength, 0)) {
-      // A need is a likelier query than a city, and a city than a small town.
-      const useCount = (gazetteer.resourceCountByCity.get(name) ?? 0) / 100;
-      const rank = getRank(cost, useCount, true) + LOCATION_PENALTY;
-      candidates.push({ spelling: capitalizeWords(name), cost, rank });
+
+  for (const word of lexicon.words) {
+    const cost = getCost(word.text);
+    if (cost !== null) {
+      addCandidate(word.text, word.spelling, cost, word.topicIds.length);
+    }
+  }
+  for (const name of gazetteer.names) {
+    const cost = name.startsWith(initial) ? getCost(name) : null;
+    if (cost !== null) {
+      const resourceCount = gazetteer.resourceCountByCity.get(name) ?? 0;
+      addCandidate(
+        name,
+        capitalizeWords(name),
+        cost,
+        resourceCount / RESOURCES_PER_USE,
+      );
     }
   }
   return candidates;
 }
 
-/** Returns the vocabulary words and the locations that `typedWord` may misspell, the likeliest first. */
+/** Returns the vocabulary words and the locations that `word` may misspell, the likeliest first. */
 export function listCorrections(
   index: SearchIndex,
-  typedWord: string,
+  word: QueryWord,
 ): SpellingCandidate[] {
-  return Array.from(new Set([typedWord, removeArticle(typedWord)]))
-    .flatMap((form) => listRankedCandidates(index, form))
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_CANDIDATE_COUNT);
+  const frequency = getTextFrequency(index, word);
+  if (frequency === 'frequent') {
+    return [];
+  }
+
+  return (
+    Array.from(new Set([word.text, removeArticle(word.text)]))
+      .flatMap((form) => listRankedCandidates(index, form))
+      // A rare word of the catalog is a name, or the same typo in a record.
+      .filter(
+        ({ cost, isCommon }) =>
+          frequency === 'absent' || (isCommon && cost <= MINOR_TYPO_COST),
+      )
+      .sort((first, second) => first.rank - second.rank)
+      .slice(0, MAX_CANDIDATE_COUNT)
+  );
 }

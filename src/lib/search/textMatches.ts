@@ -14,13 +14,22 @@ function createTextMatcher(words: readonly QueryWord[]): TextMatcher {
   );
 }
 
-/** Returns true if the name, city or description of any entry has `word`. */
-export function hasTextMatch(
+/** Returns how often names, cities and descriptions have `word`. `rare` means in one block only. */
+export function getTextFrequency(
   { blocks }: SearchIndex,
   word: QueryWord,
-): boolean {
+): 'absent' | 'rare' | 'frequent' {
   const matchesText = createTextMatcher([word]);
-  return blocks.some((block) => matchesText(block.fullText));
+  let isFound = false;
+  for (const block of blocks) {
+    if (matchesText(block.fullText)) {
+      if (isFound) {
+        return 'frequent';
+      }
+      isFound = true;
+    }
+  }
+  return isFound ? 'rare' : 'absent';
 }
 
 /** Returns the entries whose name, city and description have all `words`; none if `words` is empty. */

@@ -39,7 +39,7 @@ const BASE_LETTER_BY_VARIANT: Record<string, string> = {
 /** `normalize` calls into Java on Android, so each character is folded only once. */
 const foldedCharacterCache = new Map(
   Array.from(APOSTROPHES, (apostrophe) => [apostrophe, '']),
-);
+).set('&', ' and ');
 
 function foldCharacter(character: string): string {
   let foldedCharacter = foldedCharacterCache.get(character);

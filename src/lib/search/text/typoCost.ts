@@ -23,11 +23,13 @@ const PHONETIC_RULES: [RegExp, string][] = [
 /** The cost of a spelling that sounds right, or that swaps two adjacent letters. */
 export const MINOR_TYPO_COST = 0.5;
 
-/** The cost of a wrong vowel, or of the key beside the right one. */
+/** The cost of a missing letter, a wrong vowel or the key beside the right one. */
 const LIKELY_TYPO_COST = 0.75;
 
 /** A phonetic spelling of a long word can be this many edits from it. */
 const MAX_EDIT_DISTANCE = 3;
+
+const MIN_ROOT_LENGTH = 5;
 
 const KEYBOARD_ROWS =
   'qwertyuiop asdfghjkl zxcvbnm ضصثقفغعهخحج شسيبلاتنمكط ظطذدزروه';
@@ -67,14 +69,20 @@ function listTranspositions(word: string): string[] {
   );
 }
 
-/** Returns a function that estimates how many errors turn a word into `typedWord`; Infinity if unrelated. */
+/** Returns a function that estimates how many errors turn a word into `typedWord`; null if unrelated. */
 export function createTypoCostFunction(
   typedWord: string,
-): (word: string) => number {
+): (word: string) => number | null {
   const typedKey = getPhoneticKey(typedWord);
   const transpositions = listTranspositions(typedWord);
   const maxDistance = typedWord.length > 6 ? MAX_EDIT_DISTANCE : 2;
   const lastLetter = typedWord[typedWord.length - 1];
+
+  // Another form of a long word: "desalojarme" for "desalojar".
+  const hasSameRoot = (word: string): boolean =>
+    word[0] === typedWord[0] &&
+    word.length > MIN_ROOT_LENGTH &&
+    typedWord.startsWith(word.slice(0, -1));
 
   return (word) => {
     const lengthDifference = word.length - typedWord.length;
@@ -84,7 +92,7 @@ export function createTypoCostFunction(
       (word[0] === typedWord[0] || word[word.length - 1] === lastLetter);
     const editDistance = isComparable ? distance(typedWord, word) : Infinity;
     if (editDistance > maxDistance) {
-      return Infinity;
+      return hasSameRoot(word) ? 1 : null;
     }
     if (transpositions.includes(word)) {
       return MINOR_TYPO_COST;
@@ -94,8 +102,8 @@ export function createTypoCostFunction(
     phoneticKeyCache.set(word, key);
     const isLikelyTypo =
       editDistance === 1 &&
-      lengthDifference === 0 &&
-      isLikelySubstitution(typedWord, word);
+      (lengthDifference === 1 ||
+        (lengthDifference === 0 && isLikelySubstitution(typedWord, word)));
     return Math.min(
       isLikelyTypo ? LIKELY_TYPO_COST : editDistance,
       distance(typedKey, key) + MINOR_TYPO_COST,

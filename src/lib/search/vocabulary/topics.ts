@@ -338,6 +338,12 @@ export const TOPICS = {
   general_danger: { serviceTypeIds: ['crisis_hotline'], isDanger: true },
 
   // Context, in order of precedence.
+  // Words that are figurative beside a need: "danger of eviction".
+  context_danger: {
+    serviceTypeIds: ['crisis_hotline'],
+    isDanger: true,
+    isContext: true,
+  },
   context_job_loss: {
     serviceTypeIds: ['job_search'],
     resourceIds: ['us-careeronestop'],
