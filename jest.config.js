@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
   'supercluster',
   'kdbush',
   '@shopify/flash-list',
+  'standard-navigation',
   'title-case',
 ];
 

@@ -75,8 +75,14 @@ export function createFakeExternalApps() {
     sharedTexts: [],
     systemSettingsOpenCount: 0,
     isFailing: false,
+    unsupportedSchemes: [],
     async openUrl(url) {
       throwIfFailing();
+      if (
+        externalApps.unsupportedSchemes.some((scheme) => url.startsWith(scheme))
+      ) {
+        throw new Error(`No app accepts ${url}`);
+      }
       externalApps.openedUrls.push(url);
     },
     async openSystemSettings() {

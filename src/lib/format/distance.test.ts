@@ -1,0 +1,35 @@
+import { createResource } from '@test/factories/resource';
+
+import { formatDistance } from './distance';
+
+it.each([
+  ['3.0 mi', 'short', false, false],
+  ['3.0 miles away', 'long', false, false],
+  ['about 3.0 mi', 'short', true, false],
+  ['about 3.0 miles away', 'long', false, true],
+])(
+  'returns "%s" for style %s, isOriginApproximate %s and isLocationApproximate %s',
+  (expected, style, isOriginApproximate, isLocationApproximate) => {
+    const resource = createResource({ isLocationApproximate });
+
+    const text = formatDistance(
+      { resource, distanceMiles: 3 },
+      { style, isOriginApproximate, language: 'en' },
+    );
+
+    expect(text).toBe(expected);
+  },
+);
+
+it.each([
+  [0, 'en', '0.0 mi'],
+  [12.5, 'ar', '12.5 ميل'],
+  [null, 'en', null],
+])('formats %s miles in "%s" as %j', (distanceMiles, language, expected) => {
+  const text = formatDistance(
+    { resource: createResource(), distanceMiles },
+    { style: 'short', isOriginApproximate: false, language },
+  );
+
+  expect(text).toBe(expected);
+});

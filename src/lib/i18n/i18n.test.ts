@@ -1,0 +1,32 @@
+const NativePluralRules = Intl.PluralRules;
+let getTranslator;
+
+// Hermes has no Intl.PluralRules, so the module must load without it.
+beforeAll(() => {
+  delete Intl.PluralRules;
+  ({ getTranslator } = jest.requireActual('./i18n'));
+});
+
+afterAll(() => {
+  Intl.PluralRules = NativePluralRules;
+});
+
+it.each([
+  ['zero', 0, 'لا أماكن'],
+  ['one', 1, 'مكان واحد'],
+  ['two', 2, 'مكانان'],
+  ['few', 10, '10 أماكن'],
+  ['many', 25, '25 مكانًا'],
+  ['other', 100, '100 مكان'],
+])('selects the Arabic plural form "%s" for %d', (_form, count, expected) => {
+  expect(getTranslator('ar')('nearby.resourceCount', { count })).toBe(expected);
+});
+
+it.each(["Tom & Ana's <Clinic>", '{{name}}', '$t(common.save)', '$& $1'])(
+  'interpolates "%s" unchanged',
+  (name) => {
+    expect(getTranslator('en')('resource.callName', { name })).toBe(
+      `Call ${name}`,
+    );
+  },
+);

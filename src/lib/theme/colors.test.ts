@@ -1,0 +1,66 @@
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+
+import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { getContrastRatio } from './contrast';
+
+const MIN_TEXT_CONTRAST = 4.5;
+
+/** The backgrounds on which the components draw each text color. */
+const BACKGROUNDS_BY_TEXT_COLOR = {
+  text: ['background', 'surface', 'surfaceMuted', 'noteContainer'],
+  textSecondary: ['background', 'surface', 'surfaceMuted'],
+  primary: ['background', 'surface', 'noteContainer'],
+  onPrimaryContainer: ['primaryContainer'],
+  onFill: ['headerStart', 'headerEnd', 'primaryFill', 'dangerFill'],
+  headerEnd: ['onFill'],
+  danger: ['background', 'surface', 'dangerContainer'],
+  warning: ['warningContainer'],
+  success: ['background', 'successContainer'],
+  onSnackbar: ['snackbar'],
+  snackbarAction: ['snackbar'],
+};
+
+const COLOR_PAIRS = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(
+  ([textName, backgroundNames]) =>
+    backgroundNames.map((backgroundName) => [textName, backgroundName]),
+);
+
+/** Returns the `#RRGGBB` result of drawing `rgbaColor` over `hexColor`. */
+function blendColors(rgbaColor, hexColor) {
+  const [red, green, blue, alpha] = rgbaColor.match(/[\d.]+/g).map(Number);
+  const channels = Buffer.from(hexColor.slice(1), 'hex').map((channel, index) =>
+    Math.round([red, green, blue][index] * alpha + channel * (1 - alpha)),
+  );
+  return `#${channels.toString('hex')}`;
+}
+
+describe.each([
+  ['light', LIGHT_COLORS],
+  ['dark', DARK_COLORS],
+])('%s theme', (_themeName, colors) => {
+  it.each(COLOR_PAIRS)(
+    'has a contrast of 4.5 for %s on %s',
+    (textName, backgroundName) => {
+      expect(
+        getContrastRatio(colors[textName], colors[backgroundName]),
+      ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
+
+  it("has a contrast of 4.5 for onFill on a control at the header's end edge", () => {
+    const background = blendColors(colors.headerControl, colors.headerEnd);
+
+    expect(getContrastRatio(colors.onFill, background)).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
+  });
+
+  it.each(Object.values(DEFAULT_CATEGORIES))(
+    'has a contrast of 4.5 for onFill on category $id',
+    ({ color }) => {
+      expect(getContrastRatio(colors.onFill, color)).toBeGreaterThanOrEqual(
+        MIN_TEXT_CONTRAST,
+      );
+    },
+  );
+});

@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+
+import { getTranslator } from '@/lib/i18n/i18n';
+import { LANGUAGES } from '@/lib/i18n/languages';
+import {
+  CLINIC,
+  createResourceAtDistance,
+  HOTLINE,
+  SHELTER,
+} from '@test/factories/sampleCatalog';
+import { renderApp } from '@test/renderApp';
+import { getButton, getHeading, listOutline } from '@test/screenQueries';
+import { pressButton } from '@test/userActions';
+
+it('opens from the banner with 911, what to say, then hotlines first', async () => {
+  const localShelter = createResourceAtDistance(2, {
+    categoryIds: ['emergency'],
+  });
+  await renderApp({ resources: [CLINIC, localShelter, SHELTER, HOTLINE] });
+
+  await pressButton('Emergency');
+
+  expect(getButton('Call 911')).toBeOnTheScreen();
+  expect(listOutline()).toEqual([
+    '# Emergency',
+    '# Is someone in danger now?',
+    '# What to say',
+    '# Nationwide',
+    'Sample Hotline',
+    '# Serves your state',
+    'Safe Harbor',
+    '# Near you',
+    'Office 2',
+  ]);
+});
+
+it('gives advice on calling and on text messages', async () => {
+  await renderApp({ path: '/emergency' });
+
+  expect(
+    screen.getByText(/Say where you are, and stay on the line/),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText(/988 takes text messages\. 911 .* some areas only/),
+  ).toBeOnTheScreen();
+});
+
+describe('911', () => {
+  it.each(['/', '/emergency'])(
+    'dials from %s when the catalog cannot load',
+    async (path) => {
+      const { externalApps } = await renderApp({
+        path,
+        loadBundledFeed: () => {
+          throw new Error('Bundled feed is unreadable');
+        },
+      });
+
+      await pressButton('Call 911');
+
+      expect(externalApps.openedUrls).toEqual(['tel:911']);
+    },
+  );
+
+  it('is shown as text when the dialer does not open', async () => {
+    const { externalApps } = await renderApp({ path: '/emergency' });
+    externalApps.isFailing = true;
+
+    await pressButton('Call 911');
+
+    expect(getHeading('The call did not start')).toBeOnTheScreen();
+    expect(screen.getByText('911')).toBeOnTheScreen();
+  });
+});
+
+describe('What to say', () => {
+  it.each(LANGUAGES)(
+    'shows each phrase in "%s" and speaks it in English',
+    async (language) => {
+      const t = getTranslator(language);
+      const { speechSynthesizer } = await renderApp({
+        path: '/emergency',
+        language,
+        isOffline: true,
+      });
+
+      for (const phraseId of ['ambulance', 'fire', 'police']) {
+        await pressButton(t(`emergency.phrases.${phraseId}`));
+      }
+
+      expect(screen.getByText(/I need an ambulance/)).toBeOnTheScreen();
+      expect(speechSynthesizer.spokenUtterances).toEqual([
+        { text: 'I need an ambulance', language: 'en' },
+        { text: 'There is a fire', language: 'en' },
+        { text: 'I need the police', language: 'en' },
+      ]);
+    },
+  );
+
+  it.each([
+    ['en', null, /I need an interpreter/],
+    ['es', null, /I speak Spanish/],
+    ['ar', 'so', /I speak Somali/],
+  ])(
+    'in "%s" with spoken language %s includes %s',
+    async (language, spokenLanguageCode, expectedPhrase) => {
+      await renderApp({
+        path: '/emergency',
+        language,
+        settings: { spokenLanguageCode },
+      });
+
+      expect(getButton(expectedPhrase)).toBeOnTheScreen();
+    },
+  );
+
+  it('stops a phrase on a second tap', async () => {
+    const { speechSynthesizer } = await renderApp({ path: '/emergency' });
+    await pressButton('There is a fire');
+    expect(speechSynthesizer.isSpeaking).toBe(true);
+
+    await pressButton('There is a fire');
+
+    expect(speechSynthesizer.isSpeaking).toBe(false);
+  });
+
+  it('says when the phone has no English voice', async () => {
+    const { speechSynthesizer } = await renderApp({ path: '/emergency' });
+    speechSynthesizer.voiceLanguages = [];
+
+    await pressButton('There is a fire');
+
+    expect(
+      screen.getByText(/^This phone has no English voice/),
+    ).toBeOnTheScreen();
+  });
+});

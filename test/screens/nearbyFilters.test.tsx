@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+
+import { getTranslator } from '@/lib/i18n/i18n';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import { LANGUAGES } from '@/lib/i18n/languages';
+import { renderApp } from '@test/renderApp';
+import { getButton, getHeading, listCardTitles } from '@test/screenQueries';
+import {
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+  pressTab,
+} from '@test/userActions';
+
+describe('category chips', () => {
+  it('combine with OR', async () => {
+    await renderApp({ path: '/nearby' });
+
+    await pressCheckbox('Healthcare');
+    await pressCheckbox('Lawyers and rights');
+
+    expect(listCardTitles()).toEqual(['Lakeside Clinic', 'Bridge Law Office']);
+  });
+
+  it('select everything when none is checked', async () => {
+    await renderApp({ path: '/nearby?categories=health' });
+
+    await pressCheckbox('Healthcare');
+
+    expect(getHeading('4 places within 25 miles')).toBeOnTheScreen();
+  });
+
+  it('start with the selected one each time the screen opens', async () => {
+    await renderApp({ path: '/nearby?categories=health' });
+    await pressTab('Home');
+
+    await pressButton('Children and youth');
+
+    const [firstChip] = screen.getAllByRole('checkbox');
+    expect(firstChip).toHaveAccessibleName('Children and youth');
+    expect(firstChip).toBeChecked();
+  });
+
+  it('keep their selection across a change of tab', async () => {
+    await renderApp({ path: '/nearby' });
+    await pressCheckbox('Healthcare');
+
+    await pressTab('Saved');
+    await pressTab('Nearby');
+
+    expect(listCardTitles()).toEqual(['Lakeside Clinic']);
+  });
+
+  it('ignore unknown values in a link', async () => {
+    await renderApp({
+      path: '/nearby?categories=pets&services=grooming&speaks=12',
+    });
+
+    expect(getHeading('4 places within 25 miles')).toBeOnTheScreen();
+  });
+
+  it('can be cleared from a list with no match at any distance', async () => {
+    await renderApp({ path: '/nearby?categories=jobs' });
+
+    await pressButton('Show all kinds of help');
+
+    expect(getHeading('4 places within 25 miles')).toBeOnTheScreen();
+  });
+});
+
+describe('service type chips', () => {
+  it('appear only for the selected categories', async () => {
+    await renderApp({ path: '/nearby?categories=health' });
+
+    expect(screen.getByRole('checkbox', { name: 'Dentist' })).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: 'Food pantry' })).toBeNull();
+  });
+
+  it('narrow only their own category', async () => {
+    await renderApp({ path: '/nearby?categories=health,housing_food' });
+
+    await pressCheckbox('Food pantry');
+
+    expect(listCardTitles()).toEqual(['Lakeside Clinic', 'Corner Pantry']);
+  });
+
+  it('are cleared with their category', async () => {
+    await renderApp({
+      path: '/nearby?categories=housing_food&services=food_pantry',
+    });
+
+    await pressCheckbox('Housing and food');
+    await pressCheckbox('Housing and food');
+
+    expect(listCardTitles()).toEqual(['Corner Pantry', 'Tenant Office']);
+  });
+});
+
+describe('"Speaks my language"', () => {
+  it.each(LANGUAGES)(
+    'in "%s" filters by a language of the catalog and mentions interpreters',
+    async (language) => {
+      const t = getTranslator(language);
+      await renderApp({ path: '/nearby', language, isOffline: true });
+
+      await pressButton(new RegExp(`^${t('nearby.languageFilter')}`));
+      await pressRadio(getLanguageName('so', language));
+
+      expect(listCardTitles()).toEqual(['Corner Pantry']);
+      expect(screen.getByText(t('nearby.interpreterNotice'))).toBeOnTheScreen();
+    },
+  );
+
+  it('is cleared by "Any language"', async () => {
+    await renderApp({ path: '/nearby?speaks=so' });
+
+    await pressButton('Speaks my language, Somali');
+    await pressRadio('Any language');
+
+    expect(getHeading('4 places within 25 miles')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['es', null, /^Clínica del Lago/],
+    ['ar', null, /^عيادة الأسرة/],
+    ['en', 'so', /^Corner Pantry/],
+  ])(
+    'in "%s" with spoken language %s is a badge on the matching row only',
+    async (language, spokenLanguageCode, expectedName) => {
+      await renderApp({
+        path: '/nearby',
+        language,
+        settings: { spokenLanguageCode },
+      });
+
+      const badgeLabel = getLanguageName(
+        spokenLanguageCode ?? language,
+        language,
+      );
+      expect(getButton(badgeLabel)).toHaveAccessibleName(expectedName);
+    },
+  );
+});

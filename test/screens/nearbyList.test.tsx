@@ -1,0 +1,206 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import {
+  CLINIC,
+  createResourceAtDistance,
+  DISTANT_LAW_OFFICE,
+  HOTLINE,
+  LAW_OFFICE,
+  PANTRY,
+  SHELTER,
+} from '@test/factories/sampleCatalog';
+import { renderApp } from '@test/renderApp';
+import {
+  getButton,
+  getHeading,
+  listCardDistances,
+  listCards,
+  listCardTitles,
+  listOutline,
+  queryButton,
+} from '@test/screenQueries';
+import {
+  advanceTime,
+  performAccessibilityAction,
+  pressButton,
+  pressCardButton,
+  pressTab,
+} from '@test/userActions';
+
+function renderNearby(options) {
+  return renderApp({ path: '/nearby', ...options });
+}
+
+describe('order', () => {
+  it('is local by distance, then statewide, then nationwide', async () => {
+    await renderNearby();
+
+    expect(listOutline()).toEqual([
+      '# 4 places within 25 miles',
+      'Lakeside Clinic',
+      'Corner Pantry',
+      'Tenant Office',
+      'Bridge Law Office',
+      '# Serves your state',
+      'Safe Harbor',
+      '# Nationwide',
+      'Sample Hotline',
+    ]);
+    expect(listCardDistances()).toEqual([1, 3, 8, 18]);
+  });
+
+  it('is alphabetical with no location, with cities and no radius', async () => {
+    await renderNearby({
+      zip: null,
+      resources: [LAW_OFFICE, DISTANT_LAW_OFFICE],
+    });
+
+    expect(listCardTitles()).toEqual([
+      'Anchor Law Office',
+      'Bridge Law Office',
+    ]);
+    expect(screen.getByText('Milwaukee, WI')).toBeOnTheScreen();
+    expect(screen.queryByText(/\d mi/)).toBeNull();
+  });
+
+  it('leaves out the statewide help of other states', async () => {
+    await renderNearby({ zip: '48126', resources: [SHELTER, HOTLINE] });
+
+    expect(listCardTitles()).toEqual(['Sample Hotline']);
+  });
+});
+
+describe('a long list', () => {
+  const resources = [
+    ...Array.from({ length: 200 }, (_, index) =>
+      createResourceAtDistance(index / 10),
+    ),
+    HOTLINE,
+  ];
+
+  it('mounts only the rows near the viewport', async () => {
+    await renderNearby({ resources });
+
+    expect(getHeading('200 places within 25 miles')).toBeOnTheScreen();
+    expect(listCards().length).toBeLessThan(40);
+  });
+
+  it('has a link that scrolls to help by phone or online', async () => {
+    await renderNearby({ resources });
+
+    await pressButton('Phone or online');
+
+    expect(getHeading('Nationwide')).toBeOnTheScreen();
+  });
+});
+
+describe('an empty radius', () => {
+  it('is followed by the three nearest matches and nationwide help', async () => {
+    await renderNearby({
+      resources: [
+        HOTLINE,
+        ...[400, 300, 200, 150].map((miles) => createResourceAtDistance(miles)),
+      ],
+    });
+
+    expect(listOutline()).toEqual([
+      '# No resources within 25 miles',
+      '# Closest to you',
+      'Office 150',
+      'Office 200',
+      'Office 300',
+      '# Nationwide',
+      'Sample Hotline',
+    ]);
+  });
+
+  it('has no Widen button at 100 miles', async () => {
+    await renderNearby({ zip: '68850', settings: { radiusMiles: 100 } });
+
+    expect(getHeading('No resources within 100 miles')).toBeOnTheScreen();
+    expect(queryButton(/^Widen/)).toBeNull();
+  });
+
+  it('widens without changing the default radius', async () => {
+    await renderNearby({ zip: '68850' });
+
+    await pressButton('Widen to 50 miles');
+    await pressTab('Settings');
+
+    expect(getButton('Search distance, 25 miles')).toBeOnTheScreen();
+  });
+});
+
+describe('a row', () => {
+  it('is one screen reader stop with its services, distance and cost', async () => {
+    await renderNearby();
+
+    expect(getButton(/Lakeside Clinic/)).toHaveAccessibleName(
+      /^Lakeside Clinic\. Doctor and clinic visits\. 1\.0 mi\. Free/,
+    );
+  });
+
+  it('shows the hours of a hotline as written, and no distance', async () => {
+    await renderNearby({
+      resources: [{ ...HOTLINE, lat: 41.88, lon: -87.63 }],
+    });
+
+    expect(getButton('Sample Hotline')).toHaveAccessibleName(
+      'Sample Hotline. Crisis hotline. Open 24 hours',
+    );
+  });
+
+  it('does not mark an English name in Spanish', async () => {
+    await renderNearby({ language: 'es', resources: [PANTRY] });
+
+    expect(listCardTitles()).toEqual(['Corner Pantry']);
+  });
+
+  it('opens Resource detail', async () => {
+    await renderNearby();
+
+    await pressButton('Corner Pantry');
+
+    expect(getHeading('Corner Pantry')).toBeOnTheScreen();
+  });
+
+  it('dials from its round button', async () => {
+    const { externalApps } = await renderNearby();
+
+    await pressCardButton('Call Corner Pantry');
+
+    expect(externalApps.openedUrls).toEqual(['tel:+13125550101']);
+  });
+
+  it('dials from its accessibility action', async () => {
+    const { externalApps } = await renderNearby();
+
+    await performAccessibilityAction(
+      getButton('Corner Pantry'),
+      'Call Corner Pantry',
+    );
+
+    expect(externalApps.openedUrls).toEqual(['tel:+13125550101']);
+  });
+
+  it('opens the website of a resource with no phone', async () => {
+    const { externalApps } = await renderNearby({
+      resources: [{ ...CLINIC, phone: undefined }],
+    });
+
+    await pressCardButton('Website of Lakeside Clinic');
+
+    expect(externalApps.openedUrls).toEqual(['https://clinic.example']);
+  });
+});
+
+it('announces the result count to a screen reader', async () => {
+  await renderNearby({ resources: [CLINIC, PANTRY] });
+
+  await advanceTime(1000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '2 places within 25 miles',
+  );
+});

@@ -1,0 +1,288 @@
+import { screen } from '@testing-library/react-native';
+
+import { getTranslator } from '@/lib/i18n/i18n';
+import { createFeed } from '@test/factories/resource';
+import { CLINIC, PANTRY } from '@test/factories/sampleCatalog';
+import {
+  createSeededAdapters,
+  mountApp,
+  renderApp,
+  renderResourceDetail,
+} from '@test/renderApp';
+import {
+  getButton,
+  getHeading,
+  getSelectedTab,
+  getWriteFailureMessage,
+  listCardTitles,
+  listOutline,
+} from '@test/screenQueries';
+import {
+  enterText,
+  flushPromises,
+  performAccessibilityAction,
+  pressButton,
+  pressCardButton,
+  pressCheckbox,
+  pressElement,
+  pressTab,
+} from '@test/userActions';
+
+const EMPTY_TITLE = 'Nothing saved yet — tap ☆ on any resource';
+const SAVED_CLINIC = { resource: CLINIC, label: 'Family clinic' };
+const CLINIC_NOTE = { resource: CLINIC, text: 'Tuesday at 10' };
+
+function renderSaved(options) {
+  return renderApp({ path: '/saved', savedItems: [SAVED_CLINIC], ...options });
+}
+
+function deleteCard(title) {
+  return performAccessibilityAction(getButton(title), `Delete ${title}`);
+}
+
+it('leads to Nearby when nothing is saved', async () => {
+  await renderSaved({ savedItems: [] });
+  expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+
+  await pressButton('Find help nearby');
+
+  expect(getSelectedTab()).toHaveAccessibleName('Nearby');
+});
+
+it('opens Resource detail from an item', async () => {
+  await renderSaved();
+
+  await pressButton('Family clinic');
+
+  expect(getHeading('Lakeside Clinic')).toBeOnTheScreen();
+});
+
+describe('saving', () => {
+  it('takes one tap and then offers a label', async () => {
+    await renderResourceDetail(CLINIC);
+
+    await pressCheckbox('Save');
+
+    expect(screen.getByRole('checkbox', { name: 'Saved' })).toBeChecked();
+    expect(getButton('Add label')).toBeOnTheScreen();
+  });
+
+  it('reports a failed write and does not look saved', async () => {
+    const { keyValueStorage } = await renderResourceDetail(CLINIC);
+    keyValueStorage.isDiskFull = true;
+
+    await pressCheckbox('Save');
+
+    expect(getWriteFailureMessage()).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Save' })).not.toBeChecked();
+  });
+
+  it.each(['/nearby', '/saved'])(
+    'does not re-render the other rows of %s',
+    async (path) => {
+      // Only a render of the row reads costType.
+      const getCostType = jest.fn();
+      const observedResource = Object.defineProperty(
+        { ...PANTRY },
+        'costType',
+        { get: getCostType },
+      );
+      await renderApp({
+        path,
+        resources: [CLINIC, observedResource],
+        savedItems: [{ resource: PANTRY }],
+        notes: [CLINIC_NOTE],
+      });
+      await pressButton('Lakeside Clinic');
+      expect(getCostType).toHaveBeenCalled();
+      getCostType.mockClear();
+
+      await pressCheckbox('Save');
+      await pressButton('Back');
+
+      expect(getCostType).not.toHaveBeenCalled();
+    },
+  );
+});
+
+describe('a label', () => {
+  async function submitLabel(label) {
+    await performAccessibilityAction(
+      getButton('Family clinic'),
+      'Rename Family clinic',
+    );
+    await enterText('Label', label);
+    await pressButton('Save');
+  }
+
+  it.each([
+    [' Dentist for Omar ', 'Dentist for Omar'],
+    ['', 'Lakeside Clinic'],
+  ])('changed to "%s" makes the title "%s"', async (label, expectedTitle) => {
+    await renderSaved();
+
+    await submitLabel(label);
+
+    expect(listCardTitles()).toEqual([expectedTitle]);
+  });
+
+  it('over 60 characters is kept, counted and refused', async () => {
+    await renderSaved();
+
+    await submitLabel('a'.repeat(61));
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('a'.repeat(61));
+    expect(screen.getByText('61 / 60')).toBeOnTheScreen();
+    expect(screen.getByText(/^This is too long/)).toBeOnTheScreen();
+  });
+
+  it('stays in the field after a failed write', async () => {
+    const { keyValueStorage } = await renderSaved();
+    keyValueStorage.isDiskFull = true;
+
+    await submitLabel('Dentist');
+
+    expect(getWriteFailureMessage()).toBeOnTheScreen();
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Dentist');
+  });
+});
+
+describe('deleting', () => {
+  it.each(['en', 'ar'])(
+    'works in "%s" from the swipe action',
+    async (language) => {
+      const t = getTranslator(language);
+      await renderSaved({ language });
+
+      await pressElement(
+        screen.getByText(t('common.delete'), { includeHiddenElements: true }),
+      );
+
+      expect(getHeading(t('saved.empty'))).toBeOnTheScreen();
+    },
+  );
+
+  it('works with no gesture from Edit', async () => {
+    await renderSaved();
+
+    await pressButton('Edit');
+    await pressCardButton('Delete Family clinic');
+
+    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is undone with the label by Undo', async () => {
+    await renderSaved();
+    await deleteCard('Family clinic');
+    expect(listCardTitles()).toEqual([]);
+
+    await pressButton('Undo');
+
+    expect(listCardTitles()).toEqual(['Family clinic']);
+  });
+
+  it('offers Undo on Resource detail too', async () => {
+    await renderResourceDetail(CLINIC, { savedItems: [SAVED_CLINIC] });
+
+    await pressCheckbox('Saved');
+
+    expect(screen.getByRole('checkbox', { name: 'Save' })).not.toBeChecked();
+    expect(getButton('Undo')).toBeOnTheScreen();
+  });
+
+  it('keeps the item and reports a failed write', async () => {
+    const { keyValueStorage } = await renderSaved();
+    keyValueStorage.isDiskFull = true;
+
+    await deleteCard('Family clinic');
+
+    expect(getWriteFailureMessage()).toBeOnTheScreen();
+    expect(listCardTitles()).toEqual(['Family clinic']);
+  });
+
+  it('moves an item that has a note to the Notes section', async () => {
+    await renderSaved({
+      savedItems: [SAVED_CLINIC, { resource: PANTRY }],
+      notes: [CLINIC_NOTE],
+    });
+
+    await deleteCard('Family clinic');
+
+    expect(listOutline()).toEqual([
+      '# Saved',
+      'Corner Pantry',
+      '# Notes',
+      'Lakeside Clinic',
+    ]);
+  });
+
+  it('removes the note of an item in the Notes section', async () => {
+    await renderSaved({ savedItems: [], notes: [CLINIC_NOTE] });
+
+    await deleteCard('Lakeside Clinic');
+
+    expect(screen.getByText('Note deleted')).toBeOnTheScreen();
+    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('an item that is no longer listed', () => {
+  const UNLISTED_OPTIONS = { resources: [PANTRY], notes: [CLINIC_NOTE] };
+
+  it('keeps its name, label and note readable', async () => {
+    await renderSaved(UNLISTED_OPTIONS);
+
+    for (const expectedText of [
+      'No longer listed',
+      'Lakeside Clinic',
+      'Family clinic',
+      'Tuesday at 10',
+    ]) {
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    }
+  });
+
+  it('has Delete as its only action', async () => {
+    await renderSaved(UNLISTED_OPTIONS);
+
+    await pressButton(/clinic/i);
+
+    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+  });
+
+  it('gets its label and note back on Undo', async () => {
+    await renderSaved(UNLISTED_OPTIONS);
+    await pressButton('Delete Family clinic');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Family clinic')).toBeOnTheScreen();
+    expect(screen.getByText('Tuesday at 10')).toBeOnTheScreen();
+  });
+
+  it('returns when a new catalog lists its id', async () => {
+    const { feedClient } = await renderSaved({
+      ...UNLISTED_OPTIONS,
+      path: '/settings',
+    });
+    feedClient.response = createFeed({ version: 6, resources: [CLINIC] });
+
+    await pressButton('Update resource list now');
+    await pressTab('Saved');
+
+    expect(listCardTitles()).toEqual(['Family clinic']);
+    expect(screen.queryByText('No longer listed')).toBeNull();
+  });
+});
+
+it('marks no item as unlisted while the catalog loads', async () => {
+  mountApp(
+    await createSeededAdapters({ savedItems: [SAVED_CLINIC] }),
+    '/saved',
+  );
+
+  await flushPromises();
+
+  expect(screen.getByText('Loading the list…')).toBeOnTheScreen();
+  expect(screen.queryByText('No longer listed')).toBeNull();
+});

@@ -1,0 +1,206 @@
+import { screen } from '@testing-library/react-native';
+
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { getTranslator } from '@/lib/i18n/i18n';
+import { LANGUAGES } from '@/lib/i18n/languages';
+import { resolveText } from '@/lib/i18n/localizedText';
+import {
+  createNationwideResource,
+  createStatewideResource,
+} from '@test/factories/resource';
+import {
+  CLINIC,
+  DISTANT_LAW_OFFICE,
+  LAW_OFFICE,
+  SAMPLE_RESOURCES,
+} from '@test/factories/sampleCatalog';
+import { renderApp } from '@test/renderApp';
+import {
+  getButton,
+  getHeading,
+  getSelectedTab,
+  listCardTitles,
+  listOutline,
+} from '@test/screenQueries';
+import { dispatchEvent, pressButton } from '@test/userActions';
+
+function enterQuery(query) {
+  return dispatchEvent(screen.getByRole('searchbox'), 'changeText', query);
+}
+
+async function renderSearch(query, options) {
+  const adapters = await renderApp({
+    path: '/search',
+    isOffline: true,
+    ...options,
+  });
+  await enterQuery(query);
+  return adapters;
+}
+
+describe('results', () => {
+  it('are local, statewide, nationwide, then farther away', async () => {
+    const { categoryIds, serviceTypeIds } = LAW_OFFICE;
+    const resources = [
+      DISTANT_LAW_OFFICE,
+      createNationwideResource({ categoryIds, serviceTypeIds }),
+      createStatewideResource({ categoryIds, serviceTypeIds }),
+      LAW_OFFICE,
+      CLINIC,
+    ];
+
+    await renderSearch('lawyer', { resources });
+
+    expect(listOutline()).toEqual([
+      '# 4 results for “lawyer”',
+      '# Near you',
+      'Bridge Law Office',
+      '# Serves your state',
+      'Sample State Line',
+      '# Nationwide',
+      'Sample Hotline',
+      '# Farther away',
+      'Anchor Law Office',
+    ]);
+  });
+
+  it('are alphabetical with no location', async () => {
+    await renderSearch('lawyer', { zip: null });
+
+    expect(listCardTitles()).toEqual([
+      'Anchor Law Office',
+      'Bridge Law Office',
+    ]);
+  });
+
+  it('start with an exact name at any distance', async () => {
+    await renderSearch('Anchor Law Office');
+
+    expect(listOutline().slice(1, 3)).toEqual([
+      '# Best match',
+      'Anchor Law Office',
+    ]);
+  });
+
+  it('name the corrected word after a typo', async () => {
+    await renderSearch('lawyre');
+
+    expect(getHeading('2 results for “lawyer”')).toBeOnTheScreen();
+  });
+
+  it.each(['clinic', 'عيـــادة'])(
+    'for "%s" in Arabic show each record once, in Arabic',
+    async (query) => {
+      await renderSearch(query, { language: 'ar' });
+
+      expect(listCardTitles()).toEqual(['عيادة الأسرة']);
+    },
+  );
+
+  it('are still there after a visit to Resource detail', async () => {
+    await renderSearch('lawyer');
+
+    await pressButton('Bridge Law Office');
+    await pressButton('Back');
+
+    expect(getHeading('2 results for “lawyer”')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['my husband hits me', 'en'],
+  ['mi esposo me pega', 'es'],
+  ['زوجي يضربني', 'ar'],
+])(
+  'answers "%s" with 911, then the domestic violence hotline',
+  async (query, language) => {
+    const hotline = loadBundledFeed().resources.find(
+      ({ id }) => id === 'us-domestic-violence',
+    );
+
+    await renderSearch(query, {
+      language,
+      resources: [...SAMPLE_RESOURCES, hotline],
+    });
+
+    expect(
+      getButton(getTranslator(language)('emergency.call')),
+    ).toBeOnTheScreen();
+    expect(listCardTitles()[0]).toBe(resolveText(hotline.name, language).text);
+  },
+);
+
+describe('five digits', () => {
+  it('offer to search near that ZIP', async () => {
+    await renderSearch('48126');
+
+    await pressButton('Search near 48126');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Nearby');
+    expect(getButton('Dearborn, MI')).toBeOnTheScreen();
+  });
+
+  it('that are no ZIP say so', async () => {
+    await renderSearch('00000');
+
+    expect(getHeading('ZIP code not found')).toBeOnTheScreen();
+  });
+});
+
+describe('no results', () => {
+  it.each([
+    ['regular expression characters', '(.*[\\'],
+    ['a 10,000-character paste', 'qzx '.repeat(2500)],
+  ])('is the answer to %s', async (_description, query) => {
+    await renderSearch(query);
+
+    expect(getHeading('We found nothing for that')).toBeOnTheScreen();
+  });
+
+  it('offers 211', async () => {
+    const { externalApps } = await renderSearch('qzxqzx');
+
+    await pressButton('Call 211');
+
+    expect(externalApps.openedUrls).toEqual(['tel:211']);
+  });
+
+  it('offers the categories', async () => {
+    await renderSearch('qzxqzx');
+
+    await pressButton('Healthcare');
+
+    expect(getSelectedTab()).toHaveAccessibleName('Nearby');
+    expect(listCardTitles()).toEqual(['Lakeside Clinic']);
+  });
+});
+
+describe('suggestions', () => {
+  it.each(LANGUAGES)('in "%s" run their search on a tap', async (language) => {
+    const suggestion = getTranslator(language)('search.suggestions.doctor');
+    await renderSearch('', { language });
+
+    await pressButton(suggestion);
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue(suggestion);
+    expect(listCardTitles()).toEqual([CLINIC.name[language]]);
+  });
+
+  it('return when the query is cleared', async () => {
+    await renderSearch('lawyer');
+
+    await pressButton('Clear search');
+
+    expect(getHeading('People often look for')).toBeOnTheScreen();
+  });
+});
+
+it('keeps no query once the user leaves', async () => {
+  const { keyValueStorage } = await renderSearch('lawyer');
+
+  await pressButton('Back');
+  await pressButton(/^Search/);
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  expect([...keyValueStorage.items.values()].join()).not.toContain('lawyer');
+});
