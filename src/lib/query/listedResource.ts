@@ -5,13 +5,19 @@ import type { Origin } from '@/lib/geo/types';
 import { isLocalResource } from './resourceScope';
 import type { ListedResource } from './types';
 
+/** Returns the value of `ListedResource.distanceMiles`. */
+export function getListedDistance(
+  resource: Resource,
+  origin: Origin | null,
+): number | null {
+  return origin !== null && isLocalResource(resource)
+    ? getRoundedDistanceMiles(origin, resource)
+    : null;
+}
+
 export function createListedResource(
   resource: Resource,
   origin: Origin | null,
 ): ListedResource {
-  const distanceMiles =
-    origin !== null && isLocalResource(resource)
-      ? getRoundedDistanceMiles(origin, resource)
-      : null;
-  return { resource, distanceMiles };
+  return { resource, distanceMiles: getListedDistance(resource, origin) };
 }

@@ -12,9 +12,12 @@ export function* mapInSteps<Item, Result>(
   items: readonly Item[],
   transform: (item: Item, index: number) => Result,
 ): Steps<Result[]> {
-  const results: Result[] = [];
+  const results = new Array<Result>(items.length);
+  let index = 0;
   for (const item of items) {
-    if (results.push(transform(item, results.length)) % ITEMS_PER_STEP === 0) {
+    results[index] = transform(item, index);
+    index += 1;
+    if (index % ITEMS_PER_STEP === 0) {
       yield;
     }
   }

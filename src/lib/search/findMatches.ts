@@ -97,7 +97,6 @@ function findTopicMatches(
   textMatches: readonly SearchEntry[],
 ): readonly SearchEntry[] {
   const matches = mergeEntries(
-    entries,
     filterByTopics(entries, query.topics),
     removeAccidentalMatches(textMatches, query),
   );
@@ -141,5 +140,5 @@ export function findMatches(
     topics.length === 0
       ? findMatchesWithoutTopic(index, query)
       : findTopicMatches(index, { ...query, topics }, textMatches);
-  return mergeEntries(index.entries, matches, strongMatches);
+  return mergeEntries(matches, strongMatches);
 }

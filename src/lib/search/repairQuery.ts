@@ -55,7 +55,7 @@ function isNearbyName({ blocks }: SearchIndex, word: QueryWord): boolean {
   const text = ` ${word.text} `;
   return blocks.some(
     ({ entries, fullText }) =>
-      fullText.includes(word.text) &&
+      fullText.includes(text) &&
       entries.some((entry) => isInArea(entry) && entry.nameText.includes(text)),
   );
 }

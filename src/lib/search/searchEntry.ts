@@ -1,4 +1,3 @@
-import { createListedResource } from '@/lib/query/listedResource';
 import { getResourceScope, servesOrigin } from '@/lib/query/resourceScope';
 import type { ListedResource, QueryArea } from '@/lib/query/types';
 
@@ -11,7 +10,12 @@ export type EntrySection =
 /** A search record as seen from one origin and radius. */
 export interface SearchEntry extends ListedResource, SearchRecord {
   section: EntrySection;
-  catalogIndex: number;
+  /** The index in `SearchIndex.entries`. */
+  sortIndex: number;
+}
+
+export interface ListedRecord extends ListedResource {
+  record: SearchRecord;
 }
 
 function getSection(
@@ -27,21 +31,20 @@ function getSection(
 }
 
 export function createSearchEntry(
-  { resource, nameText, fullText, lowBits, highBits }: SearchRecord,
-  catalogIndex: number,
+  listedRecord: ListedRecord,
+  sortIndex: number,
   area: QueryArea,
 ): SearchEntry {
-  const listedResource = createListedResource(resource, area.origin);
-  // Object spread is several times slower on Hermes.
+  const { record, resource, distanceMiles } = listedRecord;
   return {
-    lowBits,
-    highBits,
-    catalogIndex,
-    section: getSection(listedResource, area),
-    fullText,
-    nameText,
+    lowBits: record.lowBits,
+    highBits: record.highBits,
+    sortIndex,
+    section: getSection(listedRecord, area),
+    fullText: record.fullText,
+    nameText: record.nameText,
     resource,
-    distanceMiles: listedResource.distanceMiles,
+    distanceMiles,
   };
 }
 
@@ -50,19 +53,27 @@ export function isInArea({ section }: SearchEntry): boolean {
   return section !== 'farther' && section !== 'otherState';
 }
 
-/** Returns the union of two sorted subsets of `allEntries`, in the same order. */
+/** Returns the union of two lists that are in index order, in that order. */
 export function mergeEntries(
-  allEntries: readonly SearchEntry[],
   first: readonly SearchEntry[],
   second: readonly SearchEntry[],
 ): readonly SearchEntry[] {
-  if (first === second || first.length === 0 || second.length === 0) {
+  if (first.length === 0 || second.length === 0) {
     return first.length === 0 ? second : first;
   }
 
-  const isIncluded = new Uint8Array(allEntries.length);
-  for (const { catalogIndex } of first.concat(second)) {
-    isIncluded[catalogIndex] = 1;
+  const union: SearchEntry[] = [];
+  let secondIndex = 0;
+  for (const entry of first) {
+    let other = second[secondIndex];
+    while (other !== undefined && other.sortIndex <= entry.sortIndex) {
+      if (other !== entry) {
+        union.push(other);
+      }
+      secondIndex += 1;
+      other = second[secondIndex];
+    }
+    union.push(entry);
   }
-  return allEntries.filter((entry) => isIncluded[entry.catalogIndex] === 1);
+  return union.concat(second.slice(secondIndex));
 }

@@ -2,13 +2,18 @@ import type { Steps } from '@/lib/async/steps';
 import type { CategoriesById } from '@/lib/catalog/categories';
 import type { Resource } from '@/lib/catalog/types';
 import { cacheByCatalog } from '@/lib/query/catalogCache';
+import { getListedDistance } from '@/lib/query/listedResource';
 import { sortByDistance } from '@/lib/query/resourceOrder';
 import { mapInSteps } from '@/lib/query/sortInSteps';
 import type { QueryContext } from '@/lib/query/types';
 
 import { compileLexicon, type Lexicon } from './lexicon';
 import type { Gazetteer } from './locationMatch';
-import { createSearchEntry, type SearchEntry } from './searchEntry';
+import {
+  createSearchEntry,
+  type ListedRecord,
+  type SearchEntry,
+} from './searchEntry';
 import { buildSearchRecords } from './searchRecords';
 
 const BLOCK_SIZE = 32;
@@ -60,12 +65,21 @@ export function* buildSearchIndex(
     resources,
     context.language,
   );
-  const unsortedEntries = yield* mapInSteps(records, (record, catalogIndex) =>
-    createSearchEntry(record, catalogIndex, context),
+  const listedRecords = yield* mapInSteps(records, (record): ListedRecord => {
+    const { resource } = record;
+    return {
+      record,
+      resource,
+      distanceMiles: getListedDistance(resource, context.origin),
+    };
+  });
+  const sortedRecords = yield* sortByDistance(
+    listedRecords,
+    ({ record }) => record.nameText,
   );
-  const entries = yield* sortByDistance(
-    unsortedEntries,
-    (entry) => entry.nameText,
+  // Entries that are allocated in sorted order are adjacent in memory, which speeds up each scan.
+  const entries = yield* mapInSteps(sortedRecords, (listedRecord, sortIndex) =>
+    createSearchEntry(listedRecord, sortIndex, context),
   );
   const blocks = yield* splitIntoBlocks(entries);
   return { entries, blocks, lexicon, gazetteer };

@@ -57,8 +57,11 @@ function foldCharacter(character: string): string {
 
 /** Returns the words of `text` in lower case and base letters, separated by single spaces. */
 export function foldText(text: string): string {
-  // On Hermes, a `replace` that finds nothing costs far more than these tests.
+  // On Hermes, replacing by pattern costs far more than these tests, so most names avoid it.
   let foldedText = text.toLowerCase();
+  if (foldedText.includes(' - ')) {
+    foldedText = foldedText.replace(' - ', ' ');
+  }
   if (UNFOLDED_PATTERN.test(foldedText)) {
     if (foldedText.includes('.')) {
       foldedText = foldedText.replace(ACRONYM_PERIOD_PATTERN, '$1');
