@@ -100,9 +100,19 @@ function findTopicMatches(
     filterByTopics(entries, query.topics),
     removeAccidentalMatches(textMatches, query),
   );
-  return matches.length === 0
-    ? textMatches
-    : narrowByName(narrowByLocation(matches, query.location), query);
+  if (matches.length === 0) {
+    return textMatches;
+  }
+
+  const narrowedMatches = narrowByName(
+    narrowByLocation(matches, query.location),
+    query,
+  );
+  // A name or a city must never remove the hotline for words of danger.
+  const hotlines = hasDanger(query)
+    ? matches.filter(({ section }) => section === 'nationwide')
+    : [];
+  return mergeEntries(narrowedMatches, hotlines);
 }
 
 /** Returns true for "jewish family", of which only a part is a keyword. */

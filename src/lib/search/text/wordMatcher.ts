@@ -8,14 +8,15 @@ export function createWordMatcher(
   word: string,
   isPrefix: boolean,
 ): TextMatcher {
+  const typedForm = isPrefix ? ` ${word}` : ` ${word} `;
+  if (word.length <= 2 && !isArabicWord(word)) {
+    return (paddedText) => paddedText.includes(typedForm);
+  }
+
   const stem = getStem(word);
   // Stemming can change the last letter, so only the others are in every form.
-  const commonLetters =
-    stem.length > 3 ? stem.replace(/[cyت]$/, '') : stem.replace(/ت$/, '');
-  const wordEnd = isPrefix ? '' : ' ';
-  const typedForm = ` ${word}${wordEnd}`;
+  const commonLetters = stem.replace(/(.)[cyت]$/, '$1');
   const noun = removeArticle(word);
-  const hasOtherForms = isArabicWord(word) || word.length > 2;
   const isMatchByWord = new Map<string, boolean>();
 
   function matchesWord(textWord: string): boolean {
@@ -27,10 +28,6 @@ export function createWordMatcher(
       isMatchByWord.set(textWord, isMatch);
     }
     return isMatch;
-  }
-
-  if (!hasOtherForms) {
-    return (paddedText) => paddedText.includes(typedForm);
   }
 
   return (paddedText) => {

@@ -1,0 +1,152 @@
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import { createResource } from '@test/factories/resource';
+
+import { createSearch, createService, HOUSTON } from './createSearch';
+
+const resources = [
+  createService('Alder', 'dental_care'),
+  createService('Birch', 'dental_care', HOUSTON),
+  createService('Cedar', 'primary_care'),
+  createService('Catholic Charities', 'food_pantry'),
+  createService('Whole Harvest', 'food_pantry'),
+  createService('Elm', 'english_classes'),
+  createService('Fir', 'job_search'),
+  createService('Ginkgo', 'immigration_applications'),
+  createService('Hazel', 'immigration_lawyer', { city: 'Hope' }),
+  createService('Juniper', 'immigration_lawyer'),
+];
+const DENTISTS = ['Alder', 'Birch'];
+const PANTRIES = ['Catholic Charities', 'Whole Harvest'];
+const LAWYERS = ['Hazel', 'Juniper'];
+const search = createSearch(resources);
+
+describe('search by meaning', () => {
+  it.each(['dentist', 'muelas', 'وللأسنان', 'denti'])(
+    'understands "%s" with the app in English',
+    (query) => {
+      expect(search(query)).toMatchObject({
+        ids: DENTISTS,
+        correctedQuery: null,
+      });
+    },
+  );
+
+  it.each([
+    'work permit',
+    'I-765',
+    'i765',
+    'permiso para el trabajo',
+    'work perm',
+  ])('matches the longest keyword in "%s"', (query) => {
+    expect(search(query).ids).toEqual(['Ginkgo']);
+  });
+
+  it('matches a resource with no service types through its category', () => {
+    const clinic = createResource({ categoryIds: ['health'] });
+
+    expect(createSearch([clinic])('dentist').ids).toEqual([clinic.id]);
+  });
+
+  it('takes the category labels of the feed as keywords', () => {
+    const jobs = { ...DEFAULT_CATEGORIES.jobs, label: { en: 'Livelihoods' } };
+    const categories = { ...DEFAULT_CATEGORIES, jobs };
+
+    expect(createSearch(resources, { categories })('livelihood').ids).toEqual([
+      'Fir',
+    ]);
+  });
+
+  it('omits the names in other categories that have a keyword', () => {
+    const lawOffices = ['Fair Work Law', 'Work Justice', 'Work Counsel'].map(
+      (name) => createService(name, 'civil_legal_aid'),
+    );
+
+    expect(createSearch([...lawOffices, ...resources])('work').ids).toEqual([
+      'Fir',
+    ]);
+  });
+
+  it('includes a name in the same category that has a keyword', () => {
+    const clinics = ['Dental One', 'Dental Six', 'Dental Two'].map((name) =>
+      createService(name, 'primary_care'),
+    );
+
+    expect(createSearch([...clinics, ...resources])('dental').ids).toContain(
+      'Dental Six',
+    );
+  });
+
+  it.each([
+    ['food for my kids', PANTRIES],
+    ['my stomach hurts after eating', ['Cedar']],
+    ['I lost my job and have no food', PANTRIES],
+    ['my lawyer said I need a dentist', DENTISTS],
+  ])('answers the main need of "%s"', (query, expectedIds) => {
+    expect(search(query).ids).toEqual(expectedIds);
+  });
+
+  it('answers each need of a list', () => {
+    expect(search('I need food and English classes').ids).toEqual([
+      'Catholic Charities',
+      'Elm',
+      'Whole Harvest',
+    ]);
+  });
+});
+
+describe('search by several terms', () => {
+  it.each([
+    'dentist houston',
+    'dentista en Houston, TX',
+    'dentist in texas',
+    'طبيب اسنان بهيوستن',
+  ])('narrows "%s" to the location', (query) => {
+    expect(search(query).ids).toEqual(['Birch']);
+  });
+
+  it.each(['catholic charities food', 'I need food from Catholic Charities'])(
+    'narrows "%s" to the name',
+    (query) => {
+      expect(search(query).ids).toEqual(['Catholic Charities']);
+    },
+  );
+
+  it.each([
+    ['food qqqq', PANTRIES],
+    ['food for the whole month', PANTRIES],
+    ['food houston', PANTRIES],
+    ['I hope to find a lawyer', LAWYERS],
+  ])('does not narrow "%s"', (query, expectedIds) => {
+    expect(search(query).ids).toEqual(expectedIds);
+  });
+});
+
+describe('typo correction', () => {
+  it.each([
+    ['avogado', 'abogado', LAWYERS],
+    ['necesito un avogado', 'necesito un abogado', LAWYERS],
+    ['abogado de inmigrasion', 'abogado de inmigración', LAWYERS],
+    ['مخامي', 'محامي', LAWYERS],
+    ['dnetist', 'dentist', DENTISTS],
+    ['inglish class', 'English class', ['Elm']],
+    ['dentist huston', 'dentist Houston', ['Birch']],
+  ])('corrects "%s" to "%s"', (query, correctedQuery, ids) => {
+    expect(search(query)).toMatchObject({ correctedQuery, ids });
+  });
+
+  it('does not turn an unknown word into a second need', () => {
+    expect(search('dentist near the fountain hosing')).toMatchObject({
+      correctedQuery: null,
+      ids: DENTISTS,
+    });
+  });
+
+  it('does not correct a word of a name', () => {
+    const library = createService('Lawler Branch', 'public_library');
+
+    expect(createSearch([library, ...resources])('lawler')).toMatchObject({
+      correctedQuery: null,
+      ids: [library.id],
+    });
+  });
+});

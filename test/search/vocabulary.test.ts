@@ -1,0 +1,60 @@
+import { runSteps } from '@/lib/async/steps';
+import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import { findKeywordMatches } from '@/lib/search/keywordMatches';
+import { compileLexicon, VOCABULARIES } from '@/lib/search/lexicon';
+import { splitQueryWords } from '@/lib/search/queryWords';
+import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
+
+import { createSearch } from './createSearch';
+
+const { resources } = loadBundledFeed();
+const lexicon = runSteps(compileLexicon(DEFAULT_CATEGORIES));
+const search = createSearch([]);
+
+describe.each(Object.entries(VOCABULARIES))(
+  'the "%s" vocabulary',
+  (_language, { keywords }) => {
+    const entries = Object.entries(keywords).flatMap(([topicId, phrases]) =>
+      phrases.map((phrase) => ({ topicId, phrase })),
+    );
+
+    it('has only known topics', () => {
+      expect(TOPIC_IDS).toEqual(expect.arrayContaining(Object.keys(keywords)));
+    });
+
+    it('has no keyword that another keyword hides', () => {
+      const hiddenEntries = entries.filter(
+        ({ topicId, phrase }) =>
+          !findKeywordMatches(lexicon, splitQueryWords(lexicon, phrase)).some(
+            (match) => match.topicId === topicId,
+          ),
+      );
+
+      expect(hiddenEntries).toEqual([]);
+    });
+
+    it('signals danger for the keywords of danger, and for no other', () => {
+      const wrongEntries = entries.filter(
+        ({ topicId, phrase }) =>
+          search(phrase).isDanger !== (TOPICS[topicId].isDanger ?? false),
+      );
+
+      expect(wrongEntries).toEqual([]);
+    });
+  },
+);
+
+describe('TOPICS', () => {
+  it('names only nationwide resources of the bundled catalog', () => {
+    const nationwideIds = resources
+      .filter(({ nationwide }) => nationwide)
+      .map(({ id }) => id);
+
+    const topicResourceIds = Object.values(TOPICS).flatMap(
+      (topic) => topic.resourceIds ?? [],
+    );
+
+    expect(nationwideIds).toEqual(expect.arrayContaining(topicResourceIds));
+  });
+});

@@ -1,0 +1,76 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createFeed, createResource } from '@test/factories/resource';
+
+import { createSearchCommand } from './searchCommand';
+
+/** Runs the command with `args` and returns what it printed. */
+async function runSearchCommand(...args) {
+  const log = jest.spyOn(console, 'log').mockImplementation();
+  await createSearchCommand()
+    .exitOverride()
+    .configureOutput({ writeErr: jest.fn() })
+    .parseAsync(args, { from: 'user' });
+  return log.mock.calls.join('\n');
+}
+
+describe('catalog search', () => {
+  let directory;
+
+  beforeEach(async () => {
+    directory = await mkdtemp(path.join(tmpdir(), 'candil-search-'));
+  });
+
+  afterEach(async () => {
+    jest.restoreAllMocks();
+    await rm(directory, { recursive: true });
+  });
+
+  it('prints the first ten feed records of each query as JSON', async () => {
+    const output = await runSearchCommand(
+      '--language',
+      'es',
+      '--zip',
+      '60601',
+      '--json',
+      'avogado',
+      'qqqq',
+    );
+
+    const [lawyers, noMatch] = JSON.parse(output);
+    expect(lawyers.resources).toHaveLength(10);
+    expect(lawyers.resources[0]).toMatchObject({
+      city: 'Chicago',
+      categoryIds: expect.arrayContaining(['legal']),
+    });
+    expect(noMatch).toEqual({ query: 'qqqq', resources: [] });
+  });
+
+  it('prints a table of the results in --feed', async () => {
+    const feedPath = path.join(directory, 'feed.json');
+    await writeFile(
+      feedPath,
+      JSON.stringify(createFeed({ resources: [createResource()] })),
+    );
+
+    const output = await runSearchCommand('--feed', feedPath, 'inglish');
+
+    expect(output.trimEnd().split('\n')).toEqual([
+      '"inglish": 1 result; searched for "English"',
+      '  Miles  Where        Main service  Name',
+      '         Chicago, IL  education     Eastside Learning Center',
+    ]);
+  });
+
+  it.each([
+    ['--zip', '6060', 'Enter a 5-digit ZIP code'],
+    ['--zip', '00000', 'ZIP code not found'],
+    ['--language', 'fr', 'Allowed choices'],
+  ])('rejects %s %s', async (option, value, expectedMessage) => {
+    await expect(runSearchCommand(option, value, 'food')).rejects.toThrow(
+      expectedMessage,
+    );
+  });
+});
