@@ -68,7 +68,14 @@ function revealsAddress(text: string, { street, zipRecord }: Address): boolean {
 export function checkAddressLeaks(row: RowReader, address: Address): void {
   for (const column of PUBLISHED_TEXT_COLUMNS) {
     const text = row.getText(column);
-    if (text && revealsAddress(convertDigitsToAscii(text), address)) {
+    const isReported = row.problems.some(
+      (problem) => problem.column === column,
+    );
+    if (
+      text &&
+      !isReported &&
+      revealsAddress(convertDigitsToAscii(text), address)
+    ) {
       row.reportProblem(
         column,
         'This row is confidential, but the cell seems to reveal its location, and anyone can read the feed. Remove the street, house number, ZIP code or map link from the cell.',

@@ -132,9 +132,6 @@ export function parseRow(
   const isConfidential =
     row.readCell('is_confidential', parseYesNo) ??
     (serviceTypeIds?.includes('domestic_violence') ? true : undefined);
-  if (isConfidential) {
-    checkAddressLeaks(row, address);
-  }
 
   const details = {
     ...(isConfidential || row.hasValue('service_area')
@@ -148,6 +145,9 @@ export function parseRow(
     sourceName: row.readCell('sources', parseSourceName),
     updatedAt: row.readCell('source_date', parseSourceDate),
   };
+  if (isConfidential) {
+    checkAddressLeaks(row, address);
+  }
   if (!id || !name || !serviceTypeIds || row.problems.length > 0) {
     return null;
   }

@@ -125,6 +125,11 @@ describe('a faulty file', () => {
       'LIBNAME,CITY,ZIP\nA,B,60601',
       'go through "import" first',
     ],
+    [
+      'an overlong cell',
+      [createRow({ description: 'a'.repeat(5001) })],
+      'Shorten it to 5,000',
+    ],
     ['only a header', HEADER_LINE, 'no rows'],
     [
       'a misspelled heading',
@@ -169,6 +174,12 @@ describe('a faulty file', () => {
     truncateSync(filePath, 65 * 1024 * 1024);
 
     await expect(buildFiles(filePath)).rejects.toThrow('the limit is 64 MB');
+  });
+
+  it('is refused far above the record limit before it is parsed', async () => {
+    await expect(buildCsv('a,b\n'.repeat(200_000))).rejects.toThrow(
+      '200,000 lines',
+    );
   });
 
   it('is refused above the record limit before its cells are checked', async () => {

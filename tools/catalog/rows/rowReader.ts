@@ -1,10 +1,13 @@
 import { CellError } from '../cells/cellError';
 import { assertUndamagedText } from '../cells/damagedText';
 import type { Problem, SourcePosition } from '../problems';
+import { formatNumber } from '../text';
 import type { Column } from './columns';
 
 /** The text of one spreadsheet row. An absent column is the same as an empty cell. */
 export type RowCells = Partial<Record<Column, string>>;
+
+const MAX_CELL_LENGTH = 5000;
 
 /** What people type in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|null)$/i;
@@ -36,6 +39,13 @@ export class RowReader {
   ): Value | undefined {
     const text = this.getText(column);
     if (text === undefined) {
+      return undefined;
+    }
+    if (text.length > MAX_CELL_LENGTH) {
+      this.reportProblem(
+        column,
+        `The cell has ${formatNumber(text.length)} characters. Shorten it to ${formatNumber(MAX_CELL_LENGTH)} or fewer.`,
+      );
       return undefined;
     }
     try {

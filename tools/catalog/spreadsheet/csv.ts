@@ -2,10 +2,16 @@ import { detect } from 'chardet';
 import { decode } from 'iconv-lite';
 import { parse, unparse } from 'papaparse';
 
-import { InputError } from '../problems';
+import { MAX_RESOURCE_COUNT } from '@/lib/catalog/feedLimits';
+
+import { createFileError, InputError } from '../problems';
+import { formatNumber } from '../text';
 import type { HeaderPredicate, Sheet } from './types';
 
 const MAX_HEADER_ROW_NUMBER = 100;
+
+/** Above MAX_RESOURCE_COUNT, because a cell can hold line breaks. */
+const MAX_LINE_COUNT = 2 * MAX_RESOURCE_COUNT;
 
 /** Without it, Excel reads a UTF-8 file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -21,12 +27,24 @@ function unescapeCell(text: string): string {
   return text.replace(/^="(.*)"$/, '$1').replace(/^'(?='*[=+\-@\t\r])/, '');
 }
 
+/** Refuses an oversized file before its encoding is detected, which takes seconds. */
+function assertLineCount(file: string, bytes: Buffer): void {
+  const lineCount = bytes.toString('latin1').match(/\w.*/g)?.length ?? 0;
+  if (lineCount > MAX_LINE_COUNT) {
+    throw createFileError(
+      file,
+      `This file has ${formatNumber(lineCount)} lines of text, and the app accepts at most ${formatNumber(MAX_RESOURCE_COUNT)} resources. Remove some rows.`,
+    );
+  }
+}
+
 /** Returns the one sheet of a delimited text file, or none if no line passes `isHeader`. */
 export function parseCsv(
   file: string,
   bytes: Buffer,
   isHeader: HeaderPredicate,
 ): Sheet[] {
+  assertLineCount(file, bytes);
   const text = decode(bytes, detect(bytes) ?? 'utf8');
   const lines = text.split(/\r\n?|\n/);
 
