@@ -1,6 +1,5 @@
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import type { Feed, Resource } from '@/lib/catalog/types';
-import { foldText } from '@/lib/search/text/foldText';
 
 import { InputError } from '../problems';
 import { fillMissingDates } from './changes';
@@ -20,12 +19,18 @@ export interface BuildResult {
   duplicates: Duplicate[];
 }
 
+/** Does not use the search's folding, so that tuning the search never reorders a feed. */
+function createSortKey({ id, name }: Resource): string {
+  const baseLetters = name.en.normalize('NFD').replace(/[^\p{L}\p{N} ]/gu, '');
+  return `${baseLetters.toLowerCase()}\0${id}`;
+}
+
 /** Sorts by name, then id. Compares code units, because collation varies with the Node version. */
 function sortResources(resources: Resource[]): Resource[] {
   return resources
     .map((resource) => ({
       resource,
-      sortKey: `${foldText(resource.name.en)}\0${resource.id}`,
+      sortKey: createSortKey(resource),
     }))
     .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
     .map(({ resource }) => resource);
