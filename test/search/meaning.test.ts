@@ -66,6 +66,18 @@ describe('search by meaning', () => {
     ]);
   });
 
+  it('puts a name that has a nationality first, in any category', () => {
+    const organizations = [
+      createService('Acacia', 'community_center'),
+      createService('Somali Counsel', 'civil_legal_aid'),
+    ];
+
+    expect(createSearch(organizations)('somali').ids).toEqual([
+      'Somali Counsel',
+      'Acacia',
+    ]);
+  });
+
   it('includes a name in the same category that has a keyword', () => {
     const clinics = ['Dental One', 'Dental Six', 'Dental Two'].map((name) =>
       createService(name, 'primary_care'),

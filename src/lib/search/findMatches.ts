@@ -60,9 +60,6 @@ function narrowByName(
     if (namedMatches.some((entry) => nameWords.length > 1 || isInArea(entry))) {
       return namedMatches;
     }
-    if (unusedWords.length === otherWords.length) {
-      break;
-    }
   }
   return matches;
 }

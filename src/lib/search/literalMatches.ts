@@ -1,4 +1,5 @@
 import type { ParsedQuery } from './parseQuery';
+import type { QueryWord } from './queryWords';
 import { isInArea, type SearchEntry } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
 import {
@@ -36,6 +37,25 @@ function findNamedEntries(
   return phraseMatches.length <= MAX_PARTIAL_NAME_COUNT ? phraseMatches : [];
 }
 
+/** For a query that is one keyword, whose meaning outranks its words. */
+function findKeywordInText(
+  index: SearchIndex,
+  { words, topics }: ParsedQuery,
+  textWords: readonly QueryWord[],
+): LiteralMatches {
+  const wholeWords = textWords.map((word) => ({ ...word, isPrefix: false }));
+  const textMatches = findTextMatches(index, wholeWords);
+  const isProperNoun = topics.some((topic) => topic.isProperNoun);
+  const strongMatches = isProperNoun
+    ? filterByNameWords(textMatches, wholeWords)
+    : [];
+  // Only nearby names lead: some clinic in another state is named "Dental Clinic".
+  const namedEntries = isProperNoun
+    ? strongMatches.filter(isInArea).slice(0, MAX_PARTIAL_NAME_COUNT)
+    : filterByExactName(textMatches.filter(isInArea), words);
+  return { textMatches, strongMatches, namedEntries, isCommonNamePart: false };
+}
+
 export function findLiteralMatches(
   index: SearchIndex,
   query: ParsedQuery,
@@ -45,18 +65,7 @@ export function findLiteralMatches(
   const textWords = contentWords.length > 0 ? contentWords : words;
 
   if (keywordMatches.some((match) => match.words.length === words.length)) {
-    const textMatches = findTextMatches(
-      index,
-      textWords.map((word) => ({ ...word, isPrefix: false })),
-    );
-    // Some clinic in another state is named just "Dental Clinic".
-    const namedEntries = filterByExactName(textMatches.filter(isInArea), words);
-    return {
-      textMatches,
-      strongMatches: [],
-      namedEntries,
-      isCommonNamePart: false,
-    };
+    return findKeywordInText(index, query, textWords);
   }
 
   const textMatches = findTextMatches(index, textWords);

@@ -16,10 +16,13 @@ export interface QueryWord {
   isPrefix: boolean;
 }
 
+/** Bounds the work for a paste, as matches are compared pairwise. */
+const MAX_WORD_COUNT = 60;
+
 /** A trailing space or end mark, or a final acronym. */
 const FINISHED_QUERY_PATTERN = /(?:[\s?!؟]|\b[A-Z]{2,4})$/;
 
-export function createQueryWord(
+function createQueryWord(
   lexicon: Lexicon,
   { text, spelling }: Pick<QueryWord, 'text' | 'spelling'>,
 ): QueryWord {
@@ -38,15 +41,18 @@ export function createQueryWord(
 }
 
 export function splitQueryWords(lexicon: Lexicon, query: string): QueryWord[] {
-  const words = query.split(/\s+/).flatMap((token) => {
-    const texts = splitFoldedWords(token);
-    return texts.map((text) =>
-      createQueryWord(lexicon, {
-        text,
-        spelling: texts.length === 1 ? token : text,
-      }),
-    );
-  });
+  const words = query
+    .split(/\s+/)
+    .flatMap((token) => {
+      const texts = splitFoldedWords(token);
+      return texts.map((text) =>
+        createQueryWord(lexicon, {
+          text,
+          spelling: texts.length === 1 ? token : text,
+        }),
+      );
+    })
+    .slice(0, MAX_WORD_COUNT);
 
   const lastWord = words[words.length - 1];
   if (lastWord !== undefined) {

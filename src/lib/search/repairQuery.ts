@@ -2,6 +2,7 @@ import { hasDanger, hasNeed, type ParsedQuery, parseQuery } from './parseQuery';
 import { type QueryWord, splitQueryWords } from './queryWords';
 import { isInArea } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
+import { getNameText } from './searchRecords';
 import { listCompletions, listCorrections } from './spellingCandidates';
 import { removeArticle } from './text/stemming';
 import { MINOR_TYPO_COST } from './text/typoCost';
@@ -56,7 +57,9 @@ function isNearbyName({ blocks }: SearchIndex, word: QueryWord): boolean {
   return blocks.some(
     ({ entries, fullText }) =>
       fullText.includes(text) &&
-      entries.some((entry) => isInArea(entry) && entry.nameText.includes(text)),
+      entries.some(
+        (entry) => isInArea(entry) && getNameText(entry).includes(text),
+      ),
   );
 }
 

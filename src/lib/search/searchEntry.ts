@@ -42,7 +42,7 @@ export function createSearchEntry(
     sortIndex,
     section: getSection(listedRecord, area),
     fullText: record.fullText,
-    nameText: record.nameText,
+    nameLength: record.nameLength,
     resource,
     distanceMiles,
   };

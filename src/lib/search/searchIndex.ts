@@ -61,26 +61,29 @@ export function* buildSearchIndex(
     lexiconCache.get(categories) ?? (yield* compileLexicon(categories));
   lexiconCache.set(categories, lexicon);
 
-  const { records, gazetteer } = yield* getSearchRecords(
-    resources,
-    context.language,
+  const catalog = yield* getSearchRecords(resources, context.language);
+  const listedRecords = yield* mapInSteps(
+    catalog.records,
+    (record): ListedRecord => {
+      const { resource } = record;
+      return {
+        record,
+        resource,
+        distanceMiles: getListedDistance(resource, context.origin),
+      };
+    },
   );
-  const listedRecords = yield* mapInSteps(records, (record): ListedRecord => {
-    const { resource } = record;
-    return {
-      record,
-      resource,
-      distanceMiles: getListedDistance(resource, context.origin),
-    };
-  });
   const sortedRecords = yield* sortByDistance(
     listedRecords,
-    ({ record }) => record.nameText,
+    ({ record }) => record.fullText,
   );
   // Entries that are allocated in sorted order are adjacent in memory, which speeds up each scan.
   const entries = yield* mapInSteps(sortedRecords, (listedRecord, sortIndex) =>
     createSearchEntry(listedRecord, sortIndex, context),
   );
+  // An entry is also a record, so the cache need not keep both in memory.
+  catalog.records = entries;
+
   const blocks = yield* splitIntoBlocks(entries);
-  return { entries, blocks, lexicon, gazetteer };
+  return { entries, blocks, lexicon, gazetteer: catalog.gazetteer };
 }

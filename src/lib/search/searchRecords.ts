@@ -8,16 +8,20 @@ import { buildGazetteer, type Gazetteer } from './locationMatch';
 import { getResourceMask, type ServiceMask } from './serviceMask';
 import { foldText } from './text/foldText';
 
-/** Stands between fields, so that no phrase matches across two of them. */
-export const FIELD_SEPARATOR = '|';
+/** Stands between fields, so that no phrase matches across two of them. Sorts before any word. */
+export const FIELD_SEPARATOR = '#';
 
 /** What search reads of a resource. Each field of the text is folded and has a space on both sides. */
 export interface SearchRecord extends ServiceMask {
   resource: Resource;
-  /** The displayed name, then the English one if they differ. */
-  nameText: string;
-  /** The names, the city and the descriptions. */
+  /** The displayed name, the English name if it differs, the city and the descriptions. */
   fullText: string;
+  /** The length of the part of `fullText` that holds the names. */
+  nameLength: number;
+}
+
+export function getNameText({ fullText, nameLength }: SearchRecord): string {
+  return fullText.slice(0, nameLength);
 }
 
 function foldTranslations(text: LocalizedText, language: Language): string {
@@ -57,7 +61,13 @@ export function* buildSearchRecords(
     if (description !== undefined) {
       fullText += FIELD_SEPARATOR + foldTranslations(description, language);
     }
-    return { resource, nameText, fullText, lowBits, highBits };
+    return {
+      resource,
+      fullText,
+      nameLength: nameText.length,
+      lowBits,
+      highBits,
+    };
   });
 
   const resourceCountByCity = new Map<string, number>();

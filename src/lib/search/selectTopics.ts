@@ -85,23 +85,26 @@ function selectMainNeeds(
     return matches;
   }
 
-  // A keyword that several topics or languages list counts once.
-  const countedMatches = matches.filter(
-    (match) =>
-      match ===
-      matches.find(
-        (other) =>
-          other.words[0] === match.words[0] &&
-          getCategoryId(other) === getCategoryId(match),
+  const weightByCategory = new Map<CategoryId | undefined, number>();
+  for (const categoryId of new Set(matches.map(getCategoryId))) {
+    // A keyword that several topics or languages list counts once.
+    const weightByFirstWord = new Map(
+      matches
+        .filter((match) => getCategoryId(match) === categoryId)
+        .map((match) => [match.words[0], getWeight(match, words)]),
+    );
+    weightByCategory.set(
+      categoryId,
+      Array.from(weightByFirstWord.values()).reduce(
+        (sum, weight) => sum + weight,
       ),
+    );
+  }
+
+  const maxWeight = Math.max(...weightByCategory.values());
+  return matches.filter(
+    (match) => weightByCategory.get(getCategoryId(match)) === maxWeight,
   );
-  const categoryWeights = matches.map((match) =>
-    countedMatches
-      .filter((other) => getCategoryId(other) === getCategoryId(match))
-      .reduce((sum, other) => sum + getWeight(other, words), 0),
-  );
-  const maxWeight = Math.max(...categoryWeights);
-  return matches.filter((_, index) => categoryWeights[index] === maxWeight);
 }
 
 /** Returns the topics of danger; if there are none, the main needs; if there are none, one context topic. */

@@ -1,7 +1,7 @@
 import type { QueryWord } from './queryWords';
 import type { SearchEntry } from './searchEntry';
 import type { SearchIndex } from './searchIndex';
-import { FIELD_SEPARATOR } from './searchRecords';
+import { FIELD_SEPARATOR, getNameText } from './searchRecords';
 import { createWordMatcher, type TextMatcher } from './text/wordMatcher';
 
 function createTextMatcher(words: readonly QueryWord[]): TextMatcher {
@@ -55,7 +55,7 @@ export function filterByNameWords(
   words: readonly QueryWord[],
 ): SearchEntry[] {
   const matchesText = createTextMatcher(words);
-  return entries.filter((entry) => matchesText(entry.nameText));
+  return entries.filter((entry) => matchesText(getNameText(entry)));
 }
 
 function joinWords(words: readonly QueryWord[]): string {
@@ -69,7 +69,10 @@ export function filterByNamePhrase(
 ): SearchEntry[] {
   const isPrefix = words.some((word) => word.isPrefix);
   const phrase = ` ${joinWords(words)}${isPrefix ? '' : ' '}`;
-  return entries.filter((entry) => entry.nameText.includes(phrase));
+  return entries.filter(({ fullText, nameLength }) => {
+    const index = fullText.indexOf(phrase);
+    return index !== -1 && index < nameLength;
+  });
 }
 
 /** Returns the entries with a name that consists of `words`. */
@@ -79,9 +82,10 @@ export function filterByExactName(
 ): SearchEntry[] {
   const name = ` ${joinWords(words)} `;
   return entries.filter(
-    ({ nameText }) =>
-      nameText === name ||
-      (nameText.includes(FIELD_SEPARATOR) &&
-        nameText.split(FIELD_SEPARATOR).includes(name)),
+    (entry) =>
+      // Only a text with two names is longer than its exact name.
+      (entry.nameLength === name.length ||
+        entry.fullText.indexOf(FIELD_SEPARATOR) < entry.nameLength) &&
+      getNameText(entry).split(FIELD_SEPARATOR).includes(name),
   );
 }

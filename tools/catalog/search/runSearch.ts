@@ -9,8 +9,8 @@ import { getResourceScope } from '@/lib/query/resourceScope';
 import type { ListedResource } from '@/lib/query/types';
 import { buildSearchIndex } from '@/lib/search/searchIndex';
 import {
-  type SearchResult,
   searchResources,
+  type SearchResult,
 } from '@/lib/search/searchResources';
 import { listSearchResults } from '@/lib/search/searchSections';
 

@@ -376,6 +376,7 @@ export const TOPICS = {
   context_origin: {
     serviceTypeIds: ['cultural_association', 'community_center'],
     isContext: true,
+    isProperNoun: true,
   },
   context_woman: {
     serviceTypeIds: ['family_support', 'community_center'],

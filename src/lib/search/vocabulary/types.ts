@@ -16,6 +16,8 @@ export interface Topic {
    * The topic applies only if the query names no need. Of several, the first in TOPICS applies.
    */
   isContext?: boolean;
+  /** Proper nouns such as "Somali". A name that has one is never an accidental match. */
+  isProperNoun?: boolean;
 }
 
 /** One language's search words, in natural spelling. */
