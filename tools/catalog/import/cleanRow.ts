@@ -43,6 +43,9 @@ export function cleanRow(
     return 'no public address or coordinates';
   }
   const parsedRow = parseRow(row, parseSourceDate);
+  if (parsedRow?.isConfidential) {
+    return 'no public address or coordinates';
+  }
   if (parsedRow) {
     return { ...cells, ...formatParsedCells(parsedRow.resource) };
   }

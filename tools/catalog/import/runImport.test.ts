@@ -100,6 +100,7 @@ describe('importing HRSA sites', () => {
     [{ 'Health Center Type Description': 'Administrative' }, 'administrative'],
     [{ 'Site Name': 'Sample Pharmacy' }, 'pharmacy'],
     [{ 'Site Address': '' }, 'no public address'],
+    [{ 'Site Address': 'Undisclosed' }, 'no public address'],
     [{ [LATITUDE]: '' }, 'no public address or coordinates'],
     [{ [LATITUDE]: '39.8' }, 'coordinates far'],
     [{ 'Site Address': '100 North Sample Street Ste 2' }, 'repeats'],

@@ -27,32 +27,62 @@ const PUBLISHED_TEXT_COLUMNS: Column[] = [
 
 /** These reveal a location even if the address columns are empty. */
 const LOCATION_PATTERNS = [
-  /\b\d+ (?:[A-Z\d][\w.]* ){1,3}(?:Ave|Avenue|Blvd|Boulevard|Ct|Dr|Drive|Lane|Ln|Pkwy|Pl|Rd|Road|St|Street)\b/,
+  // The lookahead excludes counts, as in "24 hour street outreach".
+  /(?<![\w/])\d+ (?:(?!(?:hours?|days?|years?|and|for|in|of|on|or|the|to) )[\w.]+ ){1,3}(?:ave|avenue|blvd|boulevard|hwy|lane|ln|pkwy|rd|road|street)\b/i,
+  // These suffixes have other meanings, so the street name must be capitalized.
+  /(?<![\w/])\d+ (?:[A-Z\d][\w.]* ){1,3}(?:Ct|Dr|DR|Drive|DRIVE|Pl|St|ST)\b/,
   /\d\.\d{3,} ?, ?-?\d+\.\d{3,}/,
   /\bmaps\.(?:app|apple|google)\.|\b(?:bing\.com|goo\.gl|google\.com)\/maps|\b(?:openstreetmap\.org|waze\.com)/i,
 ];
 
-/** Returns a key that finds "12 N Oak St" inside "at 12 Oak Street". */
-function createPhraseKey(words: string[]): string {
-  return ` ${words.filter((word) => !isStreetQualifier(word)).join(' ')} `;
+/** Spans "100 de la calle Oak" from its house number. */
+const ADDRESS_WINDOW_WORD_COUNT = 4;
+
+/** Stands in for the street's name, which Arabic text transliterates. */
+const ARABIC_STREET_WORD = 'شارع';
+
+/** The number alone proves nothing: it also occurs in "1-800" and "100% free". */
+function mentionsHouseNumber(
+  textWords: string[],
+  houseNumber: string,
+  streetWords: string[],
+): boolean {
+  const nameWords = streetWords
+    .filter((word) => !isStreetQualifier(word))
+    .concat(ARABIC_STREET_WORD);
+  return textWords.some(
+    (word, index) =>
+      word === houseNumber &&
+      textWords
+        .slice(
+          Math.max(0, index - ADDRESS_WINDOW_WORD_COUNT),
+          index + ADDRESS_WINDOW_WORD_COUNT + 1,
+        )
+        .some((nearbyWord) => nameWords.includes(nearbyWord)),
+  );
+}
+
+/** Finds "Oak Street" for "N Oak St". A name of one word is too common to count. */
+function mentionsStreetName(
+  textWords: string[],
+  streetWords: string[],
+): boolean {
+  return (
+    streetWords.length > 1 &&
+    ` ${textWords.join(' ')} `.includes(` ${streetWords.slice(-2).join(' ')} `)
+  );
 }
 
 function mentionsStreet(text: string, street: string): boolean {
-  const textWords = splitAddressWords(text);
-  const buildingWords = getBuildingWords(street);
-  const [houseNumber = '', ...streetNameWords] = buildingWords;
+  const [houseNumber = '', ...streetWords] = getBuildingWords(street);
   // A street cell with no house number holds a remark, such as "Confidential".
   if (!/^\d/.test(houseNumber)) {
     return false;
   }
+  const textWords = splitAddressWords(text);
   return (
-    // A translation keeps the house number. One or two digits also occur in hours.
-    (houseNumber.length > 2 && textWords.includes(houseNumber)) ||
-    createPhraseKey(textWords).includes(createPhraseKey(buildingWords)) ||
-    (streetNameWords.length > 1 &&
-      ` ${textWords.join(' ')} `.includes(
-        ` ${streetNameWords.slice(-2).join(' ')} `,
-      ))
+    mentionsHouseNumber(textWords, houseNumber, streetWords) ||
+    mentionsStreetName(textWords, streetWords)
   );
 }
 

@@ -35,6 +35,12 @@ export type Column = (typeof COLUMNS)[number];
 export const REQUIRED_COLUMNS: Column[] = ['id', 'name', 'service_types'];
 
 const ALIASES: Partial<Record<Column, string[]>> = {
+  name: ['name en'],
+  name_es: ['name spanish', 'spanish name'],
+  name_ar: ['name arabic', 'arabic name'],
+  description: ['description en'],
+  description_es: ['description spanish', 'spanish description'],
+  description_ar: ['description arabic', 'arabic description'],
   service_types: ['service type'],
   street: ['address', 'street address'],
   zip: ['zip code', 'postal code'],
@@ -43,20 +49,33 @@ const ALIASES: Partial<Record<Column, string[]>> = {
   phone: ['phone number', 'telephone'],
   website: ['url'],
   languages: ['language', 'languages spoken'],
+  hours: ['hours of operation', 'opening hours'],
   sources: ['source'],
-  is_confidential: ['confidential'],
+  is_confidential: [
+    'confidential',
+    'confidential address',
+    'confidential yes no',
+    'is confidential yes no',
+  ],
 };
 
 const COLUMN_VOCABULARY = createVocabulary(
   COLUMNS.map((column) => [column, [column, ...(ALIASES[column] ?? [])]]),
 );
 
-/** A heading that may be meant to hide an address. Ignoring it would publish that address. */
-const SECRECY_PATTERN =
-  /conf[ie]d|priva|secre[ct](?!ar)|hid(?:e|den)|sensitiv|disclos|suppress|publish|public(?:address|$)/;
+/** Lookup keys of headings that may be meant to hide an address, which ignoring them would publish. */
+const SECRECY_PATTERNS = [
+  /conf[ie]d|secre[ct](?!ar)|disclos|suppress|safehouse|(?:donot|dont)(?:list|publish|share|show)/,
+  /^(?:is|keep)?(?:hidden|hide|privacy|private|protected|public|sensitive)(?:yesno|yn)?$/,
+  /(?:hidden|hide|private|protected|public|publish|sensitive|show)(?:address|location)/,
+  /(?:address|location)(?:is)?(?:hidden|private|protected|public|sensitive)/,
+];
 
 /** A heading is a misspelled column if at most this share of its letters differs. */
 const MAX_MISSPELLING_RATIO = 0.25;
+
+/** Shorter words differ by one letter by chance, as "Host" and "cost" do. */
+const MIN_MISSPELLING_LENGTH = 5;
 
 /** Returns true if `cells` name a required column and one more. A title can name one by chance. */
 export function isEditorHeader(cells: string[]): boolean {
@@ -72,8 +91,14 @@ export function isEditorHeader(cells: string[]): boolean {
 /** Returns the column that an unknown `heading` was probably meant to be. */
 function findIntendedColumn(heading: string): Column | undefined {
   const key = createLookupKey(heading);
-  if (SECRECY_PATTERN.test(key) && !/note|comment/.test(key)) {
+  if (/note|comment/.test(key)) {
+    return undefined;
+  }
+  if (SECRECY_PATTERNS.some((pattern) => pattern.test(key))) {
     return 'is_confidential';
+  }
+  if (key.length < MIN_MISSPELLING_LENGTH) {
+    return undefined;
   }
   const column = COLUMN_VOCABULARY.findClosestValue(heading);
   const maxEditCount = Math.ceil(key.length * MAX_MISSPELLING_RATIO);

@@ -7,6 +7,9 @@ describe('a confidential row', () => {
     { is_confidential: 'yes' },
     { is_confidential: 'TRUE' },
     { Confidential: 'x' },
+    { 'Is confidential? (yes/no)': 'Y' },
+    { street: 'Confidential location' },
+    { street: '100 N Sample St (undisclosed)' },
     { service_types: 'food_pantry; Domestic violence help' },
   ])('is statewide and has no location with %j', async (cells) => {
     const resource = await buildResource(cells);
@@ -51,6 +54,9 @@ describe('a confidential row', () => {
     ['description', 'Come to 100 North Sample Street.'],
     ['description', 'The blue door on Sample St.'],
     ['description', 'Also at 55 Other Ave'],
+    ['description', 'also at 55 other street'],
+    ['description', 'ALSO AT 55 OTHER ST'],
+    ['name_es', 'Refugio en el 100 de la calle Sample'],
     ['description', 'In the 60601 area'],
     ['description', 'Find us at 41.8801, -87.6302'],
     ['name_ar', 'مأوى ١٠٠ شارع سامبل'],
@@ -67,13 +73,16 @@ describe('a confidential row', () => {
     expect(problems).toMatchObject([{ column }]);
   });
 
-  it('may mention a remark that stands in for its street', async () => {
+  it.each([
+    { street: 'Confidential', description: 'Confidential help, 24 hours.' },
+    { description: '100% free, with over 100 beds.' },
+    { street: '800 W Oak St', description: 'Call 1-800-555-0199.' },
+    { name: '24 Hour Street Outreach' },
+    { name: '24/7 Hotline St. Louis' },
+    { id: 'r-100' },
+  ])('is accepted with the harmless cells %j', async (cells) => {
     const problems = await findProblems([
-      createRow({
-        is_confidential: 'yes',
-        street: 'Confidential',
-        description: 'Confidential help, 24 hours. Call 911 in danger.',
-      }),
+      createRow({ is_confidential: 'yes', ...cells }),
     ]);
 
     expect(problems).toEqual([]);
@@ -86,6 +95,10 @@ describe('a confidential row', () => {
     'Private?',
     'Hide address',
     'Do not publish',
+    "Don't show address",
+    'Address is private',
+    'Protected',
+    'Safe house',
   ])('is not published under the heading "%s"', async (heading) => {
     const problems = await findProblems([createRow({ [heading]: 'yes' })]);
 

@@ -76,6 +76,7 @@ describe('a spreadsheet row', () => {
       { ...NO_ADDRESS, service_area: 'il; Wisconsin' },
       { nationwide: false, serviceStates: ['IL', 'WI'] },
     ],
+    [{ 'Name (Spanish)': 'Centro' }, { name: { es: 'Centro' } }],
     [{ state: 'Illinois' }, { state: 'IL' }],
     [
       { lat: '41,88', lon: '−87,63' },

@@ -31,6 +31,9 @@ export interface ParsedRow {
 
 type LocationFields = Partial<Resource> & Pick<Resource, 'nationwide'>;
 
+/** A remark that an editor writes in place of a secret street, or beside it. */
+const WITHHELD_STREET_PATTERN = /confidential|undisclosed|withheld/i;
+
 function readLocalizedText(
   row: RowReader,
   column: 'name' | 'description',
@@ -59,6 +62,19 @@ function checkRequiredCells(row: RowReader): void {
       'The cell is empty, but it has a translation. Add the English text.',
     );
   }
+}
+
+function readIsConfidential(
+  row: RowReader,
+  serviceTypeIds: ServiceTypeId[] = [],
+): boolean | undefined {
+  const isConfidentialByDefault =
+    serviceTypeIds.includes('domestic_violence') ||
+    WITHHELD_STREET_PATTERN.test(row.getText('street') ?? '');
+  return (
+    row.readCell('is_confidential', parseYesNo) ??
+    (isConfidentialByDefault ? true : undefined)
+  );
 }
 
 function checkContact(row: RowReader): void {
@@ -129,9 +145,7 @@ export function parseRow(
   const description = readLocalizedText(row, 'description');
   const serviceTypeIds = row.readCell('service_types', parseServiceTypes);
   const address = readAddress(row);
-  const isConfidential =
-    row.readCell('is_confidential', parseYesNo) ??
-    (serviceTypeIds?.includes('domestic_violence') ? true : undefined);
+  const isConfidential = readIsConfidential(row, serviceTypeIds);
 
   const details = {
     ...(isConfidential || row.hasValue('service_area')

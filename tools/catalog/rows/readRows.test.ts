@@ -96,6 +96,15 @@ describe('a file as people save it', () => {
 
     expect(tables[0].notices).toEqual([expectedNotice]);
   });
+
+  it.each(['Private insurance', 'Publisher', 'Date published', 'Host'])(
+    'may have a column of its own headed "%s"',
+    async (heading) => {
+      const problems = await findProblems([createRow({ [heading]: 'yes' })]);
+
+      expect(problems).toEqual([]);
+    },
+  );
 });
 
 describe('a faulty file', () => {
