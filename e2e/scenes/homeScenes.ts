@@ -55,6 +55,6 @@ export const HOME_SCENES: Scene[] = [
     interact: (page, t) =>
       page.getByRole('radio', { name: t('nearby.map') }).click(),
     getExpectedText: (t) => t('crash.title'),
-    expectedConsoleError: /./,
+    expectedConsoleError: /Simulated render crash/,
   },
 ];

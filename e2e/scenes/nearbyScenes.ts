@@ -10,7 +10,7 @@ export const NEARBY_SCENES: Scene[] = [
   {
     name: 'nearby-list',
     options: LEGAL_IN_CHICAGO,
-    getExpectedText: () => 'National Immigrant Justice Center',
+    getExpectedText: (t) => t('nearby.jumpToRemote'),
   },
   {
     name: 'nearby-list-no-location',

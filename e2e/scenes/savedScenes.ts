@@ -61,7 +61,7 @@ export const SAVED_SCENES: Scene[] = [
     name: 'saved-swiped',
     options: AT_SAVED_LIST,
     interact: swipeFirstRow,
-    getExpectedText: (t) => t('common.edit'),
+    getExpectedText: (t) => t('tabs.settings'),
   },
   {
     name: 'saved-editing-undo',

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import type { CategoryId } from '@/lib/catalog/categories';
 
@@ -12,6 +13,8 @@ export function goBack(): void {
 }
 
 export function openResource(resourceId: string): void {
+  // Android would keep the search keyboard open over the next screen.
+  Keyboard.dismiss();
   router.navigate({ pathname: '/resource/[id]', params: { id: resourceId } });
 }
 

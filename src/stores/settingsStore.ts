@@ -87,6 +87,10 @@ export function createSettingsStore({
         const isStored = await updateSettings({
           language,
           hasChosenLanguage: true,
+          // The show card must not name the language of the helper's previous client.
+          ...(language !== get().settings.language && {
+            spokenLanguageCode: null,
+          }),
         });
         const direction = getTextDirection(get().settings.language);
         if (isStored && direction !== layoutDirection) {

@@ -2,6 +2,7 @@
 import { BackHandler } from 'react-native';
 
 import { readPreviewSettings } from '../previewSettings';
+import { suppressClickAfterDrag } from './dragClick';
 import { emulateFontScale } from './fontScale';
 import { emulateLayoutDirection } from './layoutDirection';
 
@@ -22,6 +23,7 @@ const isInPhoneFrame = window.frameElement !== null;
 
 emulateLayoutDirection(layoutDirection);
 emulateFontScale(fontScale);
+suppressClickAfterDrag();
 suppressNativeDriverWarning();
 // As on iOS, there is no hardware Back button. react-native-web would log an error.
 BackHandler.addEventListener = () => ({ remove() {} });

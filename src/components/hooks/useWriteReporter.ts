@@ -4,6 +4,8 @@ import {
   type SnackbarContent,
   useSnackbar,
 } from '@/components/ui/SnackbarProvider';
+import { getTranslator } from '@/lib/i18n/i18n';
+import { useStores } from '@/stores/hooks';
 
 type ReportWrite = (
   write: Promise<boolean>,
@@ -12,12 +14,14 @@ type ReportWrite = (
 
 /** Returns a function that tells the user how a store's write ended. A failure is always shown. */
 export function useWriteReporter(): ReportWrite {
-  const { t } = useTranslation();
+  const { settingsStore } = useStores();
   const showSnackbar = useSnackbar();
 
   return (write, successContent) => {
     void write.then((isStored) => {
       if (!isStored) {
+        // The write itself may have changed the language.
+        const t = getTranslator(settingsStore.getState().settings.language);
         showSnackbar({ message: t('common.writeFailed') });
       } else if (successContent) {
         showSnackbar(successContent);

@@ -7,11 +7,18 @@ import { useResourceCard } from './useResourceCard';
 
 interface ResourceRowProps extends ListedResource {
   filter: ResourceFilter;
+  isCompact?: boolean;
 }
 
 export const ResourceRow = memo(function ResourceRow({
   filter,
+  isCompact,
   ...listedResource
 }: ResourceRowProps): ReactElement {
-  return <ListCard {...useResourceCard(listedResource, filter)} />;
+  return (
+    <ListCard
+      {...useResourceCard(listedResource, filter)}
+      isCompact={isCompact}
+    />
+  );
 });

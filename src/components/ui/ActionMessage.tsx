@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/lib/theme/colors';
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -14,6 +15,7 @@ export interface MessageAction {
 }
 
 interface ActionMessageProps {
+  icon?: IconName;
   message: string;
   color: ColorName;
   action?: MessageAction;
@@ -22,6 +24,7 @@ interface ActionMessageProps {
 
 /** An announced message with an optional action, which wraps below it when space is short. */
 export function ActionMessage({
+  icon,
   message,
   color,
   action,
@@ -31,9 +34,12 @@ export function ActionMessage({
 
   return (
     <View style={styles.container}>
-      <Text size="small" color={color} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.message}>
+        {icon && <Icon name={icon} size={20} color={color} />}
+        <Text size="small" color={color}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable
           aria-label={action.label}
@@ -61,7 +67,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: SPACING.sm },
+  message: {
+    flexGrow: 1,
+    flexBasis: 200,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   action: {
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,

@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: BORDER_RADIUS.control,
   },
   pill: { minHeight: MIN_TOUCH_SIZE, borderRadius: BORDER_RADIUS.pill },
-  regular: { minHeight: 52 },
+  regular: { minHeight: 52, minWidth: 128 },
   large: { minHeight: 64 },
 });

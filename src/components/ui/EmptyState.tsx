@@ -6,6 +6,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import type { IconName } from './Icon';
 import { IconHalo } from './IconHalo';
 import { Text } from './Text';
+import { useContentLayout } from './useContentLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,9 +22,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useContentLayout();
+
   return (
     <View style={styles.container}>
-      <IconHalo icon={icon} />
+      <IconHalo icon={icon} iconSize={isShort ? 30 : 52} />
       <View style={styles.texts}>
         <Text role="heading" size="large" weight="semibold" isCentered>
           {title}

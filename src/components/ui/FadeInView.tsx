@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
-// Reanimated skips the animation when the system asks for reduced motion.
-const FADE_IN = FadeIn.duration(160);
+export function FadeInView({ style, ...viewProps }: ViewProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
 
-export function FadeInView(viewProps: ViewProps): ReactElement {
-  return <Animated.View entering={FADE_IN} {...viewProps} />;
+  return (
+    <Animated.View
+      style={[!isMotionReduced && styles.fadeIn, style]}
+      {...viewProps}
+    />
+  );
 }
+
+const styles = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: 160 },
+});

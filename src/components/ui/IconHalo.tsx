@@ -8,11 +8,11 @@ import { useTheme } from './ThemeProvider';
 
 interface IconHaloProps {
   icon: IconName;
-  iconSize?: number;
+  iconSize: number;
 }
 
 /** A large icon in two tinted circles: the illustration of an empty state. */
-export function IconHalo({ icon, iconSize = 52 }: IconHaloProps): ReactElement {
+export function IconHalo({ icon, iconSize }: IconHaloProps): ReactElement {
   const { colors } = useTheme();
 
   return (

@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
 import { type Tone, TONES } from './tones';
 
+export const ICON_TILE_SIZE = 36;
+
 const ICON_TO_TILE_RATIO = 0.58;
 
 interface IconTileProps {
@@ -19,7 +21,7 @@ interface IconTileProps {
 
 export function IconTile({
   icon,
-  size = 36,
+  size = ICON_TILE_SIZE,
   tone = 'primary',
   solidColor,
 }: IconTileProps): ReactElement {

@@ -22,6 +22,8 @@ export interface ListCardProps {
   buttons: IconButtonProps[];
   /** Screen readers offer these as the card's actions, in place of `buttons`. */
   accessibilityActions?: IconButtonProps[];
+  /** Cuts long text short, for a card that covers other content. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -34,6 +36,7 @@ export function ListCard({
   badges,
   buttons,
   accessibilityActions = buttons,
+  isCompact = false,
   onPress,
 }: ListCardProps): ReactElement {
   const { isStacked } = useContentLayout();
@@ -63,9 +66,15 @@ export function ListCard({
       >
         {icon}
         <View style={!isStacked && { flex: 1, marginEnd: buttonsWidth }}>
-          <Text weight="medium">{title}</Text>
+          <Text weight="medium" numberOfLines={isCompact ? 2 : undefined}>
+            {title}
+          </Text>
           {subtitle !== null && (
-            <Text size="small" color="textSecondary">
+            <Text
+              size="small"
+              color="textSecondary"
+              numberOfLines={isCompact ? 1 : undefined}
+            >
               {subtitle}
             </Text>
           )}

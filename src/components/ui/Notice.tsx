@@ -5,7 +5,7 @@ import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { ActionMessage, type MessageAction } from './ActionMessage';
 import { FixedBarScope } from './FixedBarScope';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
 import { type Tone, TONES } from './tones';
 import { useContentLayout } from './useContentLayout';
@@ -31,10 +31,12 @@ export function Notice({
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
-      <Icon name={icon} size={20} color={content} />
-      <View style={styles.message}>
-        <ActionMessage message={message} color={content} action={action} />
-      </View>
+      <ActionMessage
+        icon={icon}
+        message={message}
+        color={content}
+        action={action}
+      />
     </View>
   );
 }
@@ -55,13 +57,9 @@ export function NoticeBar(noticeProps: NoticeProps): ReactElement {
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: BORDER_RADIUS.control,
   },
-  message: { flex: 1 },
   bar: { paddingVertical: 0, borderRadius: 0 },
 });

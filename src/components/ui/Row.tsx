@@ -6,7 +6,7 @@ import type { Language } from '@/lib/i18n/languages';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { ICON_TILE_SIZE, IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useContentLayout } from './useContentLayout';
@@ -51,11 +51,14 @@ export function Row({
   const content = (
     <>
       {isRadio && (
-        <Icon
-          name={isChecked ? 'check-circle' : 'circle-outline'}
-          size={26}
-          color={isChecked ? 'primary' : 'inputBorder'}
-        />
+        <View style={styles.radio}>
+          {' '}
+          <Icon
+            name={isChecked ? 'check-circle' : 'circle-outline'}
+            size={26}
+            color={isChecked ? 'primary' : 'inputBorder'}
+          />
+        </View>
       )}
       {icon && !isStacked && (
         <IconTile
@@ -113,9 +116,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 56,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  radio: { width: ICON_TILE_SIZE, alignItems: 'center' },
+  texts: { flex: 1, paddingVertical: 2 },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

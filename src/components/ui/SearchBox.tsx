@@ -14,6 +14,7 @@ import { Text } from './Text';
 import { TextInput } from './TextInput';
 import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
+import { useContentLayout } from './useContentLayout';
 
 interface SearchBoxProps {
   query: string;
@@ -71,6 +72,7 @@ export function SearchBoxButton({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isStacked } = useContentLayout();
 
   return (
     <Touchable
@@ -79,7 +81,9 @@ export function SearchBoxButton({
       style={[styles.box, { backgroundColor: colors.surface }]}
     >
       <Icon name="magnify" size={24} color="textSecondary" />
-      <Text color="textSecondary">{t('search.placeholder')}</Text>
+      <Text color="textSecondary">
+        {isStacked ? t('search.title') : t('search.placeholder')}
+      </Text>
     </Touchable>
   );
 }

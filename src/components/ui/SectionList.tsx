@@ -84,7 +84,7 @@ export function SectionList<Item extends object>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
-        paddingTop: SPACING.sm,
+        paddingTop: SPACING.md,
         paddingHorizontal: gutter,
         paddingBottom: insets.bottom + SPACING.sm,
       }}

@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import { containsArabicScript } from '@/lib/i18n/bidi';
 import type { Language } from '@/lib/i18n/languages';
 import type { ColorName } from '@/lib/theme/colors';
 import {
@@ -39,17 +40,22 @@ export function Text({
   const { colors } = useTheme();
   const scopeLanguage = useLanguage();
   const maxFontScale = useMaxFontScale(size);
+  const { children } = textProps;
+  // A note or a query can be Arabic whatever the app's language.
+  const isArabic =
+    typeof children === 'string' && containsArabicScript(children);
+  const textLanguage = isArabic ? 'ar' : (language ?? scopeLanguage);
 
   return (
     <NativeText
-      accessibilityLanguage={language ?? scopeLanguage}
+      accessibilityLanguage={textLanguage}
       maxFontSizeMultiplier={maxFontScale}
       style={[
         {
           color: colors[color],
           fontFamily: FONT_FAMILIES[weight],
           fontSize: FONT_SIZES[size],
-          lineHeight: getLineHeight(size, language ?? scopeLanguage),
+          lineHeight: getLineHeight(size, textLanguage),
           // In Text, 'left' is the start edge, and iOS mirrors only an explicit value.
           textAlign: isCentered ? 'center' : 'left',
           flexShrink: 1,

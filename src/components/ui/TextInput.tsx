@@ -6,7 +6,11 @@ import {
 } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
-import { FONT_FAMILIES, FONT_SIZES } from '@/lib/theme/typography';
+import {
+  FONT_FAMILIES,
+  FONT_SIZES,
+  getLineHeight,
+} from '@/lib/theme/typography';
 
 import { useMaxFontScale } from './FixedBarScope';
 import { useIsRightToLeft } from './LanguageScope';
@@ -53,10 +57,13 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,
+    // People type Arabic whatever the app's language.
+    lineHeight: getLineHeight('body', 'ar'),
   },
   numeric: {
     fontFamily: FONT_FAMILIES.medium,
     fontSize: FONT_SIZES.headline,
+    lineHeight: getLineHeight('headline', 'en'),
     letterSpacing: 4,
     textAlign: 'center',
     writingDirection: 'ltr',

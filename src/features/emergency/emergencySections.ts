@@ -15,16 +15,29 @@ export const EMERGENCY_FILTER: ResourceFilter = {
   spokenLanguageCode: null,
 };
 
+function moveCrisisHotlinesFirst(items: ListedResource[]): ListedResource[] {
+  const hotlines = items.filter(({ resource }) =>
+    resource.serviceTypeIds?.includes('crisis_hotline'),
+  );
+  return Array.from(new Set([...hotlines, ...items]));
+}
+
 /** Returns the emergency category with hotlines first: nationwide, statewide, then local. */
 export function createEmergencySections(
   resources: readonly Resource[],
   context: QueryContext,
 ): Section<ListedResource>[] {
   const t = getTranslator(context.language);
-  const results = findNearbyResources(resources, context, EMERGENCY_FILTER);
+  // English names give every language the same order, with 988 first.
+  const results = findNearbyResources(
+    resources,
+    { ...context, language: 'en' },
+    EMERGENCY_FILTER,
+  );
+  const nationwide = moveCrisisHotlinesFirst(results.nationwide);
 
   return [
-    ...createRemoteSections(results, context).reverse(),
+    ...createRemoteSections({ ...results, nationwide }, context).reverse(),
     {
       title: context.origin ? t('sections.local') : t('sections.alphabetical'),
       items: results.local,

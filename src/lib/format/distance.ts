@@ -21,7 +21,11 @@ export function formatDistance(
 
   const t = getTranslator(language);
   const miles = distanceMiles.toFixed(1);
-  return isOriginApproximate || resource.isLocationApproximate
-    ? t(`distance.${style}Approximate`, { miles })
-    : t(`distance.${style}`, { miles });
+  if (!isOriginApproximate && !resource.isLocationApproximate) {
+    return t(`distance.${style}`, { miles });
+  }
+  // A ZIP centroid is 0 miles from itself, which says nothing about the door.
+  return distanceMiles === 0
+    ? t('distance.sameArea')
+    : t(`distance.${style}Approximate`, { miles });
 }

@@ -55,6 +55,11 @@ export function formatServiceStates(resource: Resource): string {
     .join(', ');
 }
 
+/** Shortens "https://www.example.org/" to "example.org". */
+function formatWebsite(url = ''): string {
+  return url.replace(/^https?:\/\/(www\.)?|\/$/g, '');
+}
+
 function formatOptionalText(
   text: LocalizedText | undefined,
   language: Language,
@@ -81,7 +86,7 @@ function formatFieldValues(
       ? t('sections.nationwide')
       : isolateLeftToRight(formatServiceStates(resource), language),
     phone: phone ? formatPhone(phone, language) : '',
-    website: isolateLeftToRight(resource.website ?? '', language),
+    website: isolateLeftToRight(formatWebsite(resource.website), language),
     hours: formatOptionalText(resource.hours, language),
     languages: formatList(languageNames, language),
     cost:

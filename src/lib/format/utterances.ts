@@ -78,10 +78,7 @@ export function createResourceUtterances(
   const introduction = [
     resolveText(resource.name, language),
     ...(description ? [description] : []),
-  ].map((utterance) => ({
-    ...utterance,
-    text: utterance.text.replace(PHONE_IN_TEXT_PATTERN, separateDigits),
-  }));
+  ];
 
   const fieldUtterances = listResourceFields(resource, language)
     .filter((field) => field.name !== 'website')
@@ -90,5 +87,8 @@ export function createResourceUtterances(
       getSpokenValue(field, resource, language),
     ]);
 
-  return [...introduction, ...fieldUtterances];
+  return [...introduction, ...fieldUtterances].map((utterance) => ({
+    ...utterance,
+    text: utterance.text.replace(PHONE_IN_TEXT_PATTERN, separateDigits),
+  }));
 }

@@ -16,7 +16,10 @@ export function EmergencyCard(): ReactElement {
       </Text>
       <EmergencyCallButton size="large" />
       <Text size="small" color="danger">
-        {t('emergency.services')}
+        {t('emergency.services')}{' '}
+        <Text size="small" weight="semibold" color="danger">
+          {t('emergency.callAdvice')}
+        </Text>
       </Text>
     </Card>
   );

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { ResourceList } from '@/components/resource/ResourceList';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { useCatalogStore } from '@/stores/hooks';
 
@@ -24,7 +26,13 @@ export function EmergencyScreen(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader title={t('emergency.title')} />
+      <BackHeader title={t('emergency.title')}>
+        <HeaderButton
+          icon="card-text-outline"
+          label={t('showCard.action')}
+          onPress={() => router.navigate('/show-card')}
+        />
+      </BackHeader>
       <ResourceList
         header={<EmergencyGuide />}
         sections={sections}

@@ -7,6 +7,7 @@ import { Notice, NoticeBar } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchBoxButton } from '@/components/ui/SearchBox';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyBanner } from '@/features/emergency/components/EmergencyBanner';
 import { LaunchLocateNotice } from '@/features/location/components/LaunchLocateNotice';
 import { LocationButton } from '@/features/location/components/LocationButton';
@@ -18,6 +19,7 @@ import { StaleCatalogNotice } from '../components/StaleCatalogNotice';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { isStacked } = useContentLayout();
   const isOffline = useSessionStore((state) => state.isOffline);
   const hasUnreadableData = useSessionStore((state) => state.hasUnreadableData);
 
@@ -28,7 +30,7 @@ export function HomeScreen(): ReactElement {
           <SearchBoxButton onPress={() => router.navigate('/search')} />
         }
       >
-        <LocationButton showsRadius />
+        <LocationButton showsRadius={!isStacked} />
         <LanguageIconButton tone="header" />
       </Header>
       {isOffline && (

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDisclosure } from '@/components/ui/useDisclosure';
+import { joinParts } from '@/lib/format/list';
 import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { useLocationStore } from '@/stores/hooks';
 
@@ -31,19 +32,16 @@ export function LocationButton({
     return locationName ? t('location.helpNear') : t('location.helpIn');
   }
 
-  function getTitle(): string {
-    if (locationName === null) {
-      return t('location.wholeCountry');
-    }
-    return showsRadius
-      ? `${locationName} · ${t('radius.short', { count: radiusMiles })}`
-      : locationName;
-  }
+  const title = locationName ?? t('location.country');
+  const radiusText =
+    showsRadius && locationName !== null
+      ? t('radius.short', { count: radiusMiles })
+      : null;
 
   return (
     <>
       <Touchable
-        aria-label={`${getCaption()} ${getTitle()}. ${t('location.change')}`}
+        aria-label={`${getCaption()} ${joinParts([title, radiusText], ' · ')}. ${t('location.change')}`}
         onPress={sheet.open}
         style={styles.button}
       >
@@ -52,8 +50,18 @@ export function LocationButton({
         </Text>
         <View style={styles.titleLine}>
           <Text size="title" weight="semibold" color="onFill" numberOfLines={2}>
-            {getTitle()}
+            {title}
           </Text>
+          {radiusText !== null && (
+            <Text
+              size="title"
+              weight="semibold"
+              color="onFill"
+              style={styles.radius}
+            >
+              {`· ${radiusText}`}
+            </Text>
+          )}
           <Icon name="chevron-down" color="onFill" />
         </View>
       </Touchable>
@@ -72,4 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: BORDER_RADIUS.control,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  radius: { flexShrink: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistanceText } from '@/components/hooks/useDistanceText';
@@ -14,6 +14,7 @@ interface EmptyResultsProps extends FilterProps {
   title: string;
   /** Undefined if no local resource matches the filter at any distance. */
   closest: ListedResource | undefined;
+  children: ReactNode;
 }
 
 export function EmptyResults({
@@ -21,6 +22,7 @@ export function EmptyResults({
   closest,
   filter,
   onChangeFilter,
+  children,
 }: EmptyResultsProps): ReactElement {
   const { t } = useTranslation();
   const distance = useDistanceText(closest, 'long');
@@ -43,6 +45,7 @@ export function EmptyResults({
           onPress={() => onChangeFilter(NO_FILTER)}
         />
       )}
+      {children}
     </EmptyState>
   );
 }

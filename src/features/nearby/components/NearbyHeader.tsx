@@ -8,9 +8,6 @@ import { LocationButton } from '@/features/location/components/LocationButton';
 
 import type { ViewMode } from '../hooks/useViewMode';
 
-/** The unscaled width at which a city's name still fits beside the toggle. */
-const MIN_SINGLE_ROW_WIDTH = 320;
-
 interface NearbyHeaderProps {
   viewMode: ViewMode;
   onSelectViewMode: (viewMode: ViewMode) => void;
@@ -21,8 +18,7 @@ export function NearbyHeader({
   onSelectViewMode,
 }: NearbyHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { contentWidth, fontScale } = useContentLayout();
-  const isSingleRow = contentWidth / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const { isNarrow } = useContentLayout();
 
   const toggle = (
     <SegmentedControl
@@ -42,9 +38,9 @@ export function NearbyHeader({
   );
 
   return (
-    <Header secondRow={!isSingleRow && toggle}>
+    <Header secondRow={isNarrow && toggle}>
       <LocationButton />
-      {isSingleRow && toggle}
+      {!isNarrow && toggle}
     </Header>
   );
 }

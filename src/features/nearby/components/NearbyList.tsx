@@ -15,6 +15,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { formatResultSummary } from '../resultSummary';
 import { EmptyResults } from './EmptyResults';
 import type { FilterProps } from './filterProps';
+import { RemoteHelpLink } from './RemoteHelpLink';
 import { ResultSummary } from './ResultSummary';
 
 /** With more local rows than this, the sections after them start off the screen. */
@@ -52,10 +53,13 @@ export function NearbyList({
   const remoteTitle = remoteSections.find(
     ({ items }) => items.length > 0,
   )?.title;
-  const jumpToRemote =
-    remoteTitle && results.local.length > MAX_SHORT_LIST_LENGTH
-      ? (): void => listRef.current?.scrollToSection(remoteTitle)
-      : null;
+  const localCount = results.local.length;
+  const isListShort = localCount > 0 && localCount <= MAX_SHORT_LIST_LENGTH;
+  const remoteLink = remoteTitle && !isListShort && (
+    <RemoteHelpLink
+      onPress={() => listRef.current?.scrollToSection(remoteTitle)}
+    />
+  );
 
   const header = (
     <>
@@ -67,15 +71,17 @@ export function NearbyList({
           style={styles.notice}
         />
       )}
-      {results.local.length > 0 ? (
-        <ResultSummary summary={summary} onJumpToRemote={jumpToRemote} />
+      {localCount > 0 ? (
+        <ResultSummary summary={summary}>{remoteLink}</ResultSummary>
       ) : (
         <EmptyResults
           title={summary}
           closest={results.closest[0]}
           filter={filter}
           onChangeFilter={onChangeFilter}
-        />
+        >
+          {remoteLink}
+        </EmptyResults>
       )}
     </>
   );

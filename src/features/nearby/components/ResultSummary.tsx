@@ -1,24 +1,18 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+import { SPACING } from '@/lib/theme/metrics';
 
 interface ResultSummaryProps {
   summary: string;
-  /** Null hides the link to the statewide and nationwide sections. */
-  onJumpToRemote: (() => void) | null;
+  children: ReactNode;
 }
 
 export function ResultSummary({
   summary,
-  onJumpToRemote,
+  children,
 }: ResultSummaryProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <View style={styles.line}>
       <Text
@@ -30,19 +24,7 @@ export function ResultSummary({
       >
         {summary}
       </Text>
-      {onJumpToRemote && (
-        <Touchable
-          aria-label={t('nearby.jumpToRemote')}
-          onPress={onJumpToRemote}
-          style={styles.link}
-        >
-          <Hint
-            icon="arrow-down"
-            color="primary"
-            text={t('nearby.jumpToRemote')}
-          />
-        </Touchable>
-      )}
+      {children}
     </View>
   );
 }
@@ -53,18 +35,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.md,
   },
   summary: {
     flexGrow: 1,
     flexBasis: 140,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
-  },
-  link: {
-    justifyContent: 'center',
-    maxWidth: '100%',
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: BORDER_RADIUS.control,
   },
 });

@@ -5,7 +5,7 @@ import { useSessionStore } from '@/stores/hooks';
 
 export type ViewMode = 'map' | 'list';
 
-export type MapProblem = 'mapOffline' | 'mapUnavailable';
+type MapProblem = 'mapOffline' | 'mapUnavailable';
 
 interface ViewModeState {
   viewMode: ViewMode;

@@ -31,7 +31,7 @@ export function MapSummaryCard({
   const [nearest] = listedResources;
 
   if (nearest && context.origin && !isShort) {
-    return <ResourceRow {...nearest} filter={filter} />;
+    return <ResourceRow {...nearest} filter={filter} isCompact />;
   }
 
   return (

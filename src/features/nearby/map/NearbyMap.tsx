@@ -48,7 +48,8 @@ export function NearbyMap({
   const [resourcesAtPin, setResourcesAtPin] = useState<
     readonly ListedResource[] | null
   >(null);
-  const { targetRegion, moveToRegion, recenterMap } = useTargetRegion();
+  const { targetRegion, moveToRegion, recenterMap } =
+    useTargetRegion(listedResources);
   const { markers, handleRegionChange, getMarkerAction } = useMapMarkers({
     listedResources,
     selectedCategoryIds: filter.categoryIds,
@@ -118,9 +119,10 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   controls: {
     position: 'absolute',
+    top: SPACING.md,
     // The map provider's logo and legal link must stay visible under the controls.
     bottom: SPACING.xxl,
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
   recenter: { alignSelf: 'flex-end', boxShadow: SHADOWS.floating },

@@ -1,8 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useQueryContext } from '@/components/hooks/useQueryContext';
 import type { MapRegion } from '@/lib/geo/types';
-import { getRegionForRadius, UNITED_STATES_REGION } from '@/lib/map/region';
+import { getOpeningRegion } from '@/lib/map/openingRegion';
+import { getRegionForRadius } from '@/lib/map/region';
+import type { ListedResource } from '@/lib/query/types';
 
 interface TargetRegionState {
   targetRegion: MapRegion;
@@ -10,28 +12,27 @@ interface TargetRegionState {
   recenterMap: () => void;
 }
 
-/** The map shows the search area until `moveToRegion` is called, and again when that area changes. */
-export function useTargetRegion(): TargetRegionState {
-  const { origin, radiusMiles } = useQueryContext();
-  const searchRegion = useMemo(
-    () =>
-      origin ? getRegionForRadius(origin, radiusMiles) : UNITED_STATES_REGION,
-    [origin, radiusMiles],
+/** Opens on the nearest resources. A new origin recenters, a new radius shows all of it, and a new filter moves nothing. */
+export function useTargetRegion(
+  listedResources: ListedResource[],
+): TargetRegionState {
+  const area = useQueryContext();
+  const [shownArea, setShownArea] = useState(area);
+  const [targetRegion, moveToRegion] = useState(() =>
+    getOpeningRegion(listedResources, area),
   );
-  const [lastMove, setLastMove] = useState({
-    searchRegion,
-    region: searchRegion,
-  });
 
-  function moveToRegion(region: MapRegion): void {
-    setLastMove({ searchRegion, region });
+  function recenterMap(): void {
+    moveToRegion(getOpeningRegion(listedResources, area));
   }
 
-  return {
-    targetRegion:
-      lastMove.searchRegion === searchRegion ? lastMove.region : searchRegion,
-    moveToRegion,
-    // MapView moves when the region's identity changes, so pass a copy.
-    recenterMap: () => moveToRegion({ ...searchRegion }),
-  };
+  if (area.origin !== shownArea.origin) {
+    setShownArea(area);
+    recenterMap();
+  } else if (area.origin && area.radiusMiles !== shownArea.radiusMiles) {
+    setShownArea(area);
+    moveToRegion(getRegionForRadius(area.origin, area.radiusMiles));
+  }
+
+  return { targetRegion, moveToRegion, recenterMap };
 }

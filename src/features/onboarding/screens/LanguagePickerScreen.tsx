@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Brand } from '@/components/Brand';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
+import { FixedBarScope } from '@/components/ui/FixedBarScope';
 import { Gradient } from '@/components/ui/Gradient';
 import { Header } from '@/components/ui/Header';
 import { Hint } from '@/components/ui/Hint';
@@ -38,16 +39,18 @@ export function LanguagePickerScreen(): ReactElement {
         <Gradient style={styles.hero}>
           <Brand logoSize={isShort ? 64 : 112} />
           <View style={styles.taglines}>
-            {LANGUAGES.map((language) => (
-              <Text
-                key={language}
-                language={language}
-                color="onFill"
-                isCentered
-              >
-                {getTranslator(language)('onboarding.tagline')}
-              </Text>
-            ))}
+            <FixedBarScope>
+              {LANGUAGES.map((language) => (
+                <Text
+                  key={language}
+                  language={language}
+                  color="onFill"
+                  isCentered
+                >
+                  {getTranslator(language)('onboarding.tagline')}
+                </Text>
+              ))}
+            </FixedBarScope>
           </View>
         </Gradient>
         <View

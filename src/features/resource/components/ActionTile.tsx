@@ -7,6 +7,9 @@ import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
+/** Keeps "Compartir" inside half of a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.8;
+
 interface ActionTileProps {
   icon: IconName;
   label: string;
@@ -39,7 +42,13 @@ export function ActionTile({
       ]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text size="small" weight="medium" color={color} isCentered>
+      <Text
+        size="small"
+        weight="medium"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -50,7 +59,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingVertical: SPACING.sm,
     borderWidth: 1,

@@ -21,9 +21,6 @@ import { SPACING } from '@/lib/theme/metrics';
 import { ActionTile } from './ActionTile';
 import { SaveTile } from './SaveTile';
 
-/** The unscaled content width at which the longest label, "Compartir", fits four tiles in a row. */
-const MIN_FOUR_COLUMN_WIDTH = 320;
-
 const MAIN_BUTTON_COUNT = 2;
 
 interface LinkAction {
@@ -54,11 +51,10 @@ export function ResourceActions({
   resource: Resource;
 }): ReactElement {
   const { t } = useTranslation();
-  const { contentWidth, fontScale, isStacked } = useContentLayout();
+  const { isNarrow, isStacked } = useContentLayout();
   const openLink = useOpenLink();
   const shareSheet = useDisclosure();
   const linkActions = listLinkActions(resource);
-  const fitsFourColumns = contentWidth / fontScale >= MIN_FOUR_COLUMN_WIDTH;
 
   return (
     <View style={styles.actions}>
@@ -76,7 +72,7 @@ export function ResourceActions({
             />
           ))}
       </Grid>
-      <Grid columnCount={fitsFourColumns ? 4 : 2}>
+      <Grid columnCount={isNarrow ? 2 : 4}>
         <SaveTile resource={resource} />
         {linkActions.slice(MAIN_BUTTON_COUNT).map(({ name, icon, link }) => (
           <ActionTile

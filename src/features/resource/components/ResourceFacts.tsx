@@ -1,22 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { CategoryRow } from '@/components/resource/CategoryRow';
 import { Hint } from '@/components/ui/Hint';
 import type { IconName } from '@/components/ui/Icon';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import {
-  CATEGORY_ID_BY_SERVICE_TYPE,
-  getServiceTypeText,
-} from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
 import {
   listResourceFields,
   type ResourceFieldName,
 } from '@/lib/format/resourceFields';
 import { formatSource } from '@/lib/format/resourceText';
+
+import { OfferedServices } from './OfferedServices';
 
 const FIELD_ICONS: Record<ResourceFieldName, IconName> = {
   address: 'map-marker-outline',
@@ -33,7 +29,6 @@ export function ResourceFacts({
 }: {
   resource: Resource;
 }): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
   const source = formatSource(resource, language);
 
@@ -51,15 +46,7 @@ export function ResourceFacts({
           ),
         )}
       </RowGroup>
-      <RowGroup title={t('resource.services')}>
-        {resource.serviceTypeIds?.map((id) => (
-          <CategoryRow
-            key={id}
-            categoryId={CATEGORY_ID_BY_SERVICE_TYPE[id]}
-            label={getServiceTypeText(id, language).label}
-          />
-        ))}
-      </RowGroup>
+      <OfferedServices resource={resource} />
       {source !== null && <Hint icon="information-outline" text={source} />}
     </>
   );

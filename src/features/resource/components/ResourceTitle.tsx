@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDistanceText } from '@/components/hooks/useDistanceText';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
@@ -13,7 +14,6 @@ import { formatName } from '@/lib/format/resourceText';
 import { resolveText } from '@/lib/i18n/localizedText';
 import { createListedResource } from '@/lib/query/listedResource';
 import { SPACING } from '@/lib/theme/metrics';
-import { useCatalogStore } from '@/stores/hooks';
 
 /** Continues the header's gradient, and scrolls away so that a long name leaves room for content. */
 export function ResourceTitle({
@@ -24,15 +24,12 @@ export function ResourceTitle({
   const { t } = useTranslation();
   const { gutter } = useContentLayout();
   const { origin, language } = useQueryContext();
-  const categories = useCatalogStore((state) => state.categories);
+  const mainCategory = useCategoryDisplay(resource.categoryIds[0]);
   const distanceText = useDistanceText(
     createListedResource(resource, origin),
     'long',
   );
   const nameLanguage = resolveText(resource.name, language).language;
-  const categoryLabels = resource.categoryIds.map((id) =>
-    formatName(categories[id].label, language),
-  );
 
   return (
     <Gradient style={[styles.container, { paddingHorizontal: gutter }]}>
@@ -51,7 +48,7 @@ export function ResourceTitle({
         )}
       </Text>
       <Text size="small" color="onFill">
-        {joinParts([...categoryLabels, distanceText], ' · ')}
+        {joinParts([mainCategory.label, distanceText], ' · ')}
       </Text>
     </Gradient>
   );

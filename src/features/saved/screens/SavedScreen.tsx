@@ -7,6 +7,7 @@ import { openNearby } from '@/components/navigation';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header, HeaderTitle } from '@/components/ui/Header';
+import { HeaderButton } from '@/components/ui/HeaderButton';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -52,9 +53,8 @@ export function SavedScreen(): ReactElement {
       <Header>
         <HeaderTitle title={t('tabs.saved')} />
         {showsList && (
-          <Button
-            variant={isEditing ? 'headerSolid' : 'header'}
-            size="pill"
+          <HeaderButton
+            icon={isEditing ? 'check' : 'pencil-outline'}
             label={isEditing ? t('common.done') : t('common.edit')}
             onPress={() => setIsEditing(!isEditing)}
           />

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { CategoryRow } from '@/components/resource/CategoryRow';
 import { Hint } from '@/components/ui/Hint';
 import { RowGroup } from '@/components/ui/RowGroup';
+
+import { CategoryRow } from './CategoryRow';
 
 const COMMON_NEEDS = [
   { name: 'food', categoryId: 'housing_food', icon: 'food-apple' },

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useOpenLink } from '@/components/links/LinkProvider';
 import { createPhoneLink } from '@/components/links/links';
 import { openNearby } from '@/components/navigation';
-import { CategoryRow } from '@/components/resource/CategoryRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
+
+import { CategoryRow } from './CategoryRow';
 
 const HELP_LINE_NUMBER = '211';
 

@@ -63,6 +63,6 @@ export function SearchSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md, paddingVertical: SPACING.xs },
+  summary: { gap: SPACING.md, paddingBottom: SPACING.xs },
   count: { paddingHorizontal: SPACING.xs },
 });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { openNearby } from '@/components/navigation';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/components/ui/LanguageScope';
-import { Row } from '@/components/ui/Row';
-import { RowGroup } from '@/components/ui/RowGroup';
 import type { ZipRecord } from '@/lib/geo/types';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import { formatZipName } from '@/lib/userData/currentLocation';
@@ -22,17 +22,18 @@ export function ZipSuggestion({
   const selectZip = useLocationStore((state) => state.selectZip);
 
   return (
-    <RowGroup>
-      <Row
-        icon="map-marker-radius-outline"
-        caption={isolateLeftToRight(formatZipName(zipRecord), language)}
+    <EmptyState
+      icon="map-marker-radius"
+      title={isolateLeftToRight(formatZipName(zipRecord), language)}
+    >
+      <Button
+        icon="magnify"
         label={t('search.nearZip', { zip: zipRecord.zip })}
-        hasChevron
         onPress={() => {
           reportWrite(selectZip(zipRecord));
           openNearby();
         }}
       />
-    </RowGroup>
+    </EmptyState>
   );
 }

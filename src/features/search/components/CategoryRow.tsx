@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { CategoryId } from '@/lib/catalog/categories';
-
-import { useCategoryDisplay } from './useCategoryDisplay';
 
 interface CategoryRowProps {
   categoryId: CategoryId;
@@ -12,7 +11,7 @@ interface CategoryRowProps {
   label?: string;
   /** Replaces the category's own icon. */
   icon?: IconName;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** A row with an icon tile in a category's color. */
@@ -29,7 +28,7 @@ export function CategoryRow({
       icon={icon ?? category.icon}
       iconColor={category.color}
       label={label ?? category.label}
-      hasChevron={onPress !== undefined}
+      hasChevron
       onPress={onPress}
     />
   );

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import type { CategoryId } from '@/lib/catalog/categories';
+import {
+  CATEGORY_ID_BY_SERVICE_TYPE,
+  getServiceTypeText,
+} from '@/lib/catalog/serviceTypes';
+import type { Resource } from '@/lib/catalog/types';
+
+interface CategoryServicesRowProps {
+  categoryId: CategoryId;
+  resource: Resource;
+}
+
+function CategoryServicesRow({
+  categoryId,
+  resource: { serviceTypeIds = [] },
+}: CategoryServicesRowProps): ReactElement {
+  const language = useLanguage();
+  const { label, icon, color } = useCategoryDisplay(categoryId);
+  const serviceLines = serviceTypeIds
+    .filter((id) => CATEGORY_ID_BY_SERVICE_TYPE[id] === categoryId)
+    .map((id) => getServiceTypeText(id, language).label)
+    .join('\n');
+
+  return serviceLines === '' ? (
+    <Row icon={icon} iconColor={color} label={label} />
+  ) : (
+    <Row icon={icon} iconColor={color} caption={label} label={serviceLines} />
+  );
+}
+
+/** Lists each category of `resource` with its service types. */
+export function OfferedServices({
+  resource,
+}: {
+  resource: Resource;
+}): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <RowGroup title={t('resource.services')}>
+      {resource.categoryIds.map((id) => (
+        <CategoryServicesRow key={id} categoryId={id} resource={resource} />
+      ))}
+    </RowGroup>
+  );
+}
