@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
 import type { CategoryId } from '@/lib/catalog/categories';
+import { encodeUrlText } from '@/lib/format/urlText';
 
 /** Goes back, or to the first screen if a link opened this one with no history. */
 export function goBack(): void {
@@ -12,10 +13,17 @@ export function goBack(): void {
   }
 }
 
-export function openResource(resourceId: string): void {
+type ResourcePathname = '/resource/[id]' | '/note/[id]' | '/show-card';
+
+/** Opens Resource detail, or another screen about the same resource. */
+export function openResource(
+  resourceId: string,
+  pathname: ResourcePathname = '/resource/[id]',
+): void {
   // Android would keep the search keyboard open over the next screen.
   Keyboard.dismiss();
-  router.navigate({ pathname: '/resource/[id]', params: { id: resourceId } });
+  // expo-router decodes a parameter once more than it encodes it.
+  router.navigate({ pathname, params: { id: encodeUrlText(resourceId) } });
 }
 
 /** Opens Nearby with `categoryId` as its only filter, or with no filter. */

@@ -55,10 +55,15 @@ export function SectionList<Item extends object>({
   const listRef = useRef<FlashListRef<Item | string>>(null);
   const entries = useMemo(() => flattenSections(sections), [sections]);
 
+  async function scrollToEntry(index: number): Promise<void> {
+    // The first scroll uses estimated row heights. The second uses measured ones.
+    await listRef.current?.scrollToIndex({ index });
+    await listRef.current?.scrollToIndex({ index });
+  }
+
   useImperativeHandle(ref, () => ({
     scrollToTop: () => listRef.current?.scrollToTop({ animated: false }),
-    scrollToSection: (title) =>
-      void listRef.current?.scrollToIndex({ index: entries.indexOf(title) }),
+    scrollToSection: (title) => void scrollToEntry(entries.indexOf(title)),
   }));
 
   return (

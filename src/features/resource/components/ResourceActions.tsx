@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type Link, useOpenLink } from '@/components/links/LinkProvider';
+import { openResource } from '@/components/navigation';
 import {
   getCallLink,
   getDirectionsLink,
@@ -90,12 +90,7 @@ export function ResourceActions({
         <ActionTile
           icon="card-text-outline"
           label={t('showCard.action')}
-          onPress={() =>
-            router.navigate({
-              pathname: '/show-card',
-              params: { id: resource.id },
-            })
-          }
+          onPress={() => openResource(resource.id, '/show-card')}
         />
       </Grid>
       {shareSheet.isOpen && (

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openResource } from '@/components/navigation';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useDisclosure } from '@/components/ui/useDisclosure';
@@ -22,7 +22,7 @@ export function PrivateDetails({
   const note = useNote(resourceId);
 
   function openNoteEditor(): void {
-    router.navigate({ pathname: '/note/[id]', params: { id: resourceId } });
+    openResource(resourceId, '/note/[id]');
   }
 
   return (
