@@ -45,7 +45,14 @@ export async function readInputFile(
       `This file is ${formatSize(size)}, and the limit is ${formatSize(maxByteCount)}. Check that it is the right file, or split it.`,
     );
   }
-  return explainSystemError(filePath, readFile(filePath));
+  const bytes = await explainSystemError(filePath, readFile(filePath));
+  if (bytes.length === 0) {
+    throw createFileError(
+      filePath,
+      'This file is empty. Save or download it again.',
+    );
+  }
+  return bytes;
 }
 
 async function replaceFile(filePath: string, text: string): Promise<void> {

@@ -2,10 +2,10 @@ import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import type { Feed, Resource } from '@/lib/catalog/types';
 
 import { InputError } from '../problems';
+import { type ParsedFile, readRows } from '../rows/readRows';
 import { fillMissingDates } from './changes';
 import { type Duplicate, removeDuplicates } from './duplicates';
 import { findExposedAddresses } from './exposedAddresses';
-import { type ParsedTable, readRows } from '../rows/readRows';
 
 interface FeedSettings {
   version: number;
@@ -15,7 +15,7 @@ interface FeedSettings {
 
 export interface BuildResult {
   feed: Feed;
-  tables: ParsedTable[];
+  files: ParsedFile[];
   duplicates: Duplicate[];
 }
 
@@ -41,8 +41,8 @@ export async function buildFeed(
   filePaths: string[],
   { version, publishedAt, previousResources = [] }: FeedSettings,
 ): Promise<BuildResult> {
-  const { tables, problems: rowProblems } = await readRows(filePaths);
-  const { rows, duplicates } = removeDuplicates(tables);
+  const { files, problems: rowProblems } = await readRows(filePaths);
+  const { rows, duplicates } = removeDuplicates(files);
   const problems = rowProblems.concat(
     findExposedAddresses(rows, previousResources),
   );
@@ -58,7 +58,7 @@ export async function buildFeed(
   const categories = Object.values(DEFAULT_CATEGORIES);
   return {
     feed: { version, publishedAt, categories, resources },
-    tables,
+    files,
     duplicates,
   };
 }

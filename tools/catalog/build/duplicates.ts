@@ -1,6 +1,6 @@
-import { createSiteIndex } from './siteIndex';
 import type { ParsedRow } from '../rows/parseRow';
-import type { ParsedTable } from '../rows/readRows';
+import type { ParsedFile } from '../rows/readRows';
+import { createSiteIndex } from './siteIndex';
 
 export interface Duplicate {
   skippedRow: ParsedRow;
@@ -8,18 +8,18 @@ export interface Duplicate {
 }
 
 /**
- * Skips each row that repeats an earlier table's organization at the same
- * address. Rows of one table are all kept: they are that site's programs.
+ * Skips each row that repeats an earlier file's organization at the same
+ * address. Rows of one file are all kept: they are that site's programs.
  */
-export function removeDuplicates(tables: ParsedTable[]): {
+export function removeDuplicates(files: ParsedFile[]): {
   rows: ParsedRow[];
   duplicates: Duplicate[];
 } {
   const earlierSites = createSiteIndex();
   const duplicates: Duplicate[] = [];
-  const rows = tables.flatMap((table) => {
+  const rows = files.flatMap((file) => {
     const newRows: ParsedRow[] = [];
-    for (const row of table.rows) {
+    for (const row of file.rows) {
       // Skipping a confidential row would leave only the public copy of its address.
       const keptRow = row.isConfidential
         ? undefined

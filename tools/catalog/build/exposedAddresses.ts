@@ -1,10 +1,10 @@
 import type { Resource } from '@/lib/catalog/types';
 
 import { formatPosition, type Problem } from '../problems';
-import { createSiteIndex } from './siteIndex';
 import type { ParsedRow } from '../rows/parseRow';
+import { createSiteIndex } from './siteIndex';
 
-const FIX =
+const CORRECTION_MESSAGE =
   'Write yes in is_confidential to hide the address, or no to publish it.';
 
 /**
@@ -44,7 +44,7 @@ export function findExposedAddresses(
         ? {
             ...row.position,
             column: 'is_confidential',
-            message: `${cause} ${FIX}`,
+            message: `${cause} ${CORRECTION_MESSAGE}`,
           }
         : [];
     });

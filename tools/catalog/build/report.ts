@@ -29,20 +29,20 @@ function describeResource({ id, name }: Resource): string {
   return `${name.en} (${id})`;
 }
 
-export function describeInput({ tables, duplicates }: BuildResult): string[] {
-  const tableLines = tables.flatMap(({ file, rows, notices }) => [
-    `Read ${formatCount(rows.length, 'row')} from ${file}`,
+export function describeInput({ files, duplicates }: BuildResult): string[] {
+  const fileLines = files.flatMap(({ filePath, rows, notices }) => [
+    `Read ${formatCount(rows.length, 'row')} from ${filePath}`,
     ...notices.map((notice) => `  ${notice}`),
   ]);
   const duplicateItems = duplicates.map(
     ({ skippedRow, keptRow }) =>
       `${formatPosition(skippedRow.position)} repeats ${describeResource(keptRow.resource)}`,
   );
-  const confidentialItems = tables
+  const confidentialItems = files
     .flatMap(({ rows }) => rows.filter((row) => row.isConfidential))
     .map(({ resource }) => describeResource(resource));
   return [
-    ...tableLines,
+    ...fileLines,
     ...formatSection(
       'Skipped as duplicates of an earlier file',
       duplicateItems,

@@ -40,7 +40,7 @@ export function parseWebsiteCell(text: string): string {
     host && parseWebsite(`${scheme}${host}`.toLowerCase() + (path ?? ''));
   if (!website) {
     throw new CellError(
-      `"${text}" is not a website. Write one address, such as www.example.org, or leave the cell empty.`,
+      `"${text}" is not a website. Write out one address, such as www.example.org, or leave the cell empty.`,
     );
   }
   return website;

@@ -6,14 +6,15 @@ const EXCEL_ERROR_PATTERN =
 /** A legacy encoding saves each letter that it lacks as a question mark. */
 const LOST_LETTERS_PATTERN = /\?{3}|\?{2} \?{2}|\uFFFD/;
 
-/** UTF-8 accents, punctuation and Arabic as Windows-1252 shows them. */
-const MOJIBAKE_PATTERN = /Ã[\u00A1-\u00BF]|â€|Ø[\u00A1-\u00BA]/;
+/** UTF-8 accents, punctuation and Arabic as Windows-1252 shows them, and ñ as Latin-2 does. */
+const MOJIBAKE_PATTERN =
+  /Ã[\u00A1-\u00BF]|â€|Ø[\u00A1-\u00BA]|ń[aeiouáéíóú]|Ń[AEIOU]/;
 
 /** Throws a CellError if a spreadsheet program damaged `text`. */
 export function assertUndamagedText(text: string): void {
   if (EXCEL_ERROR_PATTERN.test(text)) {
     throw new CellError(
-      `The cell holds the Excel error ${text}. Type the value itself.`,
+      'The cell holds an Excel error, such as #N/A. Type the value itself.',
     );
   }
   if (LOST_LETTERS_PATTERN.test(text)) {
@@ -24,7 +25,7 @@ export function assertUndamagedText(text: string): void {
   const [mojibake] = MOJIBAKE_PATTERN.exec(text) ?? [];
   if (mojibake) {
     throw new CellError(
-      `Letters were turned into signs such as "${mojibake}" when the file was opened in the wrong encoding. Copy the text from an earlier version, and save as .xlsx or "CSV UTF-8".`,
+      `Letters were turned into signs such as "${mojibake}" when the file was opened in the wrong encoding. Type them again if Excel shows those signs too, and save as .xlsx or "CSV UTF-8".`,
     );
   }
 }

@@ -39,16 +39,12 @@ describe('parseDate', () => {
 
 describe('inferDateOrder', () => {
   it.each([
-    [['1/9/2026'], false, 'monthFirst'],
-    [['1/9/2026'], true, 'unknown'],
-    [['1.9.2026'], false, 'unknown'],
-    [['1/9/2026', '18/10/2026'], false, 'dayFirst'],
-    [['1/9/2026', '10/18/2026'], true, 'monthFirst'],
-    [['18/10/2026', '10/18/2026'], false, 'unknown'],
-  ])(
-    'for %j with hasForeignLocale %s is %s',
-    (texts, hasForeignLocale, expectedOrder) => {
-      expect(inferDateOrder(texts, hasForeignLocale)).toBe(expectedOrder);
-    },
-  );
+    [['1/9/2026'], 'monthFirst'],
+    [['1.9.2026'], 'unknown'],
+    [['1/9/2026', '18/10/2026'], 'dayFirst'],
+    [['1.9.2026', '10.18.2026'], 'monthFirst'],
+    [['18/10/2026', '10/18/2026'], 'unknown'],
+  ])('for %j is %s', (texts, expectedOrder) => {
+    expect(inferDateOrder(texts)).toBe(expectedOrder);
+  });
 });

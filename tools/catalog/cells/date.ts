@@ -43,12 +43,9 @@ function getProvenOrder(text: string): DateOrder {
 /**
  * Returns the order of the dates in one column. Excel saves a whole column in
  * one order, so one date that proves it settles the rest. With no proof, US
- * order applies unless the file was saved with other regional settings.
+ * order applies unless the dates have dots, which US settings never write.
  */
-export function inferDateOrder(
-  texts: string[],
-  hasForeignLocale: boolean,
-): DateOrder {
+export function inferDateOrder(texts: string[]): DateOrder {
   const [order, conflictingOrder] = new Set(
     texts
       .map(getProvenOrder)
@@ -58,7 +55,7 @@ export function inferDateOrder(
     return conflictingOrder ? 'unknown' : order;
   }
   const hasDottedDate = texts.some((text) => /^\d{1,2}\.\d{1,2}\./.test(text));
-  return hasForeignLocale || hasDottedDate ? 'unknown' : 'monthFirst';
+  return hasDottedDate ? 'unknown' : 'monthFirst';
 }
 
 /** Returns true if `text` is a different date in each order. */

@@ -35,15 +35,12 @@ export function parseServiceArea(text: string): 'nationwide' | string[] {
   if (NATIONWIDE_KEYS.includes(createLookupKey(text))) {
     return 'nationwide';
   }
-  return parseList(text, (itemText) => {
-    const state = STATES.findValue(itemText);
-    if (!state) {
-      throw new CellError(
-        `"${itemText}" is not a state. Write "nationwide" or state codes, such as "IL; WI". Leave the cell empty for a resource that people visit.`,
-      );
-    }
-    return state;
-  });
+  return parseList(
+    text,
+    STATES.findValue,
+    (itemText) =>
+      `"${itemText}" is not a state. Leave the cell empty for a resource that people visit, or write "nationwide" or a state code, such as IL.`,
+  );
 }
 
 export function parseZipCell(text: string): ZipRecord {

@@ -13,6 +13,7 @@ describe('parseHours', () => {
     ['24/7', '24 hours'],
     ['mo – fr 9:00 – 17:00;', 'Mon–Fri 9 AM–5 PM'],
     ['Mo,We 09:00-12:00, 13:00-24:00', 'Mon, Wed 9 AM–12 PM, 1 PM–12 AM'],
+    ['Sa 08:00-00:00', 'Sat 8 AM–12 AM'],
     ['Mo-Su 19:00-07:00', 'Mon–Sun 7 PM–7 AM'],
   ])('writes "%s" as "%s"', (text, expectedText) => {
     expect(parseHours(text).en).toBe(expectedText);

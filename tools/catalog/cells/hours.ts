@@ -35,8 +35,8 @@ function parseTimeRange(text: string): OpeningRule['timeRanges'][number] {
   const [opensText = '', closesText = ''] = text.split('-');
   const opens = parseTime(opensText);
   const closes = parseTime(closesText);
-  // A range that starts after noon may run overnight, as a shelter's does.
-  if (closes.hour < opens.hour && opens.hour <= 12) {
+  // "9:00-5:00" is on the 12-hour clock, but "19:00-07:00" runs overnight and 00:00 is midnight.
+  if (closes.hour > 0 && closes.hour < opens.hour && opens.hour <= 12) {
     throw new CellError(
       `${text} ends before it starts. Use the 24-hour clock, such as 09:00-17:00.`,
     );

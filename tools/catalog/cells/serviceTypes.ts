@@ -6,7 +6,6 @@ import {
 import { splitFoldedWords } from '@/lib/search/text/foldText';
 
 import { createVocabulary } from '../text';
-import { CellError } from './cellError';
 import { parseList } from './list';
 
 function getLabel(serviceTypeId: ServiceTypeId): string {
@@ -28,18 +27,13 @@ function suggestServiceType(text: string): ServiceTypeId | undefined {
   );
 }
 
-function parseServiceType(text: string): ServiceTypeId {
-  const serviceTypeId = SERVICE_TYPES.findValue(text);
-  if (!serviceTypeId) {
-    throw new CellError(
-      `"${text}" is not a service type. Did you mean "${suggestServiceType(text)}"? Separate several with ";". docs/catalog.md lists them all.`,
-    );
-  }
-  return serviceTypeId;
-}
-
 export function parseServiceTypes(
   text: string,
 ): [ServiceTypeId, ...ServiceTypeId[]] {
-  return parseList(text, parseServiceType);
+  return parseList(
+    text,
+    SERVICE_TYPES.findValue,
+    (itemText) =>
+      `"${itemText}" is not a service type in docs/catalog.md. Did you mean "${suggestServiceType(itemText)}"?`,
+  );
 }

@@ -39,7 +39,9 @@ async function readSourceTable(
   importer: Importer,
   filePath: string,
 ): Promise<Table> {
-  const [table] = await readTables(filePath, (cells) =>
+  const {
+    tables: [table],
+  } = await readTables(filePath, (cells) =>
     importer.requiredHeadings.some((heading) => cells.includes(heading)),
   );
   const missingHeading = importer.requiredHeadings.find(

@@ -98,6 +98,12 @@ describe('a spreadsheet row', () => {
       { languages: 'EN, Spanish; Farsi; spa; sv' },
       { languagesSpoken: ['en', 'es', 'fa', 'sv'] },
     ],
+    [
+      { languages: 'Dari/Pashto and Mandarin' },
+      { languagesSpoken: ['prs', 'ps', 'zh'] },
+    ],
+    [{ cost: 'Free*' }, { costNote: { en: 'Free*' } }],
+    [{ cost: '12.5' }, { costNote: { en: '$12.50' } }],
     [{ cost: 'Sliding Scale' }, { costType: 'sliding_scale' }],
     [{ cost: 'Free for children' }, { costNote: { en: 'Free for children' } }],
     [{ sources: 'orr;doj' }, { sourceName: 'Office of Refugee Resettlement' }],
@@ -128,6 +134,11 @@ describe('a spreadsheet row', () => {
       'service_types',
       'Did you mean "immigration_lawyer"?',
     ],
+    [
+      { service_types: 'fod_pantry; dentst' },
+      'service_types',
+      'Did you mean "dental_care"?',
+    ],
     [NO_ADDRESS, 'zip', 'service_area'],
     [{ service_area: 'Cook County' }, 'service_area', 'not a state'],
     [
@@ -153,6 +164,7 @@ describe('a spreadsheet row', () => {
     [{ description_es: 'Clases' }, 'description', 'Add the English text'],
     [{ name_ar: '???? ??????' }, 'name_ar', 'CSV UTF-8'],
     [{ name: 'ClÃ¡sica' }, 'name', 'wrong encoding'],
+    [{ name: 'Nińos' }, 'name', 'wrong encoding'],
     [{ name: '#REF!' }, 'name', 'Excel error'],
   ])('reports %j in column %s', async (cells, column, expectedText) => {
     const problems = await findProblems([createRow(cells)]);

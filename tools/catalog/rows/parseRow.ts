@@ -90,7 +90,7 @@ function readLocalFields(row: RowReader, address: Address): LocationFields {
   if (!row.hasValue('zip', 'lat', 'lon')) {
     row.reportProblem(
       'zip',
-      'The cell is empty. Give an address with its ZIP code, or write "nationwide" or state codes in service_area.',
+      'This row has no ZIP code. Write it in a column headed "zip". For help by phone or online, write "nationwide" or state codes in service_area instead.',
     );
   } else if (!row.hasValue('street', 'lat', 'lon')) {
     checkContact(row);

@@ -57,9 +57,8 @@ export function parseCsv(
     return [];
   }
 
-  const { delimiter } = header.meta;
   const { data, errors } = parse<string[]>(lines.join('\n'), {
-    delimiter,
+    delimiter: header.meta.delimiter,
     transform: unescapeCell,
   });
   // Every row after an unmatched quotation mark is misread, so only the first error counts.
@@ -74,7 +73,7 @@ export function parseCsv(
       },
     ]);
   }
-  return [{ file, hasForeignLocale: delimiter === ';', rows: data }];
+  return [{ file, rows: data }];
 }
 
 /** Returns CSV text that Excel opens with its accents intact and no live formula. */

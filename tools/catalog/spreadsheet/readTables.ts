@@ -2,7 +2,7 @@ import { getExtension, readInputFile } from '../files';
 import { createFileError } from '../problems';
 import { BYTES_PER_MEGABYTE } from '../text';
 import { parseCsv } from './csv';
-import type { HeaderPredicate, Sheet, Table } from './types';
+import type { HeaderPredicate, Sheet, Spreadsheet, Table } from './types';
 import { parseWorkbook } from './workbook';
 
 const MAX_CSV_BYTES = 64 * BYTES_PER_MEGABYTE;
@@ -43,31 +43,38 @@ async function readSheets(
   return parseCsv(filePath, bytes, isHeader);
 }
 
-/** Returns a table for each sheet of a .xlsx or CSV file in which a row passes `isHeader`. */
+/** Returns the part of `sheet` from the first row that passes `isHeader`, or null if none does. */
+function findTable(sheet: Sheet, isHeader: HeaderPredicate): Table | null {
+  const rows = sheet.rows.map((cells, index) => ({
+    rowNumber: index + 1,
+    cells: cells.map(cleanCell),
+  }));
+  const header = rows.find(({ cells }) => isHeader(cells));
+  if (!header) {
+    return null;
+  }
+  const dataRows = rows
+    .slice(header.rowNumber)
+    .filter(({ cells }) =>
+      cells.some((cell, index) => cell !== '' && cell !== header.cells[index]),
+    );
+  return { file: sheet.file, header, rows: dataRows };
+}
+
+/** Reads the table of each sheet of a .xlsx or CSV file. */
 export async function readTables(
   filePath: string,
   isHeader: HeaderPredicate,
-): Promise<Table[]> {
-  const sheets = await readSheets(filePath, isHeader);
-  return sheets.flatMap((sheet) => {
-    const rows = sheet.rows.map((cells, index) => ({
-      rowNumber: index + 1,
-      cells: cells.map(cleanCell),
-    }));
-    const header = rows.find(({ cells }) => isHeader(cells));
-    if (!header) {
-      return [];
+): Promise<Spreadsheet> {
+  const tables: Table[] = [];
+  const ignoredSheets: string[] = [];
+  for (const sheet of await readSheets(filePath, isHeader)) {
+    const table = findTable(sheet, isHeader);
+    if (table) {
+      tables.push(table);
+    } else if (sheet.rows.length > 0) {
+      ignoredSheets.push(sheet.file);
     }
-    return {
-      ...sheet,
-      header,
-      rows: rows
-        .slice(header.rowNumber)
-        .filter(({ cells }) =>
-          cells.some(
-            (cell, index) => cell !== '' && cell !== header.cells[index],
-          ),
-        ),
-    };
-  });
+  }
+  return { tables, ignoredSheets };
 }

@@ -1,8 +1,6 @@
 export interface Sheet {
   /** The file path, followed by the sheet name if the file has several. */
   file: string;
-  /** True for a semicolon-delimited file, which Excel writes only with non-US regional settings. */
-  hasForeignLocale: boolean;
   rows: string[][];
 }
 
@@ -11,10 +9,17 @@ export interface TableRow {
   cells: string[];
 }
 
-export interface Table extends Omit<Sheet, 'rows'> {
+export interface Table {
+  file: Sheet['file'];
   header: TableRow;
   /** The rows below the header, without empty rows and repeats of the header. */
   rows: TableRow[];
+}
+
+export interface Spreadsheet {
+  tables: Table[];
+  /** The `file` of each sheet that has content but no header. */
+  ignoredSheets: string[];
 }
 
 export type HeaderPredicate = (cells: string[]) => boolean;

@@ -1,6 +1,7 @@
 import readExcelFile, { type CellValue } from 'read-excel-file/node';
 
 import { createFileError } from '../problems';
+import { readSheetXml, restoreOmittedCells } from './omittedCells';
 import type { Sheet } from './types';
 
 /** A date cell arrives as a Date in UTC; it becomes `YYYY-MM-DD`. */
@@ -21,9 +22,12 @@ export async function parseWorkbook(
       'This is not a readable .xlsx workbook. Open it in Excel and save it as "Excel Workbook", with no password.',
     );
   });
-  return sheets.map(({ sheet, data }) => ({
-    file: sheets.length > 1 ? `${file}, sheet "${sheet}"` : file,
-    hasForeignLocale: false,
-    rows: data.map((row) => row.map(convertCellToText)),
-  }));
+  return sheets.map(({ sheet, data }, sheetIndex) => {
+    const rows = data.map((row) => row.map(convertCellToText));
+    restoreOmittedCells(rows, readSheetXml(bytes, sheetIndex));
+    return {
+      file: sheets.length > 1 ? `${file}, sheet "${sheet}"` : file,
+      rows,
+    };
+  });
 }
