@@ -1,4 +1,5 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 // These packages ship only ES modules, which Jest must transform.
 const ESM_PACKAGES = [
@@ -41,6 +42,10 @@ function createPlatformProject(platform) {
 module.exports = {
   // A route test transforms React Native on a cold cache.
   testTimeout: 120_000,
+  // The default is a single worker on 2 cores, and too much memory on many.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows with each route test file.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...sharedConfig,

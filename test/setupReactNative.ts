@@ -6,9 +6,10 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// expo-router's testing library installs this mock, which lacks useReducedMotion.
+// expo-router's testing library installs this mock, which lacks these exports.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  css: { create: (styles) => styles },
   useReducedMotion: () => true,
 }));
 

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { getServiceTypeText } from '@/lib/catalog/serviceTypes';

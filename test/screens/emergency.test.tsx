@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
 import { LANGUAGES } from '@/lib/i18n/languages';
+import { createNationwideResource } from '@test/factories/resource';
 import {
   CLINIC,
   createResourceAtDistance,
@@ -9,7 +10,12 @@ import {
   SHELTER,
 } from '@test/factories/sampleCatalog';
 import { renderApp } from '@test/renderApp';
-import { getButton, getHeading, listOutline } from '@test/screenQueries';
+import {
+  getButton,
+  getHeading,
+  listCardTitles,
+  listOutline,
+} from '@test/screenQueries';
 import { pressButton } from '@test/userActions';
 
 it('opens from the banner with 911, what to say, then hotlines first', async () => {
@@ -32,6 +38,17 @@ it('opens from the banner with 911, what to say, then hotlines first', async () 
     '# Near you',
     'Office 2',
   ]);
+});
+
+it('lists crisis hotlines before other nationwide help', async () => {
+  const reliefFund = createNationwideResource({
+    id: 'relief-fund',
+    name: { en: 'Relief Fund' },
+  });
+
+  await renderApp({ path: '/emergency', resources: [reliefFund, HOTLINE] });
+
+  expect(listCardTitles()).toEqual(['Sample Hotline', 'Relief Fund']);
 });
 
 it('gives advice on calling and on text messages', async () => {

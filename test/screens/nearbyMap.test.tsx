@@ -103,6 +103,17 @@ it('returns to the search area on Recenter', async () => {
   expect(getMap().props.targetRegion).toEqual(targetRegion);
 });
 
+it('zooms out to a larger radius', async () => {
+  await renderMap();
+  const { latDelta } = getMap().props.targetRegion;
+
+  await pressButton('Search distance, 25 miles');
+  await pressRadio('100 miles');
+
+  expect(getMap().props.targetRegion.latDelta).toBeGreaterThan(latDelta);
+  expect(listPinLabels()).toContain('Anchor Law Office');
+});
+
 describe('pins', () => {
   const resourcesAtOneAddress = ['A', 'B', 'C'].map((id) =>
     createResource({ id, name: { en: `Suite ${id}` } }),

@@ -115,7 +115,7 @@ it('opens Home on the whole country after Skip', async () => {
   await pressButton('Skip');
 
   expect(getSelectedTab()).toHaveAccessibleName('Home');
-  expect(getButton('The whole country')).toBeOnTheScreen();
+  expect(getButton('United States')).toBeOnTheScreen();
 });
 
 describe('Use my location', () => {
@@ -180,7 +180,7 @@ describe('Use my location', () => {
       locationProvider.resolveFix({ lat: 41.88, lon: -87.63 }),
     );
 
-    expect(getButton('The whole country')).toBeOnTheScreen();
+    expect(getButton('United States')).toBeOnTheScreen();
   });
 });
 

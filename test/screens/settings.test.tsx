@@ -116,7 +116,7 @@ describe('saved locations', () => {
     await pressButton('Delete location');
     await pressTab('Home');
 
-    expect(getButton('The whole country')).toBeOnTheScreen();
+    expect(getButton('United States')).toBeOnTheScreen();
   });
 
   it('restore a deleted one on Undo', async () => {

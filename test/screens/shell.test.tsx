@@ -23,7 +23,7 @@ describe('crash screen', () => {
     return adapters;
   }
 
-  it('speaks all three languages', async () => {
+  it('shows its title in all three languages', async () => {
     await renderCrashScreen();
 
     for (const language of LANGUAGES) {

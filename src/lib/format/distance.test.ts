@@ -33,3 +33,14 @@ it.each([
 
   expect(text).toBe(expected);
 });
+
+it('gives no figure for 0 miles to a ZIP centroid', () => {
+  const resource = createResource({ isLocationApproximate: true });
+
+  const text = formatDistance(
+    { resource, distanceMiles: 0 },
+    { style: 'short', isOriginApproximate: false, language: 'en' },
+  );
+
+  expect(text).toBe('in this area');
+});

@@ -14,8 +14,12 @@ it('leaves an empty string empty', () => {
   expect(isolateLeftToRight('', 'ar')).toBe('');
 });
 
-it('gives user text the direction of its first letter', () => {
-  expect(isolateUserText('Casa', 'ar')).toBe('\u2068Casa\u2069');
+it.each([
+  ['Casa', 'ar', '\u2068Casa\u2069'],
+  ['بيت', 'en', '\u2068بيت\u2069'],
+  ['Casa', 'en', 'Casa'],
+])('shows the user text "%s" inside "%s" as %j', (text, language, expected) => {
+  expect(isolateUserText(text, language)).toBe(expected);
 });
 
 it.each([

@@ -80,7 +80,7 @@ describe.each(
   it('has no blank text, malformed placeholder or "undefined"', () => {
     const invalidMessages = [...messages].filter(([, text]) =>
       /^\s*$|[{}]|undefined/.test(
-        text.replace(/{{\w+(, lowercase)?}}/g, 'value'),
+        text.replace(/{{\w+(, (lowercase|number))?}}/g, 'value'),
       ),
     );
 
