@@ -7,6 +7,7 @@ describe('fixCapitalization', () => {
     'Clínica de Salud del Valle',
     'J.F. Sample Health Ctr (GLFHC)',
     'Ana B. and Luis C. Sample Library',
+    'Sample Twnshp District #1/Oak+Elm',
     '100 NW 2nd St, Suite 4B',
     '5 N.E. US Hwy 20',
   ])('restores "%s" from capitals', (expectedText) => {

@@ -9,8 +9,10 @@ const ACRONYM_PATTERN =
   /^(?:[a-z]{1,4}hc|afb|aids|dba|hiv|ii|iii|iv|ne|ob|gyn|obgyn|po|se|us|usa|wic|ymca)$/i;
 
 const VOWELLESS_ABBREVIATIONS = new Set(
-  `bldg blvd br brch cnty cntr ct ctr ctrs dr fl flr ft hlth hts jct jr lk ln ltd mc mr mrs mt mtn pk pl
-  plz pt rd rm rt sgt sq sr st svc svcs svs trl twp twsp wm`.split(/\s+/),
+  `bldg blv blvd br brch cnty cntr ct ctr ctrs dr fl flr ft hgts hlth hts jct jnt jr lk ln ltd mc mr mrs
+  mt mtn pk pl plz pt rd rds rm rt sgt spgs sq sr st sts svc svcs svs trl twnshp twp twsp wm`.split(
+    /\s+/,
+  ),
 );
 
 /** Two or more long words in capitals. One alone may be an acronym. */
@@ -34,7 +36,7 @@ function convertToTitleCase(text: string): string {
     })
       // titleCase skips words that punctuation joins, as in "ST.JOHN" and "A&B".
       .replace(
-        /(?<=[.,&(@#:])\p{Ll}|(?<=^|[ /-])\p{Ll}(?=\S*[.#]\S)/gu,
+        /(?<=[.,&(@#:+/])\p{Ll}|(?<=^|[ /-])\p{Ll}(?=\S*[.#]\S)/gu,
         (letter) => letter.toUpperCase(),
       )
       .replace(/(?<![\p{L}\d'’])\p{L}+/gu, (word) =>

@@ -5,27 +5,31 @@ import { createWordPattern, type NameRule } from './siteNames';
 
 export const CLINIC_NAME_RULES: NameRule[] = [
   {
-    reason: 'domestic-violence site, shelter or residence',
+    reason: 'possible shelter or residence',
     // Many shelters are called only "… House" or "…'s Place". Losing a clinic is the smaller harm.
     pattern: createWordPattern(
       'house|hotel|inn|lodge|motel|\\w+s place|amparo|hogar|refuge|sanctuary|safe center',
       'crisis|homeless|housing|homes|home for|residence|residential|respite|transitional',
+      'drop in center|hch|navigation center',
       'wom[ae]ns? (?:center|lunch|resource)|center for women',
-      'salvation army|(?:at .+|city|door|faith|gospel|rescue|union) mission|mission center',
+      'salvation army|(?:at .+|city|door|faith|gospel|midnight|rescue|union) mission|mission center|ministr(?:ies|y)$',
+    ),
+    exception: createWordPattern(
+      'house community health center|family practice|medical ministries',
     ),
   },
   { reason: 'school', pattern: createWordPattern('college') },
   {
     reason: 'nursing home',
     pattern: createWordPattern(
-      'assisted living|eldercare|nursing (?:facility|home)|skilled nursing|(?:soldiers?|veterans|vets) home',
+      'assisted living|eldercare|nursing (?:facility|home)|senior living|skilled nursing|(?:soldiers?|veterans|vets) home',
     ),
   },
   {
     reason: 'mobile or by mail',
     // Mobile is also a city, and Van Nuys and Van Buren are towns.
     pattern: createWordPattern(
-      'mobile (?:clinic|dental|eye|health (?:clinic|services)|med|medical|unit|van)',
+      'mobile (?:clinic|dental|eye|health (?:clinic|services|unit)|health$|med|medical|unit|van)',
       '(?:dental|health|medical) (?:bus|mobile|van$)',
     ),
   },

@@ -1,8 +1,8 @@
+import type { RowCells } from '../rows/rowReader';
 import { fixCapitalization } from './capitalization';
 import { CLINIC_NAME_RULES, inferServiceTypes } from './clinicNames';
 import { findSkipReasonByName } from './siteNames';
 import type { Importer, SkipReason } from './types';
-import type { RowCells } from '../rows/rowReader';
 
 const SETTING =
   'Health Center Service Delivery Site Location Setting Description';
@@ -44,7 +44,7 @@ const SITE_TYPE_HEADINGS: Heading[] = [
 ];
 
 const SKIP_REASON_BY_SITE_TYPE = new Map<string, SkipReason>([
-  ['Domestic Violence', 'domestic-violence site, shelter or residence'],
+  ['Domestic Violence', 'domestic-violence site or shelter'],
   ['School', 'school'],
   ['Correctional Facility', 'jail or prison'],
   ['Transitional Care in Carceral Setting', 'jail or prison'],

@@ -1,3 +1,4 @@
+import type { RowCells } from '../rows/rowReader';
 import { fixCapitalization } from './capitalization';
 import {
   createWordPattern,
@@ -5,7 +6,6 @@ import {
   type NameRule,
 } from './siteNames';
 import type { Importer, SkipReason } from './types';
-import type { RowCells } from '../rows/rowReader';
 
 const REQUIRED_HEADINGS = [
   'FSCSKEY',

@@ -89,8 +89,10 @@ describe('importing HRSA sites', () => {
     [{ 'Site Name': 'Sample DV Program' }, 'domestic-violence'],
     [{ 'Site Name': "SAMPLE WOMEN'S SHELTER" }, 'domestic-violence'],
     [{ 'Site Name': 'Sample Shelterhouse' }, 'domestic-violence'],
-    [{ 'Site Name': 'Clinic at Sample House' }, 'domestic-violence'],
-    [{ 'Site Name': 'Zelda’s Place' }, 'domestic-violence'],
+    [{ 'Site Name': 'Clinic at Sample House' }, 'possible shelter'],
+    [{ 'Site Name': 'Zelda’s Place' }, 'possible shelter'],
+    [{ 'Site Name': 'Sample Navigation Center' }, 'possible shelter'],
+    [{ 'Site Name': 'Sample Mobile Health Unit' }, 'mobile'],
     [{ [SETTING]: 'School' }, 'school'],
     [{ 'Site Name': 'Sample Elementary SBHC' }, 'school'],
     [{ [SETTING]: 'Transitional Care in Carceral Setting' }, 'jail'],
@@ -108,6 +110,7 @@ describe('importing HRSA sites', () => {
     const site = {
       ...CLINIC,
       'BPHC Assigned Number': 'BPS-H80-000002',
+      'Site Address': '5 Oak St',
       ...overrides,
     };
 
@@ -120,11 +123,29 @@ describe('importing HRSA sites', () => {
     expect(report).toContain(`1  ${expectedReason}`);
   });
 
+  it("skips a clinic at a shelter's address", async () => {
+    const sites = [
+      { ...CLINIC, 'Site Address': '5 Oak St' },
+      { ...CLINIC, 'BPHC Assigned Number': 'BPS-H80-000002' },
+      {
+        ...CLINIC,
+        'BPHC Assigned Number': 'BPS-H80-000003',
+        [SETTING]: 'Domestic Violence',
+      },
+    ];
+
+    const { resources } = await importRows(hrsaImporter, sites);
+
+    expect(resources).toMatchObject([{ street: '5 Oak St' }]);
+  });
+
   it.each([
     ['Sample Dental Clinic and Administration', ['dental_care']],
     ['Sample Medical & Behavioral Health', ['primary_care', 'mental_health']],
     ['Sample Clinic of West Mobile', ['primary_care']],
     ['Sample Clinic on School Street', ['primary_care']],
+    ['Sample Clinic - House Springs', ['primary_care']],
+    ['SCH Sample Clinic', ['primary_care']],
     ['=Sample()', ['primary_care']],
   ])('lists "%s" with the service types %j', async (name, serviceTypeIds) => {
     const { resources } = await importRows(hrsaImporter, [

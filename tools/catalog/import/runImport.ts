@@ -1,17 +1,14 @@
 import path from 'node:path';
 
-import { createDateParser } from '../cells/date';
 import { writeOutputFile } from '../files';
 import { createFileError } from '../problems';
 import type { Column } from '../rows/columns';
-import type { RowCells } from '../rows/rowReader';
-import { getBuildingWords } from '../rows/streetWords';
 import { formatCsv } from '../spreadsheet/csv';
 import { readTables } from '../spreadsheet/readTables';
 import type { Table } from '../spreadsheet/types';
-import { createLookupKey, formatCount, formatCountLine } from '../text';
-import { cleanRow } from './cleanRow';
-import type { Importer, SkipReason } from './types';
+import { formatCount, formatCountLine } from '../text';
+import { convertTable } from './convertTable';
+import type { Importer } from './types';
 
 const OUTPUT_COLUMNS: Column[] = [
   'id',
@@ -29,11 +26,6 @@ const OUTPUT_COLUMNS: Column[] = [
   'sources',
   'source_date',
 ];
-
-interface Conversion {
-  rows: RowCells[];
-  skipCounts: Map<SkipReason, number>;
-}
 
 async function readSourceTable(
   importer: Importer,
@@ -54,49 +46,6 @@ async function readSourceTable(
     );
   }
   return table;
-}
-
-function createSiteKey({ name, street = '', city, state }: RowCells): string {
-  return createLookupKey(
-    [name, ...getBuildingWords(street), city, state].join(' '),
-  );
-}
-
-function convertTable(importer: Importer, table: Table): Conversion {
-  const parseSourceDate = createDateParser('monthFirst');
-  const skipCounts = new Map<SkipReason, number>();
-  function countSkip(reason: SkipReason): void {
-    skipCounts.set(reason, (skipCounts.get(reason) ?? 0) + 1);
-  }
-
-  const usableRows: RowCells[] = [];
-  for (const { cells } of table.rows) {
-    const getCell = (heading: string): string =>
-      cells[table.header.cells.indexOf(heading)] ?? '';
-    const result =
-      importer.findSkipReason(getCell) ??
-      cleanRow(importer.convertRow(getCell), parseSourceDate);
-    if (typeof result === 'string') {
-      countSkip(result);
-    } else {
-      usableRows.push(result);
-    }
-  }
-
-  // The lowest id of a repeated site wins, whatever order the publisher's next file has.
-  usableRows.sort(({ id: leftId = '' }, { id: rightId = '' }) =>
-    leftId < rightId ? -1 : 1,
-  );
-  const rowsBySiteKey = new Map<string, RowCells>();
-  for (const row of usableRows) {
-    const siteKey = createSiteKey(row);
-    if (rowsBySiteKey.has(siteKey)) {
-      countSkip('repeats a name and address');
-    } else {
-      rowsBySiteKey.set(siteKey, row);
-    }
-  }
-  return { rows: [...rowsBySiteKey.values()], skipCounts };
 }
 
 /** Writes a publisher's file as an editor's spreadsheet, and returns the lines of its report. */

@@ -18,13 +18,13 @@ export function createWordPattern(...alternatives: string[]): RegExp {
 const TOPONYM_PATTERN = createWordPattern(
   'shelter (?:cove|island|rock)|college (?:hill|park|place|station)',
   '(?:academy|college|school) (?:ave|avenue|blvd|rd|road|st|street|way)',
-  '(?:court|fire|white) house|(?:deer|medicine|red) lodge',
+  '(?:court|fire|oregon|white) house|house springs|(?:deer|medicine|red) lodge|warehouse point',
 );
 
 /** The publishers' own site types miss many of these, so names are checked too. */
 const COMMON_RULES: NameRule[] = [
   {
-    reason: 'domestic-violence site, shelter or residence',
+    reason: 'domestic-violence site or shelter',
     pattern: createWordPattern(
       'shelter\\w*|albergue|abused|battered|domestic|dv|violence|victims?|survivors?|ywca',
       'safe ?(?:harbor|haven|home|house|place|space)|family justice|child(?:rens)? advocacy',
@@ -39,9 +39,10 @@ const COMMON_RULES: NameRule[] = [
   },
   {
     reason: 'school',
+    // A name that starts with "SCH" has its owner's initials.
     pattern: createWordPattern(
-      '(?:high|pre)?schools?|schl?|elem|elementary|academy|escuela|head ?start|students?',
-      'sbhc|sb health|hs|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
+      '(?:high|pre)?schools?|(?<!^)schl?|elem|elementary|academy|escuela|head ?start|students?',
+      'sbhc|sb health|sch based|hs|csd|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
     ),
   },
   {
