@@ -5,6 +5,7 @@ import type { SearchIndex } from './searchIndex';
 import {
   filterByExactName,
   filterByNamePhrase,
+  filterByNameWords,
   findTextMatches,
 } from './textMatches';
 
