@@ -22,10 +22,11 @@ export function createDeviceAdapters(): Adapters {
   return {
     appConfig: readAppConfig(),
     appLifecycle,
-    // The system may purge the cache, and iOS backs up the document directory.
+    // Not in the cache directory, which the system may purge.
     catalogDirectory: createFileDirectory(
       new Directory(Paths.document, 'catalog'),
     ),
+    // Not in the document directory, which iOS backs up.
     crashLogDirectory: createFileDirectory(
       new Directory(Paths.cache, 'crash-log'),
     ),

@@ -1,9 +1,12 @@
 import type { DownloadProgress, FeedClient } from '@/adapters/feedClient';
+import { runStepsInSlices, type Steps } from '@/lib/async/steps';
 import { applyTimeout } from '@/lib/async/timeout';
 import { MAX_FEED_BYTES } from '@/lib/catalog/feedLimits';
 
 const FEED_IDLE_TIMEOUT_MS = 10_000;
 const FEED_TOTAL_TIMEOUT_MS = 5 * 60_000;
+
+const DECODE_STEP_BYTES = 64 * 1024;
 
 const HTTP_OK = 200;
 const HTTP_NOT_MODIFIED = 304;
@@ -31,11 +34,11 @@ function getTotalBytes({ headers }: Response): number | null {
 }
 
 /** Streams the body, because `text()` has no size limit and on Android resolves with partial data. */
-async function readBody(
+async function readChunks(
   response: Response,
   idleTimeoutMs: number,
   onProgress: (progress: DownloadProgress) => void,
-): Promise<string> {
+): Promise<Uint8Array[]> {
   if (response.body === null) {
     throw new Error('Feed response has no body');
   }
@@ -43,17 +46,32 @@ async function readBody(
   assertFeedSize(totalBytes ?? 0);
 
   const reader = response.body.getReader();
-  // TextDecoder also strips a byte order mark.
-  const decoder = new TextDecoder();
-  const textParts: string[] = [];
+  const chunks: Uint8Array[] = [];
   let receivedBytes = 0;
   let chunk = await applyTimeout(reader.read(), idleTimeoutMs);
   while (!chunk.done) {
     receivedBytes += chunk.value.byteLength;
     assertFeedSize(receivedBytes);
-    textParts.push(decoder.decode(chunk.value, { stream: true }));
+    chunks.push(chunk.value);
     onProgress({ receivedBytes, totalBytes });
     chunk = await applyTimeout(reader.read(), idleTimeoutMs);
+  }
+  return chunks;
+}
+
+/**
+ * Decodes UTF-8 and strips a byte order mark. Expo implements TextDecoder in
+ * JavaScript, and a response that has already ended arrives as a single chunk.
+ */
+function* decodeChunks(chunks: Uint8Array[]): Steps<string> {
+  const decoder = new TextDecoder();
+  const textParts: string[] = [];
+  for (const chunk of chunks) {
+    for (let offset = 0; offset < chunk.length; offset += DECODE_STEP_BYTES) {
+      const bytes = chunk.subarray(offset, offset + DECODE_STEP_BYTES);
+      textParts.push(decoder.decode(bytes, { stream: true }));
+      yield;
+    }
   }
   textParts.push(decoder.decode());
   return textParts.join('');
@@ -67,7 +85,7 @@ export function createFeedClient({
     feedUrl: string,
     signal: AbortSignal,
     onProgress: (progress: DownloadProgress) => void,
-  ): Promise<string | null> {
+  ): Promise<Uint8Array[] | null> {
     const response = await applyTimeout(
       fetch(feedUrl, {
         signal,
@@ -83,17 +101,18 @@ export function createFeedClient({
     if (response.status !== HTTP_OK) {
       throw new Error(`Feed request failed with status ${response.status}`);
     }
-    return readBody(response, idleTimeoutMs, onProgress);
+    return readChunks(response, idleTimeoutMs, onProgress);
   }
 
   return {
     async downloadFeed(feedUrl, onProgress) {
       const abortController = new AbortController();
       try {
-        return await applyTimeout(
+        const chunks = await applyTimeout(
           requestFeed(feedUrl, abortController.signal, onProgress),
           totalTimeoutMs,
         );
+        return chunks === null ? null : runStepsInSlices(decodeChunks(chunks));
       } catch (error) {
         abortController.abort();
         throw error;
