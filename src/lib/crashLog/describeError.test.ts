@@ -55,6 +55,15 @@ it.each([
   expect(describeError(error)).toEqual(['TypeError', expected]);
 });
 
+it('keeps the frames of a deep stack that Hermes has shortened', () => {
+  const error = createHermesError('Maximum call stack size exceeded', [
+    RELEASE_FRAME,
+    '    ... skipping 203 frames',
+  ]);
+
+  expect(describeError(error)).toEqual(EXPECTED_LINES);
+});
+
 it('keeps no frames if the message was reassigned', () => {
   const error = {
     ...createHermesError('Court\n    at Federal (plaza.js:9:30)'),

@@ -2,7 +2,8 @@ const MAX_FRAME_COUNT = 12;
 const MAX_FRAME_LENGTH = 500;
 
 const ERROR_NAME_PATTERN = /^[A-Za-z]{0,40}Error$/;
-const FRAME_PREFIX = '    at ';
+/** Hermes replaces the middle of a deep stack with "... skipping N frames". */
+const FRAME_LINE_PATTERN = /^ {4}(?:at |\.{3} skipping \d+ frames$)/;
 const FUNCTION_NAME_PATTERN =
   /^ {4}at (?:async |new )?([A-Za-z_$][\w$.<>]*) \(/;
 const SCRIPT_NAME_PATTERN = /[\w.-]+\.(?:bundle|jsbundle|hbc|[jt]sx?)\b/;
@@ -30,7 +31,7 @@ function getFrameLines({ message, stack }: ErrorFields): string[] {
   const hasSameMessage =
     message === '' ? /^\w*:? ?$/.test(header) : header.endsWith(`: ${message}`);
   const hasOnlyFrames = frameLines.every((line) =>
-    line.startsWith(FRAME_PREFIX),
+    FRAME_LINE_PATTERN.test(line),
   );
   return hasSameMessage && hasOnlyFrames ? frameLines : [];
 }
