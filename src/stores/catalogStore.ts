@@ -14,7 +14,7 @@ import { createCatalogFiles } from './persistence/catalogFiles';
 import type { SettingsState } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
 
-export type SyncResult = 'updated' | 'already_current' | 'failed';
+type SyncResult = 'updated' | 'already_current' | 'failed';
 
 export interface SyncProgress {
   phase: 'downloading' | 'validating';

@@ -4,7 +4,8 @@ import type { Adapters } from '@/adapters/adapters';
 
 import { type CatalogState, createCatalogStore } from './catalogStore';
 import { type CrashLog, createCrashLog } from './crashLog';
-import { createLocationStore, type LocationState } from './locationStore';
+import type { LocationState } from './locationState';
+import { createLocationStore } from './locationStore';
 import { createUserData } from './persistence/userData';
 import { createSavedStore, type SavedState } from './savedStore';
 import { createSessionStore, type SessionState } from './sessionStore';
@@ -32,13 +33,18 @@ export function createStores(adapters: Adapters): Stores {
   const crashLog = createCrashLog(adapters.crashLogDirectory);
   const userData = createUserData(adapters, crashLog);
   const dependencies = { adapters, crashLog, userData };
-  const settingsStore = createSettingsStore(dependencies);
+  const settingsStore = createSettingsStore(dependencies, isSyncRunning);
+  const catalogStore = createCatalogStore(dependencies, settingsStore);
   const locationStore = createLocationStore(dependencies, settingsStore);
   const sessionStore = createSessionStore();
 
+  function isSyncRunning(): boolean {
+    return catalogStore.getState().syncProgress !== null;
+  }
+
   return {
     settingsStore,
-    catalogStore: createCatalogStore(dependencies, settingsStore),
+    catalogStore,
     savedStore: createSavedStore(dependencies),
     locationStore,
     sessionStore,

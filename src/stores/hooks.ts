@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { CatalogState } from './catalogStore';
 import type { Stores } from './createStores';
-import type { LocationState } from './locationStore';
+import type { LocationState } from './locationState';
 import type { SavedState } from './savedStore';
 import type { SessionState } from './sessionStore';
 import type { SettingsState } from './settingsStore';

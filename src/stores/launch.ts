@@ -32,6 +32,7 @@ export function subscribeToDevice(
       sessionStore.setState({ isForeground });
       if (isForeground) {
         void locationStore.getState().refreshPermission();
+        void locationStore.getState().retryLaunchFix();
         void catalogStore.getState().syncCatalogIfDue();
       }
     }),

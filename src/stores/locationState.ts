@@ -1,7 +1,7 @@
 import type { RadiusMiles } from '@/lib/geo/radius';
 import type { ZipRecord } from '@/lib/geo/types';
 import type { CurrentLocation } from '@/lib/userData/currentLocation';
-import type { SavedLocation } from '@/lib/userData/types';
+import type { NewSavedLocation, SavedLocation } from '@/lib/userData/types';
 
 export type LocateResult =
   | 'located'
@@ -35,9 +35,7 @@ export interface LocationState {
   /** Chooses no location, for a view of the whole country. */
   clearCurrentLocation: () => Promise<boolean>;
   /** Saves the location and selects it. */
-  addSavedLocation: (
-    location: Pick<SavedLocation, 'name' | 'zip' | 'lat' | 'lon'>,
-  ) => Promise<boolean>;
+  addSavedLocation: (location: NewSavedLocation) => Promise<boolean>;
   renameSavedLocation: (
     savedLocationId: string,
     name: string,
@@ -49,4 +47,6 @@ export interface LocationState {
   refreshPermission: () => Promise<void>;
   /** Restores the stored choice at launch, unless the user has already made another. Never prompts. */
   restoreLastChoice: () => Promise<void>;
+  /** Repeats a launch fix that a system setting prevented, unless the user has made another choice. Never prompts. */
+  retryLaunchFix: () => Promise<void>;
 }

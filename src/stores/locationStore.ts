@@ -10,6 +10,7 @@ import {
 import {
   activateLocation,
   addLocation,
+  createSavedLocation,
   deleteLocation,
   renameLocation,
   restoreLocation,
@@ -20,8 +21,6 @@ import { createDeviceLocation } from './deviceLocation';
 import type { LocateResult, LocationState } from './locationState';
 import type { SettingsState } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
-
-export type { CurrentLocation, LocateResult, LocationState };
 
 export function createLocationStore(
   dependencies: StoreDependencies,
@@ -59,17 +58,6 @@ export function createLocationStore(
       return currentLocation !== null;
     }
 
-    function createSavedLocation({
-      name,
-      zip,
-      lat,
-      lon,
-    }: Pick<SavedLocation, 'name' | 'zip' | 'lat' | 'lon'>): SavedLocation {
-      const id = createUuid();
-      const createdAt = new Date().toISOString();
-      return { id, name, zip, lat, lon, isActive: true, createdAt };
-    }
-
     async function locateDevice(options: {
       canPrompt: boolean;
     }): Promise<LocateResult> {
@@ -90,6 +78,17 @@ export function createLocationStore(
       return fix.status === 'no_fix' && applyActiveLocation()
         ? 'used_saved_location'
         : fix.status;
+    }
+
+    async function takeLaunchFix(): Promise<void> {
+      const launchLocateResult = await locateDevice({ canPrompt: false });
+      if (launchLocateResult === 'superseded') {
+        return;
+      }
+      if (launchLocateResult !== 'located') {
+        applyActiveLocation();
+      }
+      set({ launchLocateResult });
     }
 
     storedLocations.subscribe(({ savedLocations }) => {
@@ -125,7 +124,10 @@ export function createLocationStore(
           currentLocation: resolveZipLocation(zipRecord),
         });
         const name = formatZipName(zipRecord);
-        const location = createSavedLocation({ ...zipRecord, name });
+        const location = createSavedLocation(createUuid(), {
+          ...zipRecord,
+          name,
+        });
         const isStored = await updateLocations((locations) =>
           locations.savedLocations.length === 0
             ? addLocation(locations, location)
@@ -161,7 +163,7 @@ export function createLocationStore(
       addSavedLocation: async (fields) => {
         const isLatestChoice = beginChoice();
         const isStored = await updateLocations((locations) =>
-          addLocation(locations, createSavedLocation(fields)),
+          addLocation(locations, createSavedLocation(createUuid(), fields)),
         );
         if (isStored && isLatestChoice()) {
           applyActiveLocation();
@@ -189,16 +191,18 @@ export function createLocationStore(
         if (choiceCount > 0) {
           return;
         }
-        const launchLocateResult = storedLocations.getValue().usesDeviceLocation
-          ? await locateDevice({ canPrompt: false })
-          : null;
-        if (launchLocateResult === 'superseded') {
-          return;
-        }
-        if (launchLocateResult !== 'located') {
+        if (storedLocations.getValue().usesDeviceLocation) {
+          await takeLaunchFix();
+        } else {
           applyActiveLocation();
         }
-        set({ launchLocateResult });
+      },
+
+      retryLaunchFix: async () => {
+        const result = get().launchLocateResult;
+        if (result === 'permission_denied' || result === 'services_off') {
+          await takeLaunchFix();
+        }
       },
     };
   });

@@ -18,8 +18,9 @@ export interface SettingsState {
    */
   updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
   /**
-   * Stores `language` and sets `hasChosenLanguage`. If the direction changes and
-   * the write succeeded, stores `resumePath`, sets the layout flags and restarts.
+   * Stores `language`, sets `hasChosenLanguage`, and resets `spokenLanguageCode`
+   * if the language differs. If the native direction must change and the write
+   * succeeded, stores `resumePath`, sets the layout flags and restarts.
    */
   changeLanguage: (
     language: Language,
@@ -29,11 +30,10 @@ export interface SettingsState {
   applyLayoutDirection: () => void;
 }
 
-export function createSettingsStore({
-  adapters,
-  crashLog,
-  userData,
-}: StoreDependencies): StoreApi<SettingsState> {
+export function createSettingsStore(
+  { adapters, crashLog, userData }: StoreDependencies,
+  isSyncRunning: () => boolean,
+): StoreApi<SettingsState> {
   /** Every write includes these, so a later write makes up for a failed one. */
   let sessionChanges: Partial<Settings> = {};
   /** The direction that the native flags hold. Null until they are first set. */
@@ -66,7 +66,12 @@ export function createSettingsStore({
       resumePath: Settings['resumePath'],
     ): Promise<void> {
       applyLayoutDirection();
-      await updateSettings({ resumePath });
+      // The restart aborts a running update, which must not count toward the 24-hour limit.
+      await updateSettings(
+        isSyncRunning()
+          ? { resumePath, lastSyncAttempt: null }
+          : { resumePath },
+      );
       try {
         await adapters.appLifecycle.restartApp();
       } catch (error) {
@@ -83,17 +88,24 @@ export function createSettingsStore({
       applyLayoutDirection,
 
       changeLanguage: async (language, resumePath = null) => {
-        layoutDirection ??= getTextDirection(get().settings.language);
-        const isStored = await updateSettings({
+        const previousSettings = get().settings;
+        layoutDirection ??= getTextDirection(previousSettings.language);
+        const changes: Partial<Settings> = {
           language,
           hasChosenLanguage: true,
-          // The show card must not name the language of the helper's previous client.
-          ...(language !== get().settings.language && {
-            spokenLanguageCode: null,
-          }),
-        });
+        };
+        if (language !== previousSettings.language) {
+          // The show card must not name the language of the previous user.
+          changes.spokenLanguageCode = null;
+        }
+        const isStored = await updateSettings(changes);
+
         const direction = getTextDirection(get().settings.language);
-        if (isStored && direction !== layoutDirection) {
+        // The first launch precedes the flags, and React Native on Android
+        // does not take the direction from the device's language.
+        const isFirstRtlChoice =
+          direction === 'rtl' && !previousSettings.hasChosenLanguage;
+        if (isStored && (direction !== layoutDirection || isFirstRtlChoice)) {
           await restartApp(resumePath);
         }
         return isStored;

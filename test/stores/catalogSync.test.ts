@@ -86,6 +86,23 @@ describe('the automatic update', () => {
     },
   );
 
+  it.each([
+    ['repeats', 'pending', new Promise(() => {}), 2],
+    ['does not repeat', 'failed', new Error('Network request failed'), 1],
+  ])(
+    '%s after a language restart that follows a %s request',
+    async (_behavior, _requestState, response, expectedCount) => {
+      const adapters = createFakeAdapters();
+      adapters.feedClient.response = response;
+      const { settingsStore } = await launchApp(adapters);
+
+      await settingsStore.getState().changeLanguage('ar');
+      const { feedClient } = await launchApp(adapters);
+
+      expect(feedClient.requestCount).toBe(expectedCount);
+    },
+  );
+
   it('is not attempted when the offline state is reported after the catalog load', async () => {
     const networkMonitor = {
       subscribe(listener) {

@@ -4,6 +4,7 @@ import {
   getUserData,
 } from '@test/createTestStores';
 import { createResource } from '@test/factories/resource';
+import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
 const NO_USER_DATA = { savedResources: [], notes: [], savedLocations: [] };
 
@@ -68,6 +69,37 @@ it('also clears a note whose write is pending', async () => {
   ]);
 
   expect(getUserData(await createTestStores(adapters))).toEqual(NO_USER_DATA);
+});
+
+it('also clears a saved resource whose Undo is pending', async () => {
+  const stores = await createPopulatedStores();
+  const { savedResources, restoreSavedResource, unsaveResource } =
+    stores.savedStore.getState();
+  await unsaveResource(savedResources[0].resourceId);
+
+  await Promise.all([
+    restoreSavedResource(savedResources[0]),
+    stores.clearUserData(),
+  ]);
+
+  expect(getUserData(await createTestStores(stores.adapters))).toEqual(
+    NO_USER_DATA,
+  );
+});
+
+it.each([
+  ['a newer format', '{"formatVersion":2,"data":"Court date"}'],
+  ['corrupt text', '{"formatVersion":1,"data":"Court da'],
+])('leaves no copy of values in %s', async (_description, text) => {
+  const adapters = createFakeAdapters();
+  for (const key of ['savedResources', 'notes', 'locations', 'settings']) {
+    adapters.keyValueStorage.items.set(key, text);
+  }
+  const { clearUserData, keyValueStorage } = await createTestStores(adapters);
+
+  await clearUserData();
+
+  expect([...keyValueStorage.items.values()].join()).not.toContain('Court');
 });
 
 it('reports a failed deletion, keeps that data visible and deletes the rest', async () => {

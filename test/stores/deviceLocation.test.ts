@@ -198,3 +198,54 @@ describe('fix', () => {
     );
   });
 });
+
+describe('on return to the foreground after a failed fix at launch', () => {
+  async function launchWithFailedFix(providerState) {
+    const { adapters, locationStore, locationProvider } =
+      await createTestStores();
+    await locationStore.getState().selectDeviceLocation();
+    Object.assign(locationProvider, providerState);
+    return createTestStores(adapters);
+  }
+
+  it.each([{ areServicesEnabled: false }, { permission: 'denied' }])(
+    'takes a fix once the user has corrected %j',
+    async (providerState) => {
+      const { appLifecycle, locationStore, locationProvider } =
+        await launchWithFailedFix(providerState);
+      locationProvider.areServicesEnabled = true;
+      locationProvider.permission = 'precise';
+
+      appLifecycle.setForeground(true);
+      await jest.runAllTimersAsync();
+
+      expect(locationStore.getState()).toMatchObject({
+        currentLocation: { source: 'gps' },
+        launchLocateResult: 'located',
+      });
+    },
+  );
+
+  it('does not prompt', async () => {
+    const { appLifecycle, locationProvider } = await launchWithFailedFix({
+      permission: 'undetermined',
+    });
+
+    appLifecycle.setForeground(true);
+    await jest.runAllTimersAsync();
+
+    expect(locationProvider.promptCount).toBe(1);
+  });
+
+  it('keeps a ZIP code that the user has entered since', async () => {
+    const { appLifecycle, locationStore, locationProvider, zipLookup } =
+      await launchWithFailedFix({ areServicesEnabled: false });
+    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
+    locationProvider.areServicesEnabled = true;
+
+    appLifecycle.setForeground(true);
+    await jest.runAllTimersAsync();
+
+    expect(locationStore.getState().currentLocation.zip).toBe('48126');
+  });
+});

@@ -111,3 +111,41 @@ it('corrects mismatched layout flags at launch without a second restart', async 
   expect(localization.layoutDirection).toBe('rtl');
   expect(appLifecycle.restartCount).toBe(1);
 });
+
+it.each([
+  ['ar', 'ar', 1],
+  ['ar', 'en', 1],
+  ['en', 'ar', 1],
+  ['en', 'en', 0],
+])(
+  'on a device in %s, two choices of %s restart %d times',
+  async (deviceLanguageCode, language, expectedCount) => {
+    const adapters = createFakeAdapters();
+    adapters.localization.languageCodes = [deviceLanguageCode];
+    const { settingsStore, appLifecycle } = await createTestStores(adapters);
+
+    await settingsStore.getState().changeLanguage(language);
+    await settingsStore.getState().changeLanguage(language);
+
+    expect(appLifecycle.restartCount).toBe(expectedCount);
+  },
+);
+
+it.each([
+  ['es', null],
+  ['en', 'mam'],
+])(
+  'a change from en to %s stores the spoken language %s',
+  async (language, expectedCode) => {
+    const { adapters, settingsStore } = await createTestStores();
+    await settingsStore
+      .getState()
+      .updateSettings({ spokenLanguageCode: 'mam' });
+
+    await settingsStore.getState().changeLanguage(language);
+
+    expect(await loadSettings(adapters)).toMatchObject({
+      spokenLanguageCode: expectedCode,
+    });
+  },
+);

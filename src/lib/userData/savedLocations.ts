@@ -1,4 +1,12 @@
-import type { SavedLocation, StoredLocations } from './types';
+import type { NewSavedLocation, SavedLocation, StoredLocations } from './types';
+
+export function createSavedLocation(
+  id: string,
+  { name, zip, lat, lon }: NewSavedLocation,
+): SavedLocation {
+  const createdAt = new Date().toISOString();
+  return { id, name, zip, lat, lon, isActive: true, createdAt };
+}
 
 /** Makes `savedLocationId` the user's choice. Null chooses no location. */
 export function activateLocation(

@@ -49,6 +49,11 @@ export interface SavedLocation extends Coordinates {
   createdAt: string;
 }
 
+export type NewSavedLocation = Pick<
+  SavedLocation,
+  'name' | 'zip' | 'lat' | 'lon'
+>;
+
 export interface StoredLocations {
   /** Oldest first. At most one is active. */
   savedLocations: SavedLocation[];
