@@ -9,6 +9,7 @@ import {
   ignoreInvalid,
   translationSchema,
 } from './fieldSchemas';
+import { isObject } from './isObject';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -35,21 +36,12 @@ const categorySchema = z.object({
   ),
 });
 
-function hasId(record: unknown, id: string): boolean {
-  return (
-    typeof record === 'object' &&
-    record !== null &&
-    'id' in record &&
-    record.id === id
-  );
-}
-
 /** Returns all ten categories: the valid values of `records`, and the defaults for the rest. */
 export function parseCategories(records: unknown[]): Category[] {
   return CATEGORY_IDS.map((id) => {
     const defaultCategory = DEFAULT_CATEGORIES[id];
     const { data: category } = categorySchema.safeParse(
-      records.find((record) => hasId(record, id)),
+      records.find((record) => isObject(record) && record.id === id),
     );
     return {
       id,

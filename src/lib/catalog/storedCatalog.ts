@@ -1,3 +1,4 @@
+import { isObject } from './isObject';
 import type { Feed } from './types';
 
 const FORMAT_VERSION = 1;
@@ -6,10 +7,6 @@ const FORMAT_VERSION = 1;
 export interface StoredCatalog extends Feed {
   formatVersion: typeof FORMAT_VERSION;
   downloadedAt: string;
-}
-
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
 }
 
 function isTimestamp(value: unknown): boolean {

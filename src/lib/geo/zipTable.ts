@@ -1,4 +1,8 @@
-import { type Coordinates, getDistanceMiles } from './distance';
+import {
+  type Coordinates,
+  createRadiusPredicate,
+  getDistanceMiles,
+} from './distance';
 import type { ZipLookup, ZipRecord } from './types';
 import {
   decodeZipGroup,
@@ -10,11 +14,10 @@ import {
 /** A point farther than this from every ZIP code is outside the United States. */
 const MAX_NEAREST_DISTANCE_MILES = 100;
 
-/** Rounded down, so that a latitude difference never overstates a distance. */
-const MILES_PER_LATITUDE_DEGREE = 69;
-
 interface ZipArea extends Coordinates {
   radiusMiles: number;
+  /** Returns false if no record of the area can be within MAX_NEAREST_DISTANCE_MILES of `point`. */
+  isInRange: (point: Coordinates) => boolean;
   group: ZipGroup;
   /** Null until a lookup needs the group's rows. */
   records: ZipRecord[] | null;
@@ -33,10 +36,14 @@ function createIndex(): ZipIndex {
   const areasByPrefix = new Map<string, ZipArea[]>();
   const areas = groups.map((group) => {
     const [prefix, , centerLat, centerLon, radiusMiles] = group;
+    const lat = centerLat / UNITS_PER_DEGREE;
+    const lon = centerLon / UNITS_PER_DEGREE;
+    const rangeMiles = radiusMiles + MAX_NEAREST_DISTANCE_MILES;
     const area: ZipArea = {
-      lat: centerLat / UNITS_PER_DEGREE,
-      lon: centerLon / UNITS_PER_DEGREE,
+      lat,
+      lon,
       radiusMiles,
+      isInRange: createRadiusPredicate({ lat, lon }, rangeMiles),
       group,
       records: null,
     };
@@ -67,23 +74,16 @@ function findByZip(zip: string): ZipRecord | null {
   return null;
 }
 
-/** Returns the areas in reach of `coordinates`, each with a lower bound on the distance to its records, nearest first. */
+/** Returns the areas in range of `coordinates`, each with a lower bound on the distance to its records, nearest first. */
 function findCandidateAreas(
   coordinates: Coordinates,
 ): { area: ZipArea; minDistanceMiles: number }[] {
   return getIndex()
-    .areas.filter(
-      (area) =>
-        Math.abs(area.lat - coordinates.lat) * MILES_PER_LATITUDE_DEGREE <=
-        area.radiusMiles + MAX_NEAREST_DISTANCE_MILES,
-    )
+    .areas.filter((area) => area.isInRange(coordinates))
     .map((area) => ({
       area,
       minDistanceMiles: getDistanceMiles(coordinates, area) - area.radiusMiles,
     }))
-    .filter(
-      ({ minDistanceMiles }) => minDistanceMiles <= MAX_NEAREST_DISTANCE_MILES,
-    )
     .sort((left, right) => left.minDistanceMiles - right.minDistanceMiles);
 }
 
