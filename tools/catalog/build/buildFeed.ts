@@ -2,10 +2,10 @@ import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import type { Feed, Resource } from '@/lib/catalog/types';
 
 import { InputError } from '../problems';
-import { type ParsedFile, readRows } from '../rows/readRows';
 import { fillMissingDates } from './changes';
 import { type Duplicate, removeDuplicates } from './duplicates';
 import { findExposedAddresses } from './exposedAddresses';
+import { type ParsedFile, readRows } from '../rows/readRows';
 
 interface FeedSettings {
   version: number;

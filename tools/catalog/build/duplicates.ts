@@ -1,6 +1,6 @@
+import { createSiteIndex } from './siteIndex';
 import type { ParsedRow } from '../rows/parseRow';
 import type { ParsedFile } from '../rows/readRows';
-import { createSiteIndex } from './siteIndex';
 
 export interface Duplicate {
   skippedRow: ParsedRow;

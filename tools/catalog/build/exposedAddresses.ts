@@ -1,8 +1,8 @@
 import type { Resource } from '@/lib/catalog/types';
 
 import { formatPosition, type Problem } from '../problems';
-import type { ParsedRow } from '../rows/parseRow';
 import { createSiteIndex } from './siteIndex';
+import type { ParsedRow } from '../rows/parseRow';
 
 const CORRECTION_MESSAGE =
   'Write yes in is_confidential to hide the address, or no to publish it.';

@@ -1,10 +1,10 @@
 import type { Resource } from '@/lib/catalog/types';
 import { parsePhone } from '@/lib/format/phone';
 
+import type { SkipReason } from './types';
 import type { Column } from '../rows/columns';
 import { parseRow } from '../rows/parseRow';
 import { type RowCells, RowReader } from '../rows/rowReader';
-import type { SkipReason } from './types';
 
 /** A site is still worth listing without these. */
 const OPTIONAL_COLUMNS: Column[] = ['zip', 'phone', 'website', 'source_date'];

@@ -1,8 +1,8 @@
-import type { RowCells } from '../rows/rowReader';
 import { fixCapitalization } from './capitalization';
 import { CLINIC_NAME_RULES, inferServiceTypes } from './clinicNames';
 import { findSkipReasonByName } from './siteNames';
 import type { Importer, SkipReason } from './types';
+import type { RowCells } from '../rows/rowReader';
 
 const SETTING =
   'Health Center Service Delivery Site Location Setting Description';

@@ -1,4 +1,3 @@
-import type { RowCells } from '../rows/rowReader';
 import { fixCapitalization } from './capitalization';
 import {
   createWordPattern,
@@ -6,6 +5,7 @@ import {
   type NameRule,
 } from './siteNames';
 import type { Importer, SkipReason } from './types';
+import type { RowCells } from '../rows/rowReader';
 
 const REQUIRED_HEADINGS = [
   'FSCSKEY',

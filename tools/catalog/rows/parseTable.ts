@@ -4,11 +4,11 @@ import {
   isAmbiguousDate,
 } from '../cells/date';
 import { formatPosition, type Problem, type SourcePosition } from '../problems';
-import { formatColumnLetters } from '../spreadsheet/columnLetters';
-import type { Table, TableRow } from '../spreadsheet/types';
 import { type HeaderMapping, mapHeader } from './columns';
 import { type ParsedRow, parseRow } from './parseRow';
 import { type RowCells, RowReader } from './rowReader';
+import { formatColumnLetters } from '../spreadsheet/columnLetters';
+import type { Table, TableRow } from '../spreadsheet/types';
 
 export interface ParsedTable {
   /** Only the rows that have no problem. */
