@@ -36,6 +36,8 @@ export function* sortByDistance<Item extends ListedResource>(
   });
 
   const distances = new Float64Array(Array.from(itemsByDistance.keys())).sort();
+  yield;
+
   const sortedItems: Item[] = [];
   let nextYieldCount = ITEMS_PER_STEP;
   for (const distanceMiles of distances) {

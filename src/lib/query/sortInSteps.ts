@@ -53,8 +53,14 @@ export function* sortInSteps<Item>(
   let runs = yield* mapInSteps(items, (item) => [{ item, key: getKey(item) }]);
   while (runs.length > 1) {
     const mergedRuns: KeyedItem<Item>[][] = [];
+    const mergesPerStep = Math.ceil(
+      (ITEMS_PER_STEP * runs.length) / items.length,
+    );
     for (let index = 0; index < runs.length; index += 2) {
       mergedRuns.push(mergeSorted(runs[index] ?? [], runs[index + 1] ?? []));
+      if (mergedRuns.length % mergesPerStep === 0) {
+        yield;
+      }
     }
     runs = mergedRuns;
     yield;

@@ -77,5 +77,6 @@ export function* buildSearchRecords(
       (resourceCountByCity.get(name) ?? 0) + resourceCount,
     );
   });
+  yield;
   return { records, gazetteer: buildGazetteer(resourceCountByCity) };
 }
