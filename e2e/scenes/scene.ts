@@ -24,6 +24,26 @@ export async function tapButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().click();
 }
 
+/** Waits until images are drawn, and CSS animations and the snackbar's scripted fade have ended. */
+export async function waitForAnimations(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const isAnimating = document
+      .getAnimations()
+      .some(
+        ({ effect, playState }) =>
+          playState === 'running' &&
+          effect?.getTiming().iterations !== Infinity,
+      );
+    const isFading = Array.from(document.querySelectorAll('[aria-live]')).some(
+      (element) => getComputedStyle(element).opacity !== '1',
+    );
+    const isLoadingImage = Array.from(document.images).some(
+      (image) => !image.complete,
+    );
+    return !isAnimating && !isFading && !isLoadingImage;
+  });
+}
+
 export async function openScene(
   page: Page,
   scene: Scene,
@@ -45,13 +65,5 @@ export async function openScene(
     page.getByText(scene.getExpectedText(t)).filter({ visible: true }).first(),
   ).toBeVisible();
   await page.mouse.move(0, 0);
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ effect, playState }) =>
-          playState === 'finished' ||
-          effect?.getTiming().iterations === Infinity,
-      ),
-  );
+  await waitForAnimations(page);
 }

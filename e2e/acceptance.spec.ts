@@ -1,0 +1,66 @@
+import { expect, test } from './support/fixtures';
+import { openApp } from './support/preview';
+
+/** The resource that version 6 of the stand-in feed removes. */
+const CLINIC_ID = 'il-chicago-alivio';
+
+test('Arabic layout', async ({ page }) => {
+  await openApp(page, { zip: '60601' });
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Language, English' }).click();
+  const restart = page.waitForEvent('load');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await restart;
+  await page.getByRole('tab', { name: 'الرئيسية' }).click();
+
+  const firstTile = await page
+    .getByRole('button', { name: 'المجتمع' })
+    .boundingBox();
+  const secondTile = await page
+    .getByRole('button', { name: 'العمل' })
+    .boundingBox();
+  expect(firstTile?.x).toBeGreaterThan(secondTile?.x ?? Infinity);
+});
+
+test('Save with label', async ({ page }) => {
+  await openApp(page, { path: `/resource/${CLINIC_ID}` });
+
+  await page.getByRole('checkbox', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Add label' }).click();
+  await page.getByRole('textbox', { name: 'Label' }).fill('Family clinic');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await page.goto('/saved');
+
+  await expect(page.getByText('Family clinic')).toBeVisible();
+});
+
+test('Catalogue update', async ({ page }) => {
+  await openApp(page, {
+    path: '/settings',
+    savedResources: [{ resourceId: CLINIC_ID }],
+    previewSettings: { feedVersion: 6 },
+  });
+
+  await page.getByRole('button', { name: 'Update resource list now' }).click();
+
+  await expect(page.getByText('Version 6')).toBeVisible();
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await expect(page.getByText('No longer listed')).toBeVisible();
+});
+
+test('Offline map', async ({ page }) => {
+  await openApp(page, {
+    zip: '60601',
+    path: '/nearby',
+    previewSettings: { isOffline: true },
+  });
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+
+  await expect(
+    page.getByText('Map unavailable offline — showing list'),
+  ).toBeVisible();
+  await expect(page.getByText('places within 25 miles')).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
+
+import { ALL_SCENES } from './scenes/allScenes';
+import { openScene, waitForAnimations } from './scenes/scene';
+import { expect, test } from './support/fixtures';
+
+const CONTROL_SELECTOR =
+  'button, input, textarea, [role="button"], [role="checkbox"], [role="radio"], [role="tab"]';
+
+async function listSeriousViolations(
+  page: Page,
+  colorScheme: 'light' | 'dark',
+): Promise<string[]> {
+  await page.emulateMedia({ colorScheme });
+  await waitForAnimations(page);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        (node) => `${colorScheme} ${id}: ${node.html} ${node.failureSummary}`,
+      ),
+    );
+}
+
+function listSmallControls(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(
+            (control) =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(
+            (control) =>
+              `small target: ${control.ariaLabel ?? control.textContent}`,
+          ),
+      MIN_TOUCH_SIZE,
+    );
+}
+
+for (const scene of ALL_SCENES) {
+  test.describe(() => {
+    test.use({ expectedConsoleError: scene.expectedConsoleError ?? null });
+
+    test(`${scene.name} has no accessibility finding in either theme`, async ({
+      page,
+    }) => {
+      await openScene(page, scene, {});
+
+      const findings = [
+        ...(await listSmallControls(page)),
+        ...(await listSeriousViolations(page, 'light')),
+        ...(await listSeriousViolations(page, 'dark')),
+      ];
+
+      expect(findings).toEqual([]);
+    });
+  });
+}
