@@ -46,7 +46,7 @@ export const PANTRY = createResourceAtDistance(3, {
   languagesSpoken: ['so'],
 });
 
-export const HOUSING_OFFICE = createResourceAtDistance(8, {
+const HOUSING_OFFICE = createResourceAtDistance(8, {
   id: 'housing-office',
   name: { en: 'Tenant Office' },
   categoryIds: ['housing_food'],
