@@ -47,6 +47,20 @@ describe('search by meaning', () => {
     expect(createSearch([clinic])('dentist').ids).toEqual([clinic.id]);
   });
 
+  it.each([
+    ['en', 'طبيب أسنان'],
+    ['ar', 'dentista'],
+  ])(
+    'understands the other script in the first query in "%s"',
+    (language, query) => {
+      const categories = { ...DEFAULT_CATEGORIES };
+
+      expect(
+        createSearch(resources, { language, categories })(query).ids,
+      ).toEqual(DENTISTS);
+    },
+  );
+
   it('takes the category labels of the feed as keywords', () => {
     const jobs = { ...DEFAULT_CATEGORIES.jobs, label: { en: 'Livelihoods' } };
     const categories = { ...DEFAULT_CATEGORIES, jobs };

@@ -1,15 +1,14 @@
-import { runSteps } from '@/lib/async/steps';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { findKeywordMatches } from '@/lib/search/keywordMatches';
-import { compileLexicon, VOCABULARIES } from '@/lib/search/lexicon';
+import { createLexicon, VOCABULARIES } from '@/lib/search/lexicon';
 import { splitQueryWords } from '@/lib/search/queryWords';
 import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
 
 import { createSearch } from './createSearch';
 
 const { resources } = loadBundledFeed();
-const lexicon = runSteps(compileLexicon(DEFAULT_CATEGORIES));
+const lexicon = createLexicon(DEFAULT_CATEGORIES);
 const search = createSearch([]);
 
 describe.each(Object.entries(VOCABULARIES))(

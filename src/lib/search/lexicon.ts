@@ -41,32 +41,51 @@ export interface Keyword {
   requiredWords: LexiconWord[];
 }
 
-/** The vocabularies of all languages, compiled for lookup. */
-export interface Lexicon {
+type Script = 'latin' | 'arabic';
+
+interface LexiconTables {
   words: LexiconWord[];
   wordsByText: Map<string, LexiconWord>;
   /** Keyed by the stem of the first of `requiredWords`. */
   keywordsByStem: Map<string, Keyword[]>;
 }
 
-interface LexiconDraft extends Omit<Lexicon, 'words'> {
+/** The vocabularies, compiled for lookup one script at a time, as most users type only one. */
+export interface Lexicon extends LexiconTables {
+  /** Each fills the tables for its script. Running finished steps again does nothing. */
+  compileSteps: Record<Script, Steps<void>>;
+}
+
+interface LexiconDraft extends LexiconTables {
   /** Lets each distinct spelling be folded once. */
   wordsBySpelling: Map<string, LexiconWord[]>;
 }
 
-function addSpelling(draft: LexiconDraft, spelling: string): LexiconWord[] {
-  const texts = splitFoldedWords(spelling);
-  const words = texts.map((text) => {
-    const word = draft.wordsByText.get(text) ?? {
+function addWord(
+  draft: LexiconDraft,
+  text: string,
+  spelling: string,
+): LexiconWord {
+  let word = draft.wordsByText.get(text);
+  if (word === undefined) {
+    word = {
       text,
       stem: getStem(text),
-      spelling: texts.length === 1 ? spelling : text,
+      spelling,
       role: 'content',
       topicIds: [],
     };
     draft.wordsByText.set(text, word);
-    return word;
-  });
+    draft.words.push(word);
+  }
+  return word;
+}
+
+function addSpelling(draft: LexiconDraft, spelling: string): LexiconWord[] {
+  const texts = splitFoldedWords(spelling);
+  const words = texts.map((text) =>
+    addWord(draft, text, texts.length === 1 ? spelling : text),
+  );
   draft.wordsBySpelling.set(spelling, words);
   return words;
 }
@@ -106,7 +125,7 @@ function addKeyword(
   }
 }
 
-function addWords(
+function assignRole(
   draft: LexiconDraft,
   spellings: string[],
   role: LexiconWord['role'],
@@ -118,21 +137,28 @@ function addWords(
   }
 }
 
-/** Compiles every vocabulary, with the labels of `categories` and of the service types as keywords. */
-export function* compileLexicon(categories: CategoriesById): Steps<Lexicon> {
-  const draft: LexiconDraft = {
-    wordsByText: new Map(),
-    keywordsByStem: new Map(),
-    wordsBySpelling: new Map(),
-  };
+export function getScript(language: Language): Script {
+  return language === 'ar' ? 'arabic' : 'latin';
+}
 
-  for (const vocabulary of Object.values(VOCABULARIES)) {
-    addWords(draft, vocabulary.fillerWords, 'filler');
-    addWords(draft, vocabulary.negationWords ?? [], 'negation');
-    addWords(draft, vocabulary.requestWords, 'request');
+function* compileScript(
+  tables: LexiconTables,
+  script: Script,
+  categories: CategoriesById,
+): Steps<void> {
+  const draft: LexiconDraft = { ...tables, wordsBySpelling: new Map() };
+  const languages = LANGUAGES.filter(
+    (language) => getScript(language) === script,
+  );
+
+  for (const language of languages) {
+    const vocabulary = VOCABULARIES[language];
+    assignRole(draft, vocabulary.fillerWords, 'filler');
+    assignRole(draft, vocabulary.negationWords ?? [], 'negation');
+    assignRole(draft, vocabulary.requestWords, 'request');
   }
 
-  for (const language of LANGUAGES) {
+  for (const language of languages) {
     for (const topicId of TOPIC_IDS) {
       for (const phrase of VOCABULARIES[language].keywords[topicId] ?? []) {
         addKeyword(draft, phrase, topicId);
@@ -146,11 +172,20 @@ export function* compileLexicon(categories: CategoriesById): Steps<Lexicon> {
       addKeyword(draft, getServiceTypeText(id, language).label, id);
     }
   }
+}
 
-  const { wordsByText, keywordsByStem } = draft;
+/** Returns an uncompiled lexicon. The labels of `categories` and of the service types become keywords too. */
+export function createLexicon(categories: CategoriesById): Lexicon {
+  const tables: LexiconTables = {
+    words: [],
+    wordsByText: new Map(),
+    keywordsByStem: new Map(),
+  };
   return {
-    words: Array.from(wordsByText.values()),
-    wordsByText,
-    keywordsByStem,
+    ...tables,
+    compileSteps: {
+      latin: compileScript(tables, 'latin', categories),
+      arabic: compileScript(tables, 'arabic', categories),
+    },
   };
 }

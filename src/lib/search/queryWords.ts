@@ -1,6 +1,8 @@
+import { runSteps } from '@/lib/async/steps';
+
 import type { Lexicon } from './lexicon';
 import { splitFoldedWords } from './text/foldText';
-import { getStem, listBaseForms } from './text/stemming';
+import { getStem, isArabicWord, listBaseForms } from './text/stemming';
 
 export interface QueryWord {
   /** The folded form. */
@@ -26,6 +28,8 @@ function createQueryWord(
   lexicon: Lexicon,
   { text, spelling }: Pick<QueryWord, 'text' | 'spelling'>,
 ): QueryWord {
+  runSteps(lexicon.compileSteps[isArabicWord(text) ? 'arabic' : 'latin']);
+
   const forms = listBaseForms(text);
   const lexiconWord = forms
     .map((form) => lexicon.wordsByText.get(form))

@@ -1,3 +1,4 @@
+import type { Resource } from '@/lib/catalog/types';
 import { getResourceScope, servesOrigin } from '@/lib/query/resourceScope';
 import type { ListedResource, QueryArea } from '@/lib/query/types';
 
@@ -14,12 +15,9 @@ export interface SearchEntry extends ListedResource, SearchRecord {
   sortIndex: number;
 }
 
-export interface ListedRecord extends ListedResource {
-  record: SearchRecord;
-}
-
-function getSection(
-  { resource, distanceMiles }: ListedResource,
+export function getSection(
+  resource: Resource,
+  distanceMiles: number | null,
   { origin, radiusMiles }: QueryArea,
 ): EntrySection {
   if (distanceMiles !== null) {
@@ -28,24 +26,6 @@ function getSection(
   return servesOrigin(resource, origin)
     ? getResourceScope(resource)
     : 'otherState';
-}
-
-export function createSearchEntry(
-  listedRecord: ListedRecord,
-  sortIndex: number,
-  area: QueryArea,
-): SearchEntry {
-  const { record, resource, distanceMiles } = listedRecord;
-  return {
-    lowBits: record.lowBits,
-    highBits: record.highBits,
-    sortIndex,
-    section: getSection(listedRecord, area),
-    fullText: record.fullText,
-    nameLength: record.nameLength,
-    resource,
-    distanceMiles,
-  };
 }
 
 /** Returns true if `entry` is within the radius, or serves the origin by phone or online. */

@@ -3,20 +3,16 @@ import type { CategoriesById } from '@/lib/catalog/categories';
 import type { Resource } from '@/lib/catalog/types';
 import { cacheByCatalog } from '@/lib/query/catalogCache';
 import { getListedDistance } from '@/lib/query/listedResource';
-import { sortByDistance } from '@/lib/query/resourceOrder';
-import { mapInSteps } from '@/lib/query/sortInSteps';
+import { listByDistance } from '@/lib/query/resourceOrder';
 import type { QueryContext } from '@/lib/query/types';
 
-import { compileLexicon, type Lexicon } from './lexicon';
+import { createLexicon, getScript, type Lexicon } from './lexicon';
 import type { Gazetteer } from './locationMatch';
-import {
-  createSearchEntry,
-  type ListedRecord,
-  type SearchEntry,
-} from './searchEntry';
+import { getSection, type SearchEntry } from './searchEntry';
 import { buildSearchRecords } from './searchRecords';
 
 const BLOCK_SIZE = 32;
+const BLOCKS_PER_STEP = 100;
 
 /** Consecutive entries. One test of `fullText` rules all of them out. */
 interface EntryBlock {
@@ -43,7 +39,9 @@ function* splitIntoBlocks(allEntries: SearchEntry[]): Steps<EntryBlock[]> {
       entries,
       fullText: entries.map((entry) => entry.fullText).join(''),
     });
-    yield;
+    if (blocks.length % BLOCKS_PER_STEP === 0) {
+      yield;
+    }
   }
   return blocks;
 }
@@ -57,30 +55,25 @@ export function* buildSearchIndex(
   categories: CategoriesById,
   context: QueryContext,
 ): Steps<SearchIndex> {
-  const lexicon =
-    lexiconCache.get(categories) ?? (yield* compileLexicon(categories));
+  const lexicon = lexiconCache.get(categories) ?? createLexicon(categories);
   lexiconCache.set(categories, lexicon);
+  yield* lexicon.compileSteps[getScript(context.language)];
 
   const catalog = yield* getSearchRecords(resources, context.language);
-  const listedRecords = yield* mapInSteps(
-    catalog.records,
-    (record): ListedRecord => {
-      const { resource } = record;
-      return {
-        record,
-        resource,
-        distanceMiles: getListedDistance(resource, context.origin),
-      };
-    },
-  );
-  const sortedRecords = yield* sortByDistance(
-    listedRecords,
-    ({ record }) => record.fullText,
-  );
-  // Entries that are allocated in sorted order are adjacent in memory, which speeds up each scan.
-  const entries = yield* mapInSteps(sortedRecords, (listedRecord, sortIndex) =>
-    createSearchEntry(listedRecord, sortIndex, context),
-  );
+  const entries = yield* listByDistance(catalog.records, {
+    getDistance: ({ resource }) => getListedDistance(resource, context.origin),
+    getKey: ({ fullText }) => fullText,
+    createResult: (record, distanceMiles, sortIndex): SearchEntry => ({
+      lowBits: record.lowBits,
+      highBits: record.highBits,
+      sortIndex,
+      section: getSection(record.resource, distanceMiles, context),
+      fullText: record.fullText,
+      nameLength: record.nameLength,
+      resource: record.resource,
+      distanceMiles,
+    }),
+  });
   // An entry is also a record, so the cache need not keep both in memory.
   catalog.records = entries;
 

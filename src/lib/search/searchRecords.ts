@@ -24,12 +24,18 @@ export function getNameText({ fullText, nameLength }: SearchRecord): string {
   return fullText.slice(0, nameLength);
 }
 
+interface City {
+  name: string;
+  /** What follows the names in `fullText`. */
+  field: string;
+  resourceCount: number;
+}
+
 function foldTranslations(text: LocalizedText, language: Language): string {
-  const englishField = ' ' + foldText(text.en) + ' ';
-  const translation = text[language];
+  const translation = language === 'en' ? undefined : text[language];
   return translation === undefined || translation === text.en
-    ? englishField
-    : ` ${foldText(translation)} ${FIELD_SEPARATOR}${englishField}`;
+    ? foldText(text.en)
+    : `${foldText(translation)} ${FIELD_SEPARATOR} ${foldText(text.en)}`;
 }
 
 /** Folds the text of `resources` in `language` and English, and collects their cities. */
@@ -37,16 +43,17 @@ export function* buildSearchRecords(
   resources: readonly Resource[],
   language: Language,
 ): Steps<{ records: SearchRecord[]; gazetteer: Gazetteer }> {
-  const cities = new Map<
-    string,
-    { name: string; field: string; resourceCount: number }
-  >();
+  const cities = new Map<string, City>();
 
   function addCity(spelling: string): string {
     let city = cities.get(spelling);
     if (city === undefined) {
       const name = foldText(spelling);
-      city = { name, field: `${FIELD_SEPARATOR} ${name} `, resourceCount: 0 };
+      city = {
+        name,
+        field: ' ' + FIELD_SEPARATOR + ' ' + name + ' ',
+        resourceCount: 0,
+      };
       cities.set(spelling, city);
     }
     city.resourceCount += 1;
@@ -56,15 +63,15 @@ export function* buildSearchRecords(
   const records = yield* mapInSteps(resources, (resource) => {
     const { name, city, description } = resource;
     const { lowBits, highBits } = getResourceMask(resource);
-    const nameText = foldTranslations(name, language);
-    let fullText = city === undefined ? nameText : nameText + addCity(city);
+    const names = foldTranslations(name, language);
+    let fullText = ' ' + names + (city === undefined ? ' ' : addCity(city));
     if (description !== undefined) {
-      fullText += FIELD_SEPARATOR + foldTranslations(description, language);
+      fullText += `${FIELD_SEPARATOR} ${foldTranslations(description, language)} `;
     }
     return {
       resource,
       fullText,
-      nameLength: nameText.length,
+      nameLength: names.length + 2,
       lowBits,
       highBits,
     };

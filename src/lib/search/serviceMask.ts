@@ -42,11 +42,26 @@ export function createServiceMask(
   return mask;
 }
 
+/** Most resources of a large catalog have one service type and its category. */
+const SINGLE_SERVICES = new Map(
+  SERVICE_TYPE_IDS.map((id) => {
+    const categoryId = CATEGORY_ID_BY_SERVICE_TYPE[id];
+    return [id, { categoryId, mask: createServiceMask([categoryId], [id]) }];
+  }),
+);
+
 /** A resource that lists no service types may offer any of those in its categories. */
 export function getResourceMask({
   categoryIds,
   serviceTypeIds,
 }: Resource): ServiceMask {
+  const onlyTypeId =
+    serviceTypeIds?.length === 1 ? serviceTypeIds[0] : undefined;
+  const service = onlyTypeId && SINGLE_SERVICES.get(onlyTypeId);
+  if (categoryIds.length === 1 && service?.categoryId === categoryIds[0]) {
+    return service.mask;
+  }
+
   return createServiceMask(
     categoryIds,
     serviceTypeIds?.length

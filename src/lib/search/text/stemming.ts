@@ -33,7 +33,7 @@ export function isArabicWord(word: string): boolean {
 }
 
 export function removeArticle(word: string): string {
-  return isArabicWord(word) ? word.replace(ARTICLE_PATTERN, '') : word;
+  return ARTICLE_PATTERN.test(word) ? word.replace(ARTICLE_PATTERN, '') : word;
 }
 
 function getArabicStem(word: string): string {
