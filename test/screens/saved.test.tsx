@@ -18,6 +18,7 @@ import {
   listOutline,
 } from '@test/screenQueries';
 import {
+  closeSheet,
   enterText,
   flushPromises,
   performAccessibilityAction,
@@ -106,14 +107,28 @@ describe('saving', () => {
 });
 
 describe('a label', () => {
-  async function submitLabel(label) {
+  async function typeLabel(label) {
     await performAccessibilityAction(
       getButton('Family clinic'),
       'Rename Family clinic',
     );
     await enterText('Label', label);
+  }
+
+  async function submitLabel(label) {
+    await typeLabel(label);
     await pressButton('Save');
   }
+
+  it('that is not saved stays in its sheet if the user keeps writing', async () => {
+    await renderSaved();
+    await typeLabel('Dentist');
+
+    await closeSheet();
+    await pressButton('Keep writing');
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Dentist');
+  });
 
   it.each([
     [' Dentist for Omar ', 'Dentist for Omar'],

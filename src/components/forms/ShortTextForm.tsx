@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { useSheetCloseGuard } from '@/components/ui/Sheet';
+import { normalizeUserText } from '@/lib/format/userText';
 
 import { FormField } from './FormField';
 import { useSingleFieldForm } from './useSingleFieldForm';
@@ -27,7 +29,7 @@ export function ShortTextForm({
   ...fieldProps
 }: ShortTextFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, submitForm } = useSingleFieldForm({
+  const { control, text, submitForm } = useSingleFieldForm({
     schema,
     initialText,
     onSubmit: async (text) => {
@@ -38,6 +40,7 @@ export function ShortTextForm({
       return isStored;
     },
   });
+  useSheetCloseGuard(normalizeUserText(text) !== initialText);
 
   return (
     <>

@@ -1,15 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { DiscardDialog } from './DiscardDialog';
 import { FixedBarScope } from './FixedBarScope';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { useDisclosure } from './useDisclosure';
+
+const SetHasUnsavedTextContext = createContext<
+  ((hasUnsavedText: boolean) => void) | null
+>(null);
+
+/** Makes the enclosing Sheet ask before it closes, for as long as `hasUnsavedText` is true. */
+export function useSheetCloseGuard(hasUnsavedText: boolean): void {
+  const setHasUnsavedText = use(SetHasUnsavedTextContext);
+  useEffect(
+    () => setHasUnsavedText?.(hasUnsavedText),
+    [hasUnsavedText, setHasUnsavedText],
+  );
+}
 
 interface SheetProps {
   title: string;
@@ -22,37 +44,47 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const discardDialog = useDisclosure();
+  const requestClose = hasUnsavedText ? discardDialog.open : onClose;
 
   return (
-    <Overlay
-      accessibilityLabel={title}
-      placement="bottom"
-      panelStyle={[styles.panel, { backgroundColor: colors.background }]}
-      onClose={onClose}
-    >
-      <View style={styles.titleBar}>
-        <FixedBarScope>
-          <Text role="heading" size="title" weight="semibold">
-            {title}
-          </Text>
-        </FixedBarScope>
-        <IconButton
-          icon="close"
-          tone="neutral"
-          accessibilityLabel={t('common.close')}
-          onPress={onClose}
-        />
-      </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + SPACING.lg },
-        ]}
+    <>
+      <Overlay
+        accessibilityLabel={title}
+        placement="bottom"
+        panelStyle={[styles.panel, { backgroundColor: colors.background }]}
+        onClose={requestClose}
       >
-        {children}
-      </ScrollView>
-    </Overlay>
+        <View style={styles.titleBar}>
+          <FixedBarScope>
+            <Text role="heading" size="title" weight="semibold">
+              {title}
+            </Text>
+          </FixedBarScope>
+          <IconButton
+            icon="close"
+            tone="neutral"
+            accessibilityLabel={t('common.close')}
+            onPress={requestClose}
+          />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          <SetHasUnsavedTextContext value={setHasUnsavedText}>
+            {children}
+          </SetHasUnsavedTextContext>
+        </ScrollView>
+      </Overlay>
+      {discardDialog.isOpen && (
+        <DiscardDialog onConfirm={onClose} onCancel={discardDialog.close} />
+      )}
+    </>
   );
 }
 

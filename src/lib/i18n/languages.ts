@@ -12,7 +12,7 @@ export const LANGUAGE_ENDONYMS: Record<Language, string> = {
   es: 'Español',
 };
 
-export function isLanguage(languageCode: string): languageCode is Language {
+function isLanguage(languageCode: string): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }
 

@@ -4,9 +4,8 @@ import {
   usePreventRemove,
 } from 'expo-router/react-navigation';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 
 /** Asks before any way of leaving the screen: a button, Android's Back or the iOS swipe. */
 export function UnsavedTextGuard({
@@ -14,7 +13,6 @@ export function UnsavedTextGuard({
 }: {
   hasUnsavedText: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -23,12 +21,7 @@ export function UnsavedTextGuard({
 
   return (
     blockedAction && (
-      <ConfirmDialog
-        icon="note-alert-outline"
-        title={t('note.discardTitle')}
-        message={t('note.discardMessage')}
-        confirmLabel={t('note.discard')}
-        cancelLabel={t('note.keepEditing')}
+      <DiscardDialog
         onConfirm={() => navigation.dispatch(blockedAction)}
         onCancel={() => setBlockedAction(null)}
       />
