@@ -24,6 +24,15 @@ textarea {
   outline: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. The web stack removes it, and
+ * FlashList would then measure each row as 0 points high and render them all.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 .has-safe-area-insets body > [style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
