@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'title-case',
+  'iconv-lite',
 ];
 
 const sharedConfig = {
