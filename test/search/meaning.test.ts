@@ -176,3 +176,20 @@ describe('typo correction', () => {
     });
   });
 });
+
+describe('SearchResult.emphasis', () => {
+  it.each([
+    ['dentist', ['health'], ['dental_care']],
+    ['Alder', [], []],
+  ])('has what "%s" asks for', (query, categoryIds, serviceTypeIds) => {
+    expect(search(query).emphasis).toEqual({
+      categoryIds,
+      serviceTypeIds,
+      spokenLanguageCode: null,
+    });
+  });
+
+  it('is the same object for the same topics', () => {
+    expect(search('denti').emphasis).toBe(search('muelas').emphasis);
+  });
+});

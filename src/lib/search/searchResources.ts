@@ -1,4 +1,5 @@
 import { parseZip } from '@/lib/geo/zipInput';
+import type { ResourceFilter } from '@/lib/query/types';
 
 import { findMatches } from './findMatches';
 import { findLiteralMatches } from './literalMatches';
@@ -11,6 +12,7 @@ import {
   listSearchResults,
   type SearchSections,
 } from './searchSections';
+import { getTopicFilter } from './topicFilter';
 
 /** Longer than any name or sentence that people type. The rest of a paste is ignored. */
 const MAX_QUERY_LENGTH = 300;
@@ -24,6 +26,8 @@ export interface SearchResult {
   isDanger: boolean;
   /** The query as ASCII digits, if it consists of five digits. */
   zip: string | null;
+  /** The categories and service types that the query asks for, for a row to lead with. */
+  emphasis: ResourceFilter;
 }
 
 export function searchResources(
@@ -52,5 +56,6 @@ export function searchResources(
       : null,
     isDanger: hasDanger(query),
     zip: parseZip(text),
+    emphasis: getTopicFilter(query.topics),
   };
 }
