@@ -103,6 +103,7 @@ export default function createExpoConfig(): ExpoConfig {
     slug: 'candil',
     scheme: 'candil',
     version: packageJson.version,
+    orientation: 'portrait',
     icon: './assets/images/icon.png',
     userInterfaceStyle: 'automatic',
     locales: permissionTexts,

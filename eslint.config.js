@@ -65,6 +65,12 @@ const COLOR_LITERALS = [
   message: 'Take colors from the theme in src/lib/theme.',
 }));
 
+const TEXT_OUTSIDE_TEXT_COMPONENT = {
+  selector:
+    'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > :matches(Literal, TemplateLiteral)',
+  message: 'React Native renders a string only inside Text.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '.expo/',
@@ -153,7 +159,12 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES],
-      'no-restricted-syntax': ['error', ...PHYSICAL_STYLES, ...COLOR_LITERALS],
+      'no-restricted-syntax': [
+        'error',
+        ...PHYSICAL_STYLES,
+        ...COLOR_LITERALS,
+        TEXT_OUTSIDE_TEXT_COMPONENT,
+      ],
     },
   },
   {

@@ -1,8 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
-
-/** The resource that version 6 of the stand-in feed removes. */
-const CLINIC_ID = 'il-chicago-alivio';
+import { REMOVED_RESOURCE_ID } from '../dev/server/feedSource';
 
 test('Arabic layout', async ({ page }) => {
   await openApp(page, { zip: '60601' });
@@ -24,7 +22,7 @@ test('Arabic layout', async ({ page }) => {
 });
 
 test('Save with label', async ({ page }) => {
-  await openApp(page, { path: `/resource/${CLINIC_ID}` });
+  await openApp(page, { path: '/resource/il-chicago-hamdard' });
 
   await page.getByRole('checkbox', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Add label' }).click();
@@ -39,7 +37,7 @@ test('Save with label', async ({ page }) => {
 test('Catalogue update', async ({ page }) => {
   await openApp(page, {
     path: '/settings',
-    savedResources: [{ resourceId: CLINIC_ID }],
+    savedResources: [{ resourceId: REMOVED_RESOURCE_ID }],
     previewSettings: { feedVersion: 6 },
   });
 

@@ -1,4 +1,7 @@
+import { NOTES_FORMAT } from '@/lib/userData/userDataFormats';
+
 import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+import { updatePreviewSettings } from '../support/preview';
 
 export const HOME_SCENES: Scene[] = [
   {
@@ -26,6 +29,29 @@ export const HOME_SCENES: Scene[] = [
     options: { zip: CHICAGO_ZIP, inactiveLocations: [{ zip: '77002' }] },
     interact: (page, t) => tapButton(page, t('location.change')),
     getExpectedText: (t) => t('location.title'),
+  },
+  {
+    name: 'home-launch-fix-failed',
+    interact: async (page, t) => {
+      await tapButton(page, t('location.change'));
+      await tapButton(page, t('location.useDevice'));
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+      await updatePreviewSettings(page, { locationResult: 'services_off' });
+      await page.reload();
+    },
+    getExpectedText: (t) => t('location.failures.services_off'),
+  },
+  {
+    name: 'home-unreadable-data',
+    options: { zip: CHICAGO_ZIP },
+    interact: async (page) => {
+      await page.evaluate(
+        (key) => localStorage.setItem(key, '{'),
+        NOTES_FORMAT.key,
+      );
+      await page.reload();
+    },
+    getExpectedText: (t) => t('home.unreadableData'),
   },
   {
     name: 'home-language-sheet',

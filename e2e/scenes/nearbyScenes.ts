@@ -1,4 +1,5 @@
 import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+import { expect } from '../support/fixtures';
 
 const LEGAL_IN_CHICAGO = { zip: CHICAGO_ZIP, path: '/nearby?categories=legal' };
 const LEGAL_IN_VALENTINE = { ...LEGAL_IN_CHICAGO, zip: '69201' };
@@ -64,6 +65,19 @@ export const NEARBY_SCENES: Scene[] = [
     options: { path: '/nearby' },
     interact: openMap,
     getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-shared-address-sheet',
+    options: { ...LEGAL_IN_CHICAGO, zip: '02114' },
+    interact: async (page, t) => {
+      await openMap(page, t);
+      // The pin at the map's center zooms in until only one address is left under it.
+      await expect(async () => {
+        await page.locator('.map').click();
+        await page.getByRole('dialog').waitFor({ timeout: 1000 });
+      }).toPass();
+    },
+    getExpectedText: (t) => t('nearby.resourceCount', { count: 3 }),
   },
   {
     name: 'nearby-map-empty',

@@ -1,5 +1,5 @@
-import type { PreviewSettings } from '../../dev/preview/previewSettings';
 import { type Scene, tapButton } from './scene';
+import type { PreviewSettings } from '../../dev/preview/previewSettings';
 
 const AT_LOCATION_SETUP = {
   isOnboarded: false,

@@ -89,7 +89,10 @@ export const RESOURCE_SCENES: Scene[] = [
   {
     name: 'show-card-language-sheet',
     options: AT_SHOW_CARD,
-    interact: (page, t) => tapButton(page, t('showCard.spokenLanguage')),
+    interact: async (page, t) => {
+      await tapButton(page, t('showCard.spokenLanguage'));
+      await page.getByRole('radiogroup').waitFor();
+    },
     getExpectedText: (t) => t('showCard.spokenLanguage'),
   },
 ];

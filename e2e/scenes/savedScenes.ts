@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { updatePreviewSettings } from '../support/preview';
 import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+import { expect } from '../support/fixtures';
+import { updatePreviewSettings } from '../support/preview';
 
 const CLOSED_PANTRY = {
   resourceId: 'closed-pantry',
@@ -44,6 +45,7 @@ async function swipeFirstRow(page: Page): Promise<void> {
     steps: 10,
   });
   await page.mouse.up();
+  await expect(row).not.toBeInViewport({ ratio: 0.9 });
 }
 
 export const SAVED_SCENES: Scene[] = [
@@ -61,7 +63,7 @@ export const SAVED_SCENES: Scene[] = [
     name: 'saved-swiped',
     options: AT_SAVED_LIST,
     interact: swipeFirstRow,
-    getExpectedText: (t) => t('tabs.settings'),
+    getExpectedText: (t) => t('common.delete'),
   },
   {
     name: 'saved-editing-undo',
@@ -80,6 +82,16 @@ export const SAVED_SCENES: Scene[] = [
     options: { ...AT_SAVED_LIST, path: '/resource/il-chicago-alivio' },
     interact: (page, t) => tapButton(page, t('saved.label')),
     getExpectedText: (t) => t('note.privacy'),
+  },
+  {
+    name: 'saved-label-unsaved-dialog',
+    options: { ...AT_SAVED_LIST, path: '/resource/il-chicago-alivio' },
+    interact: async (page, t) => {
+      await tapButton(page, t('saved.label'));
+      await page.getByRole('textbox').fill('Dentist');
+      await tapButton(page, t('common.close'));
+    },
+    getExpectedText: (t) => t('form.discardTitle'),
   },
   {
     name: 'saved-share-sheet',
@@ -118,6 +130,6 @@ export const SAVED_SCENES: Scene[] = [
       await page.getByRole('textbox').fill('Wednesday at 9.');
       await tapButton(page, t('common.cancel'));
     },
-    getExpectedText: (t) => t('note.discardTitle'),
+    getExpectedText: (t) => t('form.discardTitle'),
   },
 ];

@@ -45,6 +45,27 @@ export const SETTINGS_SCENES: Scene[] = [
     getExpectedText: (t) => t('location.zipHint'),
   },
   {
+    name: 'settings-name-location-sheet',
+    options: AT_SETTINGS,
+    interact: async (page, t) => {
+      await tapButton(page, t('location.add'));
+      await page.getByRole('textbox').fill('77002');
+      await tapButton(page, t('common.continue'));
+    },
+    getExpectedText: (t) => t('note.privacy'),
+  },
+  {
+    name: 'settings-permission-denied',
+    options: { ...AT_SETTINGS, previewSettings: { locationResult: 'denied' } },
+    interact: async (page, t) => {
+      await tapButton(page, t('location.add'));
+      await tapButton(page, t('location.useDevice'));
+      await page.getByText(t('location.failures.permission_denied')).waitFor();
+      await tapButton(page, t('common.close'));
+    },
+    getExpectedText: (t) => t('location.openSystemSettings'),
+  },
+  {
     name: 'settings-edit-location-sheet',
     options: AT_SETTINGS,
     interact: (page, t) => tapButton(page, t('location.edit')),

@@ -29,8 +29,6 @@ interface ResourceReference {
 
 interface LocationSeed {
   zip: string;
-  /** Defaults to "City, ST". */
-  name?: string;
 }
 
 export interface UserDataSeed {
@@ -100,7 +98,7 @@ export function serializeUserData({
 }
 
 function createSavedLocation(
-  { zip, name }: LocationSeed,
+  { zip }: LocationSeed,
   isActive: boolean,
 ): SavedLocation {
   const zipRecord = bundledZipLookup.findByZip(zip);
@@ -109,7 +107,7 @@ function createSavedLocation(
   }
   return {
     id: randomUUID(),
-    name: name ?? formatZipName(zipRecord),
+    name: formatZipName(zipRecord),
     zip,
     lat: zipRecord.lat,
     lon: zipRecord.lon,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Feed } from '@/lib/catalog/types';
 import type { ZipLookup } from '@/lib/geo/types';
+import type { Appearance } from '@/lib/userData/types';
 
 import type { AppConfig } from './appConfig';
 import type { AppLifecycle } from './appLifecycle';
@@ -33,5 +34,7 @@ export interface Adapters {
   zipLookup: ZipLookup;
   createUuid: () => string;
   loadBundledFeed: () => Feed;
+  /** Applies the appearance setting to system dialogs and other native views. */
+  setNativeAppearance: (appearance: Appearance) => void;
   MapView: ComponentType<MapViewProps>;
 }

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { Text } from './ui/Text';
 
-/** The logo and the app's name, for a gradient ground. */
+/** The logo and the app's name, for a gradient background. */
 export function Brand({ logoSize }: { logoSize: number }): ReactElement {
   const { t } = useTranslation();
 

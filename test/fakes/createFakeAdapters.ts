@@ -39,6 +39,7 @@ export function createFakeAdapters(overrides = {}) {
     zipLookup: createFakeZipLookup(),
     createUuid: () => `uuid-${++uuidCount}`,
     loadBundledFeed: () => createFeed(),
+    setNativeAppearance: jest.fn(),
     MapView: () => null,
     ...overrides,
     appConfig: {

@@ -46,6 +46,15 @@ describe('preferences', () => {
       color: DARK_COLORS.text,
     });
   });
+
+  it('apply the dark appearance to native views', async () => {
+    const { setNativeAppearance } = await renderSettings();
+
+    await pressButton('Appearance');
+    await pressRadio('Dark');
+
+    expect(setNativeAppearance).toHaveBeenLastCalledWith('dark');
+  });
 });
 
 describe('saved locations', () => {

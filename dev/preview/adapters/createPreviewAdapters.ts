@@ -48,6 +48,10 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
     loadBundledFeed,
+    setNativeAppearance: (appearance) => {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? '' : appearance;
+    },
     MapView: PreviewMapView,
   };
 }

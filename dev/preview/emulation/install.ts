@@ -1,5 +1,5 @@
 // Makes react-native-web behave as React Native does on a phone.
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { readPreviewSettings } from '../previewSettings';
 import { suppressClickAfterDrag } from './dragClick';
@@ -27,6 +27,8 @@ suppressClickAfterDrag();
 suppressNativeDriverWarning();
 // As on iOS, there is no hardware Back button. react-native-web would log an error.
 BackHandler.addEventListener = () => ({ remove() {} });
+// react-native-web always reports a screen reader.
+AccessibilityInfo.isScreenReaderEnabled = () => Promise.resolve(false);
 document.documentElement.classList.toggle(
   'has-safe-area-insets',
   hasSafeAreaInsets || isInPhoneFrame,

@@ -15,6 +15,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { localization } from './localization';
 import { locationProvider } from './locationProvider';
 import { MapView } from './map/MapView';
+import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
 import { createSpeechSynthesizer } from './speechSynthesizer';
 
@@ -41,6 +42,7 @@ export function createDeviceAdapters(): Adapters {
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
     loadBundledFeed,
+    setNativeAppearance,
     MapView,
   };
 }

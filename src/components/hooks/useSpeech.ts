@@ -12,7 +12,7 @@ import type { TaggedText } from '@/lib/i18n/localizedText';
 import { useSessionStore } from '@/stores/hooks';
 
 interface Speech {
-  /** What is being spoken, or null in silence. */
+  /** What is being spoken, or null if no speech is active. */
   activeUtterances: TaggedText[] | null;
   startSpeaking: (utterances: TaggedText[]) => void;
   stopSpeaking: () => void;

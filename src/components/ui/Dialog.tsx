@@ -9,7 +9,6 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import type { Tone } from './tones';
-import { useAnnouncement } from './useAnnouncement';
 
 interface DialogProps {
   icon: IconName;
@@ -31,7 +30,6 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
-  useAnnouncement(title);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -41,7 +39,10 @@ export function Dialog({
       panelStyle={[styles.panel, { backgroundColor: colors.surface }]}
       onClose={onClose}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.icon}>
           <IconTile icon={icon} tone={tone} size={52} />
         </View>
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     borderRadius: BORDER_RADIUS.sheet,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.sm, padding: SPACING.xl },
   icon: { alignSelf: 'center', marginBottom: SPACING.xs },
   message: { marginBottom: SPACING.sm },

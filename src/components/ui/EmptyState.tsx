@@ -12,7 +12,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

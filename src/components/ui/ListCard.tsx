@@ -44,9 +44,7 @@ export function ListCard({
   const badgeLabels = badges.map((badge) => badge.label);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
-    accessibilityActions
-      .find((action) => action.icon === event.nativeEvent.actionName)
-      ?.onPress();
+    accessibilityActions[Number(event.nativeEvent.actionName)]?.onPress();
   }
 
   return (
@@ -56,8 +54,8 @@ export function ListCard({
           [title, subtitle, highlight, ...badgeLabels],
           '. ',
         )}
-        accessibilityActions={accessibilityActions.map((action) => ({
-          name: action.icon,
+        accessibilityActions={accessibilityActions.map((action, index) => ({
+          name: String(index),
           label: action.accessibilityLabel,
         }))}
         onAccessibilityAction={handleAccessibilityAction}

@@ -42,7 +42,9 @@ export function Notice({
 }
 
 /** A Notice that spans the screen under the header. */
-export function NoticeBar(noticeProps: NoticeProps): ReactElement {
+export function NoticeBar(
+  noticeProps: Omit<NoticeProps, 'style'>,
+): ReactElement {
   const { gutter } = useContentLayout();
 
   return (

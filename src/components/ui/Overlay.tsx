@@ -15,11 +15,14 @@ import { SPACING } from '@/lib/theme/metrics';
 
 import { FadeInView } from './FadeInView';
 import { useOverlayRegistration } from './OverlayHost';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OverlayProps {
   accessibilityLabel: string;
   placement: 'bottom' | 'center';
   panelStyle: StyleProp<ViewStyle>;
+  /** Hides the panel from screen readers while another overlay covers it. */
+  isCovered?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -33,6 +36,7 @@ export function Overlay({
   accessibilityLabel,
   placement,
   panelStyle,
+  isCovered = false,
   onClose,
   children,
 }: OverlayProps): ReactElement {
@@ -44,10 +48,15 @@ export function Overlay({
   const maxHeight =
     heightAboveKeyboard - insets.top - marginBottom - SPACING.xl;
   useOverlayRegistration();
+  useAnnouncement(accessibilityLabel);
 
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        aria-hidden={isCovered}
+        behavior="padding"
+        style={styles.fill}
+      >
         <FadeInView
           style={styles.fill}
           onLayout={(event) =>

@@ -52,7 +52,6 @@ export function Row({
     <>
       {isRadio && (
         <View style={styles.radio}>
-          {' '}
           <Icon
             name={isChecked ? 'check-circle' : 'circle-outline'}
             size={26}

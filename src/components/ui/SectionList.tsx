@@ -14,6 +14,9 @@ import { SPACING } from '@/lib/theme/metrics';
 import { SectionTitle } from './SectionTitle';
 import { useContentLayout } from './useContentLayout';
 
+/** About one card beyond each edge. Every keystroke and chip renders these rows too. */
+const OFFSCREEN_DRAW_DISTANCE = 160;
+
 export interface Section<Item> {
   title: string | null;
   items: Item[];
@@ -83,6 +86,7 @@ export function SectionList<Item extends object>({
           <View style={styles.item}>{renderItem(entry)}</View>
         )
       }
+      drawDistance={OFFSCREEN_DRAW_DISTANCE}
       ListHeaderComponent={header}
       // New results start at the top, not at a row that happens to remain.
       maintainVisibleContentPosition={{ disabled: true }}

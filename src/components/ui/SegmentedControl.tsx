@@ -40,6 +40,8 @@ interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   selectedValue: Value;
   variant?: keyof typeof VARIANT_COLORS;
+  /** Must be false beside a sibling: Yoga gives a row of growing children all of its parent's width. */
+  isFullWidth?: boolean;
   onSelect: (value: Value) => void;
 }
 
@@ -48,6 +50,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   selectedValue,
   variant = 'content',
+  isFullWidth = true,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
@@ -69,7 +72,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={styles.segment}
+            style={[styles.segment, isFullWidth && styles.growingSegment]}
           >
             {isSelected && (
               <View
@@ -98,8 +101,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     borderRadius: BORDER_RADIUS.control,
   },
+  growingSegment: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -53,6 +53,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <Overlay
         accessibilityLabel={title}
         placement="bottom"
+        isCovered={discardDialog.isOpen}
         panelStyle={[styles.panel, { backgroundColor: colors.background }]}
         onClose={requestClose}
       >
@@ -70,6 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           />
         </View>
         <ScrollView
+          style={styles.scrollView}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -105,5 +107,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg + SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

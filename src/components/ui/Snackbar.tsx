@@ -14,6 +14,7 @@ const BOTTOM_OFFSET = 76;
 interface SnackbarProps {
   message: string;
   action?: MessageAction;
+  durationMs: number;
   onClose: () => void;
 }
 
@@ -21,6 +22,7 @@ interface SnackbarProps {
 export function Snackbar({
   message,
   action,
+  durationMs,
   onClose,
 }: SnackbarProps): ReactElement {
   const { gutter } = useContentLayout();
@@ -35,9 +37,7 @@ export function Snackbar({
   return (
     <PaperSnackbar
       visible
-      duration={
-        action ? PaperSnackbar.DURATION_LONG : PaperSnackbar.DURATION_MEDIUM
-      }
+      duration={durationMs}
       onDismiss={onClose}
       wrapperStyle={{ bottom: BOTTOM_OFFSET, paddingHorizontal: gutter }}
       style={styles.snackbar}

@@ -6,9 +6,16 @@ import {
   useCallback,
   useState,
 } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { MessageAction } from './ActionMessage';
 import { Snackbar } from './Snackbar';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
+
+const DURATION_MS = 8000;
+
+/** A screen reader reaches the snackbar's action last. */
+const SCREEN_READER_DURATION_MS = 60_000;
 
 export interface SnackbarContent {
   message: string;
@@ -32,9 +39,12 @@ export function SnackbarProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [content, setContent] = useState<SnackbarContent | null>(null);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [shownCount, setShownCount] = useState(0);
 
   const showSnackbar = useCallback<ShowSnackbar>((nextContent) => {
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
     setContent(nextContent);
     setShownCount((count) => count + 1);
   }, []);
@@ -46,6 +56,11 @@ export function SnackbarProvider({
         <Snackbar
           key={shownCount}
           {...content}
+          durationMs={
+            isScreenReaderEnabled && content.action
+              ? SCREEN_READER_DURATION_MS
+              : DURATION_MS
+          }
           onClose={() => setContent(null)}
         />
       )}

@@ -23,6 +23,8 @@ export function Touchable({
       role="button"
       accessibilityLanguage={language}
       borderless
+      // Paper's own choice draws an unclipped ripple before Android 9.
+      background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
       onPress={() => onPress()}

@@ -1,6 +1,6 @@
 import type { ColorName } from '@/lib/theme/colors';
 
-/** Pairs of a tinted ground and the text or icon color that is readable on it. */
+/** Pairs of a tinted background and the text or icon color that is readable on it. */
 export const TONES = {
   primary: { fill: 'primaryContainer', content: 'onPrimaryContainer' },
   neutral: { fill: 'surfaceMuted', content: 'textSecondary' },

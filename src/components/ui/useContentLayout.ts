@@ -21,7 +21,7 @@ interface ContentLayout {
   isNarrow: boolean;
   /** True if large text needs the full width, so that rows must stack their parts. */
   isStacked: boolean;
-  /** True if illustrations and extras must give way, to keep the main content in view. */
+  /** True if illustrations and extras must shrink or be hidden, to keep the main content in view. */
   isShort: boolean;
 }
 

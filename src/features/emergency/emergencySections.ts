@@ -1,6 +1,8 @@
-import { createRemoteSections } from '@/components/resource/remoteSections';
+import { NO_FILTER } from '@/components/resource/noFilter';
+import { createScopeSections } from '@/components/resource/resourceSections';
 import type { Section } from '@/components/ui/SectionList';
 import type { Resource } from '@/lib/catalog/types';
+import { moveToFront } from '@/lib/collections/lists';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { findNearbyResources } from '@/lib/query/findNearbyResources';
 import type {
@@ -10,16 +12,15 @@ import type {
 } from '@/lib/query/types';
 
 export const EMERGENCY_FILTER: ResourceFilter = {
+  ...NO_FILTER,
   categoryIds: ['emergency'],
-  serviceTypeIds: [],
-  spokenLanguageCode: null,
 };
 
 function moveCrisisHotlinesFirst(items: ListedResource[]): ListedResource[] {
   const hotlines = items.filter(({ resource }) =>
     resource.serviceTypeIds?.includes('crisis_hotline'),
   );
-  return Array.from(new Set([...hotlines, ...items]));
+  return moveToFront(items, hotlines);
 }
 
 /** Returns the emergency category with hotlines first: nationwide, statewide, then local. */
@@ -34,14 +35,15 @@ export function createEmergencySections(
     { ...context, language: 'en' },
     EMERGENCY_FILTER,
   );
-  const nationwide = moveCrisisHotlinesFirst(results.nationwide);
+  const { nationwide, statewide, local } = createScopeSections(
+    results,
+    context,
+  );
 
   return [
-    ...createRemoteSections({ ...results, nationwide }, context).reverse(),
-    {
-      title: context.origin ? t('sections.local') : t('sections.alphabetical'),
-      items: results.local,
-    },
+    { ...nationwide, items: moveCrisisHotlinesFirst(nationwide.items) },
+    statewide,
+    local,
     { title: t('sections.closest'), items: results.closest },
   ];
 }

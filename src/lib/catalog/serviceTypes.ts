@@ -67,6 +67,15 @@ export const SERVICE_TYPE_IDS: ServiceTypeId[] = Object.keys(
   CATEGORY_ID_BY_SERVICE_TYPE,
 ).filter(isServiceTypeId);
 
+export function filterServiceTypesByCategory(
+  serviceTypeIds: readonly ServiceTypeId[],
+  categoryIds: readonly CategoryId[],
+): ServiceTypeId[] {
+  return serviceTypeIds.filter((id) =>
+    categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
+  );
+}
+
 export function getServiceTypeText(
   serviceTypeId: ServiceTypeId,
   language: Language,

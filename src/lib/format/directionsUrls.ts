@@ -9,7 +9,7 @@ export function createDirectionsUrls(
   resource: Resource & Coordinates,
   platform: string,
 ): string[] {
-  // Approximate coordinates are a ZIP centroid, so only the street address leads to the door.
+  // Approximate coordinates are a ZIP centroid, so the street address is the accurate destination.
   const usesAddress = resource.isLocationApproximate && resource.street;
   const destination = usesAddress
     ? encodeUrlText(formatAddress(resource))

@@ -24,7 +24,7 @@ export function formatDistance(
   if (!isOriginApproximate && !resource.isLocationApproximate) {
     return t(`distance.${style}`, { miles });
   }
-  // A ZIP centroid is 0 miles from itself, which says nothing about the door.
+  // A ZIP centroid is 0 miles from itself, which says nothing about the street address.
   return distanceMiles === 0
     ? t('distance.sameArea')
     : t(`distance.${style}Approximate`, { miles });

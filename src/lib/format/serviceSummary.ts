@@ -1,10 +1,11 @@
 import type { CategoriesById } from '@/lib/catalog/categories';
 import {
-  CATEGORY_ID_BY_SERVICE_TYPE,
+  filterServiceTypesByCategory,
   getServiceTypeText,
   type ServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
+import { moveToFront } from '@/lib/collections/lists';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import type { Language } from '@/lib/i18n/languages';
 import type { ResourceFilter } from '@/lib/query/types';
@@ -22,12 +23,14 @@ function sortByRelevance(
   const selectedIds = serviceTypeIds.filter((id) =>
     filter.serviceTypeIds.includes(id),
   );
-  const idsInSelectedCategories = serviceTypeIds.filter((id) =>
-    filter.categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
+  const idsInSelectedCategories = filterServiceTypesByCategory(
+    serviceTypeIds,
+    filter.categoryIds,
   );
-  return Array.from(
-    new Set([...selectedIds, ...idsInSelectedCategories, ...serviceTypeIds]),
-  );
+  return moveToFront(serviceTypeIds, [
+    ...selectedIds,
+    ...idsInSelectedCategories,
+  ]);
 }
 
 /** Returns "Immigration lawyer · Asylum help · +2". Categories stand in for missing service types. */

@@ -67,7 +67,7 @@ export const DARK_COLORS: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
-/** Cameras read dark modules on a light ground, in either theme. */
+/** Cameras read dark modules on a light background, in either theme. */
 export const QR_CODE_COLORS = { module: '#000000', background: '#FFFFFF' };
 
 export const SHADOWS = {

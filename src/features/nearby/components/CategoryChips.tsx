@@ -3,8 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
 import { Chip } from '@/components/ui/Chip';
 import { CATEGORY_IDS, type CategoryId } from '@/lib/catalog/categories';
+import { moveToFront, toggleValue } from '@/lib/collections/lists';
 
-import { type FilterProps, toggleValue } from './filterProps';
+import type { FilterProps } from './filterProps';
 
 function CategoryChip({
   categoryId,
@@ -32,7 +33,7 @@ function CategoryChip({
 /** The categories selected at mount come first, so they are in view. No chip moves after that. */
 export function CategoryChips(props: FilterProps): ReactElement[] {
   const [orderedIds] = useState(() =>
-    Array.from(new Set([...props.filter.categoryIds, ...CATEGORY_IDS])),
+    moveToFront(CATEGORY_IDS, props.filter.categoryIds),
   );
 
   return orderedIds.map((categoryId) => (

@@ -23,6 +23,7 @@ export function NearbyHeader({
   const toggle = (
     <SegmentedControl
       variant="header"
+      isFullWidth={isNarrow}
       accessibilityLabel={t('nearby.view')}
       options={[
         { value: 'map', label: t('nearby.map'), icon: 'map-outline' },

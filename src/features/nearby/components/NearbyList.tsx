@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import { createRemoteSections } from '@/components/resource/remoteSections';
 import { ResourceList } from '@/components/resource/ResourceList';
+import { createScopeSections } from '@/components/resource/resourceSections';
 import { Notice } from '@/components/ui/Notice';
 import type { SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -25,7 +25,7 @@ interface NearbyListProps extends FilterProps {
   results: NearbyResources;
 }
 
-export function NearbyList({
+export const NearbyList = memo(function NearbyList({
   results,
   filter,
   onChangeFilter,
@@ -37,20 +37,22 @@ export function NearbyList({
   useAnnouncement(useIsFocused() ? summary : null);
   useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
 
-  const remoteSections = useMemo(
-    () => createRemoteSections(results, context),
+  const { local, statewide, nationwide } = useMemo(
+    () => createScopeSections(results, context),
     [results, context],
   );
   const sections = useMemo(
     () => [
-      { title: null, items: results.local },
+      // The summary in the header is the title of the local section.
+      { ...local, title: null },
       { title: t('sections.closest'), items: results.closest },
-      ...remoteSections,
+      statewide,
+      nationwide,
     ],
-    [results, remoteSections, t],
+    [local, results.closest, statewide, nationwide, t],
   );
 
-  const remoteTitle = remoteSections.find(
+  const remoteTitle = [statewide, nationwide].find(
     ({ items }) => items.length > 0,
   )?.title;
   const localCount = results.local.length;
@@ -94,7 +96,7 @@ export function NearbyList({
       filter={filter}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   notice: { marginBottom: SPACING.md },

@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
+    // Yoga ignores the basis of a row's only child that both grows and shrinks.
+    flexShrink: 0,
     flexBasis: 140,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,

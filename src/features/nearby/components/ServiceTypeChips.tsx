@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import {
-  CATEGORY_ID_BY_SERVICE_TYPE,
+  filterServiceTypesByCategory,
   getServiceTypeText,
   SERVICE_TYPE_IDS,
 } from '@/lib/catalog/serviceTypes';
+import { toggleValue } from '@/lib/collections/lists';
 
-import { type FilterProps, toggleValue } from './filterProps';
+import type { FilterProps } from './filterProps';
 
 /** Shortens "Food bank: call to find free food" to "Food bank". */
 function removeExplanation(label: string): string {
@@ -21,8 +22,9 @@ export function ServiceTypeChips({
   onChangeFilter,
 }: FilterProps): ReactElement[] {
   const language = useLanguage();
-  const serviceTypeIds = SERVICE_TYPE_IDS.filter((id) =>
-    filter.categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
+  const serviceTypeIds = filterServiceTypesByCategory(
+    SERVICE_TYPE_IDS,
+    filter.categoryIds,
   );
 
   return serviceTypeIds.map((id) => (

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { isCategoryId } from '@/lib/catalog/categories';
 import {
-  CATEGORY_ID_BY_SERVICE_TYPE,
+  filterServiceTypesByCategory,
   isServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
 import type { ResourceFilter } from '@/lib/query/types';
@@ -19,8 +19,9 @@ function splitParam(value: string | string[] | undefined): string[] {
 function normalizeFilter(filter: ResourceFilter): ResourceFilter {
   return {
     ...filter,
-    serviceTypeIds: filter.serviceTypeIds.filter((id) =>
-      filter.categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
+    serviceTypeIds: filterServiceTypesByCategory(
+      filter.serviceTypeIds,
+      filter.categoryIds,
     ),
   };
 }

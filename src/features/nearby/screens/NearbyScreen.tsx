@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
@@ -8,6 +8,7 @@ import { NoticeBar } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { findNearbyResources } from '@/lib/query/findNearbyResources';
+import type { ResourceFilter } from '@/lib/query/types';
 import { useCatalogStore } from '@/stores/hooks';
 
 import { FilterBar } from '../components/FilterBar';
@@ -25,13 +26,15 @@ export function NearbyScreen(): ReactElement {
   const isCatalogLoaded = useIsCatalogLoaded();
   const resources = useCatalogStore((state) => state.resources);
   const context = useQueryContext();
+  // The header and chips respond at once, and the results follow in a render that can be interrupted.
+  const resultFilter = useDeferredValue<ResourceFilter | null>(filter, null);
   const results = useMemo(
-    () => findNearbyResources(resources, context, filter),
-    [resources, context, filter],
+    () => resultFilter && findNearbyResources(resources, context, resultFilter),
+    [resources, context, resultFilter],
   );
 
   function renderResults(): ReactElement {
-    if (!isCatalogLoaded) {
+    if (!isCatalogLoaded || !resultFilter || !results) {
       return (
         <ScrollContent>
           <LoadingState />
@@ -41,14 +44,14 @@ export function NearbyScreen(): ReactElement {
     return viewMode === 'map' ? (
       <NearbyMap
         listedResources={results.local}
-        filter={filter}
+        filter={resultFilter}
         onLoadFailure={handleMapFailure}
         onShowList={() => selectViewMode('list')}
       />
     ) : (
       <NearbyList
         results={results}
-        filter={filter}
+        filter={resultFilter}
         onChangeFilter={setFilter}
       />
     );

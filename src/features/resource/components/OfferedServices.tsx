@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { CategoryId } from '@/lib/catalog/categories';
 import {
-  CATEGORY_ID_BY_SERVICE_TYPE,
+  filterServiceTypesByCategory,
   getServiceTypeText,
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
@@ -23,8 +23,9 @@ function CategoryServicesRow({
 }: CategoryServicesRowProps): ReactElement {
   const language = useLanguage();
   const { label, icon, color } = useCategoryDisplay(categoryId);
-  const serviceLines = serviceTypeIds
-    .filter((id) => CATEGORY_ID_BY_SERVICE_TYPE[id] === categoryId)
+  const serviceLines = filterServiceTypesByCategory(serviceTypeIds, [
+    categoryId,
+  ])
     .map((id) => getServiceTypeText(id, language).label)
     .join('\n');
 

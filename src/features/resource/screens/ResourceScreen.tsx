@@ -8,7 +8,8 @@ import { SpeakButton } from '@/components/SpeakButton';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { PrivateDetails } from '@/features/saved/components/PrivateDetails';
+import { ResourceLabel } from '@/features/saved/components/ResourceLabel';
+import { ResourceNote } from '@/features/saved/components/ResourceNote';
 import { MissingResourceScreen } from '@/features/saved/screens/MissingResourceScreen';
 import { createResourceUtterances } from '@/lib/format/utterances';
 
@@ -40,8 +41,9 @@ export function ResourceScreen(): ReactElement {
       </BackHeader>
       <ScrollContent hero={<ResourceTitle resource={resource} />}>
         <ResourceActions resource={resource} />
+        <ResourceLabel resourceId={resource.id} />
         <ResourceDescription resource={resource} />
-        <PrivateDetails resourceId={resource.id} />
+        <ResourceNote resourceId={resource.id} />
         <ResourceFacts resource={resource} />
         <ReportProblemButton resource={resource} />
       </ScrollContent>

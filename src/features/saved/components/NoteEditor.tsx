@@ -50,7 +50,9 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
   }, [isFinished]);
 
   function deleteNote(): void {
-    deleteSavedItems({ note });
+    // Undo brings back the text as it was last shown, unsaved edits included.
+    const shownText = noteTextSchema.safeParse(text).data ?? storedText;
+    deleteSavedItems({ note: note && { ...note, text: shownText } });
     setIsFinished(true);
   }
 

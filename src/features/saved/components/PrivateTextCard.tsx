@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLanguage } from '@/components/ui/LanguageScope';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isolateUserText } from '@/lib/i18n/bidi';
@@ -13,6 +15,9 @@ import { SPACING } from '@/lib/theme/metrics';
 interface PrivateTextCardProps {
   title: string;
   text: string;
+  /** The icon and label of the row that stands in for an empty `text`. */
+  addIcon: IconName;
+  addLabel: string;
   onEdit: () => void;
 }
 
@@ -20,10 +25,20 @@ interface PrivateTextCardProps {
 export function PrivateTextCard({
   title,
   text,
+  addIcon,
+  addLabel,
   onEdit,
 }: PrivateTextCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+
+  if (text === '') {
+    return (
+      <RowGroup>
+        <Row icon={addIcon} label={addLabel} hasChevron onPress={onEdit} />
+      </RowGroup>
+    );
+  }
 
   return (
     <Card variant="note">

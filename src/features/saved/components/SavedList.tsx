@@ -30,6 +30,8 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
         getItemKey={(entry) => entry.resourceId}
         renderItem={(entry) => (
           <SavedRow
+            // The key closes an open swipe when the list recycles this row.
+            key={entry.resourceId}
             {...entry}
             isEditing={isEditing}
             onRename={setItemToRename}

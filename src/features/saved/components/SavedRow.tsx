@@ -62,8 +62,7 @@ function ListedCard({
   }
 
   return (
-    // The key closes an open swipe when the list recycles this row.
-    <SwipeToDelete key={savedResource?.id ?? note?.id} onDelete={deleteEntry}>
+    <SwipeToDelete onDelete={deleteEntry}>
       <ListCard
         {...card}
         title={title}

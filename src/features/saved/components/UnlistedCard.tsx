@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { useLanguage } from '@/components/ui/LanguageScope';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { formatName } from '@/lib/format/resourceText';
@@ -29,38 +30,44 @@ export function UnlistedCard({
   const name = formatName(resourceName, language);
   const label = isolateUserText(savedResource?.label ?? '', language);
 
+  function deleteEntry(): void {
+    deleteSavedItems({ savedResource, note });
+  }
+
   return (
-    <Card style={styles.card}>
-      <View style={styles.summary}>
-        {!isStacked && (
-          <IconTile icon="map-marker-off-outline" tone="neutral" size={44} />
-        )}
-        <View accessible style={styles.texts}>
-          <Text weight="medium" color="textSecondary">
-            {label || name}
-          </Text>
-          {label !== '' && (
-            <Text size="small" color="textSecondary">
-              {name}
-            </Text>
+    <SwipeToDelete onDelete={deleteEntry}>
+      <Card style={styles.card}>
+        <View style={styles.summary}>
+          {!isStacked && (
+            <IconTile icon="map-marker-off-outline" tone="neutral" size={44} />
           )}
-          <View style={styles.badge}>
-            <Badge label={t('resource.unlisted')} tone="warning" />
+          <View accessible style={styles.texts}>
+            <Text weight="medium" color="textSecondary">
+              {label || name}
+            </Text>
+            {label !== '' && (
+              <Text size="small" color="textSecondary">
+                {name}
+              </Text>
+            )}
+            <View style={styles.badge}>
+              <Badge label={t('resource.unlisted')} tone="warning" />
+            </View>
           </View>
+          <IconButton
+            icon="trash-can-outline"
+            tone="danger"
+            accessibilityLabel={t('common.deleteItem', { name: label || name })}
+            onPress={deleteEntry}
+          />
         </View>
-        <IconButton
-          icon="trash-can-outline"
-          tone="danger"
-          accessibilityLabel={t('common.deleteItem', { name: label || name })}
-          onPress={() => deleteSavedItems({ savedResource, note })}
-        />
-      </View>
-      {note && (
-        <Card variant="note" style={styles.card}>
-          <Text selectable>{isolateUserText(note.text, language)}</Text>
-        </Card>
-      )}
-    </Card>
+        {note && (
+          <Card variant="note" style={styles.card}>
+            <Text selectable>{isolateUserText(note.text, language)}</Text>
+          </Card>
+        )}
+      </Card>
+    </SwipeToDelete>
   );
 }
 

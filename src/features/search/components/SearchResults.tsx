@@ -1,9 +1,8 @@
 import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import { NO_FILTER } from '@/components/resource/noFilter';
-import { createRemoteSections } from '@/components/resource/remoteSections';
 import { ResourceList } from '@/components/resource/ResourceList';
+import { createScopeSections } from '@/components/resource/resourceSections';
 import type { Section, SectionListHandle } from '@/components/ui/SectionList';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { ListedResource, QueryContext } from '@/lib/query/types';
@@ -20,16 +19,18 @@ function createSections(
   context: QueryContext,
 ): Section<ListedResource>[] {
   const t = getTranslator(context.language);
+  const { local, statewide, nationwide } = createScopeSections(
+    sections,
+    context,
+  );
   return [
     {
       title: isDanger ? t('sections.hotlines') : t('sections.top'),
       items: sections.top,
     },
-    {
-      title: context.origin ? t('sections.local') : t('sections.alphabetical'),
-      items: sections.local,
-    },
-    ...createRemoteSections(sections, context),
+    local,
+    statewide,
+    nationwide,
     { title: t('sections.farther'), items: sections.farther },
   ];
 }
@@ -61,7 +62,7 @@ export const SearchResults = memo(function SearchResults({
       ref={listRef}
       header={<SearchSummary query={query} result={result} />}
       sections={sections}
-      filter={NO_FILTER}
+      filter={result.emphasis}
     />
   );
 });

@@ -7,11 +7,12 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { listRadiusOptions } from '@/features/location/radiusOptions';
 import { APPEARANCES } from '@/lib/userData/types';
-import { useSettingsStore } from '@/stores/hooks';
+import { useLocationStore, useSettingsStore } from '@/stores/hooks';
 
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation();
   const reportWrite = useWriteReporter();
+  const setRadius = useLocationStore((state) => state.setRadius);
   const { settings, updateSettings, changeLanguage } = useSettingsStore(
     (state) => state,
   );
@@ -32,7 +33,10 @@ export function PreferencesGroup(): ReactElement {
         title={t('radius.title')}
         options={listRadiusOptions(t, 'long')}
         selectedValue={settings.radiusMiles}
-        onSelect={(radiusMiles) => reportWrite(updateSettings({ radiusMiles }))}
+        onSelect={(radiusMiles) => {
+          setRadius(radiusMiles);
+          reportWrite(updateSettings({ radiusMiles }));
+        }}
       />
       <OptionRow
         icon="theme-light-dark"

@@ -1,9 +1,10 @@
 import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useAdapters } from '@/adapters/AdaptersContext';
 import { LanguageScope } from '@/components/ui/LanguageScope';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { getTextDirection } from '@/lib/i18n/languages';
@@ -19,6 +20,11 @@ export function RootLayout(): ReactElement | null {
   const appearance = useSettingsStore((state) => state.settings.appearance);
   const systemColorScheme = useColorScheme();
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const { setNativeAppearance } = useAdapters();
+
+  useEffect(() => {
+    setNativeAppearance(appearance);
+  }, [appearance, setNativeAppearance]);
 
   if (!isReady) {
     return null;

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openResource } from '@/components/navigation';
+
+import { PrivateTextCard } from './PrivateTextCard';
+import { useNote } from '../hooks/useSavedItems';
+
+/** The user's note on Resource detail. */
+export function ResourceNote({
+  resourceId,
+}: {
+  resourceId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const note = useNote(resourceId);
+
+  return (
+    <PrivateTextCard
+      title={t('note.title')}
+      text={note?.text ?? ''}
+      addIcon="note-edit-outline"
+      addLabel={t('note.add')}
+      onEdit={() => openResource(resourceId, '/note/[id]')}
+    />
+  );
+}
