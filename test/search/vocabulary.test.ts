@@ -1,8 +1,8 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
-import { findKeywordMatches } from '@/lib/search/keywordMatches';
-import { createLexicon, VOCABULARIES } from '@/lib/search/lexicon';
-import { splitQueryWords } from '@/lib/search/queryWords';
+import { findKeywordMatches } from '@/lib/search/parsing/keywordMatches';
+import { splitQueryWords } from '@/lib/search/parsing/queryWords';
+import { createLexicon, VOCABULARIES } from '@/lib/search/vocabulary/lexicon';
 import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
 
 import { createSearch } from './createSearch';

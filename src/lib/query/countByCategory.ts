@@ -1,7 +1,6 @@
 import type { CategoryId } from '@/lib/catalog/categories';
 import type { Resource } from '@/lib/catalog/types';
 
-import { getResourceScope } from './resourceScope';
 import { findResourcesInArea } from './resourcesInArea';
 import type { QueryArea } from './types';
 
@@ -28,14 +27,15 @@ export function countByCategory(
     emergency: { localCount: 0, remoteCount: 0 },
   };
 
-  for (const resource of findResourcesInArea(resources, area)) {
-    const isLocal = getResourceScope(resource) === 'local';
-    for (const categoryId of resource.categoryIds) {
-      if (isLocal) {
-        counts[categoryId].localCount += 1;
-      } else {
-        counts[categoryId].remoteCount += 1;
-      }
+  const { local, remote } = findResourcesInArea(resources, area);
+  for (const { categoryIds } of local) {
+    for (const categoryId of categoryIds) {
+      counts[categoryId].localCount += 1;
+    }
+  }
+  for (const { categoryIds } of remote) {
+    for (const categoryId of categoryIds) {
+      counts[categoryId].remoteCount += 1;
     }
   }
   return counts;

@@ -1,16 +1,19 @@
 import { runSteps } from '@/lib/async/steps';
 import type { Resource } from '@/lib/catalog/types';
-import { getRoundedDistanceMiles } from '@/lib/geo/distance';
+import { createRadiusPredicate } from '@/lib/geo/distance';
 import type { Origin } from '@/lib/geo/types';
 
 import { cacheByCatalog } from './catalogCache';
 import { createFilterPredicate } from './resourceFilter';
 import { listResourcesInOrder } from './resourceOrder';
-import { getResourceScope, isLocalResource } from './resourceScope';
-import { findResourcesInArea } from './resourcesInArea';
+import { getResourceScope } from './resourceScope';
+import { findResourcesInArea, splitByScope } from './resourcesInArea';
 import type { ListedResource, QueryContext, ResourceFilter } from './types';
 
 const CLOSEST_COUNT = 3;
+
+/** Tried in turn, so that the closest matches rarely need a sort of the whole catalog. */
+const CLOSEST_RADII_MILES = [75, 200, 600];
 
 /** With no origin the whole catalog is sorted once, and each filter reuses the order. */
 const listAlphabetically = cacheByCatalog(listResourcesInOrder);
@@ -24,23 +27,22 @@ export interface NearbyResources {
   nationwide: ListedResource[];
 }
 
-/** Returns a short list that includes the CLOSEST_COUNT nearest resources and their ties. */
+/** Returns a list of matches that includes the CLOSEST_COUNT nearest. */
 function findClosestCandidates(
   resources: readonly Resource[],
   origin: Origin,
+  matchesFilter: (resource: Resource) => boolean,
 ): Resource[] {
-  const candidates: Resource[] = [];
-  let shortestDistances: number[] = [];
-  for (const resource of resources.filter(isLocalResource)) {
-    const distanceMiles = getRoundedDistanceMiles(origin, resource);
-    if (distanceMiles <= (shortestDistances[CLOSEST_COUNT - 1] ?? Infinity)) {
-      candidates.push(resource);
-      shortestDistances = [...shortestDistances, distanceMiles]
-        .sort((first, second) => first - second)
-        .slice(0, CLOSEST_COUNT);
+  const { local } = splitByScope(resources);
+  for (const radiusMiles of CLOSEST_RADII_MILES) {
+    const matches = local
+      .filter(createRadiusPredicate(origin, radiusMiles))
+      .filter(matchesFilter);
+    if (matches.length >= CLOSEST_COUNT) {
+      return matches;
     }
   }
-  return candidates;
+  return local.filter(matchesFilter);
 }
 
 function listMatches(
@@ -55,7 +57,8 @@ function listMatches(
     );
   }
 
-  const matches = findResourcesInArea(resources, context).filter(matchesFilter);
+  const { local, remote } = findResourcesInArea(resources, context);
+  const matches = [...local, ...remote].filter(matchesFilter);
   return runSteps(listResourcesInOrder(matches, language, origin));
 }
 
@@ -77,10 +80,7 @@ export function findNearbyResources(
   }
 
   if (sections.local.length === 0 && origin !== null) {
-    const candidates = findClosestCandidates(
-      resources.filter(matchesFilter),
-      origin,
-    );
+    const candidates = findClosestCandidates(resources, origin, matchesFilter);
     sections.closest = runSteps(
       listResourcesInOrder(candidates, language, origin),
     ).slice(0, CLOSEST_COUNT);

@@ -3,21 +3,23 @@ import type { CategoriesById } from '@/lib/catalog/categories';
 import type { Resource } from '@/lib/catalog/types';
 import { cacheByCatalog } from '@/lib/query/catalogCache';
 import { getListedDistance } from '@/lib/query/listedResource';
-import { listByDistance } from '@/lib/query/resourceOrder';
+import { mapInSteps } from '@/lib/query/mapInSteps';
+import { sortByDistance } from '@/lib/query/sortByDistance';
 import type { QueryContext } from '@/lib/query/types';
 
-import { createLexicon, getScript, type Lexicon } from './lexicon';
-import type { Gazetteer } from './locationMatch';
-import { getSection, type SearchEntry } from './searchEntry';
-import { buildSearchRecords } from './searchRecords';
+import type { Gazetteer } from './indexing/gazetteer';
+import { getSection, type SearchEntry } from './indexing/searchEntry';
+import { buildCatalogText } from './indexing/searchText';
+import { getResourceMask } from './indexing/serviceMask';
+import { createLexicon, getScript, type Lexicon } from './vocabulary/lexicon';
 
 const BLOCK_SIZE = 32;
 const BLOCKS_PER_STEP = 100;
 
-/** Consecutive entries. One test of `fullText` rules all of them out. */
+/** Consecutive entries. One test of `foldedText` rules all of them out. */
 interface EntryBlock {
   entries: SearchEntry[];
-  fullText: string;
+  foldedText: string;
 }
 
 export interface SearchIndex {
@@ -29,7 +31,36 @@ export interface SearchIndex {
 }
 
 const lexiconCache = new WeakMap<CategoriesById, Lexicon>();
-const getSearchRecords = cacheByCatalog(buildSearchRecords);
+const getCatalogText = cacheByCatalog(buildCatalogText);
+
+function* listEntries(
+  resources: readonly Resource[],
+  foldedTexts: readonly string[],
+  context: QueryContext,
+): Steps<SearchEntry[]> {
+  const entries = yield* mapInSteps(
+    resources,
+    (resource, index): SearchEntry => {
+      const distanceMiles = getListedDistance(resource, context.origin);
+      return {
+        resource,
+        distanceMiles,
+        section: getSection(resource, distanceMiles, context),
+        foldedText: foldedTexts[index] ?? '',
+        serviceMask: getResourceMask(resource),
+        sortIndex: 0,
+      };
+    },
+  );
+
+  const sortedEntries = yield* sortByDistance(entries);
+  let sortIndex = 0;
+  for (const entry of sortedEntries) {
+    entry.sortIndex = sortIndex;
+    sortIndex += 1;
+  }
+  return sortedEntries;
+}
 
 function* splitIntoBlocks(allEntries: SearchEntry[]): Steps<EntryBlock[]> {
   const blocks: EntryBlock[] = [];
@@ -37,7 +68,7 @@ function* splitIntoBlocks(allEntries: SearchEntry[]): Steps<EntryBlock[]> {
     const entries = allEntries.slice(index, index + BLOCK_SIZE);
     blocks.push({
       entries,
-      fullText: entries.map((entry) => entry.fullText).join(''),
+      foldedText: entries.map((entry) => entry.foldedText).join(''),
     });
     if (blocks.length % BLOCKS_PER_STEP === 0) {
       yield;
@@ -59,24 +90,11 @@ export function* buildSearchIndex(
   lexiconCache.set(categories, lexicon);
   yield* lexicon.compileSteps[getScript(context.language)];
 
-  const catalog = yield* getSearchRecords(resources, context.language);
-  const entries = yield* listByDistance(catalog.records, {
-    getDistance: ({ resource }) => getListedDistance(resource, context.origin),
-    getKey: ({ fullText }) => fullText,
-    createResult: (record, distanceMiles, sortIndex): SearchEntry => ({
-      lowBits: record.lowBits,
-      highBits: record.highBits,
-      sortIndex,
-      section: getSection(record.resource, distanceMiles, context),
-      fullText: record.fullText,
-      nameLength: record.nameLength,
-      resource: record.resource,
-      distanceMiles,
-    }),
-  });
-  // An entry is also a record, so the cache need not keep both in memory.
-  catalog.records = entries;
-
+  const { foldedTexts, gazetteer } = yield* getCatalogText(
+    resources,
+    context.language,
+  );
+  const entries = yield* listEntries(resources, foldedTexts, context);
   const blocks = yield* splitIntoBlocks(entries);
-  return { entries, blocks, lexicon, gazetteer: catalog.gazetteer };
+  return { entries, blocks, lexicon, gazetteer };
 }

@@ -1,17 +1,13 @@
 import { parseZip } from '@/lib/geo/zipInput';
 import type { ResourceFilter } from '@/lib/query/types';
 
-import { findMatches } from './findMatches';
-import { findLiteralMatches } from './literalMatches';
-import { hasDanger, parseQuery } from './parseQuery';
-import { splitQueryWords } from './queryWords';
-import { repairQuery } from './repairQuery';
+import { findMatches } from './matching/findMatches';
+import { findLiteralMatches } from './matching/literalMatches';
+import { hasDanger, parseQuery } from './parsing/parseQuery';
+import { splitQueryWords } from './parsing/queryWords';
 import type { SearchIndex } from './searchIndex';
-import {
-  groupIntoSections,
-  listSearchResults,
-  type SearchSections,
-} from './searchSections';
+import { groupIntoSections, type SearchSections } from './searchSections';
+import { repairQuery } from './spelling/repairQuery';
 import { getTopicFilter } from './topicFilter';
 
 /** Longer than any name or sentence that people type. The rest of a paste is ignored. */
@@ -50,7 +46,10 @@ export function searchResources(
 
   return {
     sections,
-    resultCount: listSearchResults(sections).length,
+    resultCount: Object.values(sections).reduce(
+      (count, { length }) => count + length,
+      0,
+    ),
     correctedQuery: isCorrected
       ? query.words.map((word) => word.spelling).join(' ')
       : null,

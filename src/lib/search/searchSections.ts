@@ -1,8 +1,8 @@
 import type { ListedResource } from '@/lib/query/types';
 
-import { hasDanger, type ParsedQuery } from './parseQuery';
-import type { EntrySection, SearchEntry } from './searchEntry';
-import { listTopicResourceIds } from './topicMatches';
+import type { EntrySection, SearchEntry } from './indexing/searchEntry';
+import { listTopicResourceIds } from './matching/topicMatches';
+import { hasDanger, type ParsedQuery } from './parsing/parseQuery';
 
 /** The results in screen order. No resource is in two sections. */
 export interface SearchSections {

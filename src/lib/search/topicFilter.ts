@@ -1,6 +1,6 @@
 import type { ResourceFilter } from '@/lib/query/types';
 
-import { listCategoryIds } from './selectTopics';
+import { listCategoryIds } from './parsing/selectTopics';
 import type { Topic } from './vocabulary/types';
 
 const filterCache = new Map<string, ResourceFilter>();

@@ -25,10 +25,10 @@ export interface Vocabulary<TopicId extends string> {
   /** Words that name no need. They may stand between the words of a keyword. */
   fillerWords: string[];
   /** Filler words that a query cannot omit from a keyword. */
-  negationWords?: string[];
+  negationWords: string[];
   /** Filler words that introduce the main need of a sentence. */
   requestWords: string[];
   keywords: Partial<Record<TopicId, string[]>>;
   /** Maps another spelling of a city or state to the one in the catalog. */
-  cityAliases?: Record<string, string>;
+  cityAliases: Record<string, string>;
 }

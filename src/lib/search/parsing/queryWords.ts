@@ -1,8 +1,8 @@
 import { runSteps } from '@/lib/async/steps';
 
-import type { Lexicon } from './lexicon';
-import { splitFoldedWords } from './text/foldText';
-import { getStem, isArabicWord, listBaseForms } from './text/stemming';
+import { splitFoldedWords } from '../text/foldText';
+import { getStem, isArabicWord, listBaseForms } from '../text/stemming';
+import type { Lexicon } from '../vocabulary/lexicon';
 
 export interface QueryWord {
   /** The folded form. */

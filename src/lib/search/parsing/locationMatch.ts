@@ -1,10 +1,9 @@
 import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 
 import type { KeywordMatch } from './keywordMatches';
-import { VOCABULARIES } from './lexicon';
 import { isSentence, type QueryWord } from './queryWords';
-import { foldText } from './text/foldText';
-import { isArabicWord, listBaseForms } from './text/stemming';
+import type { Gazetteer } from '../indexing/gazetteer';
+import { isArabicWord, listBaseForms } from '../text/stemming';
 
 const MAX_NAME_WORD_COUNT = 4;
 
@@ -13,38 +12,12 @@ const MAJOR_CITY_RESOURCE_COUNT = 10;
 
 const LOCATIVE_WORDS = ['in', 'near', 'en', 'في', 'قرب', 'مدينه', 'ولايه'];
 
-/** Every key and city name is folded text. */
-export interface Gazetteer {
-  /** Every city, state and alias. */
-  names: readonly string[];
-  resourceCountByCity: ReadonlyMap<string, number>;
-  stateCodeByName: ReadonlyMap<string, string>;
-  nameByAlias: ReadonlyMap<string, string>;
-}
-
 export interface LocationMatch {
   /** The folded name of the city or state, as the catalog spells it. */
   name: string;
   isCity: boolean;
   stateCode: string | null;
   words: QueryWord[];
-}
-
-export function buildGazetteer(
-  resourceCountByCity: ReadonlyMap<string, number>,
-): Gazetteer {
-  const stateCodeByName = new Map(
-    Array.from(STATE_NAME_BY_CODE, ([code, name]) => [foldText(name), code]),
-  );
-  const nameByAlias = new Map(
-    Object.values(VOCABULARIES)
-      .flatMap(({ cityAliases = {} }) => Object.entries(cityAliases))
-      .map(([alias, name]) => [foldText(alias), foldText(name)]),
-  );
-  const names = [resourceCountByCity, stateCodeByName, nameByAlias].flatMap(
-    (map) => Array.from(map.keys()),
-  );
-  return { names, resourceCountByCity, stateCodeByName, nameByAlias };
 }
 
 function isMajorCity(gazetteer: Gazetteer, name: string): boolean {

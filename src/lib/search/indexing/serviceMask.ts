@@ -6,6 +6,7 @@ import {
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
 
+/** Bitwise operators work on 32-bit signed integers. */
 const BITS_PER_FIELD = 30;
 
 const BIT_INDEX_BY_ID = new Map(
@@ -42,7 +43,7 @@ export function createServiceMask(
   return mask;
 }
 
-/** Most resources of a large catalog have one service type and its category. */
+/** Shared by the resources with one service type and its category, which are most of a large catalog. */
 const SINGLE_SERVICES = new Map(
   SERVICE_TYPE_IDS.map((id) => {
     const categoryId = CATEGORY_ID_BY_SERVICE_TYPE[id];

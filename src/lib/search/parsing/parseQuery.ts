@@ -1,9 +1,9 @@
 import { findKeywordMatches, type KeywordMatch } from './keywordMatches';
 import { findLocationMatch, type LocationMatch } from './locationMatch';
 import type { QueryWord } from './queryWords';
-import type { SearchIndex } from './searchIndex';
+import type { SearchIndex } from '../searchIndex';
 import { getTopic, selectTopics } from './selectTopics';
-import type { Topic } from './vocabulary/types';
+import type { Topic } from '../vocabulary/types';
 
 export interface ParsedQuery {
   words: readonly QueryWord[];

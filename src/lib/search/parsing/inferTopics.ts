@@ -1,8 +1,8 @@
-import type { Lexicon } from './lexicon';
 import type { QueryWord } from './queryWords';
 import { listCategoryIds } from './selectTopics';
-import { TOPICS } from './vocabulary/topics';
-import type { Topic } from './vocabulary/types';
+import type { Lexicon } from '../vocabulary/lexicon';
+import { TOPICS } from '../vocabulary/topics';
+import type { Topic } from '../vocabulary/types';
 
 /** The share of a word's keywords that one category must hold. */
 const MIN_CATEGORY_SHARE = 2 / 3;

@@ -1,18 +1,23 @@
-import { inferTopics } from './inferTopics';
 import type { LiteralMatches } from './literalMatches';
-import type { LocationMatch } from './locationMatch';
-import { hasDanger, hasNeed, type ParsedQuery } from './parseQuery';
-import { isSentence } from './queryWords';
-import { isInArea, mergeEntries, type SearchEntry } from './searchEntry';
-import type { SearchIndex } from './searchIndex';
-import { listCategoryIds } from './selectTopics';
-import { createServiceMask, masksOverlap } from './serviceMask';
 import {
   filterByNameWords,
   findTextMatches,
   getTextFrequency,
 } from './textMatches';
 import { filterByTopics } from './topicMatches';
+import {
+  isInArea,
+  isNationwide,
+  mergeEntries,
+  type SearchEntry,
+} from '../indexing/searchEntry';
+import { createServiceMask, masksOverlap } from '../indexing/serviceMask';
+import { inferTopics } from '../parsing/inferTopics';
+import type { LocationMatch } from '../parsing/locationMatch';
+import { hasDanger, hasNeed, type ParsedQuery } from '../parsing/parseQuery';
+import { isSentence } from '../parsing/queryWords';
+import { listCategoryIds } from '../parsing/selectTopics';
+import type { SearchIndex } from '../searchIndex';
 
 /** A keyword in the text of so few resources is part of a name, not an accident. */
 const MAX_RARE_MATCH_COUNT = 2;
@@ -22,14 +27,14 @@ function filterByLocation(
   { name, isCity, stateCode }: LocationMatch,
 ): SearchEntry[] {
   const phrase = ` ${name} `;
-  return entries.filter(({ resource, fullText }) => {
+  return entries.filter(({ resource, foldedText }) => {
     const isInState =
       stateCode === null ||
       resource.state === stateCode ||
       resource.serviceStates?.includes(stateCode) === true;
     return isCity
-      ? isInState && fullText.includes(phrase)
-      : isInState || fullText.includes(phrase);
+      ? isInState && foldedText.includes(phrase)
+      : isInState || foldedText.includes(phrase);
   });
 }
 
@@ -73,7 +78,9 @@ function removeAccidentalMatches(
     return textMatches;
   }
   const categoryMask = createServiceMask(topics.flatMap(listCategoryIds), []);
-  return textMatches.filter((entry) => masksOverlap(entry, categoryMask));
+  return textMatches.filter((entry) =>
+    masksOverlap(entry.serviceMask, categoryMask),
+  );
 }
 
 function findMatchesWithoutTopic(
@@ -106,9 +113,7 @@ function findTopicMatches(
     query,
   );
   // A name or a city must never remove the hotline for words of danger.
-  const hotlines = hasDanger(query)
-    ? matches.filter(({ section }) => section === 'nationwide')
-    : [];
+  const hotlines = hasDanger(query) ? matches.filter(isNationwide) : [];
   return mergeEntries(narrowedMatches, hotlines);
 }
 

@@ -1,8 +1,8 @@
-import type { QueryWord } from './queryWords';
-import type { SearchEntry } from './searchEntry';
-import type { SearchIndex } from './searchIndex';
-import { FIELD_SEPARATOR, getNameText } from './searchRecords';
-import { createWordMatcher, type TextMatcher } from './text/wordMatcher';
+import type { SearchEntry } from '../indexing/searchEntry';
+import { getNameText, listNames } from '../indexing/searchText';
+import type { QueryWord } from '../parsing/queryWords';
+import type { SearchIndex } from '../searchIndex';
+import { createWordMatcher, type TextMatcher } from '../text/wordMatcher';
 
 function createTextMatcher(words: readonly QueryWord[]): TextMatcher {
   const [firstMatcher, ...otherMatchers] = words.map((word) =>
@@ -22,7 +22,7 @@ export function getTextFrequency(
   const matchesText = createTextMatcher([word]);
   let isFound = false;
   for (const block of blocks) {
-    if (matchesText(block.fullText)) {
+    if (matchesText(block.foldedText)) {
       if (isFound) {
         return 'frequent';
       }
@@ -39,9 +39,11 @@ export function findTextMatches(
 ): SearchEntry[] {
   const matchesText = createTextMatcher(words);
   const matches: SearchEntry[] = [];
-  for (const block of blocks.filter(({ fullText }) => matchesText(fullText))) {
+  for (const block of blocks.filter(({ foldedText }) =>
+    matchesText(foldedText),
+  )) {
     for (const entry of block.entries) {
-      if (matchesText(entry.fullText)) {
+      if (matchesText(entry.foldedText)) {
         matches.push(entry);
       }
     }
@@ -55,7 +57,7 @@ export function filterByNameWords(
   words: readonly QueryWord[],
 ): SearchEntry[] {
   const matchesText = createTextMatcher(words);
-  return entries.filter((entry) => matchesText(getNameText(entry)));
+  return entries.filter((entry) => matchesText(getNameText(entry.foldedText)));
 }
 
 function joinWords(words: readonly QueryWord[]): string {
@@ -69,10 +71,9 @@ export function filterByNamePhrase(
 ): SearchEntry[] {
   const isPrefix = words.some((word) => word.isPrefix);
   const phrase = ` ${joinWords(words)}${isPrefix ? '' : ' '}`;
-  return entries.filter(({ fullText, nameLength }) => {
-    const index = fullText.indexOf(phrase);
-    return index !== -1 && index < nameLength;
-  });
+  return entries.filter(({ foldedText }) =>
+    getNameText(foldedText).includes(phrase),
+  );
 }
 
 /** Returns the entries with a name that consists of `words`. */
@@ -81,11 +82,7 @@ export function filterByExactName(
   words: readonly QueryWord[],
 ): SearchEntry[] {
   const name = ` ${joinWords(words)} `;
-  return entries.filter(
-    (entry) =>
-      // Only a text with two names is longer than its exact name.
-      (entry.nameLength === name.length ||
-        entry.fullText.indexOf(FIELD_SEPARATOR) < entry.nameLength) &&
-      getNameText(entry).split(FIELD_SEPARATOR).includes(name),
+  return entries.filter(({ foldedText }) =>
+    listNames(foldedText).includes(name),
   );
 }

@@ -1,6 +1,6 @@
-import type { SearchEntry } from './searchEntry';
-import { createServiceMask, masksOverlap } from './serviceMask';
-import type { Topic } from './vocabulary/types';
+import type { SearchEntry } from '../indexing/searchEntry';
+import { createServiceMask, masksOverlap } from '../indexing/serviceMask';
+import type { Topic } from '../vocabulary/types';
 
 /** Fewer local resources that serve every topic would hide too many that serve one. */
 const MIN_INTERSECTION_COUNT = 3;
@@ -22,7 +22,7 @@ function createTopicPredicate(
     topics.flatMap((topic) => topic.serviceTypeIds ?? []),
   );
   return (entry) =>
-    masksOverlap(entry, mask) ||
+    masksOverlap(entry.serviceMask, mask) ||
     (entry.section === 'nationwide' && resourceIds.includes(entry.resource.id));
 }
 

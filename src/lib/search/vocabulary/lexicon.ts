@@ -6,13 +6,13 @@ import {
 } from '@/lib/catalog/serviceTypes';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
 
-import { splitFoldedWords } from './text/foldText';
-import { getStem } from './text/stemming';
-import ar from './vocabulary/ar.json';
-import en from './vocabulary/en.json';
-import es from './vocabulary/es.json';
-import { TOPIC_IDS, type TopicId } from './vocabulary/topics';
-import type { Vocabulary } from './vocabulary/types';
+import ar from './ar.json';
+import en from './en.json';
+import es from './es.json';
+import { TOPIC_IDS, type TopicId } from './topics';
+import type { Vocabulary } from './types';
+import { splitFoldedWords } from '../text/foldText';
+import { getStem } from '../text/stemming';
 
 export const VOCABULARIES: Record<Language, Vocabulary<TopicId>> = {
   en,
@@ -154,7 +154,7 @@ function* compileScript(
   for (const language of languages) {
     const vocabulary = VOCABULARIES[language];
     assignRole(draft, vocabulary.fillerWords, 'filler');
-    assignRole(draft, vocabulary.negationWords ?? [], 'negation');
+    assignRole(draft, vocabulary.negationWords, 'negation');
     assignRole(draft, vocabulary.requestWords, 'request');
   }
 

@@ -3,8 +3,8 @@ import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
 
 import { type KeywordMatch, listContentWords } from './keywordMatches';
 import type { QueryWord } from './queryWords';
-import { TOPIC_IDS, TOPICS } from './vocabulary/topics';
-import type { Topic } from './vocabulary/types';
+import { TOPIC_IDS, TOPICS } from '../vocabulary/topics';
+import type { Topic } from '../vocabulary/types';
 
 const CONJUNCTIONS = ['and', 'or', 'y', 'e', 'o', 'ni', 'و', 'او', 'ولا'];
 

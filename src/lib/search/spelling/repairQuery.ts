@@ -1,11 +1,16 @@
-import { hasDanger, hasNeed, type ParsedQuery, parseQuery } from './parseQuery';
-import { type QueryWord, splitQueryWords } from './queryWords';
-import { isInArea } from './searchEntry';
-import type { SearchIndex } from './searchIndex';
-import { getNameText } from './searchRecords';
 import { listCompletions, listCorrections } from './spellingCandidates';
-import { removeArticle } from './text/stemming';
-import { MINOR_TYPO_COST } from './text/typoCost';
+import { MINOR_TYPO_COST } from './typoCost';
+import { isInArea } from '../indexing/searchEntry';
+import { getNameText } from '../indexing/searchText';
+import {
+  hasDanger,
+  hasNeed,
+  type ParsedQuery,
+  parseQuery,
+} from '../parsing/parseQuery';
+import { type QueryWord, splitQueryWords } from '../parsing/queryWords';
+import type { SearchIndex } from '../searchIndex';
+import { removeArticle } from '../text/stemming';
 
 /** Bounds the work that a long sentence causes on each keystroke. */
 const MAX_CORRECTED_WORD_COUNT = 4;
@@ -55,10 +60,11 @@ function replaceWord(
 function isNearbyName({ blocks }: SearchIndex, word: QueryWord): boolean {
   const text = ` ${word.text} `;
   return blocks.some(
-    ({ entries, fullText }) =>
-      fullText.includes(text) &&
+    ({ entries, foldedText }) =>
+      foldedText.includes(text) &&
       entries.some(
-        (entry) => isInArea(entry) && getNameText(entry).includes(text),
+        (entry) =>
+          isInArea(entry) && getNameText(entry.foldedText).includes(text),
       ),
   );
 }

@@ -1,11 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
-import type { Lexicon, LexiconWord } from './lexicon';
-import type { QueryWord } from './queryWords';
-import type { SearchIndex } from './searchIndex';
-import { removeArticle } from './text/stemming';
-import { createTypoCostFunction, MINOR_TYPO_COST } from './text/typoCost';
-import { getTextFrequency } from './textMatches';
+import type { QueryWord } from '../parsing/queryWords';
+import type { SearchIndex } from '../searchIndex';
+import { createTypoCostFunction, MINOR_TYPO_COST } from './typoCost';
+import { getTextFrequency } from '../matching/textMatches';
+import { removeArticle } from '../text/stemming';
+import type { Lexicon, LexiconWord } from '../vocabulary/lexicon';
 
 const MAX_CANDIDATE_COUNT = 12;
 const COMMON_WORD_USE_COUNT = 10;

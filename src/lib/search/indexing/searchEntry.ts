@@ -2,15 +2,18 @@ import type { Resource } from '@/lib/catalog/types';
 import { getResourceScope, servesOrigin } from '@/lib/query/resourceScope';
 import type { ListedResource, QueryArea } from '@/lib/query/types';
 
-import type { SearchRecord } from './searchRecords';
+import type { ServiceMask } from './serviceMask';
 
 /** `otherState` is for a statewide resource that does not serve the origin. */
 export type EntrySection =
   'local' | 'statewide' | 'nationwide' | 'farther' | 'otherState';
 
-/** A search record as seen from one origin and radius. */
-export interface SearchEntry extends ListedResource, SearchRecord {
+/** A resource as seen from one origin and radius. */
+export interface SearchEntry extends ListedResource {
+  /** See `CatalogText.foldedTexts`. */
+  foldedText: string;
   section: EntrySection;
+  serviceMask: ServiceMask;
   /** The index in `SearchIndex.entries`. */
   sortIndex: number;
 }
@@ -31,6 +34,10 @@ export function getSection(
 /** Returns true if `entry` is within the radius, or serves the origin by phone or online. */
 export function isInArea({ section }: SearchEntry): boolean {
   return section !== 'farther' && section !== 'otherState';
+}
+
+export function isNationwide({ section }: SearchEntry): boolean {
+  return section === 'nationwide';
 }
 
 /** Returns the union of two lists that are in index order, in that order. */

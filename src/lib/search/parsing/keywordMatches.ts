@@ -1,7 +1,7 @@
-import type { Keyword, Lexicon, LexiconWord } from './lexicon';
 import type { QueryWord } from './queryWords';
-import { removeArticle } from './text/stemming';
-import type { TopicId } from './vocabulary/topics';
+import { removeArticle } from '../text/stemming';
+import type { Keyword, Lexicon, LexiconWord } from '../vocabulary/lexicon';
+import type { TopicId } from '../vocabulary/topics';
 
 /** How many filler words may stand between two words of a keyword. */
 const MAX_FILLER_GAP = 4;

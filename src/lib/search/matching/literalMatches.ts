@@ -1,7 +1,7 @@
-import type { ParsedQuery } from './parseQuery';
-import type { QueryWord } from './queryWords';
-import { isInArea, type SearchEntry } from './searchEntry';
-import type { SearchIndex } from './searchIndex';
+import { isInArea, type SearchEntry } from '../indexing/searchEntry';
+import type { ParsedQuery } from '../parsing/parseQuery';
+import type { QueryWord } from '../parsing/queryWords';
+import type { SearchIndex } from '../searchIndex';
 import {
   filterByExactName,
   filterByNamePhrase,
