@@ -1,12 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@/adapters/adapters';
+import type { ResumePath, ResumeState } from '@/lib/userData/types';
 
 import { type CatalogState, createCatalogStore } from './catalogStore';
 import { type CrashLog, createCrashLog } from './crashLog';
 import type { LocationState } from './locationState';
 import { createLocationStore } from './locationStore';
 import { createUserData } from './persistence/userData';
+import { restartWithResumeState } from './restartApp';
 import { createSavedStore, type SavedState } from './savedStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -20,10 +22,13 @@ export interface Stores {
   crashLog: CrashLog;
   /** Fills the stores from storage. Resolves with false if a value is not fully readable. */
   loadUserData: () => Promise<boolean>;
+  /** Returns the loaded resume state, and starts its deletion from storage. */
+  consumeResumeState: () => ResumeState | null;
   /**
-   * Deletes saved items, notes, locations, set-aside values, the spoken language
-   * and the crash log. Keeps the other settings, the catalog and a permission
-   * denial. Attempts every deletion, and resolves with false if any failed.
+   * Deletes saved items, notes, locations, the resume state, set-aside values,
+   * the spoken language and the crash log. Keeps the other settings, the catalog
+   * and a permission denial. Attempts every deletion, and resolves with false if
+   * any failed.
    */
   clearUserData: () => Promise<boolean>;
 }
@@ -33,13 +38,25 @@ export function createStores(adapters: Adapters): Stores {
   const crashLog = createCrashLog(adapters.crashLogDirectory);
   const userData = createUserData(adapters, crashLog);
   const dependencies = { adapters, crashLog, userData };
-  const settingsStore = createSettingsStore(dependencies, isSyncRunning);
+  const settingsStore = createSettingsStore(
+    dependencies,
+    isSyncRunning,
+    restartApp,
+  );
   const catalogStore = createCatalogStore(dependencies, settingsStore);
   const locationStore = createLocationStore(dependencies, settingsStore);
   const sessionStore = createSessionStore();
 
   function isSyncRunning(): boolean {
     return catalogStore.getState().syncProgress !== null;
+  }
+
+  function restartApp(resumePath: ResumePath): Promise<void> {
+    return restartWithResumeState(
+      dependencies,
+      locationStore.getState(),
+      resumePath,
+    );
   }
 
   return {
@@ -56,6 +73,12 @@ export function createStores(adapters: Adapters): Stores {
       return unreadableCount === 0;
     },
 
+    consumeResumeState: () => {
+      const resumeState = userData.resumeState.getValue();
+      void userData.resumeState.deleteValue();
+      return resumeState;
+    },
+
     clearUserData: async () => {
       // The result is ignored because the key that it writes is deleted next.
       await locationStore.getState().clearCurrentLocation();
@@ -63,6 +86,7 @@ export function createStores(adapters: Adapters): Stores {
         await userData.savedResources.deleteValue(),
         await userData.notes.deleteValue(),
         await userData.locations.deleteValue(),
+        await userData.resumeState.deleteValue(),
         await settingsStore
           .getState()
           .updateSettings({ spokenLanguageCode: null }),

@@ -1,16 +1,13 @@
 import type { LocationPermission } from '@/adapters/locationProvider';
 import { sharePendingCall } from '@/lib/async/sharePendingCall';
 import { applyTimeout } from '@/lib/async/timeout';
-import type { Coordinates } from '@/lib/geo/distance';
+import { resolveGpsLocation } from '@/lib/userData/currentLocation';
 import type { PermissionAnswer } from '@/lib/userData/types';
 
+import type { FixResult } from './locationState';
 import type { StoreDependencies } from './storeDependencies';
 
 export const FIX_TIMEOUT_MS = 10_000;
-
-type FixResult =
-  | { status: 'located'; coordinates: Coordinates; isApproximate: boolean }
-  | { status: 'permission_denied' | 'services_off' | 'no_fix' };
 
 interface PermissionState {
   isPermissionGranted: boolean;
@@ -29,9 +26,10 @@ function isGranted(permission: LocationPermission): boolean {
 }
 
 export function createDeviceLocation(
-  { adapters: { locationProvider }, crashLog, userData }: StoreDependencies,
+  { adapters, crashLog, userData }: StoreDependencies,
   onPermissionChange: (permissionState: PermissionState) => void,
 ): DeviceLocation {
+  const { locationProvider, zipLookup } = adapters;
   /** Holds for this session even if its write fails. */
   let sessionAnswer: PermissionAnswer = null;
 
@@ -76,7 +74,11 @@ export function createDeviceLocation(
       return { status: 'services_off' };
     }
     const coordinates = await locationProvider.getPosition();
-    return { status: 'located', coordinates, isApproximate };
+    const location = resolveGpsLocation(
+      { coordinates, isApproximate },
+      zipLookup,
+    );
+    return { status: 'located', location };
   }
 
   return {

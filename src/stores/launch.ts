@@ -5,15 +5,17 @@ import type { Stores } from './createStores';
 /** Loads the user's data and restores the last location. Sets `isUserDataLoaded` before any GPS fix. */
 export async function restoreSession(stores: Stores): Promise<void> {
   const isReadable = await stores.loadUserData();
+  const resumeState = stores.consumeResumeState();
   stores.settingsStore.getState().applyLayoutDirection();
 
   const { refreshPermission, restoreLastChoice } =
     stores.locationStore.getState();
   // Started first, so that the first screen already has the saved location.
-  const locationTasks = [restoreLastChoice(), refreshPermission()];
+  const locationTasks = [restoreLastChoice(resumeState), refreshPermission()];
   stores.sessionStore.setState({
     isUserDataLoaded: true,
     hasUnreadableData: !isReadable,
+    resumePath: resumeState?.path ?? null,
   });
   await Promise.all(locationTasks);
 }
@@ -32,7 +34,7 @@ export function subscribeToDevice(
       sessionStore.setState({ isForeground });
       if (isForeground) {
         void locationStore.getState().refreshPermission();
-        void locationStore.getState().retryLaunchFix();
+        void locationStore.getState().refreshFixIfDue();
         void catalogStore.getState().syncCatalogIfDue();
       }
     }),

@@ -1,21 +1,39 @@
 import type { RadiusMiles } from '@/lib/geo/radius';
 import type { ZipRecord } from '@/lib/geo/types';
 import type { CurrentLocation } from '@/lib/userData/currentLocation';
-import type { NewSavedLocation, SavedLocation } from '@/lib/userData/types';
+import type {
+  NewSavedLocation,
+  ResumeState,
+  SavedLocation,
+} from '@/lib/userData/types';
+
+export type LocateFailure = 'permission_denied' | 'services_off' | 'no_fix';
+
+export type FixResult =
+  { status: 'located'; location: CurrentLocation } | { status: LocateFailure };
 
 export type LocateResult =
-  | 'located'
-  | 'permission_denied'
-  | 'services_off'
-  /** No fix arrived in time, and the active saved location is in use. */
+  | FixResult['status']
+  /** Replaces 'no_fix' if a saved location is active. That location is then in use. */
   | 'used_saved_location'
-  /** No fix arrived in time, and no saved location is active. */
-  | 'no_fix'
-  /** The user chose another location before the fix arrived. */
+  /** The user canceled, or chose another location, before the fix arrived. */
   | 'superseded';
 
+export interface DeviceLocationActions {
+  /** Takes a fix without selecting it. Can prompt for the permission, so call only from a tap. */
+  requestFix: () => Promise<FixResult>;
+  /** Takes a fix and selects it. Can prompt for the permission, so call only from a tap. */
+  selectDeviceLocation: () => Promise<LocateResult>;
+  /** Supersedes a pending `selectDeviceLocation`. An automatic fix continues. */
+  cancelDeviceSelection: () => void;
+  /** Rereads the permission. Never prompts. */
+  refreshPermission: () => Promise<void>;
+  /** While GPS is the user's choice, repeats a fix that is stale or that a system setting prevented. Never prompts. */
+  refreshFixIfDue: () => Promise<void>;
+}
+
 /** An action that resolves with a boolean resolves with false if its write fails. */
-export interface LocationState {
+export interface LocationState extends DeviceLocationActions {
   currentLocation: CurrentLocation | null;
   savedLocations: SavedLocation[];
   /** Starts at `settings.radiusMiles` and follows changes to it. */
@@ -24,12 +42,13 @@ export interface LocationState {
   isPermissionGranted: boolean;
   /** True after a denial, until the user grants the permission in the system settings. */
   isPermissionDenied: boolean;
-  /** The result of the fix taken at launch when the last choice was GPS. */
+  /** The result of the automatic fix, taken at launch or on return to the foreground while GPS is the user's choice. */
   launchLocateResult: LocateResult | null;
   setRadius: (radiusMiles: RadiusMiles) => void;
-  /** Call only from a tap: this is the one action that can prompt for the permission. */
-  selectDeviceLocation: () => Promise<LocateResult>;
-  /** Sets `currentLocation` at once. With no saved location yet, also saves it as "City, ST". */
+  /**
+   * Sets `currentLocation` at once, to the saved location with that ZIP code if
+   * one exists. With no saved location yet, also saves it as "City, ST".
+   */
   selectZip: (zipRecord: ZipRecord) => Promise<boolean>;
   selectSavedLocation: (savedLocationId: string) => Promise<boolean>;
   /** Chooses no location, for a view of the whole country. */
@@ -43,10 +62,6 @@ export interface LocationState {
   deleteSavedLocation: (savedLocationId: string) => Promise<boolean>;
   /** Undoes `deleteSavedLocation`. */
   restoreSavedLocation: (savedLocation: SavedLocation) => Promise<boolean>;
-  /** Rereads the permission. Never prompts. */
-  refreshPermission: () => Promise<void>;
-  /** Restores the stored choice at launch, unless the user has already made another. Never prompts. */
-  restoreLastChoice: () => Promise<void>;
-  /** Repeats a launch fix that a system setting prevented, unless the user has made another choice. Never prompts. */
-  retryLaunchFix: () => Promise<void>;
+  /** Restores `resumeState`, or else the stored choice, unless the user has already made another. Never prompts. */
+  restoreLastChoice: (resumeState: ResumeState | null) => Promise<void>;
 }

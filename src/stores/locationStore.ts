@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   type CurrentLocation,
   formatZipName,
-  resolveGpsLocation,
   resolveSavedLocation,
   resolveZipLocation,
 } from '@/lib/userData/currentLocation';
@@ -12,13 +11,14 @@ import {
   addLocation,
   createSavedLocation,
   deleteLocation,
+  findLocationByZip,
   renameLocation,
   restoreLocation,
 } from '@/lib/userData/savedLocations';
 import type { SavedLocation } from '@/lib/userData/types';
 
-import { createDeviceLocation } from './deviceLocation';
-import type { LocateResult, LocationState } from './locationState';
+import { createDeviceLocationActions } from './deviceLocationActions';
+import type { LocationState } from './locationState';
 import type { SettingsState } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -32,8 +32,6 @@ export function createLocationStore(
   let choiceCount = 0;
 
   return createStore<LocationState>((set, get) => {
-    const deviceLocation = createDeviceLocation(dependencies, set);
-
     /** Supersedes any pending choice. Returns a check that this one is still the latest. */
     function beginChoice(changes?: Partial<LocationState>): () => boolean {
       choiceCount += 1;
@@ -58,38 +56,13 @@ export function createLocationStore(
       return currentLocation !== null;
     }
 
-    async function locateDevice(options: {
-      canPrompt: boolean;
-    }): Promise<LocateResult> {
-      const isLatestChoice = beginChoice({ isLocating: true });
-      const fix = await deviceLocation.getFix(options);
-      if (!isLatestChoice()) {
-        return 'superseded';
-      }
-
-      set({ isLocating: false });
-      if (fix.status === 'located') {
-        set({ currentLocation: resolveGpsLocation(fix, zipLookup) });
-        await updateLocations((locations) => ({
-          ...locations,
-          usesDeviceLocation: true,
-        }));
-      }
-      return fix.status === 'no_fix' && applyActiveLocation()
-        ? 'used_saved_location'
-        : fix.status;
-    }
-
-    async function takeLaunchFix(): Promise<void> {
-      const launchLocateResult = await locateDevice({ canPrompt: false });
-      if (launchLocateResult === 'superseded') {
-        return;
-      }
-      if (launchLocateResult !== 'located') {
-        applyActiveLocation();
-      }
-      set({ launchLocateResult });
-    }
+    const { takeLaunchFix, ...deviceLocationActions } =
+      createDeviceLocationActions(dependencies, {
+        get,
+        set,
+        beginChoice,
+        applyActiveLocation,
+      });
 
     storedLocations.subscribe(({ savedLocations }) => {
       set({ savedLocations });
@@ -115,11 +88,15 @@ export function createLocationStore(
       isPermissionGranted: false,
       isPermissionDenied: false,
       launchLocateResult: null,
-      refreshPermission: deviceLocation.refreshPermission,
+      ...deviceLocationActions,
       setRadius: (radiusMiles) => set({ radiusMiles }),
-      selectDeviceLocation: () => locateDevice({ canPrompt: true }),
 
       selectZip: async (zipRecord) => {
+        const match = findLocationByZip(get().savedLocations, zipRecord.zip);
+        if (match) {
+          return get().selectSavedLocation(match.id);
+        }
+
         const isLatestChoice = beginChoice({
           currentLocation: resolveZipLocation(zipRecord),
         });
@@ -187,21 +164,22 @@ export function createLocationStore(
         return isStored;
       },
 
-      restoreLastChoice: async () => {
+      restoreLastChoice: async (resumeState) => {
         if (choiceCount > 0) {
           return;
         }
-        if (storedLocations.getValue().usesDeviceLocation) {
+        if (resumeState) {
+          set({ radiusMiles: resumeState.radiusMiles });
+        }
+
+        const zipRecord =
+          resumeState?.zip && zipLookup.findByZip(resumeState.zip);
+        if (zipRecord) {
+          set({ currentLocation: resolveZipLocation(zipRecord) });
+        } else if (storedLocations.getValue().usesDeviceLocation) {
           await takeLaunchFix();
         } else {
           applyActiveLocation();
-        }
-      },
-
-      retryLaunchFix: async () => {
-        const result = get().launchLocateResult;
-        if (result === 'permission_denied' || result === 'services_off') {
-          await takeLaunchFix();
         }
       },
     };

@@ -6,7 +6,7 @@ import {
   type Language,
   type TextDirection,
 } from '@/lib/i18n/languages';
-import type { Settings } from '@/lib/userData/types';
+import type { ResumePath, Settings } from '@/lib/userData/types';
 
 import type { StoreDependencies } from './storeDependencies';
 
@@ -20,19 +20,20 @@ export interface SettingsState {
   /**
    * Stores `language`, sets `hasChosenLanguage`, and resets `spokenLanguageCode`
    * if the language differs. If the native direction must change and the write
-   * succeeded, stores `resumePath`, sets the layout flags and restarts.
+   * succeeded, sets the layout flags and restarts at `resumePath`.
    */
   changeLanguage: (
     language: Language,
-    resumePath?: Settings['resumePath'],
+    resumePath?: ResumePath,
   ) => Promise<boolean>;
   /** Sets the native layout flags from the language. Never restarts. */
   applyLayoutDirection: () => void;
 }
 
 export function createSettingsStore(
-  { adapters, crashLog, userData }: StoreDependencies,
+  { adapters, userData }: StoreDependencies,
   isSyncRunning: () => boolean,
+  restartApp: (resumePath: ResumePath) => Promise<void>,
 ): StoreApi<SettingsState> {
   /** Every write includes these, so a later write makes up for a failed one. */
   let sessionChanges: Partial<Settings> = {};
@@ -62,21 +63,11 @@ export function createSettingsStore(
       adapters.localization.setLayoutDirection(layoutDirection);
     }
 
-    async function restartApp(
-      resumePath: Settings['resumePath'],
-    ): Promise<void> {
+    async function prepareRestart(): Promise<void> {
       applyLayoutDirection();
       // The restart aborts a running update, which must not count toward the 24-hour limit.
-      await updateSettings(
-        isSyncRunning()
-          ? { resumePath, lastSyncAttempt: null }
-          : { resumePath },
-      );
-      try {
-        await adapters.appLifecycle.restartApp();
-      } catch (error) {
-        crashLog.recordError('restart_failed', error);
-        await updateSettings({ resumePath: null });
+      if (isSyncRunning()) {
+        await updateSettings({ lastSyncAttempt: null });
       }
     }
 
@@ -106,6 +97,7 @@ export function createSettingsStore(
         const isFirstRtlChoice =
           direction === 'rtl' && !previousSettings.hasChosenLanguage;
         if (isStored && (direction !== layoutDirection || isFirstRtlChoice)) {
+          await prepareRestart();
           await restartApp(resumePath);
         }
         return isStored;

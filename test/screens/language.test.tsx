@@ -11,7 +11,7 @@ import {
   getSelectedTab,
   listCardTitles,
 } from '@test/screenQueries';
-import { pressButton, pressRadio } from '@test/userActions';
+import { pressButton, pressRadio, submitZip } from '@test/userActions';
 
 async function switchLanguage(currentLanguage, nextLanguage) {
   await pressButton(getTranslator(currentLanguage)('settings.language'));
@@ -58,11 +58,24 @@ it('returns to Settings after the restart that a switch there causes', async () 
 });
 
 it('opens Home at the launch that follows that restart', async () => {
-  const adapters = await renderApp({ settings: { resumePath: '/settings' } });
+  const adapters = await renderApp({ path: '/settings', language: 'ar' });
+  await switchLanguage('ar', 'en');
+  await restartApp(adapters);
 
   await restartApp(adapters);
 
   expect(getSelectedTab()).toHaveAccessibleName('Home');
+});
+
+it('keeps an unsaved ZIP through the restart that Arabic needs', async () => {
+  const adapters = await renderApp();
+  await pressButton(/Change location$/);
+  await submitZip('48126');
+
+  await switchLanguage('en', 'ar');
+  await restartApp(adapters);
+
+  expect(getButton(/Dearborn, MI/)).toBeOnTheScreen();
 });
 
 it('mirrors the layout with no restart when the language cannot be stored', async () => {

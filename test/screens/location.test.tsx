@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { FIX_TIMEOUT_MS } from '@/stores/deviceLocation';
@@ -107,4 +107,80 @@ it("closes a sheet, and not its screen, on Android's Back button", async () => {
 
   expect(screen.queryByLabelText('ZIP code')).toBeNull();
   expect(getSelectedTab()).toHaveAccessibleName('Nearby');
+});
+
+describe('a slow fix', () => {
+  /** Returns the function that delivers the fix, in Boston. */
+  async function requestSlowFix({ locationProvider }) {
+    locationProvider.position = null;
+    await pressButton('Use my location');
+    return () =>
+      applyDeviceEvent(() =>
+        locationProvider.resolveFix({ lat: 42.36, lon: -71.06 }),
+      );
+  }
+
+  it.each([
+    ['/', /Change location$/],
+    ['/settings', 'Add a location'],
+  ])(
+    'keeps a partly typed ZIP in the sheet of %s',
+    async (path, buttonName) => {
+      const adapters = await renderApp({ path });
+      await pressButton(buttonName);
+      const resolveFix = await requestSlowFix(adapters);
+      await userEvent.type(screen.getByLabelText('ZIP code'), '481');
+
+      await resolveFix();
+
+      expect(screen.getByLabelText('ZIP code')).toHaveDisplayValue('481');
+      expect(getButton('Use my location')).not.toBeBusy();
+    },
+  );
+
+  it('keeps the name that is being typed', async () => {
+    const adapters = await renderLocationSheet();
+    await submitZip('48126');
+    await pressButton(/Change location$/);
+    const resolveFix = await requestSlowFix(adapters);
+    await pressButton('Save Dearborn, MI');
+    await enterText('Name', 'Haddad');
+
+    await resolveFix();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Haddad');
+  });
+
+  it('does not replace the ZIP that is being added', async () => {
+    const adapters = await renderApp({ path: '/settings', zip: null });
+    await pressButton('Add a location');
+    await enterText('ZIP code', '48126');
+    const resolveFix = await requestSlowFix(adapters);
+    await pressButton('Continue');
+
+    await resolveFix();
+    await pressButton('Save');
+
+    expect(screen.getByRole('radio')).toHaveAccessibleName(/48126/);
+  });
+
+  it('is selected without closing a sheet that was reopened', async () => {
+    const resolveFix = await requestSlowFix(await renderLocationSheet());
+    await closeSheet();
+    await pressButton(/Change location$/);
+
+    await resolveFix();
+
+    expect(getButton('Save Boston, MA')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the active location when "Add a location" is closed after a fix', async () => {
+  await renderApp({ path: '/settings', zip: '48126' });
+  await pressButton('Add a location');
+  await pressButton('Use my location');
+
+  await closeSheet();
+
+  expect(screen.getByRole('radio', { name: /^Dearborn, MI/ })).toBeChecked();
 });

@@ -18,10 +18,12 @@ import {
   getSelectedTab,
   getWriteFailureMessage,
   listCardDistances,
+  queryButton,
 } from '@test/screenQueries';
 import {
   advanceTime,
   applyDeviceEvent,
+  closeSheet,
   enterText,
   flushPromises,
   navigateBack,
@@ -168,6 +170,41 @@ describe('Use my location', () => {
       screen.getByText(/^We could not find your location/),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('ZIP code')).toBeOnTheScreen();
+  });
+
+  it('opens ZIP entry on a denial', async () => {
+    const { locationProvider } = await renderLocationSetup();
+    locationProvider.promptAnswer = 'denied';
+
+    await pressButton('Use my location');
+
+    expect(screen.getByLabelText('ZIP code')).toBeOnTheScreen();
+    expect(locationProvider.promptCount).toBe(1);
+  });
+
+  it('is replaced with the system settings after a denial', async () => {
+    const { locationProvider } = await renderLocationSetup();
+    locationProvider.promptAnswer = 'denied';
+
+    await pressButton('Use my location');
+    await closeSheet();
+
+    expect(queryButton('Use my location')).toBeNull();
+    expect(getButton('Open phone settings')).toBeOnTheScreen();
+  });
+
+  it('ignores a fix that arrives while a ZIP is being typed', async () => {
+    const { locationProvider } = await renderLocationSetup();
+    locationProvider.position = null;
+    await pressButton('Use my location');
+    await pressButton('Enter ZIP code');
+    await enterText('ZIP code', '481');
+
+    await applyDeviceEvent(() =>
+      locationProvider.resolveFix({ lat: 41.88, lon: -87.63 }),
+    );
+
+    expect(screen.getByLabelText('ZIP code')).toHaveDisplayValue('481');
   });
 
   it('ignores a fix that arrives after Skip', async () => {

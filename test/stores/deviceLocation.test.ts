@@ -1,4 +1,6 @@
+import { createStores } from '@/stores/createStores';
 import { FIX_TIMEOUT_MS } from '@/stores/deviceLocation';
+import { restoreSession } from '@/stores/launch';
 import {
   createPopulatedStores,
   createTestStores,
@@ -141,6 +143,24 @@ describe('fix', () => {
     });
   });
 
+  it('at launch is not affected by cancelDeviceSelection', async () => {
+    const { adapters, locationStore, locationProvider } =
+      await createTestStores();
+    await locationStore.getState().selectDeviceLocation();
+    locationProvider.position = null;
+    const restartedStores = createStores(adapters);
+    const launch = restoreSession(restartedStores);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    restartedStores.locationStore.getState().cancelDeviceSelection();
+    locationProvider.resolveFix(BOSTON);
+    await launch;
+
+    expect(restartedStores.locationStore.getState()).toMatchObject({
+      currentLocation: BOSTON,
+    });
+  });
+
   it.each([
     ['services_off', { areServicesEnabled: false }],
     ['no_fix', { position: new Error('Location is unavailable') }],
@@ -158,8 +178,8 @@ describe('fix', () => {
     ['no_fix', createTestStores],
   ])(
     'reports %s at the timeout and is ignored when it arrives',
-    async (expectedResult, createStores) => {
-      const { locationStore, locationProvider } = await createStores();
+    async (expectedResult, launchStores) => {
+      const { locationStore, locationProvider } = await launchStores();
       const { currentLocation } = locationStore.getState();
       locationProvider.position = null;
 
@@ -247,5 +267,84 @@ describe('on return to the foreground after a failed fix at launch', () => {
     await jest.runAllTimersAsync();
 
     expect(locationStore.getState().currentLocation.zip).toBe('48126');
+  });
+});
+
+describe('on return to the foreground after a fix', () => {
+  /** Takes a fix in Chicago, then moves the device to Boston. */
+  async function createStoresWithFix(ageMinutes) {
+    const stores = await createPopulatedStores();
+    await stores.locationStore.getState().selectDeviceLocation();
+    stores.locationProvider.position = BOSTON;
+    advanceClock(ageMinutes);
+    return stores;
+  }
+
+  function advanceClock(minutes) {
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+  }
+
+  async function returnToForeground({ appLifecycle }) {
+    appLifecycle.setForeground(true);
+    await jest.runAllTimersAsync();
+  }
+
+  it.each([
+    [14, 'Chicago, IL'],
+    [16, 'Boston, MA'],
+    [-60, 'Boston, MA'],
+  ])('that is %d minutes old, uses %s', async (ageMinutes, expectedName) => {
+    const stores = await createStoresWithFix(ageMinutes);
+
+    await returnToForeground(stores);
+
+    expect(stores.locationStore.getState().currentLocation.name).toBe(
+      expectedName,
+    );
+  });
+
+  it('does not prompt when a one-time grant has expired', async () => {
+    const stores = await createStoresWithFix(16);
+    stores.locationProvider.permission = 'undetermined';
+
+    await returnToForeground(stores);
+
+    expect(stores.locationProvider.promptCount).toBe(1);
+    expect(stores.locationStore.getState().launchLocateResult).toBe(
+      'permission_denied',
+    );
+  });
+
+  it('keeps a ZIP code that the user has entered since', async () => {
+    const stores = await createStoresWithFix(16);
+    const { locationStore, zipLookup } = stores;
+    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
+
+    await returnToForeground(stores);
+
+    expect(locationStore.getState().currentLocation.zip).toBe('48126');
+  });
+
+  it('does not supersede a fix that the user has requested', async () => {
+    const stores = await createStoresWithFix(16);
+    const result = stores.locationStore.getState().selectDeviceLocation();
+
+    await returnToForeground(stores);
+
+    expect(await result).toBe('located');
+  });
+
+  it('returns to GPS after a refresh fell back to the saved location', async () => {
+    const stores = await createStoresWithFix(16);
+    stores.locationProvider.position = null;
+    await returnToForeground(stores);
+    stores.locationProvider.position = BOSTON;
+    advanceClock(16);
+
+    await returnToForeground(stores);
+
+    expect(stores.locationStore.getState().currentLocation).toMatchObject(
+      BOSTON,
+    );
   });
 });

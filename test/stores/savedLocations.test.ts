@@ -36,6 +36,30 @@ it('keeps a later ZIP code in memory only', async () => {
   });
 });
 
+it('selects and activates the saved location that has the entered ZIP code', async () => {
+  const { locationStore, zipLookup } = await createPopulatedStores();
+  const [{ id }] = locationStore.getState().savedLocations;
+  await locationStore.getState().addSavedLocation(DEARBORN_HOME);
+
+  await locationStore.getState().selectZip(zipLookup.findByZip('60601'));
+
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation: { savedLocationId: id },
+    savedLocations: [{ isActive: true }, { isActive: false }],
+  });
+});
+
+it('prefers the active one of two saved locations with the entered ZIP code', async () => {
+  const { locationStore, zipLookup } = await createPopulatedStores();
+  const { addSavedLocation, selectZip } = locationStore.getState();
+  const zipRecord = zipLookup.findByZip('60601');
+  await addSavedLocation({ ...zipRecord, name: 'Work' });
+
+  await selectZip(zipRecord);
+
+  expect(locationStore.getState().currentLocation.name).toBe('Work');
+});
+
 it('uses a ZIP code that could not be saved', async () => {
   const { locationStore, keyValueStorage, zipLookup } =
     await createTestStores();

@@ -55,6 +55,18 @@ describe('format version 1', () => {
     expect(stores.sessionStore.getState().hasUnreadableData).toBe(false);
   });
 
+  it('loads the resume state', async () => {
+    const { locationStore, sessionStore } = await createTestStores(
+      createAdaptersWithItems(serializeValues(storedDataV1.items)),
+    );
+
+    expect(locationStore.getState()).toMatchObject({
+      currentLocation: { zip: '48126' },
+      radiusMiles: 100,
+    });
+    expect(sessionStore.getState().resumePath).toBe('/settings');
+  });
+
   it('loads the catalog file', async () => {
     const { catalogFiles } = storedDataV1;
     const catalogDirectory = createFakeFileDirectory(

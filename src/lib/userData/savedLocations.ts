@@ -8,6 +8,15 @@ export function createSavedLocation(
   return { id, name, zip, lat, lon, isActive: true, createdAt };
 }
 
+/** Prefers the active location if several have `zip`. */
+export function findLocationByZip(
+  savedLocations: SavedLocation[],
+  zip: string,
+): SavedLocation | undefined {
+  const matches = savedLocations.filter((location) => location.zip === zip);
+  return matches.find(({ isActive }) => isActive) ?? matches[0];
+}
+
 /** Makes `savedLocationId` the user's choice. Null chooses no location. */
 export function activateLocation(
   savedLocations: SavedLocation[],

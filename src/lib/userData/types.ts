@@ -17,10 +17,19 @@ export interface Settings {
   radiusMiles: RadiusMiles;
   appearance: Appearance;
   onboardingDone: boolean;
-  /** The route to reopen after the restart that a change of direction needs. */
-  resumePath: '/settings' | null;
   lastSyncAttempt: string | null;
   lastSyncSuccess: string | null;
+}
+
+/** The route to reopen. Null opens the initial route. */
+export type ResumePath = '/settings' | null;
+
+/** The session state that outlasts the restart for a change of direction. The next launch deletes it. */
+export interface ResumeState {
+  path: ResumePath;
+  /** Null unless the current location is an unsaved ZIP code. */
+  zip: string | null;
+  radiusMiles: RadiusMiles;
 }
 
 export interface SavedResource {

@@ -14,6 +14,7 @@ import {
   APPEARANCES,
   type Note,
   type PermissionAnswer,
+  type ResumeState,
   type SavedLocation,
   type SavedResource,
   type Settings,
@@ -31,7 +32,6 @@ const settingsChangesSchema: z.ZodType<Partial<Settings>> = z
     radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
     appearance: z.enum(APPEARANCES),
     onboardingDone: z.boolean(),
-    resumePath: z.literal('/settings').nullable(),
     lastSyncAttempt: timestampSchema.nullable(),
     lastSyncSuccess: timestampSchema.nullable(),
   } satisfies Record<keyof Settings, z.ZodType>)
@@ -63,6 +63,12 @@ const savedLocationSchema: z.ZodType<SavedLocation> = z.object({
   createdAt: timestampSchema,
 });
 
+const resumeStateSchema: z.ZodType<ResumeState> = z.object({
+  path: z.literal('/settings').nullable(),
+  zip: z.string().nullable(),
+  radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
+});
+
 function readItems<Item>(
   itemSchema: z.ZodType<Item>,
   data: unknown,
@@ -83,7 +89,6 @@ export function createSettingsFormat(
     radiusMiles: DEFAULT_RADIUS_MILES,
     appearance: 'system',
     onboardingDone: false,
-    resumePath: null,
     lastSyncAttempt: null,
     lastSyncSuccess: null,
   };
@@ -135,4 +140,11 @@ export const PERMISSION_ANSWER_FORMAT: StoredFormat<PermissionAnswer> = {
   defaultValue: null,
   readData: (data, readField) =>
     readField(z.enum(['granted', 'denied']).nullable(), data, null),
+};
+
+export const RESUME_STATE_FORMAT: StoredFormat<ResumeState | null> = {
+  key: 'resumeState',
+  defaultValue: null,
+  readData: (data, readField) =>
+    readField(resumeStateSchema.nullable(), data, null),
 };

@@ -3,6 +3,7 @@ import { getDefaultLanguage } from '@/lib/i18n/languages';
 import type {
   Note,
   PermissionAnswer,
+  ResumeState,
   SavedResource,
   Settings,
   StoredLocations,
@@ -12,6 +13,7 @@ import {
   LOCATIONS_FORMAT,
   NOTES_FORMAT,
   PERMISSION_ANSWER_FORMAT,
+  RESUME_STATE_FORMAT,
   SAVED_RESOURCES_FORMAT,
 } from '@/lib/userData/userDataFormats';
 
@@ -29,6 +31,7 @@ export interface UserData {
   notes: StoredValue<Note[]>;
   locations: StoredValue<StoredLocations>;
   permissionAnswer: StoredValue<PermissionAnswer>;
+  resumeState: StoredValue<ResumeState | null>;
   /** Resolves with the number of values that are not fully readable. */
   loadValues: () => Promise<number>;
   /** Resolves with false on failure. */
@@ -57,6 +60,7 @@ export function createUserData(
       adapters,
       crashLog,
     ),
+    resumeState: createStoredValue(RESUME_STATE_FORMAT, adapters, crashLog),
   };
 
   return {

@@ -2,31 +2,45 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
+import type { ZipRecord } from '@/lib/geo/types';
 import {
   type CurrentLocation,
   resolveZipLocation,
 } from '@/lib/userData/currentLocation';
-import { useStores } from '@/stores/hooks';
+import { useLocationStore } from '@/stores/hooks';
+import type { FixResult, LocateFailure } from '@/stores/locationState';
 
 import { DeviceLocationOption } from './DeviceLocationOption';
 import { NewLocationForm } from './NewLocationForm';
 import { ZipForm } from './ZipForm';
+import { useCancelableRequest } from '../hooks/useCancelableRequest';
 
-/** Two steps: choose a ZIP code or the device's position, then name it. */
+/** Two steps: choose a ZIP code or the device's position, then name it. Only Save changes the current location. */
 export function AddLocationSheet({
   onClose,
 }: {
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { locationStore } = useStores();
   const [location, setLocation] = useState<CurrentLocation | null>(null);
+  const [failure, setFailure] = useState<LocateFailure | null>(null);
+  const requestFix = useLocationStore((state) => state.requestFix);
+  const { isPending, startRequest, cancelRequest } = useCancelableRequest(
+    requestFix,
+    handleFix,
+  );
 
-  function chooseGpsFix(): void {
-    const { currentLocation } = locationStore.getState();
-    if (currentLocation?.source === 'gps') {
-      setLocation(currentLocation);
+  function handleFix(fix: FixResult): void {
+    if (fix.status === 'located') {
+      setLocation(fix.location);
+    } else {
+      setFailure(fix.status);
     }
+  }
+
+  function chooseZip(zipRecord: ZipRecord): void {
+    cancelRequest();
+    setLocation(resolveZipLocation(zipRecord));
   }
 
   return (
@@ -35,10 +49,12 @@ export function AddLocationSheet({
         <NewLocationForm location={location} onSaved={onClose} />
       ) : (
         <>
-          <ZipForm
-            onSubmit={(zipRecord) => setLocation(resolveZipLocation(zipRecord))}
+          <ZipForm onEdit={cancelRequest} onSubmit={chooseZip} />
+          <DeviceLocationOption
+            isLocating={isPending}
+            failure={failure}
+            onPress={startRequest}
           />
-          <DeviceLocationOption onLocated={chooseGpsFix} />
         </>
       )}
     </Sheet>

@@ -1,17 +1,28 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { useLocationStore } from '@/stores/hooks';
+import type { LocateFailure } from '@/stores/locationState';
 
-import { LocateButton } from './LocateButton';
-import { type LocateFailure, LocateFailureNotice } from './LocateFailureNotice';
+import { LocateFailureNotice } from './LocateFailureNotice';
 
-/** "Use my location" in a sheet. After a denial, a link to the system settings replaces it. */
+interface DeviceLocationOptionProps {
+  variant?: 'primary' | 'outline';
+  isLocating: boolean;
+  /** Shown under the button. */
+  failure?: LocateFailure | null;
+  onPress: () => void;
+}
+
+/** "Use my location". After a denial, a link to the system settings replaces it. */
 export function DeviceLocationOption({
-  onLocated,
-}: {
-  onLocated: () => void;
-}): ReactElement {
-  const [failure, setFailure] = useState<LocateFailure | null>(null);
+  variant = 'outline',
+  isLocating,
+  failure = null,
+  onPress,
+}: DeviceLocationOptionProps): ReactElement {
+  const { t } = useTranslation();
   const isDenied = useLocationStore((state) => state.isPermissionDenied);
 
   if (isDenied) {
@@ -20,10 +31,12 @@ export function DeviceLocationOption({
 
   return (
     <>
-      <LocateButton
-        variant="outline"
-        onLocated={onLocated}
-        onFailure={setFailure}
+      <Button
+        variant={variant}
+        icon="crosshairs-gps"
+        label={isLocating ? t('location.locating') : t('location.useDevice')}
+        isBusy={isLocating}
+        onPress={onPress}
       />
       {failure !== null && failure !== 'permission_denied' && (
         <LocateFailureNotice failure={failure} />

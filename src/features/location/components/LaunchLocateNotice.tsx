@@ -7,7 +7,7 @@ import { useLocationStore } from '@/stores/hooks';
 
 import { LocationSheet } from './LocationSheet';
 
-/** Says that the GPS fix at launch failed, and offers ZIP entry. */
+/** Says that the automatic GPS fix failed, and offers ZIP entry. */
 export function LaunchLocateNotice(): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import type { LocateFailure } from '@/stores/locationState';
 
 import { useOpenSystemSettings } from '../hooks/useOpenSystemSettings';
-
-export type LocateFailure = 'permission_denied' | 'services_off' | 'no_fix';
 
 export function LocateFailureNotice({
   failure,

@@ -8,9 +8,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
+import type { CurrentLocation } from '@/lib/userData/currentLocation';
 import { useLocationStore } from '@/stores/hooks';
+import type { LocateFailure } from '@/stores/locationState';
 
 import { useCurrentLocationName } from '../hooks/useCurrentLocationName';
+import { useSelectDeviceLocation } from '../hooks/useSelectDeviceLocation';
 import { listRadiusOptions } from '../radiusOptions';
 import { DeviceLocationOption } from './DeviceLocationOption';
 import { NewLocationForm } from './NewLocationForm';
@@ -25,14 +28,23 @@ export function LocationSheet({
   const { t } = useTranslation();
   const reportWrite = useWriteReporter();
   const locationName = useCurrentLocationName();
-  const [isNaming, setIsNaming] = useState(false);
+  const [locationToName, setLocationToName] = useState<CurrentLocation | null>(
+    null,
+  );
+  const [failure, setFailure] = useState<LocateFailure | null>(null);
+  const selectDeviceLocation = useSelectDeviceLocation({
+    onLocated: onClose,
+    onFailure: setFailure,
+  });
   const {
     currentLocation,
     savedLocations,
     radiusMiles,
+    isLocating,
     setRadius,
     selectZip,
     clearCurrentLocation,
+    cancelDeviceSelection,
   } = useLocationStore((state) => state);
 
   function finishSelection(write: Promise<boolean>): void {
@@ -40,10 +52,15 @@ export function LocationSheet({
     onClose();
   }
 
-  if (isNaming && currentLocation) {
+  function startNaming(): void {
+    cancelDeviceSelection();
+    setLocationToName(currentLocation);
+  }
+
+  if (locationToName) {
     return (
       <Sheet title={t('location.add')} onClose={onClose}>
-        <NewLocationForm location={currentLocation} onSaved={onClose} />
+        <NewLocationForm location={locationToName} onSaved={onClose} />
       </Sheet>
     );
   }
@@ -51,9 +68,14 @@ export function LocationSheet({
   return (
     <Sheet title={t('location.title')} onClose={onClose}>
       <ZipForm
+        onEdit={cancelDeviceSelection}
         onSubmit={(zipRecord) => finishSelection(selectZip(zipRecord))}
       />
-      <DeviceLocationOption onLocated={onClose} />
+      <DeviceLocationOption
+        isLocating={isLocating}
+        failure={failure}
+        onPress={selectDeviceLocation}
+      />
       <RowGroup>
         {savedLocations.map((savedLocation) => (
           <SavedLocationRow
@@ -71,7 +93,7 @@ export function LocationSheet({
           <Row
             icon="plus"
             label={t('location.saveCurrent', { name: locationName })}
-            onPress={() => setIsNaming(true)}
+            onPress={startNaming}
           />
         )}
       </RowGroup>

@@ -14,10 +14,16 @@ import { formatZipName } from '@/lib/userData/currentLocation';
 
 interface ZipFormProps {
   autoFocus?: boolean;
+  /** Called on each change to the text. */
+  onEdit?: () => void;
   onSubmit: (zipRecord: ZipRecord) => void;
 }
 
-export function ZipForm({ autoFocus, onSubmit }: ZipFormProps): ReactElement {
+export function ZipForm({
+  autoFocus,
+  onEdit,
+  onSubmit,
+}: ZipFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { zipLookup } = useAdapters();
@@ -45,6 +51,7 @@ export function ZipForm({ autoFocus, onSubmit }: ZipFormProps): ReactElement {
         isNumeric
         autoFocus={autoFocus}
         submitBehavior="submit"
+        onChange={onEdit}
         onSubmitEditing={submitForm}
       />
       <Button

@@ -14,16 +14,15 @@ import { useTheme } from '@/components/ui/ThemeProvider';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
-import { LocateButton } from '@/features/location/components/LocateButton';
-import {
-  type LocateFailure,
-  LocateFailureNotice,
-} from '@/features/location/components/LocateFailureNotice';
+import { DeviceLocationOption } from '@/features/location/components/DeviceLocationOption';
+import { LocateFailureNotice } from '@/features/location/components/LocateFailureNotice';
 import { ZipForm } from '@/features/location/components/ZipForm';
+import { useSelectDeviceLocation } from '@/features/location/hooks/useSelectDeviceLocation';
 import { LanguageIconButton } from '@/features/settings/components/LanguageIconButton';
 import type { ZipRecord } from '@/lib/geo/types';
 import { SPACING } from '@/lib/theme/metrics';
 import { useLocationStore, useSettingsStore } from '@/stores/hooks';
+import type { LocateFailure } from '@/stores/locationState';
 
 import { LocationIntroduction } from '../components/LocationIntroduction';
 
@@ -36,10 +35,14 @@ export function LocationSetupScreen(): ReactElement {
   const zipSheet = useDisclosure();
   const [failure, setFailure] = useState<LocateFailure | null>(null);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const selectZip = useLocationStore((state) => state.selectZip);
-  const clearCurrentLocation = useLocationStore(
-    (state) => state.clearCurrentLocation,
-  );
+  const { isLocating, selectZip, clearCurrentLocation, cancelDeviceSelection } =
+    useLocationStore((state) => state);
+  const selectDeviceLocation = useSelectDeviceLocation({
+    onLocated: finishOnboarding,
+    onFailure: openZipSheet,
+  });
+  const isDenialShownInSheet =
+    zipSheet.isOpen && failure === 'permission_denied';
 
   function finishOnboarding(): void {
     reportWrite(updateSettings({ onboardingDone: true }));
@@ -58,6 +61,7 @@ export function LocationSetupScreen(): ReactElement {
   }
 
   function openZipSheet(reason: LocateFailure | null): void {
+    cancelDeviceSelection();
     setFailure(reason);
     zipSheet.open();
   }
@@ -76,11 +80,13 @@ export function LocationSetupScreen(): ReactElement {
       </View>
       <ScrollContent>
         <LocationIntroduction />
-        <LocateButton
-          variant="primary"
-          onLocated={finishOnboarding}
-          onFailure={openZipSheet}
-        />
+        {!isDenialShownInSheet && (
+          <DeviceLocationOption
+            variant="primary"
+            isLocating={isLocating}
+            onPress={selectDeviceLocation}
+          />
+        )}
         <Button
           variant="outline"
           icon="dialpad"

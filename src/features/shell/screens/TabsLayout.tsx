@@ -7,16 +7,16 @@ import { useStores } from '@/stores/hooks';
 import { TabBar, TABS } from '../components/TabBar';
 
 export function TabsLayout(): ReactElement {
-  const { settingsStore } = useStores();
+  const { sessionStore } = useStores();
 
   // Returns to the tab where a change of language restarted the app.
   useEffect(() => {
-    const { settings, updateSettings } = settingsStore.getState();
-    if (settings.resumePath !== null) {
-      router.navigate(settings.resumePath);
-      void updateSettings({ resumePath: null });
+    const { resumePath } = sessionStore.getState();
+    if (resumePath !== null) {
+      router.navigate(resumePath);
+      sessionStore.setState({ resumePath: null });
     }
-  }, [settingsStore]);
+  }, [sessionStore]);
 
   return (
     <Tabs

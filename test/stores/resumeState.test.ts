@@ -1,0 +1,80 @@
+import {
+  createPopulatedStores,
+  createTestStores,
+} from '@test/createTestStores';
+
+/** Returns stores with 60601 saved, and with 48126 and 100 miles in memory only. */
+async function createStoresWithUnsavedZip() {
+  const stores = await createPopulatedStores();
+  const { selectZip, setRadius } = stores.locationStore.getState();
+  await selectZip(stores.zipLookup.findByZip('48126'));
+  setRadius(100);
+  return stores;
+}
+
+function switchToArabic({ settingsStore }) {
+  return settingsStore.getState().changeLanguage('ar');
+}
+
+function getStoredText({ keyValueStorage }) {
+  return [...keyValueStorage.items.values()].join();
+}
+
+it('restores an unsaved ZIP code and the radius after a language restart', async () => {
+  const stores = await createStoresWithUnsavedZip();
+
+  await switchToArabic(stores);
+  const { locationStore } = await createTestStores(stores.adapters);
+
+  expect(locationStore.getState()).toMatchObject({
+    currentLocation: { source: 'zip', zip: '48126' },
+    radiusMiles: 100,
+    savedLocations: [{ zip: '60601' }],
+  });
+});
+
+it('restores an unsaved ZIP code that was entered after GPS', async () => {
+  const stores = await createPopulatedStores();
+  const { selectDeviceLocation, selectZip } = stores.locationStore.getState();
+  await selectDeviceLocation();
+  await selectZip(stores.zipLookup.findByZip('48126'));
+
+  await switchToArabic(stores);
+  const { locationStore } = await createTestStores(stores.adapters);
+
+  expect(locationStore.getState().currentLocation.zip).toBe('48126');
+});
+
+it('stores no GPS fix for a language restart', async () => {
+  const stores = await createTestStores();
+  stores.locationProvider.position = { lat: 42.3512, lon: -71.0534 };
+  await stores.locationStore.getState().selectDeviceLocation();
+
+  await switchToArabic(stores);
+
+  expect(getStoredText(stores)).not.toMatch(/42\.35|Boston|02108/);
+});
+
+it.each([
+  ['the next launch', ({ adapters }) => createTestStores(adapters)],
+  ['a data reset', ({ clearUserData }) => clearUserData()],
+])('is erased by %s, even on a full disk', async (_description, runAction) => {
+  const stores = await createStoresWithUnsavedZip();
+  await switchToArabic(stores);
+  expect(getStoredText(stores)).toContain('48126');
+  stores.keyValueStorage.isDiskFull = true;
+
+  await runAction(stores);
+
+  expect(getStoredText(stores)).not.toMatch(/48126|"radiusMiles":100/);
+});
+
+it('is erased when the restart fails', async () => {
+  const stores = await createStoresWithUnsavedZip();
+  stores.appLifecycle.restartApp = () =>
+    Promise.reject(new Error('Reload failed'));
+
+  await switchToArabic(stores);
+
+  expect(getStoredText(stores)).not.toContain('48126');
+});
