@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
-import { openNearby } from '@/components/navigation';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 
+import { FindHelpButton } from '../components/FindHelpButton';
 import { UnlistedCard } from '../components/UnlistedCard';
 import { useNote, useSavedResource } from '../hooks/useSavedItems';
 
@@ -37,11 +36,7 @@ function UnlistedState({ resourceId }: MissingResourceProps): ReactElement {
         title={t('resource.unlistedTitle')}
         message={t('resource.unlistedMessage')}
       >
-        <Button
-          icon="map-marker"
-          label={t('saved.findHelp')}
-          onPress={() => openNearby()}
-        />
+        <FindHelpButton />
       </EmptyState>
     </>
   );

@@ -3,8 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
-import { openNearby } from '@/components/navigation';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header, HeaderTitle } from '@/components/ui/Header';
 import { HeaderButton } from '@/components/ui/HeaderButton';
@@ -13,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useSavedStore } from '@/stores/hooks';
 
+import { FindHelpButton } from '../components/FindHelpButton';
 import { SavedList } from '../components/SavedList';
 import { ShareListButton } from '../components/ShareListButton';
 
@@ -25,11 +24,7 @@ function NothingSavedState(): ReactElement {
       title={t('saved.empty')}
       message={t('saved.emptyMessage')}
     >
-      <Button
-        icon="map-marker"
-        label={t('saved.findHelp')}
-        onPress={() => openNearby()}
-      />
+      <FindHelpButton />
     </EmptyState>
   );
 }
