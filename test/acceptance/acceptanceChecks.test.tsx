@@ -83,7 +83,7 @@ it('3. Permission denied', async () => {
   expect(screen.getByLabelText('ZIP code')).toBeOnTheScreen();
 
   await closeSheet();
-  await pressButton('Use my location');
+  await pressButton('Enter ZIP code');
   expect(screen.getByLabelText('ZIP code')).toBeOnTheScreen();
   expect(locationProvider.promptCount).toBe(1);
 });
