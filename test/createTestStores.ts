@@ -34,3 +34,9 @@ export async function createPopulatedStores(adapters) {
     .selectZip(stores.zipLookup.findByZip('60601'));
   return stores;
 }
+
+/** Emits the foreground event and runs the work that it starts. Requires fake timers. */
+export async function returnToForeground({ appLifecycle }) {
+  appLifecycle.setForeground(true);
+  await jest.runAllTimersAsync();
+}

@@ -51,6 +51,10 @@ export function getSelectedTab() {
   return screen.getByRole('tab', { selected: true });
 }
 
+export function getNothingSavedHeading() {
+  return getHeading('Nothing saved yet — tap ☆ on any resource');
+}
+
 export function getWriteFailureMessage() {
   return screen.getByText(/^We could not save this change/);
 }

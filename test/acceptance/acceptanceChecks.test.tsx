@@ -17,6 +17,7 @@ import {
   getHeading,
   getLayoutDirection,
   getMap,
+  getNothingSavedHeading,
   listCardDistances,
   listCards,
   listCardTitles,
@@ -220,9 +221,7 @@ it('12. Clear my data', async () => {
   expect(screen.queryByRole('radio', { name: 'Chicago, IL' })).toBeNull();
 
   await pressTab('Saved');
-  expect(
-    getHeading('Nothing saved yet — tap ☆ on any resource'),
-  ).toBeOnTheScreen();
+  expect(getNothingSavedHeading()).toBeOnTheScreen();
 
   await pressTab('Nearby');
   await pressButton('Lakeside Clinic');

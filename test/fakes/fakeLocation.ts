@@ -11,6 +11,9 @@ const ZIP_RECORDS = [
   { zip: '00901', city: 'San Juan', state: 'PR', lat: 18.47, lon: -66.1 },
 ];
 
+/** A GPS fix near ZIP 02108. Its digits occur in no ZIP record. */
+export const BOSTON = { lat: 42.3512, lon: -71.0534 };
+
 export function createFakeZipLookup(zipRecords = ZIP_RECORDS) {
   const zipLookup = {
     requestedZips: [],

@@ -13,6 +13,7 @@ export function createFakeKeyValueStorage(initialItems = {}) {
     items: new Map(Object.entries(initialItems)),
     isDiskFull: false,
     shouldFail: (_methodName, _key) => false,
+    getStoredText: () => [...storage.items.values()].join(),
 
     async getItem(key) {
       throwIfFailing('getItem', key);

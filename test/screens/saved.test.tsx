@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { createFeed } from '@test/factories/resource';
 import { CLINIC, PANTRY } from '@test/factories/sampleCatalog';
-import {
-  createSeededAdapters,
-  mountApp,
-  renderApp,
-  renderResourceDetail,
-} from '@test/renderApp';
+import { CLINIC_NOTE, SAVED_CLINIC } from '@test/factories/savedItems';
+import { renderApp, renderResourceDetail } from '@test/renderApp';
 import {
   getButton,
   getHeading,
+  getNothingSavedHeading,
   getSelectedTab,
   getWriteFailureMessage,
   listCardTitles,
@@ -20,18 +16,12 @@ import {
 import {
   closeSheet,
   enterText,
-  flushPromises,
   performAccessibilityAction,
   pressButton,
   pressCardButton,
   pressCheckbox,
   pressElement,
-  pressTab,
 } from '@test/userActions';
-
-const EMPTY_TITLE = 'Nothing saved yet — tap ☆ on any resource';
-const SAVED_CLINIC = { resource: CLINIC, label: 'Family clinic' };
-const CLINIC_NOTE = { resource: CLINIC, text: 'Tuesday at 10' };
 
 function renderSaved(options) {
   return renderApp({ path: '/saved', savedItems: [SAVED_CLINIC], ...options });
@@ -43,7 +33,7 @@ function deleteCard(title) {
 
 it('leads to Nearby when nothing is saved', async () => {
   await renderSaved({ savedItems: [] });
-  expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+  expect(getNothingSavedHeading()).toBeOnTheScreen();
 
   await pressButton('Find help nearby');
 
@@ -183,7 +173,7 @@ describe('deleting', () => {
     await pressButton('Edit');
     await pressCardButton('Delete Family clinic');
 
-    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(getNothingSavedHeading()).toBeOnTheScreen();
   });
 
   it('is undone with the label by Undo', async () => {
@@ -237,67 +227,6 @@ describe('deleting', () => {
     await deleteCard('Lakeside Clinic');
 
     expect(screen.getByText('Note deleted')).toBeOnTheScreen();
-    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(getNothingSavedHeading()).toBeOnTheScreen();
   });
-});
-
-describe('an item that is no longer listed', () => {
-  const UNLISTED_OPTIONS = { resources: [PANTRY], notes: [CLINIC_NOTE] };
-
-  it('keeps its name, label and note readable', async () => {
-    await renderSaved(UNLISTED_OPTIONS);
-
-    for (const expectedText of [
-      'No longer listed',
-      'Lakeside Clinic',
-      'Family clinic',
-      'Tuesday at 10',
-    ]) {
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    }
-  });
-
-  it('has Delete as its only action', async () => {
-    await renderSaved(UNLISTED_OPTIONS);
-
-    await pressButton(/clinic/i);
-
-    expect(getHeading(EMPTY_TITLE)).toBeOnTheScreen();
-  });
-
-  it('gets its label and note back on Undo', async () => {
-    await renderSaved(UNLISTED_OPTIONS);
-    await pressButton('Delete Family clinic');
-
-    await pressButton('Undo');
-
-    expect(screen.getByText('Family clinic')).toBeOnTheScreen();
-    expect(screen.getByText('Tuesday at 10')).toBeOnTheScreen();
-  });
-
-  it('returns when a new catalog lists its id', async () => {
-    const { feedClient } = await renderSaved({
-      ...UNLISTED_OPTIONS,
-      path: '/settings',
-    });
-    feedClient.response = createFeed({ version: 6, resources: [CLINIC] });
-
-    await pressButton('Update resource list now');
-    await pressTab('Saved');
-
-    expect(listCardTitles()).toEqual(['Family clinic']);
-    expect(screen.queryByText('No longer listed')).toBeNull();
-  });
-});
-
-it('marks no item as unlisted while the catalog loads', async () => {
-  mountApp(
-    await createSeededAdapters({ savedItems: [SAVED_CLINIC] }),
-    '/saved',
-  );
-
-  await flushPromises();
-
-  expect(screen.getByText('Loading the list…')).toBeOnTheScreen();
-  expect(screen.queryByText('No longer listed')).toBeNull();
 });

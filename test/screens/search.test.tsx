@@ -202,5 +202,5 @@ it('keeps no query once the user leaves', async () => {
   await pressButton(/^Search/);
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
-  expect([...keyValueStorage.items.values()].join()).not.toContain('lawyer');
+  expect(keyValueStorage.getStoredText()).not.toContain('lawyer');
 });

@@ -1,4 +1,4 @@
-import { createTestStores } from '@test/createTestStores';
+import { createTestStores, returnToForeground } from '@test/createTestStores';
 import { createFeed, createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
@@ -14,7 +14,7 @@ afterEach(() => {
 });
 
 /** Loads the catalog and waits for any automatic update. */
-async function launchApp(adapters) {
+async function launchWithCatalog(adapters) {
   const stores = await createTestStores(adapters);
   await stores.catalogStore.getState().loadCatalog();
   await jest.runAllTimersAsync();
@@ -24,19 +24,18 @@ async function launchApp(adapters) {
 describe('loadCatalog', () => {
   it('is the first step that reads the catalog', async () => {
     const loadBundledFeed = jest.fn(createFeed);
-    const { appLifecycle } = await createTestStores(
+    const { adapters } = await createTestStores(
       createFakeAdapters({ loadBundledFeed }),
     );
 
-    appLifecycle.setForeground(true);
-    await jest.runAllTimersAsync();
+    await returnToForeground(adapters);
 
     expect(loadBundledFeed).not.toHaveBeenCalled();
   });
 
   it('reads the catalog once', async () => {
     const loadBundledFeed = jest.fn(createFeed);
-    const { catalogStore } = await launchApp(
+    const { catalogStore } = await launchWithCatalog(
       createFakeAdapters({ loadBundledFeed }),
     );
 
@@ -51,7 +50,7 @@ describe('the automatic update', () => {
     const adapters = createFakeAdapters();
     adapters.feedClient.response = createFeed({ version: 6 });
 
-    const { catalogStore } = await launchApp(adapters);
+    const { catalogStore } = await launchWithCatalog(adapters);
 
     expect(catalogStore.getState().meta).toMatchObject({
       version: 6,
@@ -63,9 +62,9 @@ describe('the automatic update', () => {
   it('does not repeat at a launch within 24 hours of a failure', async () => {
     const adapters = createFakeAdapters();
     adapters.feedClient.response = new Error('Network request failed');
-    await launchApp(adapters);
+    await launchWithCatalog(adapters);
 
-    const { feedClient } = await launchApp(adapters);
+    const { feedClient } = await launchWithCatalog(adapters);
 
     expect(feedClient.requestCount).toBe(1);
   });
@@ -76,11 +75,10 @@ describe('the automatic update', () => {
   ])(
     'on return to the foreground after %d hours, brings the request count to %d',
     async (hourCount, expectedCount) => {
-      const { appLifecycle, feedClient } = await launchApp();
+      const { adapters, feedClient } = await launchWithCatalog();
       jest.advanceTimersByTime(hourCount * HOUR_MS);
 
-      appLifecycle.setForeground(true);
-      await jest.runAllTimersAsync();
+      await returnToForeground(adapters);
 
       expect(feedClient.requestCount).toBe(expectedCount);
     },
@@ -94,10 +92,10 @@ describe('the automatic update', () => {
     async (_behavior, _requestState, response, expectedCount) => {
       const adapters = createFakeAdapters();
       adapters.feedClient.response = response;
-      const { settingsStore } = await launchApp(adapters);
+      const { settingsStore } = await launchWithCatalog(adapters);
 
       await settingsStore.getState().changeLanguage('ar');
-      const { feedClient } = await launchApp(adapters);
+      const { feedClient } = await launchWithCatalog(adapters);
 
       expect(feedClient.requestCount).toBe(expectedCount);
     },
@@ -111,7 +109,7 @@ describe('the automatic update', () => {
       },
     };
 
-    const { feedClient, settingsStore } = await launchApp(
+    const { feedClient, settingsStore } = await launchWithCatalog(
       createFakeAdapters({ networkMonitor }),
     );
 
@@ -120,7 +118,7 @@ describe('the automatic update', () => {
   });
 
   it('is not attempted with no feed URL', async () => {
-    const { feedClient } = await launchApp(
+    const { feedClient } = await launchWithCatalog(
       createFakeAdapters({ appConfig: { feedUrl: null } }),
     );
 
@@ -130,7 +128,7 @@ describe('the automatic update', () => {
 
 describe('a manual update', () => {
   it('ignores the 24-hour limit', async () => {
-    const { catalogStore, feedClient } = await launchApp();
+    const { catalogStore, feedClient } = await launchWithCatalog();
     feedClient.response = createFeed({ version: 6 });
 
     expect(await catalogStore.getState().syncCatalog()).toBe('updated');
@@ -179,7 +177,7 @@ describe('a manual update', () => {
   });
 
   it('reports each phase and each whole percent once', async () => {
-    const { catalogStore, feedClient } = await launchApp();
+    const { catalogStore, feedClient } = await launchWithCatalog();
     feedClient.downloadFeed = async (_feedUrl, onProgress) => {
       [500, 501, 1000].forEach((receivedBytes) =>
         onProgress({ receivedBytes, totalBytes: 1000 }),

@@ -99,7 +99,7 @@ it.each([
 
   await clearUserData();
 
-  expect([...keyValueStorage.items.values()].join()).not.toContain('Court');
+  expect(keyValueStorage.getStoredText()).not.toContain('Court');
 });
 
 it('reports a failed deletion, keeps that data visible and deletes the rest', async () => {

@@ -5,93 +5,9 @@ import {
   createPopulatedStores,
   createTestStores,
 } from '@test/createTestStores';
+import { BOSTON } from '@test/fakes/fakeLocation';
 
-const BOSTON = { lat: 42.3512, lon: -71.0534 };
-
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
-async function createStoresAfterDenial() {
-  const stores = await createTestStores();
-  stores.locationProvider.promptAnswer = 'denied';
-  await stores.locationStore.getState().selectDeviceLocation();
-  return stores;
-}
-
-describe('permission', () => {
-  it('prompts once for a double tap', async () => {
-    const { locationStore, locationProvider } = await createTestStores();
-    const { selectDeviceLocation } = locationStore.getState();
-
-    const results = await Promise.all([
-      selectDeviceLocation(),
-      selectDeviceLocation(),
-    ]);
-
-    expect(results).toEqual(['superseded', 'located']);
-    expect(locationProvider.promptCount).toBe(1);
-  });
-
-  it.each(['denied', 'undetermined'])(
-    'never prompts after a denial, a data reset and a restart with the status %s',
-    async (permission) => {
-      const { adapters, clearUserData, locationProvider } =
-        await createStoresAfterDenial();
-      await clearUserData();
-      locationProvider.permission = permission;
-      const { locationStore } = await createTestStores(adapters);
-
-      const result = await locationStore.getState().selectDeviceLocation();
-
-      expect(result).toBe('permission_denied');
-      expect(locationStore.getState().isPermissionDenied).toBe(true);
-      expect(locationProvider.promptCount).toBe(1);
-    },
-  );
-
-  it('detects a grant from the system settings on return to the foreground', async () => {
-    const { appLifecycle, locationStore, locationProvider } =
-      await createStoresAfterDenial();
-    locationProvider.permission = 'precise';
-
-    appLifecycle.setForeground(true);
-    await jest.runAllTimersAsync();
-
-    expect(locationStore.getState()).toMatchObject({
-      isPermissionGranted: true,
-      isPermissionDenied: false,
-    });
-  });
-
-  it('uses the saved location, with no prompt, at launch after a one-time grant', async () => {
-    const { adapters, locationStore, locationProvider } =
-      await createPopulatedStores();
-    await locationStore.getState().selectDeviceLocation();
-    locationProvider.permission = 'undetermined';
-
-    const restartedStores = await createTestStores(adapters);
-
-    expect(restartedStores.locationStore.getState().currentLocation.zip).toBe(
-      '60601',
-    );
-    expect(locationProvider.promptCount).toBe(1);
-  });
-
-  it('prompts from a tap when Android reports an expired one-time grant as denied', async () => {
-    const { locationStore, locationProvider } = await createTestStores();
-    await locationStore.getState().selectDeviceLocation();
-    locationProvider.permission = 'denied';
-
-    expect(await locationStore.getState().selectDeviceLocation()).toBe(
-      'located',
-    );
-  });
-});
+jest.useFakeTimers();
 
 describe('fix', () => {
   it.each([
@@ -124,9 +40,7 @@ describe('fix', () => {
 
     await locationStore.getState().selectDeviceLocation();
 
-    expect([...keyValueStorage.items.values()].join()).not.toMatch(
-      /42\.35|Boston/,
-    );
+    expect(keyValueStorage.getStoredText()).not.toMatch(/42\.35|Boston/);
   });
 
   it('is taken again at launch when GPS was the last choice', async () => {
@@ -215,136 +129,6 @@ describe('fix', () => {
     expect(await result).toBe('superseded');
     expect(stores.locationStore.getState().currentLocation?.source).not.toBe(
       'gps',
-    );
-  });
-});
-
-describe('on return to the foreground after a failed fix at launch', () => {
-  async function launchWithFailedFix(providerState) {
-    const { adapters, locationStore, locationProvider } =
-      await createTestStores();
-    await locationStore.getState().selectDeviceLocation();
-    Object.assign(locationProvider, providerState);
-    return createTestStores(adapters);
-  }
-
-  it.each([{ areServicesEnabled: false }, { permission: 'denied' }])(
-    'takes a fix once the user has corrected %j',
-    async (providerState) => {
-      const { appLifecycle, locationStore, locationProvider } =
-        await launchWithFailedFix(providerState);
-      locationProvider.areServicesEnabled = true;
-      locationProvider.permission = 'precise';
-
-      appLifecycle.setForeground(true);
-      await jest.runAllTimersAsync();
-
-      expect(locationStore.getState()).toMatchObject({
-        currentLocation: { source: 'gps' },
-        launchLocateResult: 'located',
-      });
-    },
-  );
-
-  it('does not prompt', async () => {
-    const { appLifecycle, locationProvider } = await launchWithFailedFix({
-      permission: 'undetermined',
-    });
-
-    appLifecycle.setForeground(true);
-    await jest.runAllTimersAsync();
-
-    expect(locationProvider.promptCount).toBe(1);
-  });
-
-  it('keeps a ZIP code that the user has entered since', async () => {
-    const { appLifecycle, locationStore, locationProvider, zipLookup } =
-      await launchWithFailedFix({ areServicesEnabled: false });
-    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
-    locationProvider.areServicesEnabled = true;
-
-    appLifecycle.setForeground(true);
-    await jest.runAllTimersAsync();
-
-    expect(locationStore.getState().currentLocation.zip).toBe('48126');
-  });
-});
-
-describe('on return to the foreground after a fix', () => {
-  /** Takes a fix in Chicago, then moves the device to Boston. */
-  async function createStoresWithFix(ageMinutes) {
-    const stores = await createPopulatedStores();
-    await stores.locationStore.getState().selectDeviceLocation();
-    stores.locationProvider.position = BOSTON;
-    advanceClock(ageMinutes);
-    return stores;
-  }
-
-  function advanceClock(minutes) {
-    jest.setSystemTime(Date.now() + minutes * 60_000);
-  }
-
-  async function returnToForeground({ appLifecycle }) {
-    appLifecycle.setForeground(true);
-    await jest.runAllTimersAsync();
-  }
-
-  it.each([
-    [14, 'Chicago, IL'],
-    [16, 'Boston, MA'],
-    [-60, 'Boston, MA'],
-  ])('that is %d minutes old, uses %s', async (ageMinutes, expectedName) => {
-    const stores = await createStoresWithFix(ageMinutes);
-
-    await returnToForeground(stores);
-
-    expect(stores.locationStore.getState().currentLocation.name).toBe(
-      expectedName,
-    );
-  });
-
-  it('does not prompt when a one-time grant has expired', async () => {
-    const stores = await createStoresWithFix(16);
-    stores.locationProvider.permission = 'undetermined';
-
-    await returnToForeground(stores);
-
-    expect(stores.locationProvider.promptCount).toBe(1);
-    expect(stores.locationStore.getState().launchLocateResult).toBe(
-      'permission_denied',
-    );
-  });
-
-  it('keeps a ZIP code that the user has entered since', async () => {
-    const stores = await createStoresWithFix(16);
-    const { locationStore, zipLookup } = stores;
-    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
-
-    await returnToForeground(stores);
-
-    expect(locationStore.getState().currentLocation.zip).toBe('48126');
-  });
-
-  it('does not supersede a fix that the user has requested', async () => {
-    const stores = await createStoresWithFix(16);
-    const result = stores.locationStore.getState().selectDeviceLocation();
-
-    await returnToForeground(stores);
-
-    expect(await result).toBe('located');
-  });
-
-  it('returns to GPS after a refresh fell back to the saved location', async () => {
-    const stores = await createStoresWithFix(16);
-    stores.locationProvider.position = null;
-    await returnToForeground(stores);
-    stores.locationProvider.position = BOSTON;
-    advanceClock(16);
-
-    await returnToForeground(stores);
-
-    expect(stores.locationStore.getState().currentLocation).toMatchObject(
-      BOSTON,
     );
   });
 });

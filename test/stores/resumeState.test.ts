@@ -2,6 +2,7 @@ import {
   createPopulatedStores,
   createTestStores,
 } from '@test/createTestStores';
+import { BOSTON } from '@test/fakes/fakeLocation';
 
 /** Returns stores with 60601 saved, and with 48126 and 100 miles in memory only. */
 async function createStoresWithUnsavedZip() {
@@ -14,10 +15,6 @@ async function createStoresWithUnsavedZip() {
 
 function switchToArabic({ settingsStore }) {
   return settingsStore.getState().changeLanguage('ar');
-}
-
-function getStoredText({ keyValueStorage }) {
-  return [...keyValueStorage.items.values()].join();
 }
 
 it('restores an unsaved ZIP code and the radius after a language restart', async () => {
@@ -47,12 +44,14 @@ it('restores an unsaved ZIP code that was entered after GPS', async () => {
 
 it('stores no GPS fix for a language restart', async () => {
   const stores = await createTestStores();
-  stores.locationProvider.position = { lat: 42.3512, lon: -71.0534 };
+  stores.locationProvider.position = BOSTON;
   await stores.locationStore.getState().selectDeviceLocation();
 
   await switchToArabic(stores);
 
-  expect(getStoredText(stores)).not.toMatch(/42\.35|Boston|02108/);
+  expect(stores.keyValueStorage.getStoredText()).not.toMatch(
+    /42\.35|Boston|02108/,
+  );
 });
 
 it.each([
@@ -61,12 +60,14 @@ it.each([
 ])('is erased by %s, even on a full disk', async (_description, runAction) => {
   const stores = await createStoresWithUnsavedZip();
   await switchToArabic(stores);
-  expect(getStoredText(stores)).toContain('48126');
+  expect(stores.keyValueStorage.getStoredText()).toContain('48126');
   stores.keyValueStorage.isDiskFull = true;
 
   await runAction(stores);
 
-  expect(getStoredText(stores)).not.toMatch(/48126|"radiusMiles":100/);
+  expect(stores.keyValueStorage.getStoredText()).not.toMatch(
+    /48126|"radiusMiles":100/,
+  );
 });
 
 it('is erased when the restart fails', async () => {
@@ -76,5 +77,5 @@ it('is erased when the restart fails', async () => {
 
   await switchToArabic(stores);
 
-  expect(getStoredText(stores)).not.toContain('48126');
+  expect(stores.keyValueStorage.getStoredText()).not.toContain('48126');
 });
