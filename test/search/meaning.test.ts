@@ -37,6 +37,7 @@ describe('search by meaning', () => {
     'i765',
     'permiso para el trabajo',
     'work perm',
+    'permiso de trabaj',
   ])('matches the longest keyword in "%s"', (query) => {
     expect(search(query).ids).toEqual(['Ginkgo']);
   });

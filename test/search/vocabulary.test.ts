@@ -2,6 +2,7 @@ import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { findKeywordMatches } from '@/lib/search/parsing/keywordMatches';
 import { splitQueryWords } from '@/lib/search/parsing/queryWords';
+import { DANGER_RULES } from '@/lib/search/vocabulary/dangerRules';
 import { createLexicon, VOCABULARIES } from '@/lib/search/vocabulary/lexicon';
 import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
 
@@ -13,7 +14,7 @@ const search = createSearch([]);
 
 describe.each(Object.entries(VOCABULARIES))(
   'the "%s" vocabulary',
-  (_language, { keywords }) => {
+  (_language, { keywords, dangerTerms }) => {
     const entries = Object.entries(keywords).flatMap(([topicId, phrases]) =>
       phrases.map((phrase) => ({ topicId, phrase })),
     );
@@ -26,7 +27,7 @@ describe.each(Object.entries(VOCABULARIES))(
       const hiddenEntries = entries.filter(
         ({ topicId, phrase }) =>
           !findKeywordMatches(lexicon, splitQueryWords(lexicon, phrase)).some(
-            (match) => match.topicId === topicId,
+            (match) => match.id === topicId,
           ),
       );
 
@@ -40,6 +41,20 @@ describe.each(Object.entries(VOCABULARIES))(
       );
 
       expect(wrongEntries).toEqual([]);
+    });
+
+    it('signals danger for each term of a rule, beside the first term of its other concepts', () => {
+      const queries = DANGER_RULES.flatMap(({ conceptIds }) =>
+        conceptIds.flatMap((conceptId) =>
+          dangerTerms[conceptId].map((term) =>
+            conceptIds
+              .map((id) => (id === conceptId ? term : dangerTerms[id][0]))
+              .join(' '),
+          ),
+        ),
+      );
+
+      expect(queries.filter((query) => !search(query).isDanger)).toEqual([]);
     });
   },
 );

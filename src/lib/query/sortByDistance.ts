@@ -2,6 +2,7 @@ import type { Steps } from '@/lib/async/steps';
 
 import { ITEMS_PER_STEP } from './mapInSteps';
 
+// On Hermes, each `Math.` lookup in a loop over the catalog has a measurable cost.
 const { floor, min } = Math;
 
 const BUCKETS_PER_MILE = 10;

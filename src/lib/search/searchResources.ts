@@ -1,9 +1,10 @@
 import { parseZip } from '@/lib/geo/zipInput';
 import type { ResourceFilter } from '@/lib/query/types';
 
+import { isDangerInName } from './matching/dangerInName';
 import { findMatches } from './matching/findMatches';
 import { findLiteralMatches } from './matching/literalMatches';
-import { hasDanger, parseQuery } from './parsing/parseQuery';
+import { hasDanger, parseQuery, removeDanger } from './parsing/parseQuery';
 import { splitQueryWords } from './parsing/queryWords';
 import type { SearchIndex } from './searchIndex';
 import { groupIntoSections, type SearchSections } from './searchSections';
@@ -35,9 +36,11 @@ export function searchResources(
     searchIndex,
     splitQueryWords(searchIndex.lexicon, text),
   );
-  const { query, isCorrected } = repairQuery(searchIndex, typedQuery);
-
   const literalMatches = findLiteralMatches(searchIndex, typedQuery);
+  const { query, isCorrected } = isDangerInName(typedQuery, literalMatches)
+    ? { query: removeDanger(searchIndex, typedQuery), isCorrected: false }
+    : repairQuery(searchIndex, typedQuery);
+
   const sections = groupIntoSections(
     findMatches(searchIndex, query, literalMatches),
     literalMatches.namedEntries,

@@ -2,11 +2,15 @@ import type { ListedResource } from '@/lib/query/types';
 
 import type { EntrySection, SearchEntry } from './indexing/searchEntry';
 import { listTopicResourceIds } from './matching/topicMatches';
-import { hasDanger, type ParsedQuery } from './parsing/parseQuery';
+import {
+  hasDanger,
+  isHotlineFirst,
+  type ParsedQuery,
+} from './parsing/parseQuery';
 
 /** The results in screen order. No resource is in two sections. */
 export interface SearchSections {
-  /** The resources that the query names, then the hotlines for words of danger. */
+  /** The resources that the query names, then the hotlines for words of danger or a court date. */
   top: ListedResource[];
   /** Within the radius, by distance. With no origin, all local matches by name. */
   local: ListedResource[];
@@ -15,6 +19,21 @@ export interface SearchSections {
   nationwide: ListedResource[];
   /** Beyond the radius, by distance. */
   farther: ListedResource[];
+}
+
+/** Returns the `nationwideEntries` that are made for the topics of `query`. */
+function listLeadingEntries(
+  nationwideEntries: readonly SearchEntry[],
+  query: ParsedQuery,
+): readonly SearchEntry[] {
+  const resourceIds = listTopicResourceIds(query.topics);
+  const entries = resourceIds.flatMap((id) =>
+    nationwideEntries.filter(({ resource }) => resource.id === id),
+  );
+  // A feed may give its hotlines other ids than the bundled catalog does.
+  const lacksHotline =
+    hasDanger(query) && resourceIds.length > 0 && entries.length === 0;
+  return lacksHotline ? nationwideEntries : entries;
 }
 
 export function groupIntoSections(
@@ -37,19 +56,17 @@ export function groupIntoSections(
   }
 
   const { local, statewide, nationwide, farther } = entriesBySection;
-  const leadingEntries = listTopicResourceIds(query.topics).flatMap((id) =>
-    nationwide.filter(({ resource }) => resource.id === id),
-  );
+  const leadingEntries = listLeadingEntries(nationwide, query);
   const otherEntries = nationwide.filter(
     (entry) => !leadingEntries.includes(entry),
   );
-  const isDanger = hasDanger(query);
+  const isPromoted = isHotlineFirst(query);
 
   return {
-    top: [...namedEntries, ...(isDanger ? leadingEntries : [])],
+    top: [...namedEntries, ...(isPromoted ? leadingEntries : [])],
     local,
     statewide,
-    nationwide: [...(isDanger ? [] : leadingEntries), ...otherEntries],
+    nationwide: [...(isPromoted ? [] : leadingEntries), ...otherEntries],
     farther,
   };
 }

@@ -14,7 +14,12 @@ import {
 import { createServiceMask, masksOverlap } from '../indexing/serviceMask';
 import { inferTopics } from '../parsing/inferTopics';
 import type { LocationMatch } from '../parsing/locationMatch';
-import { hasDanger, hasNeed, type ParsedQuery } from '../parsing/parseQuery';
+import {
+  hasDanger,
+  hasNeed,
+  isHotlineFirst,
+  type ParsedQuery,
+} from '../parsing/parseQuery';
 import { isSentence } from '../parsing/queryWords';
 import { listCategoryIds } from '../parsing/selectTopics';
 import type { SearchIndex } from '../searchIndex';
@@ -112,8 +117,8 @@ function findTopicMatches(
     narrowByLocation(matches, query.location),
     query,
   );
-  // A name or a city must never remove the hotline for words of danger.
-  const hotlines = hasDanger(query) ? matches.filter(isNationwide) : [];
+  // A name or a city must never remove a hotline that comes first.
+  const hotlines = isHotlineFirst(query) ? matches.filter(isNationwide) : [];
   return mergeEntries(narrowedMatches, hotlines);
 }
 

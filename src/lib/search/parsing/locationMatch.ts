@@ -2,6 +2,7 @@ import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 
 import type { KeywordMatch } from './keywordMatches';
 import { isSentence, type QueryWord } from './queryWords';
+import { getTopic } from './selectTopics';
 import type { Gazetteer } from '../indexing/gazetteer';
 import { isArabicWord, listBaseForms } from '../text/stemming';
 
@@ -79,30 +80,55 @@ function matchLocation(
     : match;
 }
 
-/** Returns the last city or state that `queryWords` name, unless its words more likely mean something else. */
+/** Returns false if the words of `match` more likely mean something else. */
+function isLikelyLocation(
+  gazetteer: Gazetteer,
+  match: LocationMatch,
+  queryWords: readonly QueryWord[],
+  keywordMatches: readonly KeywordMatch[],
+): boolean {
+  const startIndex = queryWords.findIndex((word) => match.words.includes(word));
+  const hasLocative = LOCATIVE_WORDS.includes(
+    queryWords[startIndex - 1]?.text ?? '',
+  );
+  // "En Socorro" and "Fall River" are cities, whereas "in English" is a language.
+  const outranksDanger = hasLocative || match.words.length > 1;
+  const keywordWords = keywordMatches
+    .filter((keyword) => !(outranksDanger && getTopic(keyword).isDanger))
+    .flatMap((keyword) => keyword.words);
+  if (
+    match.words.every((word) => word.isFiller || keywordWords.includes(word))
+  ) {
+    return false;
+  }
+
+  return (
+    match.stateCode !== null ||
+    hasLocative ||
+    isMajorCity(gazetteer, match.name) ||
+    !isSentence(queryWords)
+  );
+}
+
+/** Returns the last city or state that `queryWords` name. */
 export function findLocationMatch(
   gazetteer: Gazetteer,
   queryWords: readonly QueryWord[],
   keywordMatches: readonly KeywordMatch[],
 ): LocationMatch | null {
-  const keywordWords = keywordMatches.flatMap((match) => match.words);
   let location: LocationMatch | null = null;
   let index = 0;
-
   while (index < queryWords.length) {
     const match = matchLocation(gazetteer, queryWords.slice(index));
-    const isAccepted =
+    if (
       match !== null &&
-      match.words.some(
-        (word) => !word.isFiller && !keywordWords.includes(word),
-      ) &&
-      (!match.isCity ||
-        match.stateCode !== null ||
-        isMajorCity(gazetteer, match.name) ||
-        !isSentence(queryWords) ||
-        LOCATIVE_WORDS.includes(queryWords[index - 1]?.text ?? ''));
-    location = isAccepted ? match : location;
-    index += isAccepted ? match.words.length : 1;
+      isLikelyLocation(gazetteer, match, queryWords, keywordMatches)
+    ) {
+      location = match;
+      index += match.words.length;
+    } else {
+      index += 1;
+    }
   }
   return location;
 }

@@ -1,3 +1,4 @@
+import { findDangerMatch } from './dangerMatch';
 import { findKeywordMatches, type KeywordMatch } from './keywordMatches';
 import { findLocationMatch, type LocationMatch } from './locationMatch';
 import type { QueryWord } from './queryWords';
@@ -16,11 +17,11 @@ export interface ParsedQuery {
   unusedWords: QueryWord[];
 }
 
-export function parseQuery(
-  { lexicon, gazetteer }: SearchIndex,
+function interpretMatches(
+  { gazetteer }: SearchIndex,
   words: readonly QueryWord[],
+  allMatches: readonly KeywordMatch[],
 ): ParsedQuery {
-  const allMatches = findKeywordMatches(lexicon, words);
   const location = findLocationMatch(gazetteer, words, allMatches);
   const locationWords = location?.words ?? [];
   // "College Park" and "Falls Church" ask for neither a college nor a church.
@@ -49,10 +50,46 @@ export function parseQuery(
   };
 }
 
+export function parseQuery(
+  index: SearchIndex,
+  words: readonly QueryWord[],
+): ParsedQuery {
+  const matches = findKeywordMatches(index.lexicon, words);
+  const dangerMatch = findDangerMatch(index.lexicon, words, matches);
+  return interpretMatches(
+    index,
+    words,
+    dangerMatch === null ? matches : [...matches, dangerMatch],
+  );
+}
+
+/** Returns `query` with its words of danger read as plain text. */
+export function removeDanger(
+  index: SearchIndex,
+  { words, keywordMatches }: ParsedQuery,
+): ParsedQuery {
+  return interpretMatches(
+    index,
+    words,
+    keywordMatches.filter((match) => !getTopic(match).isDanger),
+  );
+}
+
 export function hasNeed({ topics }: ParsedQuery): boolean {
   return topics.some((topic) => !topic.isContext);
 }
 
+/** Returns true if the hotlines of the topics come before local results. */
+export function isHotlineFirst({ topics }: ParsedQuery): boolean {
+  return topics.some((topic) => topic.isDanger || topic.isAnsweredRemotely);
+}
+
 export function hasDanger({ topics }: ParsedQuery): boolean {
   return topics.some((topic) => topic.isDanger);
+}
+
+export function listDangerWords({ keywordMatches }: ParsedQuery): QueryWord[] {
+  return keywordMatches
+    .filter((match) => getTopic(match).isDanger)
+    .flatMap((match) => match.words);
 }

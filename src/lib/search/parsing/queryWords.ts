@@ -1,15 +1,21 @@
 import { runSteps } from '@/lib/async/steps';
 
 import { splitFoldedWords } from '../text/foldText';
-import { getStem, isArabicWord, listBaseForms } from '../text/stemming';
+import {
+  getStem,
+  isArabicWord,
+  listBaseForms,
+  listRoots,
+} from '../text/stemming';
 import type { Lexicon } from '../vocabulary/lexicon';
+import { ROOT_MARK } from '../vocabulary/phraseTable';
 
 export interface QueryWord {
   /** The folded form. */
   text: string;
   /** The form to show in a corrected query. */
   spelling: string;
-  /** The word's own stem, then the stems of its possible base forms. */
+  /** The word's own stem, then the stems of its possible base forms, then its roots in the vocabulary. */
   stems: string[];
   isFiller: boolean;
   /** True for a filler such as "need". */
@@ -21,9 +27,10 @@ export interface QueryWord {
 /** Bounds the work for a paste, as matches are compared pairwise. */
 const MAX_WORD_COUNT = 60;
 
-/** A trailing space or end mark, or a final acronym. */
-const FINISHED_QUERY_PATTERN = /(?:[\s?!؟]|\b[A-Z]{2,4})$/;
+/** A trailing space, end mark or hamza, or a final acronym. */
+const FINISHED_QUERY_PATTERN = /(?:[\s?!؟ء]|\b[A-Z]{2,4})$/;
 
+/** Compiles the vocabulary of the word's script first, if no query has used it yet. */
 function createQueryWord(
   lexicon: Lexicon,
   { text, spelling }: Pick<QueryWord, 'text' | 'spelling'>,
@@ -34,10 +41,13 @@ function createQueryWord(
   const lexiconWord = forms
     .map((form) => lexicon.wordsByText.get(form))
     .find((word) => word !== undefined);
+  const roots = listRoots(text)
+    .map((root) => root + ROOT_MARK)
+    .filter((root) => lexicon.wordsByText.has(root));
   return {
     text,
     spelling,
-    stems: forms.map(getStem),
+    stems: [...forms.map(getStem), ...roots],
     isFiller: lexiconWord !== undefined && lexiconWord.role !== 'content',
     isRequest: lexiconWord?.role === 'request',
     isPrefix: false,

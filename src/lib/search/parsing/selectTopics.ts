@@ -11,8 +11,8 @@ const CONJUNCTIONS = ['and', 'or', 'y', 'e', 'o', 'ni', 'و', 'او', 'ولا'];
 /** What "need" or "busco" adds to the keyword that follows it, in words. */
 const REQUEST_WEIGHT = 2.5;
 
-export function getTopic({ topicId }: KeywordMatch): Topic {
-  return TOPICS[topicId];
+export function getTopic({ id }: KeywordMatch): Topic {
+  return TOPICS[id];
 }
 
 export function listCategoryIds({
@@ -107,6 +107,14 @@ function selectMainNeeds(
   );
 }
 
+function listTopicsByPrecedence(matches: readonly KeywordMatch[]): Topic[] {
+  return Array.from(new Set(matches.map((match) => match.id)))
+    .sort(
+      (first, second) => TOPIC_IDS.indexOf(first) - TOPIC_IDS.indexOf(second),
+    )
+    .map((id) => TOPICS[id]);
+}
+
 /** Returns the topics of danger; if there are none, the main needs; if there are none, one context topic. */
 export function selectTopics(
   matches: readonly KeywordMatch[],
@@ -114,13 +122,11 @@ export function selectTopics(
 ): Topic[] {
   const needs = matches.filter((match) => !getTopic(match).isContext);
   const dangers = needs.filter((match) => getTopic(match).isDanger);
-  if (needs.length > 0) {
-    const selectedMatches =
-      dangers.length > 0 ? dangers : selectMainNeeds(needs, words);
-    return Array.from(new Set(selectedMatches.map(getTopic)));
+  if (dangers.length > 0) {
+    return listTopicsByPrecedence(dangers);
   }
-
-  const contextTopicIds = new Set(matches.map((match) => match.topicId));
-  const topicId = TOPIC_IDS.find((id) => contextTopicIds.has(id));
-  return topicId === undefined ? [] : [TOPICS[topicId]];
+  if (needs.length > 0) {
+    return Array.from(new Set(selectMainNeeds(needs, words).map(getTopic)));
+  }
+  return listTopicsByPrecedence(matches).slice(0, 1);
 }

@@ -5,10 +5,11 @@ import type { SearchIndex } from '../searchIndex';
 import { createTypoCostFunction, MINOR_TYPO_COST } from './typoCost';
 import { getTextFrequency } from '../matching/textMatches';
 import { removeArticle } from '../text/stemming';
-import type { Lexicon, LexiconWord } from '../vocabulary/lexicon';
+import type { Lexicon } from '../vocabulary/lexicon';
+import type { LexiconWord } from '../vocabulary/phraseTable';
 
 const MAX_CANDIDATE_COUNT = 12;
-const COMMON_WORD_USE_COUNT = 10;
+export const COMMON_WORD_USE_COUNT = 10;
 
 /** A city with this many resources is as likely a query as a word of one keyword. */
 const RESOURCES_PER_USE = 20;

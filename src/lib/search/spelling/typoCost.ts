@@ -10,6 +10,8 @@ const PHONETIC_RULES: [RegExp, string][] = [
   [/v/g, 'b'],
   [/n(?=[bmp])/g, 'm'],
   [/h/g, ''],
+  [/aw/g, 'o'],
+  [/ay$/, 'e'],
   [/ee|ea|y/g, 'i'],
   [/oo|ou/g, 'u'],
   [/ظ/g, 'ض'],

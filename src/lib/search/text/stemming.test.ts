@@ -1,4 +1,4 @@
-import { getStem, listBaseForms } from './stemming';
+import { getStem, listBaseForms, listRoots } from './stemming';
 
 describe('getStem', () => {
   it.each([
@@ -33,5 +33,20 @@ describe('listBaseForms', () => {
     ['طبيبه', 'طبيب'],
   ])('reduces "%s" to "%s"', (word, baseForm) => {
     expect(listBaseForms(word)).toContain(baseForm);
+  });
+});
+
+describe('listRoots', () => {
+  it.each([
+    ['golpeaba', 'golp'],
+    ['وبيضربونا', 'ضرب'],
+    ['هيضربها', 'ضربني'],
+    ['مبيتنفسش', 'تنفس'],
+  ])('gives "%s" the root "%s"', (word, expectedRoot) => {
+    expect(listRoots(word)).toContain(expectedRoot);
+  });
+
+  it('does not cut an Arabic word at a letter that is no verb suffix', () => {
+    expect(listRoots('دقيقه')).not.toContain('دق');
   });
 });

@@ -9,6 +9,14 @@ const ARABIC_SUFFIX_PATTERN = /^(...+?)(?:ي?[يو]ن)?(?:ها|هم|كم|نا|ي
 /** The conjunction "wa-" and the prepositions "bi-", "li-" and "'a-". */
 const ARABIC_PREFIX_PATTERN = /^(?:و(?=..)|[بل](?=...)|ع(?=ال...))/;
 
+/** A conjunction, the negation, a tense marker of any dialect, then the person. */
+const VERB_PREFIX_PATTERN = /^و?(?:ما?)?(?:عمب?|رح|[بهحسد])?[يتان]?$/;
+
+/** The subject, an object pronoun (captured if "me", "us" or "her"), then the negation. */
+const VERB_SUFFIX_PATTERN = /^(?:ت|ا|وا?|ون|ين?)?(?:(ني|نا|ها)|هم?)?ش?$/;
+
+const MAX_VERB_LENGTH = 16;
+
 type Rule = [pattern: RegExp, replacement: string];
 
 const LATIN_PLURAL_RULES: Rule[] = [
@@ -78,4 +86,35 @@ export function listBaseForms(word: string): string[] {
     ? listBaseForms(word.slice(1))
     : [];
   return [word, ...forms, ...unprefixedForms];
+}
+
+function listPrefixes(word: string): string[] {
+  return Array.from(word, (_, index) => word.slice(0, index + 1));
+}
+
+function listArabicRoots(word: string): string[] {
+  return listPrefixes(word).flatMap((root) => {
+    const suffix = VERB_SUFFIX_PATTERN.exec(word.slice(root.length));
+    if (suffix === null) {
+      return [];
+    }
+    return suffix[1] === undefined ? [root] : [root, `${root}ني`];
+  });
+}
+
+/**
+ * Returns the roots that `word` may have. A Latin root is any start of the
+ * word. An Arabic root is the word without its verb affixes and, if its object
+ * is "me", "us" or "her", also that root with the suffix for "me".
+ */
+export function listRoots(word: string): string[] {
+  if (word.length > MAX_VERB_LENGTH) {
+    return [];
+  }
+  if (!isArabicWord(word)) {
+    return listPrefixes(word);
+  }
+  return ['', ...listPrefixes(word)]
+    .filter((prefix) => VERB_PREFIX_PATTERN.test(prefix))
+    .flatMap((prefix) => listArabicRoots(word.slice(prefix.length)));
 }

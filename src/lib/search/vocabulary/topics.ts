@@ -153,6 +153,7 @@ export const TOPICS = {
   court_date: {
     serviceTypeIds: ['immigration_court', 'deportation_defense'],
     resourceIds: ['us-court-case-line'],
+    isAnsweredRemotely: true,
   },
   civil_legal_aid: {
     serviceTypeIds: ['civil_legal_aid'],
@@ -293,19 +294,15 @@ export const TOPICS = {
     resourceIds: ['us-211'],
   },
 
-  // Danger. The first of `resourceIds` is the first search result.
-  domestic_violence: {
-    serviceTypeIds: [
-      'domestic_violence',
-      'emergency_shelter',
-      'crisis_hotline',
-    ],
-    resourceIds: ['us-domestic-violence'],
-    isDanger: true,
-  },
+  // Danger, in the order of their hotlines in the results.
   self_harm: {
     serviceTypeIds: ['crisis_hotline'],
     resourceIds: ['us-988'],
+    isDanger: true,
+  },
+  poisoning: {
+    serviceTypeIds: ['crisis_hotline'],
+    resourceIds: ['us-poison'],
     isDanger: true,
   },
   sexual_assault: {
@@ -318,14 +315,18 @@ export const TOPICS = {
     resourceIds: ['us-trafficking'],
     isDanger: true,
   },
+  domestic_violence: {
+    serviceTypeIds: [
+      'domestic_violence',
+      'emergency_shelter',
+      'crisis_hotline',
+    ],
+    resourceIds: ['us-domestic-violence'],
+    isDanger: true,
+  },
   forced_marriage: {
     serviceTypeIds: ['domestic_violence', 'crisis_hotline'],
     resourceIds: ['us-domestic-violence', 'us-tahirih'],
-    isDanger: true,
-  },
-  poisoning: {
-    serviceTypeIds: ['crisis_hotline'],
-    resourceIds: ['us-poison'],
     isDanger: true,
   },
   child_abuse: {
@@ -400,6 +401,7 @@ export const TOPICS = {
 
 export type TopicId = keyof typeof TOPICS;
 
+// The filter removes nothing; it narrows the type of the keys with no cast.
 export const TOPIC_IDS = Object.keys(TOPICS).filter((id): id is TopicId =>
   Object.hasOwn(TOPICS, id),
 );
