@@ -1,5 +1,9 @@
 import { serializeStoredCatalog } from '@/lib/catalog/storedCatalog';
-import { createTestStores } from '@test/createTestStores';
+import {
+  createPopulatedStores,
+  createTestStores,
+  getUserData,
+} from '@test/createTestStores';
 import { createFeed, createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 import { createFakeFileDirectory } from '@test/fakes/fakeStorage';
@@ -97,6 +101,18 @@ describe('at launch', () => {
       expect(adapters.catalogDirectory.listFileNames()).toEqual([]);
     },
   );
+
+  it('keeps the user data when it deletes a truncated catalog', async () => {
+    const adapters = createAdapters({ 'catalog-7.json': '{' });
+    const expectedUserData = getUserData(await createPopulatedStores(adapters));
+
+    await loadCatalogStore(adapters);
+
+    expect(adapters.catalogDirectory.listFileNames()).toEqual([]);
+    expect(getUserData(await createTestStores(adapters))).toEqual(
+      expectedUserData,
+    );
+  });
 
   it('falls back to an older stored catalog', async () => {
     const adapters = createAdapters({

@@ -3,7 +3,7 @@ import {
   createTestStores,
   getUserData,
 } from '@test/createTestStores';
-import { createResource } from '@test/factories/resource';
+import { createFeed, createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
 const NO_USER_DATA = { savedResources: [], notes: [], savedLocations: [] };
@@ -58,6 +58,19 @@ it('resets the spoken language and keeps the other settings', async () => {
     ...keptSettings,
     spokenLanguageCode: null,
   });
+});
+
+it('keeps a downloaded catalog for the next launch', async () => {
+  const stores = await createTestStores();
+  stores.feedClient.response = createFeed({ version: 6 });
+  await stores.catalogStore.getState().syncCatalog();
+
+  const isCleared = await stores.clearUserData();
+  const { catalogStore } = await createTestStores(stores.adapters);
+  await catalogStore.getState().loadCatalog();
+
+  expect(isCleared).toBe(true);
+  expect(catalogStore.getState().meta.version).toBe(6);
 });
 
 it('also clears a note whose write is pending', async () => {

@@ -40,6 +40,7 @@ describe('fix', () => {
 
     await locationStore.getState().selectDeviceLocation();
 
+    expect(locationStore.getState().currentLocation).toMatchObject(BOSTON);
     expect(keyValueStorage.getStoredText()).not.toMatch(/42\.35|Boston/);
   });
 
@@ -85,6 +86,20 @@ describe('fix', () => {
     expect(await locationStore.getState().selectDeviceLocation()).toBe(
       expectedResult,
     );
+  });
+
+  it.each([
+    [9_999, 'located'],
+    [10_001, 'no_fix'],
+  ])('that takes %d ms reports %s', async (delayMs, expectedResult) => {
+    const { locationStore, locationProvider } = await createTestStores();
+    locationProvider.position = null;
+
+    const result = locationStore.getState().selectDeviceLocation();
+    await jest.advanceTimersByTimeAsync(delayMs);
+    locationProvider.resolveFix(BOSTON);
+
+    expect(await result).toBe(expectedResult);
   });
 
   it.each([

@@ -4,7 +4,6 @@ import { pipeline, Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
 
 import { createFeedClient } from '@/adapters/device/feedClient';
-import { MAX_FEED_BYTES } from '@/lib/catalog/feedLimits';
 import {
   createPopulatedStores,
   createTestStores,
@@ -14,6 +13,7 @@ import { createExampleRecord } from '@test/factories/exampleRecord';
 import { createFeed, createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
+const EXPECTED_MAX_FEED_BYTES = 32 * 1024 * 1024;
 const STALL_TIMEOUTS = { idleTimeoutMs: 200 };
 const NEW_RESOURCES = [
   createExampleRecord(),
@@ -75,6 +75,7 @@ async function createStoresWithServer(sendResponse, timeouts) {
 }
 
 it.each([
+  ['HTTP 206', 'failed', sendBody(NEW_FEED_BODY, 206), {}],
   ['HTTP 404', 'failed', sendBody(NEW_FEED_BODY, 404), {}],
   ['HTTP 500', 'failed', sendBody(NEW_FEED_BODY, 500), {}],
   ['HTTP 304', 'already_current', sendBody('', 304), {}],
@@ -162,7 +163,7 @@ it.each([
     'a declared size over the limit',
     (response) =>
       response
-        .writeHead(200, { 'Content-Length': MAX_FEED_BYTES + 1 })
+        .writeHead(200, { 'Content-Length': EXPECTED_MAX_FEED_BYTES + 1 })
         .flushHeaders(),
   ],
 ])(
@@ -176,7 +177,9 @@ it.each([
 
     const download = createFeedClient().downloadFeed(feedUrl, () => {});
 
-    await expect(download).rejects.toThrow('exceeds MAX_FEED_BYTES');
+    await expect(download).rejects.toThrow(
+      `exceeds MAX_FEED_BYTES (${EXPECTED_MAX_FEED_BYTES})`,
+    );
     await connectionClosed;
   },
 );

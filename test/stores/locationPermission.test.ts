@@ -44,6 +44,31 @@ describe('permission', () => {
     },
   );
 
+  it('never prompts after a denial that could not be stored', async () => {
+    const { keyValueStorage, locationStore, locationProvider } =
+      await createTestStores();
+    keyValueStorage.isDiskFull = true;
+    locationProvider.promptAnswer = 'denied';
+    await locationStore.getState().selectDeviceLocation();
+    locationProvider.permission = 'undetermined';
+
+    const result = await locationStore.getState().selectDeviceLocation();
+
+    expect(result).toBe('permission_denied');
+    expect(locationProvider.promptCount).toBe(1);
+  });
+
+  it('excludes the time spent on the prompt from the fix timeout', async () => {
+    const { locationStore, locationProvider } = await createTestStores();
+    locationProvider.requestPermission = () =>
+      new Promise((resolve) => setTimeout(() => resolve('precise'), 60_000));
+
+    const result = locationStore.getState().selectDeviceLocation();
+    await jest.runAllTimersAsync();
+
+    expect(await result).toBe('located');
+  });
+
   it('detects a grant from the system settings on return to the foreground', async () => {
     const { adapters, locationStore, locationProvider } =
       await createStoresAfterDenial();

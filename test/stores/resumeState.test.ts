@@ -49,6 +49,7 @@ it('stores no GPS fix for a language restart', async () => {
 
   await switchToArabic(stores);
 
+  expect(stores.appLifecycle.restartCount).toBe(1);
   expect(stores.keyValueStorage.getStoredText()).not.toMatch(
     /42\.35|Boston|02108/,
   );
@@ -72,10 +73,12 @@ it.each([
 
 it('is erased when the restart fails', async () => {
   const stores = await createStoresWithUnsavedZip();
-  stores.appLifecycle.restartApp = () =>
-    Promise.reject(new Error('Reload failed'));
+  const restartApp = jest
+    .spyOn(stores.appLifecycle, 'restartApp')
+    .mockRejectedValue(new Error('Reload failed'));
 
   await switchToArabic(stores);
 
+  expect(restartApp).toHaveBeenCalled();
   expect(stores.keyValueStorage.getStoredText()).not.toContain('48126');
 });

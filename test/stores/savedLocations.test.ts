@@ -2,6 +2,7 @@ import {
   createPopulatedStores,
   createTestStores,
 } from '@test/createTestStores';
+import { createFakeZipLookup } from '@test/fakes/fakeLocation';
 
 const DEARBORN_HOME = { name: 'Home', zip: null, lat: 42.3, lon: -83.2 };
 
@@ -19,6 +20,18 @@ it('saves the first ZIP code under its city name and restores it at launch', asy
     currentLocation: { source: 'saved', zip: '60601', state: 'IL', lat: 41.88 },
     savedLocations: [{ name: 'Chicago, IL', isActive: true }],
   });
+});
+
+it("keeps a saved ZIP code's coordinates when the ZIP table changes", async () => {
+  const { adapters, zipLookup } = await createPopulatedStores();
+  const changedRecord = { ...zipLookup.findByZip('60601'), lat: 42, lon: -88 };
+
+  const { currentLocation } = await loadLocationState({
+    ...adapters,
+    zipLookup: createFakeZipLookup([changedRecord]),
+  });
+
+  expect(currentLocation).toMatchObject({ lat: 41.88, lon: -87.63 });
 });
 
 it('keeps a later ZIP code in memory only', async () => {

@@ -15,6 +15,12 @@ it('writes one public fact per line in the chosen language', () => {
   ]);
 });
 
+it('marks a description that falls back to English', () => {
+  expect(formatShareText([PANTRY], 'es').split('\n')).toContain(
+    'Groceries every week. (English)',
+  );
+});
+
 it('separates resources with an empty line', () => {
   expect(formatShareText([CLINIC, PANTRY], 'en')).toContain(
     'https://clinic.example\n\nCorner Pantry',

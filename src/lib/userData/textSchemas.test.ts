@@ -1,11 +1,6 @@
 import { getFormInputCases } from '@test/fixtures/formInputs';
 
-import {
-  labelSchema,
-  locationNameSchema,
-  MAX_LOCATION_NAME_LENGTH,
-  noteTextSchema,
-} from './textSchemas';
+import { labelSchema, locationNameSchema, noteTextSchema } from './textSchemas';
 
 describe.each([
   ['label', labelSchema],
@@ -29,15 +24,15 @@ describe.each([
 });
 
 describe('location name', () => {
-  it('is accepted at the length limit', () => {
-    const name = '🏠'.repeat(MAX_LOCATION_NAME_LENGTH);
+  it('is accepted with 40 code points', () => {
+    const name = '🏠'.repeat(40);
 
     expect(locationNameSchema.parse(` ${name} `)).toBe(name);
   });
 
   it.each([
     ['empty', ' \u200f'],
-    ['too_long', 'a'.repeat(MAX_LOCATION_NAME_LENGTH + 1)],
+    ['too_long', 'a'.repeat(41)],
   ])('reports %s', (errorCode, input) => {
     expect(locationNameSchema.safeParse(input).error.issues).toMatchObject([
       { message: errorCode },
