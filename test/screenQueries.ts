@@ -1,6 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
+import { getTranslator } from '@/lib/i18n/i18n';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+
 const ISOLATE_MARK_PATTERN = /[\u2066-\u2069]/g;
 
 function getTextContent(node) {
@@ -59,6 +62,13 @@ export function getWriteFailureMessage() {
   return screen.getByText(/^We could not save this change/);
 }
 
+export function getNoVoiceMessage(voiceLanguage, appLanguage) {
+  const language = getLanguageName(voiceLanguage, appLanguage);
+  return screen.getByText(
+    getTranslator(appLanguage)('speech.noVoice', { language }),
+  );
+}
+
 export function listCards() {
   return sortByListOffset(screen.queryAllByRole('button').filter(isListCard));
 }
@@ -95,6 +105,12 @@ export function getMap() {
 
 export function queryMap() {
   return screen.queryByTestId('map', { includeHiddenElements: true });
+}
+
+export function listPinLabels() {
+  return within(getMap())
+    .getAllByRole('button')
+    .map((pin) => pin.props.accessibilityLabel);
 }
 
 /** Returns the miles that each English list card shows, in screen order. */

@@ -13,6 +13,7 @@ import { renderApp } from '@test/renderApp';
 import {
   getButton,
   getHeading,
+  getNoVoiceMessage,
   listCardTitles,
   listOutline,
 } from '@test/screenQueries';
@@ -49,6 +50,16 @@ it('lists crisis hotlines before other nationwide help', async () => {
   await renderApp({ path: '/emergency', resources: [reliefFund, HOTLINE] });
 
   expect(listCardTitles()).toEqual(['Sample Hotline', 'Relief Fund']);
+});
+
+it('lists the closest emergency help when none is within the radius', async () => {
+  const distantShelter = createResourceAtDistance(150, {
+    categoryIds: ['emergency'],
+  });
+
+  await renderApp({ path: '/emergency', resources: [CLINIC, distantShelter] });
+
+  expect(listOutline().slice(-2)).toEqual(['# Closest to you', 'Office 150']);
 });
 
 it('gives advice on calling and on text messages', async () => {
@@ -141,14 +152,18 @@ describe('What to say', () => {
     expect(speechSynthesizer.isSpeaking).toBe(false);
   });
 
-  it('says when the phone has no English voice', async () => {
-    const { speechSynthesizer } = await renderApp({ path: '/emergency' });
-    speechSynthesizer.voiceLanguages = [];
+  it.each(LANGUAGES)(
+    'says in "%s" that the phone has no English voice',
+    async (language) => {
+      const { speechSynthesizer } = await renderApp({
+        path: '/emergency',
+        language,
+      });
+      speechSynthesizer.voiceLanguages = [];
 
-    await pressButton('There is a fire');
+      await pressButton(getTranslator(language)('emergency.phrases.fire'));
 
-    expect(
-      screen.getByText(/^This phone has no English voice/),
-    ).toBeOnTheScreen();
-  });
+      expect(getNoVoiceMessage('en', language)).toBeOnTheScreen();
+    },
+  );
 });

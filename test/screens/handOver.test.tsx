@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGE_ENDONYMS } from '@/lib/i18n/languages';
+import { LANGUAGE_ENDONYMS, LANGUAGES } from '@/lib/i18n/languages';
 import {
   CLINIC,
   HOTLINE,
@@ -53,6 +53,18 @@ describe('one resource', () => {
     },
   );
 
+  it("is sent in the app's language by default", async () => {
+    const t = getTranslator('es');
+    const { externalApps } = await renderResourceDetail(CLINIC, {
+      language: 'es',
+    });
+
+    await pressButton(t('share.title'));
+    await pressButton(t('share.send'));
+
+    expect(externalApps.sharedTexts[0]).toContain(CLINIC.description.es);
+  });
+
   it('has a QR code with the public contact in the chosen language', async () => {
     await renderResourceDetail(CLINIC, PRIVATE_DATA);
 
@@ -76,22 +88,28 @@ describe('one resource', () => {
 });
 
 describe('the saved list', () => {
-  it('is sent as the public facts of the saved resources only', async () => {
-    const { externalApps } = await renderApp({
-      path: '/saved',
-      ...PRIVATE_DATA,
-    });
+  it.each(LANGUAGES)(
+    'is sent from the app in "%s" as the public facts of the saved resources only',
+    async (language) => {
+      const t = getTranslator(language);
+      const { externalApps } = await renderApp({
+        path: '/saved',
+        language,
+        isOffline: true,
+        ...PRIVATE_DATA,
+      });
 
-    await pressButton('Share my list');
-    await pressRadio('Español');
-    await pressButton('Send as a message');
+      await pressButton(t('share.savedList'));
+      await pressRadio('Español');
+      await pressButton(t('share.send'));
 
-    const [text] = externalApps.sharedTexts;
-    expect(text).toContain('Clínica del Lago');
-    expect(text).toContain('Corner Pantry');
-    expect(text).not.toContain('Bridge Law Office');
-    expect(text).not.toMatch(PRIVATE_TEXT_PATTERN);
-  });
+      const [text] = externalApps.sharedTexts;
+      expect(text).toContain('Clínica del Lago');
+      expect(text).toContain('Corner Pantry');
+      expect(text).not.toContain('Bridge Law Office');
+      expect(text).not.toMatch(PRIVATE_TEXT_PATTERN);
+    },
+  );
 
   it.each([
     ['nothing is saved', {}],

@@ -138,6 +138,7 @@ describe('the offer to update an old list', () => {
   ])('is absent %s', async (_description, options) => {
     await renderApp({ ...STALE_CATALOG_OPTIONS, ...options });
 
+    expect(getButton(/, 1 nearby$/)).toBeOnTheScreen();
     expect(queryButton('Update now')).toBeNull();
   });
 });

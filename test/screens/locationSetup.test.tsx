@@ -131,9 +131,9 @@ describe('Use my location', () => {
   });
 });
 
-describe('Enter ZIP code', () => {
+describe('Enter ZIP code, offline', () => {
   async function renderZipForm() {
-    await renderLocationSetup();
+    await renderLocationSetup({ isOffline: true });
     await pressButton('Enter ZIP code');
   }
 

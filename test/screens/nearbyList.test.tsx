@@ -126,6 +126,8 @@ describe('an empty radius', () => {
     await renderNearby({ zip: '68850' });
 
     await pressButton('Widen to 50 miles');
+    expect(getHeading('No resources within 50 miles')).toBeOnTheScreen();
+
     await pressTab('Settings');
 
     expect(getButton('Search distance, 25 miles')).toBeOnTheScreen();
@@ -149,6 +151,14 @@ describe('a row', () => {
     expect(getButton('Sample Hotline')).toHaveAccessibleName(
       'Sample Hotline. Crisis hotline. Open 24 hours',
     );
+  });
+
+  it('derives no cost badge from free text', async () => {
+    await renderNearby({
+      resources: [{ ...PANTRY, costNote: { en: 'Free for members only' } }],
+    });
+
+    expect(getButton('Corner Pantry')).not.toHaveTextContent(/Free/);
   });
 
   it('does not mark an English name in Spanish', async () => {

@@ -15,6 +15,7 @@ import {
   getHeading,
   getMap,
   listOutline,
+  listPinLabels,
   queryButton,
   queryMap,
 } from '@test/screenQueries';
@@ -39,12 +40,6 @@ async function renderMap(options) {
   });
   await pressRadio('Map');
   return adapters;
-}
-
-function listPinLabels() {
-  return within(getMap())
-    .getAllByRole('button')
-    .map((pin) => pin.props.accessibilityLabel);
 }
 
 function pressPin(name) {
@@ -194,6 +189,15 @@ describe('offline', () => {
 
     expect(getMap()).toBeOnTheScreen();
     expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+  });
+
+  it('is not mounted when the connection returns', async () => {
+    const { networkMonitor } = await renderMap({ isOffline: true });
+
+    await applyDeviceEvent(() => networkMonitor.setOffline(false));
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+    expect(queryMap()).toBeNull();
   });
 
   it('stays if it is already showing', async () => {

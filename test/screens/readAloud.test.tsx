@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { getLanguageName } from '@/lib/i18n/languageNames';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { CLINIC } from '@test/factories/sampleCatalog';
 import { renderResourceDetail } from '@test/renderApp';
-import { getButton } from '@test/screenQueries';
+import { getButton, getNoVoiceMessage } from '@test/screenQueries';
 import { applyDeviceEvent, pressButton } from '@test/userActions';
 
 function getSpokenText({ spokenUtterances }) {
@@ -72,23 +71,24 @@ it('offers Listen again when the speech ends', async () => {
   expect(getButton('Listen')).toBeOnTheScreen();
 });
 
-it.each(LANGUAGES)(
-  'says so, and speaks nothing, when the "%s" voice is missing',
-  async (language) => {
-    const t = getTranslator(language);
+it.each([
+  ['en', 'en'],
+  ['es', 'es'],
+  ['ar', 'ar'],
+  ['ar', 'en'],
+])(
+  'in "%s" says that the "%s" voice is missing, and speaks nothing',
+  async (language, missingLanguage) => {
     const { speechSynthesizer } = await renderResourceDetail(CLINIC, {
       language,
     });
     speechSynthesizer.voiceLanguages = LANGUAGES.filter(
-      (code) => code !== language,
+      (code) => code !== missingLanguage,
     );
 
-    await pressButton(t('speech.listen'));
+    await pressButton(getTranslator(language)('speech.listen'));
 
-    const message = t('speech.noVoice', {
-      language: getLanguageName(language, language),
-    });
-    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(getNoVoiceMessage(missingLanguage, language)).toBeOnTheScreen();
     expect(speechSynthesizer.spokenUtterances).toEqual([]);
   },
 );

@@ -86,6 +86,15 @@ describe('English fallback', () => {
 });
 
 describe('actions', () => {
+  it('start with Call', async () => {
+    await renderResourceDetail(CLINIC);
+
+    const [firstAction] = screen.getAllByRole('button', {
+      name: /^(Call|Directions|Website|Share|Show card)$/,
+    });
+    expect(firstAction).toHaveAccessibleName('Call');
+  });
+
   it.each([
     ['Call', 'tel:+13125550199'],
     ['Website', 'https://clinic.example'],

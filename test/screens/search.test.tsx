@@ -6,6 +6,7 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
 import {
   createNationwideResource,
+  createResource,
   createStatewideResource,
 } from '@test/factories/resource';
 import {
@@ -96,6 +97,18 @@ describe('results', () => {
       expect(listCardTitles()).toEqual(['عيادة الأسرة']);
     },
   );
+
+  it('for "asylum" in Arabic show a record once when its name and its service match', async () => {
+    const asylumOffice = createResource({
+      name: { en: 'Asylum Help Desk', ar: 'مكتب مساعدة اللجوء' },
+      categoryIds: ['resettlement'],
+      serviceTypeIds: ['asylum_assistance'],
+    });
+
+    await renderSearch('asylum', { language: 'ar', resources: [asylumOffice] });
+
+    expect(listCardTitles()).toEqual([asylumOffice.name.ar]);
+  });
 
   it('are still there after a visit to Resource detail', async () => {
     await renderSearch('lawyer');

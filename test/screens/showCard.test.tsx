@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { CLINIC } from '@test/factories/sampleCatalog';
 import { renderApp, renderResourceDetail, restartApp } from '@test/renderApp';
-import { getLayoutDirection } from '@test/screenQueries';
+import { getLayoutDirection, getNoVoiceMessage } from '@test/screenQueries';
 import { pressButton, pressRadio } from '@test/userActions';
 
 describe.each([
@@ -42,6 +42,18 @@ describe.each([
       },
     ]);
   });
+
+  it('says that the phone has no English voice', async () => {
+    const { speechSynthesizer } = await renderApp({
+      path: '/show-card',
+      language,
+    });
+    speechSynthesizer.voiceLanguages = ['es', 'ar'];
+
+    await pressButton(t('showCard.speak'));
+
+    expect(getNoVoiceMessage('en', language)).toBeOnTheScreen();
+  });
 });
 
 it.each(['es', 'ar'])('explains the card in "%s"', async (language) => {
@@ -77,15 +89,4 @@ it('asks to contact, not to visit, a confidential shelter', async () => {
 
   expect(screen.getByText('I am trying to contact')).toBeOnTheScreen();
   expect(screen.getByText('(312) 555-0102')).toBeOnTheScreen();
-});
-
-it('says when the phone has no English voice', async () => {
-  const { speechSynthesizer } = await renderApp({ path: '/show-card' });
-  speechSynthesizer.voiceLanguages = [];
-
-  await pressButton('Say it in English');
-
-  expect(
-    screen.getByText(/^This phone has no English voice/),
-  ).toBeOnTheScreen();
 });

@@ -4,7 +4,11 @@ import { createFeed } from '@test/factories/resource';
 import { CLINIC, PANTRY } from '@test/factories/sampleCatalog';
 import { CLINIC_NOTE, SAVED_CLINIC } from '@test/factories/savedItems';
 import { createSeededAdapters, mountApp, renderApp } from '@test/renderApp';
-import { getNothingSavedHeading, listCardTitles } from '@test/screenQueries';
+import {
+  getButton,
+  getNothingSavedHeading,
+  listCardTitles,
+} from '@test/screenQueries';
 import { flushPromises, pressButton, pressTab } from '@test/userActions';
 
 function renderUnlistedItem(options) {
@@ -31,10 +35,28 @@ describe('an item that is no longer listed', () => {
     }
   });
 
+  it.each(['/saved', '/resource/clinic'])(
+    'keeps the note of an unsaved resource readable on %s',
+    async (path) => {
+      await renderUnlistedItem({ path, savedItems: [] });
+
+      expect(screen.getByText('Lakeside Clinic')).toBeOnTheScreen();
+      expect(screen.getByText('Tuesday at 10')).toBeOnTheScreen();
+    },
+  );
+
   it('has Delete as its only action', async () => {
     await renderUnlistedItem();
 
-    await pressButton(/clinic/i);
+    expect(listCardTitles()).toEqual([]);
+    expect(screen.getAllByRole('button', { name: /clinic/i })).toHaveLength(1);
+    expect(getButton('Delete Family clinic')).toBeOnTheScreen();
+  });
+
+  it('is deleted together with its note', async () => {
+    await renderUnlistedItem();
+
+    await pressButton('Delete Family clinic');
 
     expect(getNothingSavedHeading()).toBeOnTheScreen();
   });
