@@ -71,9 +71,13 @@ export const NEARBY_SCENES: Scene[] = [
     options: { ...LEGAL_IN_CHICAGO, zip: '02114' },
     interact: async (page, t) => {
       await openMap(page, t);
-      // The pin at the map's center zooms in until only one address is left under it.
+      // Each tap zooms in, until the pin holds only one address.
       await expect(async () => {
-        await page.locator('.map').click();
+        await page
+          .locator('.map')
+          .getByRole('button', { name: /^[3-9] / })
+          .first()
+          .click();
         await page.getByRole('dialog').waitFor({ timeout: 1000 });
       }).toPass();
     },

@@ -42,6 +42,8 @@ interface SegmentedControlProps<Value> {
   variant?: keyof typeof VARIANT_COLORS;
   /** Must be false beside a sibling: Yoga gives a row of growing children all of its parent's width. */
   isFullWidth?: boolean;
+  /** Puts each icon above its label, to save width. */
+  isCompact?: boolean;
   onSelect: (value: Value) => void;
 }
 
@@ -51,6 +53,7 @@ export function SegmentedControl<Value extends string | number>({
   selectedValue,
   variant = 'content',
   isFullWidth = true,
+  isCompact = false,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
@@ -72,7 +75,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isFullWidth && styles.growingSegment]}
+            style={[
+              styles.segment,
+              isFullWidth && styles.growingSegment,
+              isCompact && styles.compactSegment,
+            ]}
           >
             {isSelected && (
               <View
@@ -110,6 +117,11 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: BORDER_RADIUS.control,
+  },
+  compactSegment: {
+    flexDirection: 'column',
+    gap: 0,
+    paddingVertical: SPACING.xs,
   },
   thumb: {
     position: 'absolute',

@@ -37,7 +37,12 @@ export function EmergencyBanner(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+  },
   // The link takes the free space of a shared line. The button fills a line of its own.
   link: {
     flexGrow: 1000,

@@ -26,6 +26,12 @@ export function CategoryTile({
   layout,
 }: CategoryTileProps): ReactElement {
   const { label } = useCategoryDisplay(categoryId);
+  const { iconSize } = layout;
+  const proportions = {
+    gap: 0.2 * iconSize,
+    minHeight: 2.1 * iconSize,
+    paddingStart: 0.3 * iconSize,
+  };
 
   return (
     <Card style={styles.card}>
@@ -34,10 +40,11 @@ export function CategoryTile({
         onPress={() => openNearby(categoryId)}
         style={[
           styles.tile,
+          proportions,
           layout.iconPosition === 'start' && styles.horizontal,
         ]}
       >
-        <CategoryIcon categoryId={categoryId} size={40} />
+        <CategoryIcon categoryId={categoryId} size={iconSize} />
         <View style={styles.texts}>
           <Text size={layout.labelSize} weight="medium">
             {label}
@@ -55,9 +62,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
-    gap: SPACING.sm,
-    minHeight: 84,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
     paddingEnd: SPACING.xs,
   },
   horizontal: {

@@ -18,12 +18,13 @@ export function NearbyHeader({
   onSelectViewMode,
 }: NearbyHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow } = useContentLayout();
+  const { isNarrow, isStacked } = useContentLayout();
 
   const toggle = (
     <SegmentedControl
       variant="header"
-      isFullWidth={isNarrow}
+      isFullWidth={isStacked}
+      isCompact={isNarrow && !isStacked}
       accessibilityLabel={t('nearby.view')}
       options={[
         { value: 'map', label: t('nearby.map'), icon: 'map-outline' },
@@ -39,9 +40,9 @@ export function NearbyHeader({
   );
 
   return (
-    <Header secondRow={isNarrow && toggle}>
+    <Header secondRow={isStacked && toggle}>
       <LocationButton />
-      {!isNarrow && toggle}
+      {!isStacked && toggle}
     </Header>
   );
 }

@@ -55,6 +55,8 @@ export function ResourceActions({
   const openLink = useOpenLink();
   const shareSheet = useDisclosure();
   const linkActions = listLinkActions(resource);
+  const tileActions = linkActions.slice(MAIN_BUTTON_COUNT);
+  const tilesFitOneRow = tileActions.length > 0 ? !isNarrow : !isStacked;
 
   return (
     <View style={styles.actions}>
@@ -72,9 +74,9 @@ export function ResourceActions({
             />
           ))}
       </Grid>
-      <Grid columnCount={isNarrow ? 2 : 4}>
+      <Grid columnCount={tilesFitOneRow ? 4 : 2}>
         <SaveTile resource={resource} />
-        {linkActions.slice(MAIN_BUTTON_COUNT).map(({ name, icon, link }) => (
+        {tileActions.map(({ name, icon, link }) => (
           <ActionTile
             key={name}
             icon={icon}
