@@ -39,6 +39,15 @@ async function renderSearch(query, options) {
   return adapters;
 }
 
+it.each(['i need', 'necesito un', 'بدي'])(
+  'keeps the suggestions for the unfinished query "%s"',
+  async (query) => {
+    await renderSearch(query);
+
+    expect(getHeading('People often look for')).toBeOnTheScreen();
+  },
+);
+
 describe('results', () => {
   it('are local, statewide, nationwide, then farther away', async () => {
     const { categoryIds, serviceTypeIds } = LAW_OFFICE;

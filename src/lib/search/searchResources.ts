@@ -5,7 +5,7 @@ import { isDangerInName } from './matching/dangerInName';
 import { findMatches } from './matching/findMatches';
 import { findLiteralMatches } from './matching/literalMatches';
 import { hasDanger, parseQuery, removeDanger } from './parsing/parseQuery';
-import { splitQueryWords } from './parsing/queryWords';
+import { isUnfinished, splitQueryWords } from './parsing/queryWords';
 import type { SearchIndex } from './searchIndex';
 import { groupIntoSections, type SearchSections } from './searchSections';
 import { repairQuery } from './spelling/repairQuery';
@@ -21,6 +21,8 @@ export interface SearchResult {
   correctedQuery: string | null;
   /** True for words of danger or self-harm: 911 comes before the results. */
   isDanger: boolean;
+  /** True if the query names nothing yet, so that no results is no failure. */
+  isUnfinished: boolean;
   /** The query as ASCII digits, if it consists of five digits. */
   zip: string | null;
   /** The categories and service types that the query asks for, for a row to lead with. */
@@ -57,6 +59,7 @@ export function searchResources(
       ? query.words.map((word) => word.spelling).join(' ')
       : null,
     isDanger: hasDanger(query),
+    isUnfinished: isUnfinished(typedQuery.words),
     zip: parseZip(text),
     emphasis: getTopicFilter(query.topics),
   };

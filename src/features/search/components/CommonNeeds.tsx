@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { Hint } from '@/components/ui/Hint';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 
 import { CategoryRow } from './CategoryRow';
 
@@ -31,7 +32,7 @@ export function CommonNeeds({
   const { t } = useTranslation();
 
   return (
-    <>
+    <ScrollContent>
       <RowGroup title={t('search.commonNeeds')}>
         {COMMON_NEEDS.map(({ name, categoryId, icon }) => {
           const query = t(`search.suggestions.${name}`);
@@ -50,6 +51,6 @@ export function CommonNeeds({
         })}
       </RowGroup>
       <Hint icon="lock-outline" text={t('search.privacy')} />
-    </>
+    </ScrollContent>
   );
 }

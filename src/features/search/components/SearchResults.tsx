@@ -12,6 +12,7 @@ import {
   type SearchResult,
 } from '@/lib/search/searchResources';
 
+import { CommonNeeds } from './CommonNeeds';
 import { SearchSummary } from './SearchSummary';
 
 function createSections(
@@ -38,12 +39,14 @@ function createSections(
 interface SearchResultsProps {
   searchIndex: SearchIndex;
   query: string;
+  onSelectSuggestion: (query: string) => void;
 }
 
 /** Memoized, so that a keystroke updates the input before the deferred query updates the list. */
 export const SearchResults = memo(function SearchResults({
   searchIndex,
   query,
+  onSelectSuggestion,
 }: SearchResultsProps): ReactElement {
   const context = useQueryContext();
   const listRef = useRef<SectionListHandle>(null);
@@ -56,6 +59,10 @@ export const SearchResults = memo(function SearchResults({
     [result, context],
   );
   useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  if (result.resultCount === 0 && result.isUnfinished) {
+    return <CommonNeeds onSelect={onSelectSuggestion} />;
+  }
 
   return (
     <ResourceList

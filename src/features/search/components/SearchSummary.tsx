@@ -25,7 +25,7 @@ function ResultCount({ query, result }: SearchSummaryProps): ReactElement {
   const language = useLanguage();
   const text = t('search.resultCount', {
     count: result.resultCount,
-    query: isolateUserText(result.correctedQuery ?? query, language),
+    query: isolateUserText(result.correctedQuery ?? query.trim(), language),
   });
   useAnnouncement(text);
 

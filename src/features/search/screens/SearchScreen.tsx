@@ -5,7 +5,6 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchBox } from '@/components/ui/SearchBox';
-import { normalizeUserText } from '@/lib/format/userText';
 
 import { CommonNeeds } from '../components/CommonNeeds';
 import { SearchResults } from '../components/SearchResults';
@@ -14,25 +13,32 @@ import { useSearchIndex } from '../hooks/useSearchIndex';
 /** The query lives only in this screen's state, so leaving the screen erases it. */
 export function SearchScreen(): ReactElement {
   const [typedText, setTypedText] = useState('');
-  const query = normalizeUserText(useDeferredValue(typedText));
+  const query = useDeferredValue(typedText);
   const searchIndex = useSearchIndex();
+
+  function renderContent(): ReactElement {
+    if (query.trim() === '') {
+      return <CommonNeeds onSelect={setTypedText} />;
+    }
+    return searchIndex ? (
+      <SearchResults
+        searchIndex={searchIndex}
+        query={query}
+        onSelectSuggestion={setTypedText}
+      />
+    ) : (
+      <ScrollContent>
+        <LoadingState />
+      </ScrollContent>
+    );
+  }
 
   return (
     <Screen>
       <BackHeader>
         <SearchBox query={typedText} onChangeQuery={setTypedText} />
       </BackHeader>
-      {query !== '' && searchIndex ? (
-        <SearchResults searchIndex={searchIndex} query={query} />
-      ) : (
-        <ScrollContent>
-          {query === '' ? (
-            <CommonNeeds onSelect={setTypedText} />
-          ) : (
-            <LoadingState />
-          )}
-        </ScrollContent>
-      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -76,6 +76,17 @@ export function splitQueryWords(lexicon: Lexicon, query: string): QueryWord[] {
   return words;
 }
 
+/** Returns true for "i need" or "a f": filler words, and at most the start of another. */
+export function isUnfinished(words: readonly QueryWord[]): boolean {
+  return (
+    words.length > 0 &&
+    words.every(
+      ({ isFiller, isPrefix, text }) =>
+        isFiller || (isPrefix && text.length <= 2),
+    )
+  );
+}
+
 /** A sentence has incidental words, whereas every word of a list of terms is deliberate. */
 export function isSentence(words: readonly QueryWord[]): boolean {
   return words.filter((word) => word.isFiller).length >= 2;
