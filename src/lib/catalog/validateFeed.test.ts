@@ -94,3 +94,11 @@ it.each([[undefined], [null], [[{ id: 'sports' }]]])(
     );
   },
 );
+
+it('does not count repeated ids as invalid records', () => {
+  const resources = [createResource(), createResource(), createResource()];
+
+  const { feed } = runSteps(validateFeed(createFeed({ resources })));
+
+  expect(feed.resources).toHaveLength(1);
+});

@@ -53,22 +53,25 @@ export function* validateFeed(
 
   const resources: Resource[] = [];
   const resourceIds = new Set<string>();
+  let invalidCount = 0;
   for (const record of envelope.resources) {
     const { data: resource } = resourceSchema.safeParse(record);
-    if (resource !== undefined && !resourceIds.has(resource.id)) {
+    if (resource === undefined) {
+      invalidCount += 1;
+    } else if (!resourceIds.has(resource.id)) {
       resourceIds.add(resource.id);
       resources.push(resource);
     }
     yield;
   }
 
-  const droppedCount = recordCount - resources.length;
-  if (droppedCount > recordCount / 2) {
+  if (invalidCount > recordCount / 2) {
     throw new Error(
-      `Feed is mostly invalid: ${droppedCount} of ${recordCount} records were dropped`,
+      `Feed is mostly invalid: ${invalidCount} of ${recordCount} records were dropped`,
     );
   }
 
+  const droppedCount = recordCount - resources.length;
   const categories = parseCategories(envelope.categories);
   return { feed: { ...envelope, categories, resources }, droppedCount };
 }
