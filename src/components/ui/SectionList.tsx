@@ -60,8 +60,8 @@ export function SectionList<Item extends object>({
 
   async function scrollToEntry(index: number): Promise<void> {
     // The first scroll uses estimated row heights. The second uses measured ones.
-    await listRef.current?.scrollToIndex({ index });
-    await listRef.current?.scrollToIndex({ index });
+    await listRef.current?.scrollToIndex({ index, animated: false });
+    await listRef.current?.scrollToIndex({ index, animated: false });
   }
 
   useImperativeHandle(ref, () => ({
