@@ -55,6 +55,11 @@ export const NEARBY_SCENES: Scene[] = [
     getExpectedText: (t) => t('nearby.interpreterNotice'),
   },
   {
+    name: 'nearby-language-filter-empty',
+    options: { zip: '48126', path: '/nearby?categories=health&speaks=ar' },
+    getExpectedText: (t) => t('nearby.clearLanguage'),
+  },
+  {
     name: 'nearby-map',
     options: { zip: CHICAGO_ZIP, path: '/nearby' },
     interact: openMap,

@@ -113,10 +113,11 @@ it('says that a stored value was unreadable', async () => {
 });
 
 describe('the offer to update an old list', () => {
+  // This recent attempt keeps an automatic update from running.
+  const lastSyncAttempt = '2026-12-10T00:00:00Z';
   const STALE_CATALOG_OPTIONS = {
-    isOffline: true,
     loadBundledFeed: () => createFeed({ publishedAt: '2026-09-01T00:00:00Z' }),
-    settings: { lastSyncSuccess: '2026-11-09T12:00:00Z' },
+    settings: { lastSyncAttempt, lastSyncSuccess: '2026-11-09T12:00:00Z' },
   };
 
   it('disappears once its update succeeds', async () => {
@@ -130,10 +131,13 @@ describe('the offer to update an old list', () => {
   });
 
   it.each([
+    ['while offline', { isOffline: true }],
     ['with no feed', { appConfig: { feedUrl: null } }],
     [
       '29 days after a check',
-      { settings: { lastSyncSuccess: '2026-11-11T12:00:00Z' } },
+      {
+        settings: { lastSyncAttempt, lastSyncSuccess: '2026-11-11T12:00:00Z' },
+      },
     ],
   ])('is absent %s', async (_description, options) => {
     await renderApp({ ...STALE_CATALOG_OPTIONS, ...options });

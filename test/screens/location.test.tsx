@@ -31,6 +31,17 @@ it('switches to another ZIP without saving it', async () => {
   expect(screen.getByRole('radio')).toHaveAccessibleName(/^Chicago, IL/);
 });
 
+it('shows an unsaved ZIP as the checked choice', async () => {
+  await renderLocationSheet();
+  await submitZip('48126');
+
+  await pressButton(/Change location$/);
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
+    'Dearborn, MI',
+  );
+});
+
 it('saves the current ZIP under a name on request', async () => {
   const adapters = await renderLocationSheet();
   await submitZip('48126');

@@ -111,6 +111,25 @@ describe('"Speaks my language"', () => {
     },
   );
 
+  it('offers the nearby resources that it hides when it leaves none', async () => {
+    await renderApp({ path: '/nearby?categories=health&speaks=so' });
+
+    await pressButton('Show places in any language');
+
+    expect(listCardTitles()).toEqual(['Lakeside Clinic']);
+  });
+
+  it("is cleared by a change of the app's language", async () => {
+    await renderApp({ path: '/nearby?speaks=so' });
+
+    await pressTab('Home');
+    await pressButton('Language');
+    await pressRadio('Español');
+    await pressTab('Cerca');
+
+    expect(getButton('Hablan mi idioma, Cualquier idioma')).toBeOnTheScreen();
+  });
+
   it('is cleared by "Any language"', async () => {
     await renderApp({ path: '/nearby?speaks=so' });
 

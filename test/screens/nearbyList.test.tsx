@@ -214,3 +214,17 @@ it('announces the result count to a screen reader', async () => {
     '2 places within 25 miles',
   );
 });
+
+it('lists nationwide phone lines before websites', async () => {
+  const website = {
+    ...HOTLINE,
+    id: 'guide',
+    name: { en: 'A Guide' },
+    phone: undefined,
+    website: 'https://guide.example',
+  };
+
+  await renderApp({ path: '/nearby', resources: [website, HOTLINE] });
+
+  expect(listCardTitles()).toEqual([HOTLINE.name.en, 'A Guide']);
+});

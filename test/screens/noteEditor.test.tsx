@@ -36,6 +36,14 @@ it('starts with the stored text', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(STORED_TEXT);
 });
 
+it('saves from the header', async () => {
+  await renderEditorWithText('Friday at 9');
+
+  await pressButton('Save note');
+
+  expect(getButton(/^My note: Friday at 9/)).toBeOnTheScreen();
+});
+
 describe('leaving', () => {
   it('asks nothing if the text is unchanged', async () => {
     await renderEditorWithText(`${STORED_TEXT} `);

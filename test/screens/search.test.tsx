@@ -74,6 +74,14 @@ describe('results', () => {
     ]);
   });
 
+  it('give the closest distance when none is within the radius', async () => {
+    await renderSearch('lawyer', { resources: [DISTANT_LAW_OFFICE] });
+
+    expect(
+      screen.getByText(/The closest one is 80.0 miles away/),
+    ).toBeOnTheScreen();
+  });
+
   it('are alphabetical with no location', async () => {
     await renderSearch('lawyer', { zip: null });
 

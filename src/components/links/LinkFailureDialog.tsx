@@ -39,16 +39,18 @@ export function LinkFailureDialog({
       title={t(`linkFailure.${kind}.title`)}
       message={t(`linkFailure.${kind}.message`)}
       onClose={onClose}
+      detail={
+        <Text
+          selectable
+          size={kind === 'phone' ? 'display' : 'large'}
+          weight="semibold"
+          isCentered
+          style={styles.displayText}
+        >
+          {isolateLeftToRight(displayText, language)}
+        </Text>
+      }
     >
-      <Text
-        selectable
-        size={kind === 'phone' ? 'display' : 'large'}
-        weight="semibold"
-        isCentered
-        style={styles.displayText}
-      >
-        {isolateLeftToRight(displayText, language)}
-      </Text>
       <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );

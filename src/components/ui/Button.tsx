@@ -28,7 +28,6 @@ const VARIANT_COLORS = {
   dangerOutline: { fill: 'surface', content: 'danger', border: 'border' },
   dangerText: { fill: 'transparent', content: 'danger' },
   header: { fill: 'headerControl', content: 'onFill' },
-  headerSolid: { fill: 'onFill', content: 'headerEnd' },
 } satisfies Record<string, ButtonColors>;
 
 interface ButtonProps {

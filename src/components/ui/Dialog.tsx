@@ -3,12 +3,14 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { FixedBarScope } from './FixedBarScope';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import type { Tone } from './tones';
+import { useContentLayout } from './useContentLayout';
 
 interface DialogProps {
   icon: IconName;
@@ -16,7 +18,9 @@ interface DialogProps {
   title: string;
   message: string;
   onClose: () => void;
-  /** The buttons, and anything above them. */
+  /** Shown under the message. */
+  detail?: ReactNode;
+  /** The buttons, which stay in view while the text scrolls. */
   children: ReactNode;
 }
 
@@ -26,10 +30,12 @@ export function Dialog({
   tone,
   title,
   message,
+  detail,
   onClose,
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
+  const { isStacked } = useContentLayout();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -43,17 +49,22 @@ export function Dialog({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <View style={styles.icon}>
-          <IconTile icon={icon} tone={tone} size={52} />
-        </View>
+        {!isStacked && (
+          <View style={styles.icon}>
+            <IconTile icon={icon} tone={tone} size={52} />
+          </View>
+        )}
         <Text role="heading" size="title" weight="semibold" isCentered>
           {title}
         </Text>
         <Text color="textSecondary" isCentered style={styles.message}>
           {message}
         </Text>
-        {children}
+        {detail}
       </ScrollView>
+      <View style={styles.buttons}>
+        <FixedBarScope>{children}</FixedBarScope>
+      </View>
     </Overlay>
   );
 }
@@ -66,7 +77,8 @@ const styles = StyleSheet.create({
     borderRadius: BORDER_RADIUS.sheet,
   },
   scrollView: { flexGrow: 0 },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: 0 },
+  buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.sm },
   icon: { alignSelf: 'center', marginBottom: SPACING.xs },
   message: { marginBottom: SPACING.sm },
 });

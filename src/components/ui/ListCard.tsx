@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
+import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
@@ -65,7 +66,7 @@ export function ListCard({
         {icon}
         <View style={!isStacked && { flex: 1, marginEnd: buttonsWidth }}>
           <Text weight="medium" numberOfLines={isCompact ? 2 : undefined}>
-            {title}
+            {allowLineBreaks(title)}
           </Text>
           {subtitle !== null && (
             <Text

@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
         {hasUnreadableData && (
           <Notice icon="alert-outline" message={t('home.unreadableData')} />
         )}
-        <StaleCatalogNotice />
+        {!isOffline && <StaleCatalogNotice />}
         <CategoryGrid />
       </ScrollContent>
     </Screen>

@@ -46,6 +46,7 @@ export function LocationSheet({
     clearCurrentLocation,
     cancelDeviceSelection,
   } = useLocationStore((state) => state);
+  const unsavedName = currentLocation?.source === 'saved' ? null : locationName;
 
   function finishSelection(write: Promise<boolean>): void {
     reportWrite(write);
@@ -77,6 +78,9 @@ export function LocationSheet({
         onPress={selectDeviceLocation}
       />
       <RowGroup>
+        {unsavedName !== null && (
+          <Row label={unsavedName} isChecked onPress={onClose} />
+        )}
         {savedLocations.map((savedLocation) => (
           <SavedLocationRow
             key={savedLocation.id}
@@ -89,10 +93,10 @@ export function LocationSheet({
           isChecked={currentLocation === null}
           onPress={() => finishSelection(clearCurrentLocation())}
         />
-        {currentLocation && currentLocation.source !== 'saved' && (
+        {unsavedName !== null && (
           <Row
             icon="plus"
-            label={t('location.saveCurrent', { name: locationName })}
+            label={t('location.saveCurrent', { name: unsavedName })}
             onPress={startNaming}
           />
         )}

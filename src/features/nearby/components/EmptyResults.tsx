@@ -5,6 +5,9 @@ import { useDistanceText } from '@/components/hooks/useDistanceText';
 import { NO_FILTER } from '@/components/resource/noFilter';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
+import { getLanguageName } from '@/lib/i18n/languageNames';
 import type { ListedResource } from '@/lib/query/types';
 
 import type { FilterProps } from './filterProps';
@@ -27,8 +30,34 @@ export function EmptyResults({
   const { t } = useTranslation();
   const distance = useDistanceText(closest, 'long');
   const widenAction = useWidenAction();
-  const isFiltered =
-    filter.categoryIds.length > 0 || filter.spokenLanguageCode !== null;
+  const language = useLanguage();
+  const { categoryIds, spokenLanguageCode } = filter;
+  const isClosestInReach = RADIUS_OPTIONS_MILES.some(
+    (radiusMiles) => radiusMiles >= (closest?.distanceMiles ?? Infinity),
+  );
+
+  // Most resources list no languages, so the filter may be all that hides nearby results.
+  if (spokenLanguageCode !== null) {
+    return (
+      <EmptyState
+        icon="account-voice"
+        title={t('nearby.emptyLanguage', {
+          language: getLanguageName(spokenLanguageCode, language),
+        })}
+      >
+        <Button
+          icon="filter-off-outline"
+          label={t('nearby.clearLanguage')}
+          onPress={() =>
+            onChangeFilter({ ...filter, spokenLanguageCode: null })
+          }
+        />
+        {widenAction && (
+          <Button variant="outline" icon="arrow-expand" {...widenAction} />
+        )}
+      </EmptyState>
+    );
+  }
 
   return (
     <EmptyState
@@ -36,8 +65,14 @@ export function EmptyResults({
       title={title}
       message={distance ? t('nearby.closestDistance', { distance }) : undefined}
     >
-      {widenAction && <Button icon="arrow-expand" {...widenAction} />}
-      {closest === undefined && isFiltered && (
+      {widenAction && (
+        <Button
+          variant={isClosestInReach ? 'primary' : 'outline'}
+          icon="arrow-expand"
+          {...widenAction}
+        />
+      )}
+      {closest === undefined && categoryIds.length > 0 && (
         <Button
           variant="outline"
           icon="filter-off-outline"

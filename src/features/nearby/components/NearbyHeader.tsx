@@ -8,6 +8,9 @@ import { LocationButton } from '@/features/location/components/LocationButton';
 
 import type { ViewMode } from '../hooks/useViewMode';
 
+/** The unscaled content width at which "Dearborn, MI" fits on one line beside the regular toggle. */
+const MIN_REGULAR_TOGGLE_WIDTH = 350;
+
 interface NearbyHeaderProps {
   viewMode: ViewMode;
   onSelectViewMode: (viewMode: ViewMode) => void;
@@ -18,13 +21,15 @@ export function NearbyHeader({
   onSelectViewMode,
 }: NearbyHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, isStacked } = useContentLayout();
+  const { contentWidth, fontScale, isStacked } = useContentLayout();
+  const isCompact =
+    !isStacked && contentWidth / fontScale < MIN_REGULAR_TOGGLE_WIDTH;
 
   const toggle = (
     <SegmentedControl
       variant="header"
       isFullWidth={isStacked}
-      isCompact={isNarrow && !isStacked}
+      isCompact={isCompact}
       accessibilityLabel={t('nearby.view')}
       options={[
         { value: 'map', label: t('nearby.map'), icon: 'map-outline' },

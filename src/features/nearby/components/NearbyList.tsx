@@ -9,7 +9,9 @@ import { createScopeSections } from '@/components/resource/resourceSections';
 import { Notice } from '@/components/ui/Notice';
 import type { SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { moveToFront } from '@/lib/collections/lists';
 import type { NearbyResources } from '@/lib/query/findNearbyResources';
+import type { ListedResource } from '@/lib/query/types';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { formatResultSummary } from '../resultSummary';
@@ -20,6 +22,14 @@ import { ResultSummary } from './ResultSummary';
 
 /** With more local rows than this, the sections after them start off the screen. */
 const MAX_SHORT_LIST_LENGTH = 3;
+
+/** A phone line works with no internet connection, and a website does not. */
+function movePhoneLinesFirst(items: ListedResource[]): ListedResource[] {
+  return moveToFront(
+    items,
+    items.filter(({ resource }) => resource.phone !== undefined),
+  );
+}
 
 interface NearbyListProps extends FilterProps {
   results: NearbyResources;
@@ -47,7 +57,7 @@ export const NearbyList = memo(function NearbyList({
       { ...local, title: null },
       { title: t('sections.closest'), items: results.closest },
       statewide,
-      nationwide,
+      { ...nationwide, items: movePhoneLinesFirst(nationwide.items) },
     ],
     [local, results.closest, statewide, nationwide, t],
   );

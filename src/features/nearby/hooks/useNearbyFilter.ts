@@ -1,6 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
 
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { isCategoryId } from '@/lib/catalog/categories';
 import {
   filterServiceTypesByCategory,
@@ -36,9 +37,24 @@ function setFilter(filter: ResourceFilter): void {
   });
 }
 
+/** A helper who changes the app's language is serving someone else. */
+function useLanguageFilterReset(): void {
+  const navigation = useNavigation<{ setParams: (params: object) => void }>();
+  const language = useLanguage();
+  const previousLanguageRef = useRef(language);
+
+  useEffect(() => {
+    if (previousLanguageRef.current !== language) {
+      previousLanguageRef.current = language;
+      navigation.setParams({ speaks: '' });
+    }
+  }, [language, navigation]);
+}
+
 /** Keeps the filter in the route's parameters, so that other screens can set it. Ignores invalid values. */
 export function useNearbyFilter(): [ResourceFilter, typeof setFilter] {
   const { categories, services, speaks } = useLocalSearchParams();
+  useLanguageFilterReset();
 
   const filter = useMemo(
     () =>

@@ -9,6 +9,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import type { Resource } from '@/lib/catalog/types';
+import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
 import { formatName } from '@/lib/format/resourceText';
 import { resolveText } from '@/lib/i18n/localizedText';
@@ -40,7 +41,7 @@ export function ResourceTitle({
         weight="semibold"
         color="onFill"
       >
-        {formatName(resource.name, language)}
+        {allowLineBreaks(formatName(resource.name, language))}
         {nameLanguage !== language && (
           <Text size="small" color="onFill" style={styles.fallbackMarker}>
             {` ${t('common.englishFallback')}`}

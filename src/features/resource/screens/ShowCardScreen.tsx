@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useResource } from '@/components/hooks/useCatalog';
@@ -10,6 +10,7 @@ import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { listSpokenLanguageOptions } from '@/components/languageOptions';
 import { SpeakButton } from '@/components/SpeakButton';
 import { Card } from '@/components/ui/Card';
+import { Footer } from '@/components/ui/Footer';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -67,18 +68,17 @@ export function ShowCardScreen(): ReactElement {
             }
           />
         </RowGroup>
-        <View style={styles.footer}>
-          <SpeakButton
-            label={t('showCard.speak')}
-            utterances={[createCardUtterance(spokenLanguageCode, resource)]}
-          />
-        </View>
       </ScrollContent>
+      <Footer>
+        <SpeakButton
+          label={t('showCard.speak')}
+          utterances={[createCardUtterance(spokenLanguageCode, resource)]}
+        />
+      </Footer>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   meaning: { gap: 0 },
-  footer: { marginTop: 'auto' },
 });

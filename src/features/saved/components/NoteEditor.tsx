@@ -8,10 +8,13 @@ import { useSingleFieldForm } from '@/components/forms/useSingleFieldForm';
 import { goBack } from '@/components/navigation';
 import { CategoryIcon } from '@/components/resource/CategoryIcon';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
+import { IconButton } from '@/components/ui/IconButton';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import type { Resource } from '@/lib/catalog/types';
 import { formatName } from '@/lib/format/resourceText';
 import { normalizeUserText } from '@/lib/format/userText';
@@ -26,6 +29,7 @@ import { useNote } from '../hooks/useSavedItems';
 export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isStacked } = useContentLayout();
   const note = useNote(resource.id);
   const saveNote = useSavedStore((state) => state.saveNote);
   const deleteSavedItems = useSavedDeletion();
@@ -58,13 +62,12 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
 
   return (
     <Screen>
-      {/* Save is in the header, where the keyboard never covers it. */}
+      {/* On a short screen, the keyboard covers the Save button under the field. */}
       <BackHeader title={t('note.title')}>
-        <Button
-          variant="headerSolid"
-          size="pill"
+        <IconButton
           icon="check"
-          label={t('common.save')}
+          tone="header"
+          accessibilityLabel={t('note.save')}
           onPress={submitForm}
         />
       </BackHeader>
@@ -82,7 +85,14 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
           multiline
           autoFocus
         />
-        <Button variant="outline" label={t('common.cancel')} onPress={goBack} />
+        <Grid columnCount={isStacked ? 1 : 2}>
+          <Button
+            variant="outline"
+            label={t('common.cancel')}
+            onPress={goBack}
+          />
+          <Button icon="check" label={t('common.save')} onPress={submitForm} />
+        </Grid>
         {note && (
           <Button
             variant="dangerText"

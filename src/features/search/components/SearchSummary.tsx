@@ -11,6 +11,7 @@ import { isolateUserText } from '@/lib/i18n/bidi';
 import type { SearchResult } from '@/lib/search/searchResources';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { NoneNearbyHint } from './NoneNearbyHint';
 import { NoSearchResults } from './NoSearchResults';
 import { ZipSuggestion } from './ZipSuggestion';
 
@@ -51,6 +52,7 @@ export function SearchSummary({
       {result.isDanger && <EmergencyCard />}
       {zipRecord && <ZipSuggestion zipRecord={zipRecord} />}
       {result.resultCount > 0 && <ResultCount query={query} result={result} />}
+      <NoneNearbyHint sections={result.sections} />
       {result.resultCount === 0 && !zipRecord && (
         <NoSearchResults
           title={

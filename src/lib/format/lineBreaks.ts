@@ -1,0 +1,11 @@
+const ZERO_WIDTH_SPACE = '\u200b';
+
+/** Longer than a line of a list card on a 320-point screen. */
+const LONG_TOKEN_PATTERN = /\S{17,}/g;
+
+/** Lets "ImmigrationLawHelp.org" and "Asylum/Immigration" wrap between their parts. For display only. */
+export function allowLineBreaks(text: string): string {
+  return text.replace(LONG_TOKEN_PATTERN, (token) =>
+    token.replace(/\/|[a-z](?=[A-Z.])/g, `$&${ZERO_WIDTH_SPACE}`),
+  );
+}
