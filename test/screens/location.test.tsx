@@ -37,9 +37,7 @@ it('shows an unsaved ZIP as the checked choice', async () => {
 
   await pressButton(/Change location$/);
 
-  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(
-    'Dearborn, MI',
-  );
+  expect(screen.getByRole('radio', { name: 'Dearborn, MI' })).toBeChecked();
 });
 
 it('saves the current ZIP under a name on request', async () => {
