@@ -161,6 +161,25 @@ describe('typo correction', () => {
     expect(search(query)).toMatchObject({ correctedQuery, ids });
   });
 
+  it.each([
+    ['bacunas', 'vacuna'],
+    ['edntists', 'dentist'],
+    ['غيادات', 'عيادة'],
+  ])('corrects the plural "%s" to the base form "%s"', (query, expected) => {
+    expect(search(query).correctedQuery).toBe(expected);
+  });
+
+  it.each([
+    ['pastiyas', 'pastillas'],
+    ['desalluno', 'desayuno'],
+  ])('corrects the phonetic spelling "%s" to "%s"', (query, expected) => {
+    expect(search(query).correctedQuery).toBe(expected);
+  });
+
+  it('does not correct an inflected form of a vocabulary word', () => {
+    expect(search('محامي ببلدي').correctedQuery).toBeNull();
+  });
+
   it('does not turn an unknown word into a second need', () => {
     expect(search('dentist near the fountain hosing')).toMatchObject({
       correctedQuery: null,
@@ -181,6 +200,9 @@ describe('typo correction', () => {
 describe('SearchResult.emphasis', () => {
   it.each([
     ['dentist', ['health'], ['dental_care']],
+    ['school', ['education'], []],
+    ['the teacher called about my son', ['youth'], []],
+    ['my son is always thirsty', ['health'], ['primary_care']],
     ['Alder', [], []],
   ])('has what "%s" asks for', (query, categoryIds, serviceTypeIds) => {
     expect(search(query).emphasis).toEqual({

@@ -4,11 +4,12 @@ import type { QueryWord } from '../parsing/queryWords';
 import type { SearchIndex } from '../searchIndex';
 import { createTypoCostFunction, MINOR_TYPO_COST } from './typoCost';
 import { getTextFrequency } from '../matching/textMatches';
-import { removeArticle } from '../text/stemming';
+import { listBaseForms, removeArticle } from '../text/stemming';
 import type { Lexicon } from '../vocabulary/lexicon';
 import type { LexiconWord } from '../vocabulary/phraseTable';
 
 const MAX_CANDIDATE_COUNT = 12;
+const MIN_BASE_FORM_LENGTH = 4;
 export const COMMON_WORD_USE_COUNT = 10;
 
 /** A city with this many resources is as likely a query as a word of one keyword. */
@@ -18,6 +19,7 @@ const RESOURCES_PER_USE = 20;
 const EDIT_PENALTY = 0.15;
 const RARITY_PENALTY = 0.6;
 const INITIAL_PENALTY = 0.3;
+const AFFIX_PENALTY = 0.3;
 
 /** A word, or a city of several words, that the user may have meant. */
 export interface SpellingCandidate {
@@ -115,6 +117,27 @@ function listRankedCandidates(
   return candidates;
 }
 
+/** Returns the candidates for `text` without its affixes, as the vocabulary lists base forms: "bacunas" misspells "vacuna". */
+function listBaseFormCandidates(
+  index: SearchIndex,
+  text: string,
+): RankedCandidate[] {
+  const baseForms = listBaseForms(text).slice(1).map(removeArticle);
+  if (baseForms.some((form) => index.lexicon.wordsByText.has(form))) {
+    return [];
+  }
+
+  // A base form is itself a guess, so it tolerates only a likely typo.
+  return baseForms
+    .filter((form) => form.length >= MIN_BASE_FORM_LENGTH)
+    .flatMap((form) => listRankedCandidates(index, form))
+    .filter(({ cost }) => cost < 1)
+    .map((candidate) => ({
+      ...candidate,
+      rank: candidate.rank + AFFIX_PENALTY,
+    }));
+}
+
 /** Returns the vocabulary words and the locations that `word` may misspell, the likeliest first. */
 export function listCorrections(
   index: SearchIndex,
@@ -128,6 +151,7 @@ export function listCorrections(
   return (
     Array.from(new Set([word.text, removeArticle(word.text)]))
       .flatMap((form) => listRankedCandidates(index, form))
+      .concat(listBaseFormCandidates(index, word.text))
       // A rare word of the catalog is a name, or the same typo in a record.
       .filter(
         ({ cost, isCommon }) =>

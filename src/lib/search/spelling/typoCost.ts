@@ -33,8 +33,9 @@ const MAX_EDIT_DISTANCE = 3;
 
 const MIN_ROOT_LENGTH = 5;
 
+/** In folded letters. The bottom row differs between the two common Arabic layouts. */
 const KEYBOARD_ROWS =
-  'qwertyuiop asdfghjkl zxcvbnm ضصثقفغعهخحج شسيبلاتنمكط ظطذدزروه';
+  'qwertyuiop asdfghjkl zxcvbnm ضصثقفغعهخحجد شسيبلاتنمكط ظطذدزروه ريهوزظ';
 
 /** Holds at most the words of the vocabulary and the names of the cities. */
 const phoneticKeyCache = new Map<string, string>();
@@ -71,12 +72,22 @@ function listTranspositions(word: string): string[] {
   );
 }
 
+/** Returns the words that are one minor typo from `word` but have another phonetic key. */
+function listMinorVariants(word: string): string[] {
+  return [
+    ...listTranspositions(word),
+    // Not a phonetic rule, because "ll" sounds like "y" only in Spanish.
+    word.replace(/y(?=[aeiou])/, 'll'),
+    word.replace(/ll(?=[aeiou])/, 'y'),
+  ];
+}
+
 /** Returns a function that estimates how many errors turn a word into `typedWord`; null if unrelated. */
 export function createTypoCostFunction(
   typedWord: string,
 ): (word: string) => number | null {
   const typedKey = getPhoneticKey(typedWord);
-  const transpositions = listTranspositions(typedWord);
+  const minorVariants = listMinorVariants(typedWord);
   const maxDistance = typedWord.length > 6 ? MAX_EDIT_DISTANCE : 2;
   const lastLetter = typedWord[typedWord.length - 1];
 
@@ -96,7 +107,7 @@ export function createTypoCostFunction(
     if (editDistance > maxDistance) {
       return hasSameRoot(word) ? 1 : null;
     }
-    if (transpositions.includes(word)) {
+    if (minorVariants.includes(word)) {
       return MINOR_TYPO_COST;
     }
 

@@ -350,13 +350,24 @@ export const TOPICS = {
     resourceIds: ['us-careeronestop'],
     isContext: true,
   },
+  context_law: { categoryIds: ['legal'], isContext: true },
+  context_body: {
+    serviceTypeIds: ['primary_care'],
+    resourceIds: ['us-find-health-center'],
+    isContext: true,
+  },
   context_work: { categoryIds: ['jobs'], isContext: true },
   context_no_english: {
     serviceTypeIds: ['english_classes'],
     resourceIds: ['us-usa-learns', 'us-literacy-directory'],
     isContext: true,
   },
-  context_school: { categoryIds: ['education'], isContext: true },
+  context_learning: { categoryIds: ['education'], isContext: true },
+  context_food: {
+    serviceTypeIds: ['food_pantry', 'food_bank'],
+    resourceIds: ['us-find-food-bank'],
+    isContext: true,
+  },
   context_home: { serviceTypeIds: ['housing_assistance'], isContext: true },
   context_refugee: {
     serviceTypeIds: ['refugee_resettlement'],
@@ -373,6 +384,8 @@ export const TOPICS = {
   },
   context_urgent: { categoryIds: ['emergency'], isContext: true },
   context_child: { categoryIds: ['youth'], isContext: true },
+  // Follows `context_child`, as the education category is for adults.
+  context_school: { categoryIds: ['education'], isContext: true },
   context_immigrant: { categoryIds: ['immigration'], isContext: true },
   context_origin: {
     serviceTypeIds: ['cultural_association', 'community_center'],
