@@ -84,7 +84,8 @@ test.describe('wide window', () => {
 test.describe('stand-ins', () => {
   test("follows the browser's offline state", async ({ context, page }) => {
     await openApp(page);
-    await page.waitForLoadState('networkidle');
+    // Home renders only after its fonts have downloaded.
+    await page.getByRole('button', { name: 'Call 911' }).waitFor();
 
     await context.setOffline(true);
 
