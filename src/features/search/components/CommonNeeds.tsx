@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -24,7 +24,7 @@ const COMMON_NEEDS = [
   },
 ] as const;
 
-export function CommonNeeds({
+export const CommonNeeds = memo(function CommonNeeds({
   onSelect,
 }: {
   onSelect: (query: string) => void;
@@ -53,4 +53,4 @@ export function CommonNeeds({
       <Hint icon="lock-outline" text={t('search.privacy')} />
     </ScrollContent>
   );
-}
+});
