@@ -34,7 +34,7 @@ export function ActionMessage({
 
   return (
     <View style={styles.container}>
-      <View style={styles.message}>
+      <View style={[styles.message, icon && styles.messageWithIcon]}>
         {icon && <Icon name={icon} size={20} color={color} />}
         <Text size="small" color={color}>
           {message}
@@ -69,12 +69,13 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  messageWithIcon: { flexBasis: 200 },
   action: {
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,

@@ -40,7 +40,8 @@ export function ListCard({
   isCompact = false,
   onPress,
 }: ListCardProps): ReactElement {
-  const { isStacked } = useContentLayout();
+  const layout = useContentLayout();
+  const isStacked = buttons.length > 1 ? layout.isNarrow : layout.isStacked;
   const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.sm);
   const badgeLabels = badges.map((badge) => badge.label);
 
