@@ -1,13 +1,13 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import type { Adapters } from './adapters';
+import { useRequiredContext } from './useRequiredContext';
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 
 export function useAdapters(): Adapters {
-  const adapters = use(AdaptersContext);
-  if (adapters === null) {
-    throw new Error('useAdapters requires an AdaptersContext provider');
-  }
-  return adapters;
+  return useRequiredContext(
+    AdaptersContext,
+    'useAdapters requires an AdaptersContext provider',
+  );
 }

@@ -1,5 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
+
+import { useRequiredContext } from '@/adapters/useRequiredContext';
 
 import type { CatalogState } from './catalogStore';
 import type { Stores } from './createStores';
@@ -11,11 +13,10 @@ import type { SettingsState } from './settingsStore';
 export const StoresContext = createContext<Stores | null>(null);
 
 export function useStores(): Stores {
-  const stores = use(StoresContext);
-  if (stores === null) {
-    throw new Error('useStores requires an AppProvider ancestor');
-  }
-  return stores;
+  return useRequiredContext(
+    StoresContext,
+    'useStores requires an AppProvider ancestor',
+  );
 }
 
 export function useSettingsStore<Selected>(

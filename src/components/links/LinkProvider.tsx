@@ -2,12 +2,12 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  use,
   useCallback,
   useState,
 } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { useRequiredContext } from '@/adapters/useRequiredContext';
 
 import { LinkFailureDialog, type LinkKind } from './LinkFailureDialog';
 
@@ -24,11 +24,10 @@ type OpenLink = (link: Link) => Promise<void>;
 const LinkContext = createContext<OpenLink | null>(null);
 
 export function useOpenLink(): OpenLink {
-  const openLink = use(LinkContext);
-  if (openLink === null) {
-    throw new Error('useOpenLink requires a LinkProvider ancestor');
-  }
-  return openLink;
+  return useRequiredContext(
+    LinkContext,
+    'useOpenLink requires a LinkProvider ancestor',
+  );
 }
 
 export function LinkProvider({ children }: PropsWithChildren): ReactElement {

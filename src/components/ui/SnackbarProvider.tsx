@@ -2,11 +2,12 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  use,
   useCallback,
   useState,
 } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useRequiredContext } from '@/adapters/useRequiredContext';
 
 import type { MessageAction } from './ActionMessage';
 import { Snackbar } from './Snackbar';
@@ -27,11 +28,10 @@ type ShowSnackbar = (content: SnackbarContent) => void;
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function useSnackbar(): ShowSnackbar {
-  const showSnackbar = use(SnackbarContext);
-  if (showSnackbar === null) {
-    throw new Error('useSnackbar requires a SnackbarProvider ancestor');
-  }
-  return showSnackbar;
+  return useRequiredContext(
+    SnackbarContext,
+    'useSnackbar requires a SnackbarProvider ancestor',
+  );
 }
 
 /** Shows one snackbar at a time. A new one replaces the last and restarts the timeout. */
