@@ -5,6 +5,7 @@ import { bundledZipLookup } from '@/lib/geo/zipTable';
 import type { Language } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 import { formatZipName } from '@/lib/userData/currentLocation';
+import { createSavedLocation } from '@/lib/userData/savedLocations';
 import { serializeStoredValue } from '@/lib/userData/storedFormat';
 import type {
   Appearance,
@@ -71,8 +72,8 @@ export function serializeUserData({
   const storedLocations: StoredLocations = {
     usesDeviceLocation: false,
     savedLocations: [
-      ...(zip === undefined ? [] : [createSavedLocation({ zip }, true)]),
-      ...inactiveLocations.map((seed) => createSavedLocation(seed, false)),
+      ...(zip === undefined ? [] : [createSeededLocation({ zip }, true)]),
+      ...inactiveLocations.map((seed) => createSeededLocation(seed, false)),
     ],
   };
   const storedResources = savedResources.map((seed): SavedResource => ({
@@ -97,7 +98,7 @@ export function serializeUserData({
   };
 }
 
-function createSavedLocation(
+function createSeededLocation(
   { zip }: LocationSeed,
   isActive: boolean,
 ): SavedLocation {
@@ -105,14 +106,10 @@ function createSavedLocation(
   if (zipRecord === null) {
     throw new Error(`zip ${zip} is not in the bundled ZIP table`);
   }
+  const name = formatZipName(zipRecord);
   return {
-    id: randomUUID(),
-    name: formatZipName(zipRecord),
-    zip,
-    lat: zipRecord.lat,
-    lon: zipRecord.lon,
+    ...createSavedLocation(randomUUID(), { ...zipRecord, name }),
     isActive,
-    createdAt: new Date().toISOString(),
   };
 }
 

@@ -1,10 +1,10 @@
-import { NO_FILTER } from '@/components/resource/noFilter';
 import { createScopeSections } from '@/components/resource/resourceSections';
 import type { Section } from '@/components/ui/SectionList';
 import type { Resource } from '@/lib/catalog/types';
 import { moveToFront } from '@/lib/collections/lists';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { findNearbyResources } from '@/lib/query/findNearbyResources';
+import { NO_FILTER } from '@/lib/query/resourceFilter';
 import type {
   ListedResource,
   QueryContext,

@@ -1,8 +1,14 @@
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
-import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
+import { filterServiceTypesByCategory } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
 
 import type { ResourceFilter } from './types';
+
+export const NO_FILTER: ResourceFilter = {
+  categoryIds: [],
+  serviceTypeIds: [],
+  spokenLanguageCode: null,
+};
 
 export function createFilterPredicate({
   categoryIds,
@@ -14,9 +20,7 @@ export function createFilterPredicate({
   const selectedTypeIdsByCategory = new Map(
     selectedCategoryIds.map((categoryId) => [
       categoryId,
-      serviceTypeIds.filter(
-        (typeId) => CATEGORY_ID_BY_SERVICE_TYPE[typeId] === categoryId,
-      ),
+      filterServiceTypesByCategory(serviceTypeIds, [categoryId]),
     ]),
   );
 

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistanceText } from '@/components/hooks/useDistanceText';
-import { NO_FILTER } from '@/components/resource/noFilter';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
 import { getLanguageName } from '@/lib/i18n/languageNames';
+import { NO_FILTER } from '@/lib/query/resourceFilter';
 import type { ListedResource } from '@/lib/query/types';
 
 import type { FilterProps } from './filterProps';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useResource } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import { NO_FILTER } from '@/components/resource/noFilter';
 import { useResourceCard } from '@/components/resource/useResourceCard';
 import type { IconButtonProps } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
@@ -11,6 +10,7 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import type { Resource } from '@/lib/catalog/types';
 import { isolateUserText } from '@/lib/i18n/bidi';
 import { createListedResource } from '@/lib/query/listedResource';
+import { NO_FILTER } from '@/lib/query/resourceFilter';
 import type { SavedResource } from '@/lib/userData/types';
 
 import { useSavedDeletion } from '../hooks/useSavedDeletion';

@@ -1,6 +1,7 @@
 import { CATEGORY_IDS, type CategoryId } from '@/lib/catalog/categories';
 import {
   CATEGORY_ID_BY_SERVICE_TYPE,
+  filterServiceTypesByCategory,
   SERVICE_TYPE_IDS,
   type ServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
@@ -67,9 +68,7 @@ export function getResourceMask({
     categoryIds,
     serviceTypeIds?.length
       ? serviceTypeIds
-      : SERVICE_TYPE_IDS.filter((id) =>
-          categoryIds.includes(CATEGORY_ID_BY_SERVICE_TYPE[id]),
-        ),
+      : filterServiceTypesByCategory(SERVICE_TYPE_IDS, categoryIds),
   );
 }
 
