@@ -5,6 +5,7 @@ import { sharePendingCall } from '@/lib/async/sharePendingCall';
 import {
   type CategoriesById,
   DEFAULT_CATEGORIES,
+  indexCategories,
 } from '@/lib/catalog/categories';
 import { isSyncDue } from '@/lib/catalog/syncSchedule';
 import type { CatalogMeta, Feed, Resource } from '@/lib/catalog/types';
@@ -66,14 +67,10 @@ export function createCatalogStore(
     function activateCatalog(feed: Feed, downloadedAt: string | null): void {
       const { version, publishedAt, resources } = feed;
       const resourceCount = resources.length;
-      const categories = { ...DEFAULT_CATEGORIES };
-      for (const category of feed.categories) {
-        categories[category.id] = category;
-      }
       set({
         meta: { version, publishedAt, downloadedAt, resourceCount },
         resources,
-        categories,
+        categories: indexCategories(feed.categories),
       });
       catalogFiles.deleteObsoleteFiles(version);
     }

@@ -114,6 +114,15 @@ export const DEFAULT_CATEGORIES: CategoriesById = {
   },
 };
 
+/** Indexes a feed's `categories` by id. DEFAULT_CATEGORIES fill any gap. */
+export function indexCategories(categories: Category[]): CategoriesById {
+  const categoriesById = { ...DEFAULT_CATEGORIES };
+  for (const category of categories) {
+    categoriesById[category.id] = category;
+  }
+  return categoriesById;
+}
+
 export function isCategoryId(value: unknown): value is CategoryId {
   return typeof value === 'string' && Object.hasOwn(DEFAULT_CATEGORIES, value);
 }

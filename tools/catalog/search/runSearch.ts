@@ -1,6 +1,7 @@
 import { runSteps } from '@/lib/async/steps';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
-import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import { indexCategories } from '@/lib/catalog/categories';
+import { formatCityState } from '@/lib/format/address';
 import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
 import type { ZipRecord } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
@@ -48,9 +49,7 @@ function formatCells(
   const scope = getResourceScope(resource);
   return [
     distanceMiles?.toFixed(1) ?? '',
-    scope === 'local'
-      ? [resource.city, resource.state].filter(Boolean).join(', ')
-      : scope,
+    scope === 'local' ? formatCityState(resource) : scope,
     resource.serviceTypeIds?.[0] ?? resource.categoryIds[0],
     resolveText(resource.name, language).text,
   ];
@@ -77,12 +76,7 @@ export async function runSearch(
     options.feed === undefined
       ? loadBundledFeed()
       : await readFeedFile(options.feed);
-  const categories = {
-    ...DEFAULT_CATEGORIES,
-    ...Object.fromEntries(
-      feed.categories.map((category) => [category.id, category]),
-    ),
-  };
+  const categories = indexCategories(feed.categories);
   const context = { origin: zip, radiusMiles: DEFAULT_RADIUS_MILES, language };
   const searchIndex = runSteps(
     buildSearchIndex(feed.resources, categories, context),
