@@ -9,6 +9,13 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'title-case',
   'iconv-lite',
+  'p-limit',
+  'yocto-queue',
+  'p-memoize',
+  'mimic-function',
+  'p-timeout',
+  'color',
+  'get-port',
 ];
 
 const sharedConfig = {
