@@ -1,11 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 
 import packageJson from './package.json';
-import permissionTexts from './plugins/permissionTexts.json';
+import englishPermissionTexts from './src/lib/i18n/locales/en/permissions.json';
 
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
+
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/lib/i18n/locales');
 
 const LAUNCH_BACKGROUND = { light: '#2563EB', dark: '#1E3A8A' };
 
@@ -95,8 +99,21 @@ function readBuildEnvironment(): BuildEnvironment {
   return result.data;
 }
 
+/** Reads the language directories, because Expo cannot import the TypeScript registry here. */
+function readPermissionTexts(): NonNullable<ExpoConfig['locales']> {
+  return Object.fromEntries(
+    readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
+      .filter((entry) => entry.isDirectory())
+      .map(({ name }) => {
+        const filePath = path.join(LOCALES_DIRECTORY, name, 'permissions.json');
+        return [name, { ios: JSON.parse(readFileSync(filePath, 'utf8')) }];
+      }),
+  );
+}
+
 export default function createExpoConfig(): ExpoConfig {
   const environment = readBuildEnvironment();
+  const permissionTexts = readPermissionTexts();
 
   return {
     name: 'Candil',
@@ -143,10 +160,10 @@ export default function createExpoConfig(): ExpoConfig {
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           locationWhenInUsePermission:
-            permissionTexts.en.ios.NSLocationWhenInUseUsageDescription,
+            englishPermissionTexts.NSLocationWhenInUseUsageDescription,
           // expo-location links CoreMotion, for which Apple requires a text.
           motionUsagePermission:
-            permissionTexts.en.ios.NSMotionUsageDescription,
+            englishPermissionTexts.NSMotionUsageDescription,
         },
       ],
       [

@@ -114,7 +114,8 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-require-imports': [
         'error',
-        { allow: ['\\.(json|png|ttf)$'] },
+        // Data and a language's texts are evaluated on first use.
+        { allow: ['\\.(json|png|ttf)$', '^\\./texts$'] },
       ],
       '@typescript-eslint/no-unused-vars': [
         'error',

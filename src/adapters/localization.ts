@@ -1,4 +1,4 @@
-import type { TextDirection } from '@/lib/i18n/languages';
+import type { TextDirection } from '@/lib/i18n/locales/types';
 
 export interface Localization {
   /** Returns the device's ISO 639 language codes, most preferred first. */

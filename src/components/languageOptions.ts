@@ -1,9 +1,5 @@
 import { getLanguageName, sortLanguageCodes } from '@/lib/i18n/languageNames';
-import {
-  type Language,
-  LANGUAGE_ENDONYMS,
-  LANGUAGES,
-} from '@/lib/i18n/languages';
+import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 
 import type { Option } from './ui/SegmentedControl';
 
@@ -11,7 +7,7 @@ import type { Option } from './ui/SegmentedControl';
 export const APP_LANGUAGE_OPTIONS: Option<Language>[] = LANGUAGES.map(
   (language) => ({
     value: language,
-    label: LANGUAGE_ENDONYMS[language],
+    label: LOCALES[language].endonym,
     language,
   }),
 );

@@ -1,11 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import {
-  getTextDirection,
-  type Language,
-  type TextDirection,
-} from '@/lib/i18n/languages';
+import { getTextDirection, type Language } from '@/lib/i18n/languages';
+import type { TextDirection } from '@/lib/i18n/locales/types';
 import type { ResumePath, Settings } from '@/lib/userData/types';
 
 import type { StoreDependencies } from './storeDependencies';

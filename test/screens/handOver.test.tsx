@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGE_ENDONYMS, LANGUAGES } from '@/lib/i18n/languages';
+import { LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 import {
   CLINIC,
   HOTLINE,
@@ -42,7 +42,7 @@ describe('one resource', () => {
       );
 
       await pressButton(t('share.title'));
-      await pressRadio(LANGUAGE_ENDONYMS[messageLanguage]);
+      await pressRadio(LOCALES[messageLanguage].endonym);
       await pressButton(t('share.send'));
 
       const [text] = externalApps.sharedTexts;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { I18nManager } from 'react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGE_ENDONYMS } from '@/lib/i18n/languages';
+import { LOCALES } from '@/lib/i18n/languages';
 import { CLINIC, HOTLINE, PANTRY } from '@test/factories/sampleCatalog';
 import { renderApp, restartApp } from '@test/renderApp';
 import {
@@ -15,7 +15,7 @@ import { pressButton, pressRadio, submitZip } from '@test/userActions';
 
 async function switchLanguage(currentLanguage, nextLanguage) {
   await pressButton(getTranslator(currentLanguage)('settings.language'));
-  await pressRadio(LANGUAGE_ENDONYMS[nextLanguage]);
+  await pressRadio(LOCALES[nextLanguage].endonym);
 }
 
 it.each([

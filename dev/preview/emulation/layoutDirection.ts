@@ -1,7 +1,7 @@
 import { I18nManager, StyleSheet, Text, View } from 'react-native';
 import type { TextProps, TextStyle } from 'react-native';
 
-import type { TextDirection } from '@/lib/i18n/languages';
+import type { TextDirection } from '@/lib/i18n/locales/types';
 
 import { interceptProps } from './interceptProps';
 

@@ -3,11 +3,7 @@ import type { Resource } from '@/lib/catalog/types';
 import { markEnglishFallback } from '@/lib/format/resourceText';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import {
-  type Language,
-  LANGUAGE_ENDONYMS,
-  LANGUAGES,
-} from '@/lib/i18n/languages';
+import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
 import { getResourceScope } from '@/lib/query/resourceScope';
 
@@ -20,7 +16,7 @@ function listLanguageBadges(
   if (spokenLanguageCode === 'en') {
     return LANGUAGES.filter(
       (code) => code !== 'en' && languagesSpoken.includes(code),
-    ).map((code) => ({ label: LANGUAGE_ENDONYMS[code], language: code }));
+    ).map((code) => ({ label: LOCALES[code].endonym, language: code }));
   }
   if (!languagesSpoken.includes(spokenLanguageCode)) {
     return [];

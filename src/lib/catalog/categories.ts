@@ -1,3 +1,4 @@
+import { LOCALES, mapLanguages } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
 export const CATEGORY_IDS = [
@@ -26,92 +27,25 @@ export interface Category {
 
 export type CategoriesById = Record<CategoryId, Category>;
 
+function createCategory(id: CategoryId, icon: string, color: string): Category {
+  const label = mapLanguages(
+    (language) => LOCALES[language].categoryLabels[id],
+  );
+  return { id, label, icon, color };
+}
+
 /** Apply until a catalog loads, and wherever its feed has no valid value. */
 export const DEFAULT_CATEGORIES: CategoriesById = {
-  community: {
-    id: 'community',
-    label: { en: 'Community', es: 'Comunidad', ar: 'المجتمع' },
-    icon: 'account-group',
-    color: '#7C3AED',
-  },
-  jobs: {
-    id: 'jobs',
-    label: { en: 'Jobs', es: 'Empleo', ar: 'العمل' },
-    icon: 'briefcase',
-    color: '#B45309',
-  },
-  health: {
-    id: 'health',
-    label: { en: 'Healthcare', es: 'Salud', ar: 'الرعاية الصحية' },
-    icon: 'stethoscope',
-    color: '#0F766E',
-  },
-  legal: {
-    id: 'legal',
-    label: {
-      en: 'Lawyers and rights',
-      es: 'Abogados y derechos',
-      ar: 'المحامون والحقوق',
-    },
-    icon: 'scale-balance',
-    color: '#1E40AF',
-  },
-  education: {
-    id: 'education',
-    label: {
-      en: 'Education and English',
-      es: 'Educación e inglés',
-      ar: 'التعليم والإنجليزية',
-    },
-    icon: 'school',
-    color: '#0369A1',
-  },
-  housing_food: {
-    id: 'housing_food',
-    label: {
-      en: 'Housing and food',
-      es: 'Vivienda y comida',
-      ar: 'السكن والطعام',
-    },
-    icon: 'home-heart',
-    color: '#15803D',
-  },
-  resettlement: {
-    id: 'resettlement',
-    label: {
-      en: 'Resettlement and asylum',
-      es: 'Refugiados y asilo',
-      ar: 'التوطين واللجوء',
-    },
-    icon: 'hand-heart',
-    color: '#C2410C',
-  },
-  immigration: {
-    id: 'immigration',
-    label: {
-      en: 'Citizenship, immigration',
-      es: 'Ciudadanía e inmigración',
-      ar: 'الجنسية والهجرة',
-    },
-    icon: 'passport',
-    color: '#475569',
-  },
-  youth: {
-    id: 'youth',
-    label: {
-      en: 'Children and youth',
-      es: 'Niños y jóvenes',
-      ar: 'الأطفال والشباب',
-    },
-    icon: 'human-male-child',
-    color: '#BE185D',
-  },
-  emergency: {
-    id: 'emergency',
-    label: { en: 'Emergency help', es: 'Ayuda de emergencia', ar: 'الطوارئ' },
-    icon: 'lifebuoy',
-    color: '#DC2626',
-  },
+  community: createCategory('community', 'account-group', '#7C3AED'),
+  jobs: createCategory('jobs', 'briefcase', '#B45309'),
+  health: createCategory('health', 'stethoscope', '#0F766E'),
+  legal: createCategory('legal', 'scale-balance', '#1E40AF'),
+  education: createCategory('education', 'school', '#0369A1'),
+  housing_food: createCategory('housing_food', 'food-apple', '#15803D'),
+  resettlement: createCategory('resettlement', 'hand-heart', '#C2410C'),
+  immigration: createCategory('immigration', 'passport', '#475569'),
+  youth: createCategory('youth', 'human-male-child', '#BE185D'),
+  emergency: createCategory('emergency', 'lifebuoy', '#DC2626'),
 };
 
 /** Indexes a feed's `categories` by id. DEFAULT_CATEGORIES fill any gap. */

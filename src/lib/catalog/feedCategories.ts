@@ -4,26 +4,14 @@ import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { getContrastRatio } from '@/lib/theme/contrast';
 
 import { type Category, CATEGORY_IDS, DEFAULT_CATEGORIES } from './categories';
-import {
-  deleteUndefinedFields,
-  ignoreInvalid,
-  translationSchema,
-} from './fieldSchemas';
+import { ignoreInvalid, translationsSchema } from './fieldSchemas';
 import { isObject } from './isObject';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
 const categorySchema = z.object({
   id: z.enum(CATEGORY_IDS),
-  label: ignoreInvalid(
-    z
-      .object({
-        en: translationSchema,
-        es: translationSchema,
-        ar: translationSchema,
-      })
-      .overwrite(deleteUndefinedFields),
-  ),
+  label: ignoreInvalid(translationsSchema),
   icon: ignoreInvalid(z.string().regex(/^[a-z0-9-]+$/)),
   color: ignoreInvalid(
     z

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { mapLanguages } from '@/lib/i18n/languages';
+
 /** Deletes each property of `fields` whose value is undefined, and returns `fields`. */
 export function deleteUndefinedFields<Fields extends object>(
   fields: Fields,
@@ -22,10 +24,15 @@ export function ignoreInvalid<Schema extends z.ZodType>(
 /** Trimmed text that is not blank. */
 export const textSchema = z.string().trim().min(1);
 
-export const translationSchema = ignoreInvalid(textSchema);
+const translationsShape = mapLanguages(() => ignoreInvalid(textSchema));
+
+/** Text in any of the app's languages. */
+export const translationsSchema = z
+  .object(translationsShape)
+  .overwrite(deleteUndefinedFields);
 
 export const localizedTextSchema = z
-  .object({ en: textSchema, es: translationSchema, ar: translationSchema })
+  .object({ ...translationsShape, en: textSchema })
   .overwrite(deleteUndefinedFields);
 
 export const timestampSchema = z.union([

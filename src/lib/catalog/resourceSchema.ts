@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { parsePhone } from '@/lib/format/phone';
+import { parsePhone, parseTextNumber } from '@/lib/format/phone';
 import { parseWebsite } from '@/lib/format/website';
 import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 
@@ -71,8 +71,13 @@ function omitEmptyList<Item>(items: Item[]): Item[] | undefined {
   return hasItems(items) ? items : undefined;
 }
 
+const idListSchema = z.transform((list) =>
+  omitEmptyList(parseList(list, (id) => id || undefined)),
+);
+
 const recordSchema = z.object({
   id: textSchema,
+  aliasIds: ignoreInvalid(idListSchema),
   name: localizedTextSchema,
   description: ignoreInvalid(localizedTextSchema),
   categoryIds: z
@@ -87,6 +92,7 @@ const recordSchema = z.object({
       ),
     ),
   ),
+  topicIds: ignoreInvalid(idListSchema),
   lat: ignoreInvalid(latitudeSchema),
   lon: ignoreInvalid(longitudeSchema),
   isLocationApproximate: ignoreInvalid(z.boolean()),
@@ -95,6 +101,10 @@ const recordSchema = z.object({
   state: ignoreInvalid(z.string().trim().transform(parseStateCode)),
   zip: ignoreInvalid(z.string().trim().regex(ZIP_PATTERN)),
   phone: ignoreInvalid(z.string().transform(normalizePhone)),
+  textNumber: ignoreInvalid(
+    z.string().transform((text) => parseTextNumber(text)?.dialString),
+  ),
+  textKeyword: ignoreInvalid(textSchema),
   website: ignoreInvalid(
     z.string().transform((text) => parseWebsite(text) ?? undefined),
   ),
@@ -124,7 +134,9 @@ function removeIncompleteCoordinates(resource: Resource): Resource {
 function isReachable(resource: Resource): boolean {
   const isRemote = resource.nationwide || resource.serviceStates !== undefined;
   const hasContact =
-    resource.phone !== undefined || resource.website !== undefined;
+    resource.phone !== undefined ||
+    resource.textNumber !== undefined ||
+    resource.website !== undefined;
   return resource.lat !== undefined || (isRemote && hasContact);
 }
 

@@ -1,7 +1,4 @@
-import type { Language } from '@/lib/i18n/languages';
-import ar from '@/lib/i18n/locales/ar/serviceTypes.json';
-import en from '@/lib/i18n/locales/en/serviceTypes.json';
-import es from '@/lib/i18n/locales/es/serviceTypes.json';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 
 import type { CategoryId } from './categories';
 
@@ -11,22 +8,30 @@ export const CATEGORY_ID_BY_SERVICE_TYPE = {
   family_support: 'community',
   interpretation: 'community',
   public_library: 'community',
+  transportation: 'community',
   job_search: 'jobs',
   job_training: 'jobs',
   workers_rights: 'jobs',
+  tax_assistance: 'jobs',
   primary_care: 'health',
   dental_care: 'health',
   mental_health: 'health',
+  substance_use: 'health',
   health_insurance: 'health',
   immigration_lawyer: 'legal',
+  immigration_legal_help: 'legal',
   deportation_defense: 'legal',
   civil_legal_aid: 'legal',
   rights_information: 'legal',
   immigration_court: 'legal',
   english_classes: 'education',
   adult_education: 'education',
+  school_enrollment: 'education',
   food_bank: 'housing_food',
   food_pantry: 'housing_food',
+  hot_meals: 'housing_food',
+  wic: 'housing_food',
+  clothing: 'housing_food',
   housing_assistance: 'housing_food',
   utility_assistance: 'housing_food',
   public_benefits: 'housing_food',
@@ -34,11 +39,14 @@ export const CATEGORY_ID_BY_SERVICE_TYPE = {
   asylum_assistance: 'resettlement',
   immigration_applications: 'immigration',
   citizenship_assistance: 'immigration',
+  consular_services: 'immigration',
   early_childhood: 'youth',
   youth_programs: 'youth',
   children_legal_aid: 'youth',
   crisis_hotline: 'emergency',
   domestic_violence: 'emergency',
+  victim_support: 'emergency',
+  child_abuse_support: 'emergency',
   emergency_shelter: 'emergency',
   emergency_assistance: 'emergency',
 } as const satisfies Record<string, CategoryId>;
@@ -50,11 +58,6 @@ interface ServiceTypeText {
   /** Stands in for the description of a resource that has none. */
   sentence: string;
 }
-
-const SERVICE_TYPE_TEXTS: Record<
-  Language,
-  Record<ServiceTypeId, ServiceTypeText>
-> = { en, es, ar };
 
 export function isServiceTypeId(value: unknown): value is ServiceTypeId {
   return (
@@ -80,5 +83,5 @@ export function getServiceTypeText(
   serviceTypeId: ServiceTypeId,
   language: Language,
 ): ServiceTypeText {
-  return SERVICE_TYPE_TEXTS[language][serviceTypeId];
+  return LOCALES[language].loadTexts().serviceTypes[serviceTypeId];
 }

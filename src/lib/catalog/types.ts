@@ -10,12 +10,16 @@ export type CostType = (typeof COST_TYPES)[number];
 /** A validated feed record. An unknown value is absent, never null or an empty string. */
 export interface Resource {
   id: string;
+  /** The ids of the records that the feed builder merged into this one. */
+  aliasIds?: string[];
   name: LocalizedText;
   description?: LocalizedText;
   /** The main category comes first. */
   categoryIds: [CategoryId, ...CategoryId[]];
   /** The main service type comes first. */
   serviceTypeIds?: ServiceTypeId[];
+  /** The search topics that a hotline or website is made for. */
+  topicIds?: string[];
   /** `lat` and `lon` are absent only in nationwide and statewide resources. */
   lat?: number;
   lon?: number;
@@ -27,6 +31,10 @@ export interface Resource {
   zip?: string;
   /** Text that `parsePhone` accepts. */
   phone?: string;
+  /** Text that `parseTextNumber` accepts. */
+  textNumber?: string;
+  /** The first word of an SMS to `textNumber`. */
+  textKeyword?: string;
   /** An http or https URL. */
   website?: string;
   hours?: LocalizedText;

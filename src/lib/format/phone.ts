@@ -11,6 +11,8 @@ export interface Phone {
 /** The N11 service codes and 988, which are dialed with no prefix. */
 const SHORT_CODE_PATTERN = /^(?:[2-9]11|988)$/;
 
+const SMS_SHORT_CODE_PATTERN = /^[2-9]\d{4,5}$/;
+
 /** A North American area code and exchange never start with 0 or 1. */
 const NORTH_AMERICAN_NUMBER_PATTERN = /^[2-9]\d{2}[2-9]\d{6}$/;
 
@@ -46,4 +48,15 @@ export function parsePhone(text: string): Phone | null {
     ),
     extension: phoneNumber.ext ?? null,
   };
+}
+
+/** Parses a phone number or an SMS short code. Returns null if `text` cannot receive an SMS. */
+export function parseTextNumber(text: string): Phone | null {
+  const shortCode = text.replace(/[\s-]/g, '');
+  if (SMS_SHORT_CODE_PATTERN.test(shortCode)) {
+    return { dialString: shortCode, displayText: shortCode, extension: null };
+  }
+
+  const phone = parsePhone(text);
+  return phone?.extension === null ? phone : null;
 }

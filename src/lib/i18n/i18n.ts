@@ -3,18 +3,14 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 
-import type { Language } from './languages';
-import ar from './locales/ar/app.json';
-import en from './locales/en/app.json';
-import es from './locales/es/app.json';
+import { type Language, LOCALES } from './languages';
+import type { LocaleTexts } from './locales/types';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: LocaleTexts['messages'] };
   }
 }
-
-const TRANSLATIONS: Record<Language, typeof en> = { en, es, ar };
 
 const i18nByLanguage = new Map<Language, I18n>();
 
@@ -22,7 +18,9 @@ function createI18n(language: Language): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: language,
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    resources: {
+      [language]: { translation: LOCALES[language].loadTexts().messages },
+    },
     initAsync: false,
     interpolation: { escapeValue: false },
   });

@@ -1,12 +1,7 @@
-import type { Language } from './languages';
-import ar from './locales/ar/languageNames.json';
+import { type Language, LOCALES } from './languages';
 import en from './locales/en/languageNames.json';
-import es from './locales/es/languageNames.json';
 
 type NamedLanguageCode = keyof typeof en;
-
-// Hermes has no Intl.DisplayNames.
-const LANGUAGE_NAMES: Record<Language, typeof en> = { en, es, ar };
 
 export const NAMED_LANGUAGE_CODES: string[] = Object.keys(en);
 
@@ -19,8 +14,9 @@ export function getLanguageName(
   languageCode: string,
   language: Language,
 ): string {
+  // Hermes has no Intl.DisplayNames.
   return isNamedLanguageCode(languageCode)
-    ? LANGUAGE_NAMES[language][languageCode]
+    ? LOCALES[language].loadTexts().languageNames[languageCode]
     : languageCode.toUpperCase();
 }
 

@@ -1,19 +1,33 @@
-/** The app's languages, in the order that the pickers list them. */
-export const LANGUAGES = ['en', 'ar', 'es'] as const;
+import * as registry from './locales/registry';
+import type { Locale, TextDirection } from './locales/types';
 
-export type Language = (typeof LANGUAGES)[number];
+export type Language = keyof typeof registry;
 
-export type TextDirection = 'ltr' | 'rtl';
-
-/** Each language's name in its own script. */
-export const LANGUAGE_ENDONYMS: Record<Language, string> = {
-  en: 'English',
-  ar: 'العربية',
-  es: 'Español',
-};
+export const LOCALES: Record<Language, Locale> = { ...registry };
 
 function isLanguage(languageCode: string): languageCode is Language {
-  return LANGUAGES.some((language) => language === languageCode);
+  return Object.hasOwn(LOCALES, languageCode);
+}
+
+/** The app's languages, in the order that the pickers list them. */
+export const LANGUAGES: readonly Language[] = Object.keys(LOCALES)
+  .filter(isLanguage)
+  .sort(
+    (left, right) => LOCALES[left].pickerIndex - LOCALES[right].pickerIndex,
+  );
+
+/** The languages that English text is translated into. */
+export const TRANSLATED_LANGUAGES = LANGUAGES.filter(
+  (language) => language !== 'en',
+);
+
+/** Returns a table that holds the result of `getValue` for each language. */
+export function mapLanguages<Value>(
+  getValue: (language: Language) => Value,
+): Record<Language, Value> {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [language, getValue(language)]),
+  ) as Record<Language, Value>;
 }
 
 /** Returns the first of `deviceLanguageCodes` that the app supports, or English. */
@@ -22,5 +36,5 @@ export function getDefaultLanguage(deviceLanguageCodes: string[]): Language {
 }
 
 export function getTextDirection(language: Language): TextDirection {
-  return language === 'ar' ? 'rtl' : 'ltr';
+  return LOCALES[language].direction;
 }

@@ -1,11 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LANGUAGES } from './languages';
+import { LANGUAGES, LOCALES } from './languages';
 
 const LOCALES_DIRECTORY = path.join(__dirname, 'locales');
 const SOURCE_DIRECTORY = path.join(__dirname, '../..');
-const FILE_NAMES = readdirSync(path.join(LOCALES_DIRECTORY, 'en'));
+const FILE_NAMES = readdirSync(path.join(LOCALES_DIRECTORY, 'en'), {
+  recursive: true,
+}).filter(
+  (fileName) =>
+    fileName.endsWith('.json') && !fileName.startsWith('vocabulary'),
+);
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
 /** Arabic writes these counts as words. */
@@ -95,8 +100,8 @@ it('has no key that the source does not use', () => {
     .match(/(?<=`)\w+\.[\w.]*\${[^`]*(?=`)/g)
     .map((template) => new RegExp(`^${template.replace(/\${.*?}/g, '\\w+')}$`));
 
-  const unusedKeys = [...readMessages('en', 'app.json').keys()]
-    .map((key) => key.replace(PLURAL_SUFFIX_PATTERN, ''))
+  const unusedKeys = flattenMessages(LOCALES.en.loadTexts().messages)
+    .map(([key]) => key.replace(PLURAL_SUFFIX_PATTERN, ''))
     .filter((key) => !sourceText.includes(key))
     .filter((key) => !keyPatterns.some((pattern) => pattern.test(key)));
 

@@ -1,4 +1,4 @@
-import type { Language } from '@/lib/i18n/languages';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 
 /** One family per weight, because Android ignores `fontWeight` for a font loaded at run time. */
 export const FONT_FAMILIES = {
@@ -37,5 +37,7 @@ export const MAX_FIXED_BAR_FONT_SCALE = 1.3;
 
 export function getLineHeight(size: FontSize, language: Language): number {
   // Below 1.5, the dots under Arabic letters are clipped.
-  return Math.ceil(FONT_SIZES[size] * (language === 'ar' ? 1.55 : 1.35));
+  return Math.ceil(
+    FONT_SIZES[size] * (LOCALES[language].script === 'arabic' ? 1.55 : 1.35),
+  );
 }

@@ -1,4 +1,4 @@
-import { parsePhone } from '@/lib/format/phone';
+import { parsePhone, parseTextNumber } from '@/lib/format/phone';
 import { parseWebsite } from '@/lib/format/website';
 
 import { CellError } from './cellError';
@@ -26,6 +26,17 @@ export function parsePhoneCell(text: string): string {
   return phone.extension
     ? `${phone.dialString} ext. ${phone.extension}`
     : phone.dialString;
+}
+
+/** Returns an E.164 number or a short code. */
+export function parseTextNumberCell(text: string): string {
+  const textNumber = parseTextNumber(text);
+  if (!textNumber) {
+    throw new CellError(
+      `"${text}" is not a number that takes texts. Write one number, such as 312-555-0199 or 741741.`,
+    );
+  }
+  return textNumber.dialString;
 }
 
 /** Returns an http or https URL. An address with no scheme gets https. */

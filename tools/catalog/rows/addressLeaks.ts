@@ -1,7 +1,7 @@
 import { convertDigitsToAscii } from '@/lib/format/digits';
 
 import type { Address } from './address';
-import type { Column } from './columns';
+import { type Column, TRANSLATION_COLUMNS } from './columns';
 import type { RowReader } from './rowReader';
 import {
   getBuildingWords,
@@ -13,11 +13,8 @@ import {
 const PUBLISHED_TEXT_COLUMNS: Column[] = [
   'id',
   'name',
-  'name_es',
-  'name_ar',
   'description',
-  'description_es',
-  'description_ar',
+  ...TRANSLATION_COLUMNS,
   'city',
   'website',
   'cost',

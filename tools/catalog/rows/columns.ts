@@ -1,18 +1,30 @@
 import { distance } from 'fastest-levenshtein';
 
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import { TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
+
 import type { Problem } from '../problems';
 import type { Table } from '../spreadsheet/types';
 import { createLookupKey, createVocabulary } from '../text';
 
+const TRANSLATIONS = (['name', 'description'] as const).flatMap((field) =>
+  TRANSLATED_LANGUAGES.map((language) => ({
+    column: `${field}_${language}` as const,
+    field,
+    languageName: getLanguageName(language, 'en'),
+  })),
+);
+
+/** `name_es`, `description_es` and their like, for each of the app's languages. */
+export const TRANSLATION_COLUMNS = TRANSLATIONS.map(({ column }) => column);
+
 const COLUMNS = [
   'id',
   'name',
-  'name_es',
-  'name_ar',
   'description',
-  'description_es',
-  'description_ar',
+  ...TRANSLATION_COLUMNS,
   'service_types',
+  'topics',
   'service_area',
   'street',
   'city',
@@ -21,6 +33,8 @@ const COLUMNS = [
   'lat',
   'lon',
   'phone',
+  'text_number',
+  'text_keyword',
   'website',
   'languages',
   'cost',
@@ -36,11 +50,13 @@ export const REQUIRED_COLUMNS: Column[] = ['id', 'name', 'service_types'];
 
 const ALIASES: Partial<Record<Column, string[]>> = {
   name: ['name en'],
-  name_es: ['name spanish', 'spanish name'],
-  name_ar: ['name arabic', 'arabic name'],
   description: ['description en'],
-  description_es: ['description spanish', 'spanish description'],
-  description_ar: ['description arabic', 'arabic description'],
+  ...Object.fromEntries(
+    TRANSLATIONS.map(({ column, field, languageName }) => [
+      column,
+      [`${field} ${languageName}`, `${languageName} ${field}`],
+    ]),
+  ),
   service_types: ['service type'],
   street: ['address', 'street address'],
   zip: ['zip code', 'postal code'],

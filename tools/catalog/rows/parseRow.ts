@@ -4,15 +4,21 @@ import {
   type ServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
+import { TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
-import { parsePhoneCell, parseWebsiteCell } from '../cells/contact';
+import {
+  parsePhoneCell,
+  parseTextNumberCell,
+  parseWebsiteCell,
+} from '../cells/contact';
 import { parseCost } from '../cells/cost';
 import { parseServiceArea } from '../cells/geography';
 import { parseHours } from '../cells/hours';
 import { parseLanguages } from '../cells/languages';
 import { parseServiceTypes } from '../cells/serviceTypes';
 import { parseSourceName } from '../cells/sources';
+import { parseTopics } from '../cells/topics';
 import { parseYesNo } from '../cells/yesNo';
 import type { SourcePosition } from '../problems';
 import { type Address, createAddressFields, readAddress } from './address';
@@ -39,9 +45,13 @@ function readLocalizedText(
   column: 'name' | 'description',
 ): LocalizedText | undefined {
   const en = row.readText(column);
-  const es = row.readText(`${column}_es`);
-  const ar = row.readText(`${column}_ar`);
-  return en === undefined ? undefined : { en, es, ar };
+  const translations = Object.fromEntries(
+    TRANSLATED_LANGUAGES.map((language) => [
+      language,
+      row.readText(`${column}_${language}`),
+    ]),
+  );
+  return en === undefined ? undefined : { en, ...translations };
 }
 
 function checkRequiredCells(row: RowReader): void {
@@ -54,7 +64,9 @@ function checkRequiredCells(row: RowReader): void {
     }
   }
   if (
-    row.hasValue('description_es', 'description_ar') &&
+    TRANSLATED_LANGUAGES.some((language) =>
+      row.hasValue(`description_${language}`),
+    ) &&
     !row.hasValue('description')
   ) {
     row.reportProblem(
@@ -78,7 +90,7 @@ function readIsConfidential(
 }
 
 function checkContact(row: RowReader): void {
-  if (!row.hasValue('phone', 'website')) {
+  if (!row.hasValue('phone', 'text_number', 'website')) {
     row.reportProblem(
       'phone',
       'This row has no public street address, so people cannot reach it. Add a phone or a website.',
@@ -152,6 +164,9 @@ export function parseRow(
       ? readServiceAreaFields(row, address)
       : readLocalFields(row, address)),
     phone: row.readCell('phone', parsePhoneCell),
+    textNumber: row.readCell('text_number', parseTextNumberCell),
+    textKeyword: row.readText('text_keyword'),
+    topicIds: row.readCell('topics', parseTopics),
     website: row.readCell('website', parseWebsiteCell),
     languagesSpoken: row.readCell('languages', parseLanguages) ?? [],
     ...row.readCell('cost', parseCost),

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
-import { type Language, LANGUAGE_ENDONYMS } from '@/lib/i18n/languages';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface LanguageButtonProps {
@@ -36,7 +36,7 @@ export function LanguageButton({
           color={isDefault ? 'primary' : 'text'}
           isCentered
         >
-          {LANGUAGE_ENDONYMS[language]}
+          {LOCALES[language].endonym}
         </Text>
       </Touchable>
     </Card>

@@ -6,9 +6,8 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { EMERGENCY_NUMBER } from '@/components/links/links';
-import ar from '@/lib/i18n/locales/ar/app.json';
-import en from '@/lib/i18n/locales/en/app.json';
-import es from '@/lib/i18n/locales/es/app.json';
+import { LOCALES } from '@/lib/i18n/languages';
+import type { LocaleTexts } from '@/lib/i18n/locales/types';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 import {
@@ -19,8 +18,12 @@ import {
 import { useStores } from '@/stores/hooks';
 
 /** Returns one line per language, because the user's language may be unknown after a crash. */
-function joinTranslations(getText: (locale: typeof en) => string): string {
-  return [en, es, ar].map(getText).join('\n');
+function joinTranslations(
+  getText: (locale: LocaleTexts['messages']) => string,
+): string {
+  return [LOCALES.en, LOCALES.es, LOCALES.ar]
+    .map((locale) => getText(locale.loadTexts().messages))
+    .join('\n');
 }
 
 /**

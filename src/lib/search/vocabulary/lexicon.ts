@@ -4,12 +4,15 @@ import {
   getServiceTypeText,
   SERVICE_TYPE_IDS,
 } from '@/lib/catalog/serviceTypes';
-import { type Language, LANGUAGES } from '@/lib/i18n/languages';
+import {
+  type Language,
+  LANGUAGES,
+  LOCALES,
+  mapLanguages,
+} from '@/lib/i18n/languages';
+import type { Script } from '@/lib/i18n/locales/types';
 
-import ar from './ar.json';
 import { CONCEPT_IDS, type ConceptId } from './dangerRules';
-import en from './en.json';
-import es from './es.json';
 import {
   addPhrase,
   addWords,
@@ -20,13 +23,10 @@ import {
 import { TOPIC_IDS, type TopicId } from './topics';
 import type { Vocabulary } from './types';
 
-export const VOCABULARIES: Record<Language, Vocabulary<TopicId, ConceptId>> = {
-  en,
-  es,
-  ar,
-};
-
-type Script = 'latin' | 'arabic';
+export const VOCABULARIES: Record<
+  Language,
+  Vocabulary<TopicId, ConceptId>
+> = mapLanguages((language) => LOCALES[language].loadVocabulary());
 
 interface LexiconTables extends WordTables {
   keywordsByStem: PhraseTable<TopicId>;
@@ -68,7 +68,7 @@ function assignRole(
 }
 
 export function getScript(language: Language): Script {
-  return language === 'ar' ? 'arabic' : 'latin';
+  return LOCALES[language].script;
 }
 
 function* compileScript(

@@ -62,6 +62,7 @@ export const TOPICS = {
   },
   small_business: { serviceTypeIds: ['job_training'] },
   workers_rights: { serviceTypeIds: ['workers_rights'] },
+  tax_assistance: { serviceTypeIds: ['tax_assistance'] },
   unpaid_wages: {
     serviceTypeIds: ['workers_rights'],
     resourceIds: ['us-unpaid-wages'],
@@ -89,6 +90,7 @@ export const TOPICS = {
     serviceTypeIds: ['mental_health'],
     resourceIds: ['us-nami'],
   },
+  substance_use: { serviceTypeIds: ['substance_use'] },
   addiction: { serviceTypeIds: ['mental_health'], resourceIds: ['us-988'] },
   // Community health centers enroll patients and treat the uninsured.
   health_insurance: {
@@ -130,6 +132,7 @@ export const TOPICS = {
     serviceTypeIds: ['immigration_lawyer'],
     resourceIds: ['us-immigration-law-help', 'us-pro-bono-list'],
   },
+  immigration_legal_help: { serviceTypeIds: ['immigration_legal_help'] },
   deportation_defense: {
     serviceTypeIds: ['deportation_defense'],
     resourceIds: ['us-pro-bono-list', 'us-know-your-rights'],
@@ -198,6 +201,9 @@ export const TOPICS = {
   food_stamps: {
     serviceTypeIds: ['public_benefits', 'food_bank', 'food_pantry'],
   },
+  hot_meals: { serviceTypeIds: ['hot_meals'] },
+  wic: { serviceTypeIds: ['wic'] },
+  clothing: { serviceTypeIds: ['clothing'] },
   baby_supplies: {
     serviceTypeIds: ['food_pantry', 'public_benefits'],
     resourceIds: ['us-wic'],
@@ -244,6 +250,7 @@ export const TOPICS = {
     serviceTypeIds: ['citizenship_assistance'],
     resourceIds: ['us-citizenship-test'],
   },
+  consular_services: { serviceTypeIds: ['consular_services'] },
   work_permit: {
     serviceTypeIds: ['immigration_applications'],
     resourceIds: ['us-work-permit'],
@@ -285,6 +292,8 @@ export const TOPICS = {
     serviceTypeIds: ['crisis_hotline'],
     resourceIds: ['us-988'],
   },
+  victim_support: { serviceTypeIds: ['victim_support'] },
+  child_abuse_support: { serviceTypeIds: ['child_abuse_support'] },
   emergency_shelter: {
     serviceTypeIds: ['emergency_shelter'],
     resourceIds: ['us-211'],

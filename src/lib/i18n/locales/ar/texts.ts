@@ -1,0 +1,35 @@
+import { ar as dateLocale } from 'date-fns/locale/ar';
+
+import type { LocaleTexts } from '../types';
+import languageNames from './languageNames.json';
+import about from './messages/about.json';
+import common from './messages/common.json';
+import emergency from './messages/emergency.json';
+import home from './messages/home.json';
+import links from './messages/links.json';
+import location from './messages/location.json';
+import nearby from './messages/nearby.json';
+import resource from './messages/resource.json';
+import saved from './messages/saved.json';
+import search from './messages/search.json';
+import settings from './messages/settings.json';
+import serviceTypes from './serviceTypes.json';
+
+export const texts: LocaleTexts = {
+  dateLocale,
+  languageNames,
+  serviceTypes,
+  messages: {
+    ...about,
+    ...common,
+    ...emergency,
+    ...home,
+    ...links,
+    ...location,
+    ...nearby,
+    ...resource,
+    ...saved,
+    ...search,
+    ...settings,
+  },
+};

@@ -1,0 +1,4 @@
+// The app's languages: one line for each directory.
+export { ar } from './ar';
+export { en } from './en';
+export { es } from './es';
