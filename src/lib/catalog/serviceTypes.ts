@@ -40,6 +40,7 @@ export const CATEGORY_ID_BY_SERVICE_TYPE = {
   immigration_applications: 'immigration',
   citizenship_assistance: 'immigration',
   consular_services: 'immigration',
+  detention_information: 'immigration',
   early_childhood: 'youth',
   youth_programs: 'youth',
   children_legal_aid: 'youth',
