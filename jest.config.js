@@ -16,6 +16,7 @@ const ESM_PACKAGES = [
   'p-timeout',
   'color',
   'get-port',
+  'sql-template-tag',
 ];
 
 const sharedConfig = {
