@@ -1,6 +1,7 @@
-import { runStepsInSlices, yieldToEventLoop } from '@/lib/async/steps';
+import { yieldToEventLoop } from '@/lib/async/steps';
+import { parseFeedEnvelope } from '@/lib/catalog/feedEnvelope';
 import type { Feed } from '@/lib/catalog/types';
-import { parseFeedEnvelope, validateFeed } from '@/lib/catalog/validateFeed';
+import { validateFeed } from '@/lib/catalog/validateFeed';
 
 import type { StoreDependencies } from './storeDependencies';
 
@@ -47,7 +48,7 @@ export async function downloadNewerFeed(
     return null;
   }
 
-  const { feed, droppedCount } = await runStepsInSlices(validateFeed(document));
+  const { feed, droppedCount } = validateFeed(document);
   crashLog.recordCount('feed_records_dropped', droppedCount);
   if (isLargeFeed) {
     await yieldToEventLoop();

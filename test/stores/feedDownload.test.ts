@@ -13,7 +13,7 @@ import { createExampleRecord } from '@test/factories/exampleRecord';
 import { createFeed, createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
 
-const EXPECTED_MAX_FEED_BYTES = 32 * 1024 * 1024;
+const EXPECTED_MAX_FEED_BYTES = 80 * 1024 * 1024;
 const STALL_TIMEOUTS = { idleTimeoutMs: 200 };
 const NEW_RESOURCES = [
   createExampleRecord(),

@@ -1,4 +1,3 @@
-import { runSteps } from '@/lib/async/steps';
 import { MAX_FEED_BYTES } from '@/lib/catalog/feedLimits';
 import type { Feed } from '@/lib/catalog/types';
 import { validateFeed } from '@/lib/catalog/validateFeed';
@@ -25,8 +24,7 @@ function serializeFeed({
 export async function readFeedFile(filePath: string): Promise<Feed> {
   const bytes = await readInputFile(filePath, MAX_FEED_BYTES);
   try {
-    return runSteps(validateFeed(JSON.parse(new TextDecoder().decode(bytes))))
-      .feed;
+    return validateFeed(JSON.parse(new TextDecoder().decode(bytes))).feed;
   } catch {
     throw createFileError(
       filePath,

@@ -1,5 +1,3 @@
-import { runSteps } from '@/lib/async/steps';
-
 import { loadBundledFeed } from './bundledFeed';
 import { validateFeed } from './validateFeed';
 
@@ -7,7 +5,7 @@ describe('loadBundledFeed', () => {
   it('returns a feed that validation leaves unchanged', () => {
     const bundledFeed = loadBundledFeed();
 
-    const result = runSteps(validateFeed(bundledFeed));
+    const result = validateFeed(bundledFeed);
 
     expect(result).toEqual({ feed: bundledFeed, droppedCount: 0 });
   });

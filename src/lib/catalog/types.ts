@@ -65,3 +65,11 @@ export interface CatalogMeta {
   downloadedAt: string | null;
   resourceCount: number;
 }
+
+/** What a catalog database says about itself. */
+export interface CatalogSummary {
+  meta: CatalogMeta;
+  categories: Category[];
+  /** Identifies the bundled feed that was imported. Absent after a download. */
+  bundledFeedChecksum?: string;
+}

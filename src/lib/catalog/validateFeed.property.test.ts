@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { runSteps } from '@/lib/async/steps';
 import { formatCalendarDate } from '@/lib/format/date';
 import { acceptedResourceArbitrary } from '@test/factories/arbitraries';
 import { createFeed } from '@test/factories/resource';
@@ -21,7 +20,7 @@ const mutatedFeedArbitrary = fc
 
 function getValidationOutcome(document) {
   try {
-    const { feed } = runSteps(validateFeed(document));
+    const { feed } = validateFeed(document);
     parseStoredCatalog(serializeStoredCatalog(feed, '2027-01-01T00:00:00Z'));
     return `Accepted ${formatCalendarDate(feed.publishedAt, 'en')}`;
   } catch (error) {

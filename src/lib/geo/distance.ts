@@ -6,7 +6,7 @@ export interface Coordinates {
 // On Hermes, each `Math.` lookup in a loop over the catalog has a measurable cost.
 const { asin, cos, min, round, sin, sqrt } = Math;
 
-const EARTH_RADIUS_MILES = 3958.8;
+export const EARTH_RADIUS_MILES = 3958.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine great-circle distance, unrounded. */

@@ -1,0 +1,88 @@
+import sql from 'sql-template-tag';
+
+import type { Database } from '@/lib/database/database';
+import { selectRow } from '@/lib/database/statements';
+
+import { parseFeedEnvelope } from '../feedEnvelope';
+import type { Feed, Resource } from '../types';
+import { acceptRecords } from '../validateFeed';
+
+/** A feed whose records are read a few at a time. */
+export interface FeedSource {
+  envelope: Omit<Feed, 'resources'>;
+  /** Includes the records that `readResources` drops. */
+  recordCount: number;
+  /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read each range once. */
+  readResources(startIndex: number, endIndex: number): Promise<Resource[]>;
+}
+
+/** Reads a `feed` that has passed `validateFeed`. */
+export function createFeedSource({ resources, ...envelope }: Feed): FeedSource {
+  return {
+    envelope,
+    recordCount: resources.length,
+    readResources: async (startIndex, endIndex) =>
+      resources.slice(startIndex, endIndex),
+  };
+}
+
+// 0xFEFF is the byte order mark.
+const STAGING_SCHEMA = `
+  CREATE TABLE chunks (content);
+  CREATE VIEW document AS
+    SELECT ltrim(group_concat(content, ''), char(0xFEFF)) AS json FROM chunks;
+  CREATE TABLE records (record_index INTEGER PRIMARY KEY, json TEXT NOT NULL);`;
+
+const SPLIT_RECORDS_SCRIPT = `
+  INSERT INTO records
+  SELECT key, value FROM document, json_each(document.json, '$.resources')
+  WHERE type = 'object';`;
+
+/**
+ * Reads a feed from the consecutive `chunks` of its JSON, as text or UTF-8.
+ * The empty `stagingDatabase` decodes and splits the document, so JavaScript
+ * never parses more than one range of records. Rejects if the feed is malformed.
+ */
+export async function stageFeedSource(
+  stagingDatabase: Database,
+  chunks: readonly (string | Uint8Array)[],
+): Promise<FeedSource> {
+  await stagingDatabase.executeScript(STAGING_SCHEMA);
+  for (const chunk of chunks) {
+    await stagingDatabase.runStatement(
+      sql`INSERT INTO chunks VALUES (${chunk})`,
+    );
+  }
+
+  const { envelopeJson, recordCount } = await selectRow<{
+    envelopeJson: string;
+    recordCount: number;
+  }>(
+    stagingDatabase,
+    sql`
+      SELECT
+        json_replace(json, '$.resources', json_array()) AS envelopeJson,
+        json_array_length(json, '$.resources') AS recordCount
+      FROM document`,
+  );
+  const acceptedIds = new Set<string>();
+  let recordSplit: Promise<void> | undefined;
+
+  return {
+    envelope: parseFeedEnvelope(JSON.parse(envelopeJson)),
+    recordCount,
+    async readResources(startIndex, endIndex) {
+      // Deferred, because most downloads are not newer and are never read.
+      recordSplit ??= stagingDatabase.executeScript(SPLIT_RECORDS_SCRIPT);
+      await recordSplit;
+      const rows = await stagingDatabase.selectRows<{ json: string }>(sql`
+        SELECT json FROM records
+        WHERE record_index >= ${startIndex} AND record_index < ${endIndex}
+        ORDER BY record_index`);
+      return acceptRecords(
+        rows.map(({ json }) => JSON.parse(json)),
+        acceptedIds,
+      );
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import type { Database } from '@/lib/database/database';
+import { insertRows } from '@/lib/database/statements';
+
+import type { FeedSource } from './feedSource';
+import { insertResources } from './resourceRows';
+import { CATALOG_SCHEMA } from './schema';
+import type { CatalogSummary, Feed } from '../types';
+import { assertDroppedCount, assertRecordCount } from '../validateFeed';
+
+/** Validating one batch holds the JavaScript thread for about one frame with no JIT. */
+const RECORDS_PER_BATCH = 50;
+
+export interface ImportOptions {
+  /** Null if the source is the bundled feed. */
+  downloadedAt: string | null;
+  bundledFeedChecksum?: string;
+  /** Supplies the `topicIds` that a record with the same id lacks. */
+  bundledFeed: Feed;
+  /** Receives the share of the records that have been read, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/**
+ * Fills the empty `database` from `source`, and resolves with the number of
+ * records dropped. Rejects if the feed is empty, too large or mostly invalid,
+ * or if a write fails. The caller then discards `database`.
+ */
+export async function importFeed(
+  database: Database,
+  source: FeedSource,
+  { downloadedAt, bundledFeedChecksum, bundledFeed, onProgress }: ImportOptions,
+): Promise<{ droppedCount: number }> {
+  const { envelope, recordCount } = source;
+  assertRecordCount(recordCount);
+  const bundledTopicIds = new Map(
+    bundledFeed.resources.map(({ id, topicIds }) => [id, topicIds]),
+  );
+
+  // A failed import is discarded whole, so it needs no journal file.
+  await database.executeScript(
+    `PRAGMA journal_mode = MEMORY; BEGIN; ${CATALOG_SCHEMA}`,
+  );
+  let resourceCount = 0;
+  for (let index = 0; index < recordCount; index += RECORDS_PER_BATCH) {
+    onProgress?.(index / recordCount);
+    const batch = await source.readResources(index, index + RECORDS_PER_BATCH);
+    const resources = batch.map((resource) => ({
+      topicIds: bundledTopicIds.get(resource.id),
+      ...resource,
+    }));
+    await insertResources(database, resources, resourceCount + 1);
+    resourceCount += resources.length;
+  }
+
+  const droppedCount = recordCount - resourceCount;
+  assertDroppedCount(droppedCount, recordCount);
+
+  const { version, publishedAt, categories } = envelope;
+  const summary: CatalogSummary = {
+    meta: { version, publishedAt, downloadedAt, resourceCount },
+    categories,
+    bundledFeedChecksum,
+  };
+  await insertRows(database, 'summary', [{ json: summary }]);
+  await database.executeScript('COMMIT');
+  return { droppedCount };
+}

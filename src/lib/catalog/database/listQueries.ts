@@ -1,0 +1,106 @@
+import sql, { join, type Sql } from 'sql-template-tag';
+
+import type { Database } from '@/lib/database/database';
+import { selectRow } from '@/lib/database/statements';
+
+import {
+  computeDistanceMiles,
+  matchArea,
+  matchFilter,
+  matchListColumn,
+} from './conditions';
+import {
+  ABUNDANT_SERVICE_TYPE_IDS,
+  limitsAbundantTypes,
+  MAX_COUNT_PER_ABUNDANT_TYPE,
+} from '../abundantServiceTypes';
+import { createListedResource } from '../listedResource';
+import type { ListedResource, ResourceQuery } from '../queryTypes';
+import type { ServiceTypeId } from '../serviceTypes';
+
+export interface ListQuery extends ResourceQuery {
+  /** The resources that offer it come before the others. */
+  firstServiceTypeId?: ServiceTypeId;
+}
+
+export interface PageQuery extends ListQuery {
+  limit: number;
+  offset?: number;
+}
+
+/** Returns the terms of an ORDER BY clause. The order is total, so pages never overlap. */
+function listOrderTerms(query: ListQuery): Sql {
+  const { scope, context, filter, firstServiceTypeId } = query;
+  const terms: Sql[] = [];
+  if (filter.spokenLanguageCode !== null) {
+    terms.push(sql`language_codes = '[]'`);
+  }
+  if (firstServiceTypeId !== undefined) {
+    terms.push(
+      sql`${matchListColumn('service_type_ids', [firstServiceTypeId])} DESC`,
+    );
+  }
+  if (scope !== 'local') {
+    // A phone line works with no internet connection, and a website does not.
+    terms.push(sql`has_phone DESC`);
+  } else if (context.origin !== null) {
+    terms.push(computeDistanceMiles(context.origin));
+  }
+  return join([
+    ...terms,
+    sql`coalesce(sort_names ->> ${context.language}, sort_names ->> 'en')`,
+    sql`resource_key`,
+  ]);
+}
+
+/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
+export function selectListings(query: ResourceQuery): Sql {
+  const matches = sql`
+    SELECT * FROM listings
+    WHERE ${matchFilter(query.filter)} AND ${matchArea(query.scope, query.context)}`;
+  if (!limitsAbundantTypes(query)) {
+    return matches;
+  }
+
+  const nearestOfEachType = ABUNDANT_SERVICE_TYPE_IDS.map(
+    (id) => sql`
+      SELECT * FROM (
+        ${matches} AND abundant_service_type_id = ${id}
+        ORDER BY ${listOrderTerms(query)} LIMIT ${MAX_COUNT_PER_ABUNDANT_TYPE})`,
+  );
+  return join(
+    [
+      sql`${matches} AND abundant_service_type_id IS NULL`,
+      ...nearestOfEachType,
+    ],
+    ' UNION ALL ',
+  );
+}
+
+export async function listResources(
+  database: Database,
+  query: PageQuery,
+): Promise<ListedResource[]> {
+  const orderTerms = listOrderTerms(query);
+  // The join follows the limit, so that only the records of the page are read.
+  const rows = await database.selectRows<{ json: string }>(sql`
+    SELECT json FROM (
+      SELECT * FROM (${selectListings(query)})
+      ORDER BY ${orderTerms} LIMIT ${query.limit} OFFSET ${query.offset ?? 0}
+    ) JOIN resources USING (resource_key)
+    ORDER BY ${orderTerms}`);
+  return rows.map(({ json }) =>
+    createListedResource(JSON.parse(json), query.context.origin),
+  );
+}
+
+export async function countResources(
+  database: Database,
+  query: ResourceQuery,
+): Promise<number> {
+  const { rowCount } = await selectRow<{ rowCount: number }>(
+    database,
+    sql`SELECT count(*) AS rowCount FROM (${selectListings(query)})`,
+  );
+  return rowCount;
+}

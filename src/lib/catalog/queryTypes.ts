@@ -1,0 +1,61 @@
+import type { Origin } from '@/lib/geo/types';
+import type { Language } from '@/lib/i18n/languages';
+
+import type { CategoryId } from './categories';
+import type { ResourceScope } from './resourceScope';
+import type { ServiceTypeId } from './serviceTypes';
+import type { CostType, Resource } from './types';
+
+export interface ListedResource {
+  resource: Resource;
+  /** Rounded to 0.1. Null with no origin, and for statewide and nationwide resources. */
+  distanceMiles: number | null;
+}
+
+export interface QueryArea {
+  origin: Origin | null;
+  /** Ignored if `origin` is null. */
+  radiusMiles: number;
+}
+
+export interface QueryContext extends QueryArea {
+  language: Language;
+}
+
+/** Met by a resource that lists any of these ids. */
+export interface Need {
+  serviceTypeIds: readonly ServiceTypeId[];
+  topicIds: readonly string[];
+}
+
+/** A resource must pass each field. */
+export interface ResourceFilter {
+  /** Combined with OR. An empty list selects every category. */
+  categoryIds: readonly CategoryId[];
+  /** Each narrows only its own category, and keeps the resources that list no service type. */
+  serviceTypeIds: readonly ServiceTypeId[];
+  /** Keeps the resources that list this code, followed by those that list no language. */
+  spokenLanguageCode: string | null;
+  /** Keeps the resources that are known to have one of these. */
+  costTypes?: readonly CostType[];
+  need?: Need;
+}
+
+export const NO_FILTER: ResourceFilter = {
+  categoryIds: [],
+  serviceTypeIds: [],
+  spokenLanguageCode: null,
+};
+
+/** The resources of one scope that serve the area of `context` and pass `filter`. */
+export interface ResourceQuery {
+  scope: ResourceScope;
+  context: QueryContext;
+  filter: ResourceFilter;
+}
+
+export interface CategoryCount {
+  localCount: number;
+  /** Statewide and nationwide resources. */
+  remoteCount: number;
+}
