@@ -17,9 +17,10 @@ export function getWebsiteLink({ website }: Resource): Link | null {
   return website ? createWebsiteLink(website) : null;
 }
 
-/** Returns null for a statewide or nationwide resource, which has no public address. */
+/** Returns null if `resource` is statewide, nationwide, or listed only for its town. */
 export function getDirectionsLink(resource: Resource): Link | null {
-  if (!isLocalResource(resource)) {
+  const isTownOnly = resource.isLocationApproximate && !resource.street;
+  if (!isLocalResource(resource) || isTownOnly) {
     return null;
   }
 

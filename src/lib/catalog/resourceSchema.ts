@@ -17,7 +17,8 @@ import {
 import { isServiceTypeId } from './serviceTypes';
 import { COST_TYPES, type Resource } from './types';
 
-const CANONICAL_US_PHONE_PATTERN = /^\+1[2-9]\d{9}$/;
+/** Excludes the premium-rate area code. */
+const CANONICAL_US_PHONE_PATTERN = /^\+1(?!900)[2-9]\d{9}$/;
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/i;
 const ZIP_PATTERN = /^\d{5}$/;
 

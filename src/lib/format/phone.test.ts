@@ -35,6 +35,13 @@ describe('parsePhone', () => {
     expect(parsePhone('+442079460958').displayText).toBe('+44 20 7946 0958');
   });
 
+  it.each(['1-900-555-0199', '+19005550199', '+44 909 879 0123'])(
+    'returns null for the premium-rate number %s',
+    (text) => {
+      expect(parsePhone(text)).toBeNull();
+    },
+  );
+
   it.each(['', '310-1234', '000-000-0000', '312-000-0000', '*67#', 'Call us'])(
     'returns null for "%s"',
     (text) => {

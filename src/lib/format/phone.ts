@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// Only the max metadata has the number types.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 export interface Phone {
   /** ASCII digits with an optional leading plus sign, for a `tel:` URL. */
@@ -16,7 +17,7 @@ const SMS_SHORT_CODE_PATTERN = /^[2-9]\d{4,5}$/;
 /** A North American area code and exchange never start with 0 or 1. */
 const NORTH_AMERICAN_NUMBER_PATTERN = /^[2-9]\d{2}[2-9]\d{6}$/;
 
-/** Parses a phone number in any usual spelling. Returns null if `text` is not dialable. */
+/** Parses a phone number in any usual spelling. Returns null if `text` is not dialable or is premium-rate. */
 export function parsePhone(text: string): Phone | null {
   const trimmedText = text.trim();
   const shortCode = trimmedText.replace(/-/g, '');
@@ -28,7 +29,7 @@ export function parsePhone(text: string): Phone | null {
     defaultCountry: 'US',
     extract: false,
   });
-  if (!phoneNumber?.isPossible()) {
+  if (!phoneNumber?.isPossible() || phoneNumber.getType() === 'PREMIUM_RATE') {
     return null;
   }
 
