@@ -16,8 +16,8 @@ import {
 import { listSearchResults } from '@/lib/search/searchSections';
 
 import { readFeedFile } from '../feedFile';
+import { formatTable } from '../formatTable';
 import { formatCount } from '../text';
-import { formatTable } from './formatTable';
 
 const PRINTED_RESULT_COUNT = 10;
 
