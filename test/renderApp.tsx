@@ -3,6 +3,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
+import { LANGUAGES } from '@/lib/i18n/languages';
 import { AppProvider } from '@/stores/AppProvider';
 import { createStores } from '@/stores/createStores';
 
@@ -23,6 +24,7 @@ export function createAppAdapters({
   resources = SAMPLE_RESOURCES,
   isOffline = false,
   deviceLanguage = 'en',
+  voiceLanguages = LANGUAGES,
   ...adapterOverrides
 } = {}) {
   jest.useFakeTimers({ now: SYSTEM_TIME });
@@ -33,6 +35,7 @@ export function createAppAdapters({
   });
   adapters.networkMonitor.setOffline(isOffline);
   adapters.localization.languageCodes = [deviceLanguage];
+  adapters.speechSynthesizer.voiceLanguages = voiceLanguages;
   return adapters;
 }
 

@@ -1,9 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { getTranslator } from '@/lib/i18n/i18n';
-import { getLanguageName } from '@/lib/i18n/languageNames';
-
 const ISOLATE_MARK_PATTERN = /[\u2066-\u2069]/g;
 
 function getTextContent(node) {
@@ -60,13 +57,6 @@ export function getNothingSavedHeading() {
 
 export function getWriteFailureMessage() {
   return screen.getByText(/^We could not save this change/);
-}
-
-export function getNoVoiceMessage(voiceLanguage, appLanguage) {
-  const language = getLanguageName(voiceLanguage, appLanguage);
-  return screen.getByText(
-    getTranslator(appLanguage)('speech.noVoice', { language }),
-  );
 }
 
 export function listCards() {

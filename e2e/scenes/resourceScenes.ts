@@ -65,12 +65,6 @@ export const RESOURCE_SCENES: Scene[] = [
     getExpectedText: (t) => t('report.privacy'),
   },
   {
-    name: 'resource-no-voice',
-    options: { ...AT_RESOURCE, previewSettings: { voice: 'missing' } },
-    interact: (page, t) => tapButton(page, t('speech.listen')),
-    getExpectedText: (t) => t('speech.noVoice', { language: '' }).slice(-20),
-  },
-  {
     name: 'resource-directions-failed',
     options: { ...AT_RESOURCE, previewSettings: { canOpenLinks: false } },
     interact: (page, t) => tapButton(page, t('resource.directions')),

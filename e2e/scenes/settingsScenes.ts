@@ -17,6 +17,11 @@ export const SETTINGS_SCENES: Scene[] = [
     getExpectedText: (t) => t('catalog.version', { version: 5 }),
   },
   {
+    name: 'settings-no-voice',
+    options: { ...AT_SETTINGS, previewSettings: { voice: 'missing' } },
+    getExpectedText: (t) => t('speech.noVoice', { language: '' }).slice(-20),
+  },
+  {
     name: 'settings-updating',
     options: AT_SETTINGS,
     interact: async (page, t) => {

@@ -13,7 +13,8 @@ export interface MapViewProps {
   /** The map starts here, and moves here whenever the object's identity changes. */
   targetRegion: MapRegion;
   markers: MapMarker[];
-  /** False while the screen is unfocused or the app is in the background. */
+  isScreenFocused: boolean;
+  /** False while the screen is unfocused or the app is not active. */
   isActive: boolean;
   isDark: boolean;
   /** Must be false unless the location permission is granted, because iOS would prompt. */

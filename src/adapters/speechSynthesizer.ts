@@ -2,13 +2,16 @@ import type { Language } from '@/lib/i18n/languages';
 import type { TaggedText } from '@/lib/i18n/localizedText';
 
 export interface SpeechSynthesizer {
-  /** Never rejects: a failed voice query counts as no voice. */
-  hasVoice(language: Language): Promise<boolean>;
+  /** Resolves with the app's languages that have a voice. Rejects if the speech engine does not answer. */
+  listVoiceLanguages(): Promise<readonly Language[]>;
   /**
-   * Stops any current speech, then speaks `utterances` in order, each with the
-   * voice of its language. Resolves when they end or are stopped, and rejects
-   * if the speech engine fails.
+   * Stops any current speech, then speaks `utterances` in order, each with a
+   * voice of its own language, and skips those that have none. Resolves when
+   * they end or are stopped, and rejects if the speech engine fails.
    */
-  speakUtterances(utterances: TaggedText[]): Promise<void>;
+  speakUtterances(
+    utterances: TaggedText[],
+    onUtteranceStart: (utteranceIndex: number) => void,
+  ): Promise<void>;
   stopSpeaking(): void;
 }

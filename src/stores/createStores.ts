@@ -20,6 +20,8 @@ export interface Stores {
   locationStore: StoreApi<LocationState>;
   sessionStore: StoreApi<SessionState>;
   crashLog: CrashLog;
+  /** Restarts the app, which continues at `resumePath` with the same location. Never rejects. */
+  restartApp: (resumePath: ResumePath) => Promise<void>;
   /** Fills the stores from storage. Resolves with false if a value is not fully readable. */
   loadUserData: () => Promise<boolean>;
   /** Returns the loaded resume state, and starts its deletion from storage. */
@@ -66,6 +68,7 @@ export function createStores(adapters: Adapters): Stores {
     locationStore,
     sessionStore,
     crashLog,
+    restartApp,
 
     loadUserData: async () => {
       const unreadableCount = await userData.loadValues();

@@ -20,19 +20,28 @@ export async function restoreSession(stores: Stores): Promise<void> {
   await Promise.all(locationTasks);
 }
 
-/** Forwards uncaught errors, network changes and lifecycle changes. Returns the unsubscribe function. */
+/** Forwards uncaught errors, network changes, lifecycle changes and the installed voices. Returns the unsubscribe function. */
 export function subscribeToDevice(
-  { appLifecycle, errorMonitor, networkMonitor }: Adapters,
+  { appLifecycle, errorMonitor, networkMonitor, speechSynthesizer }: Adapters,
   { catalogStore, crashLog, locationStore, sessionStore }: Stores,
 ): () => void {
+  async function refreshVoiceLanguages(): Promise<void> {
+    const voiceLanguages = await speechSynthesizer
+      .listVoiceLanguages()
+      .catch(() => null);
+    sessionStore.setState({ voiceLanguages });
+  }
+
+  void refreshVoiceLanguages();
   const subscriptions = [
     errorMonitor.subscribe(crashLog.recordError),
     networkMonitor.subscribe((isOffline) =>
       sessionStore.setState({ isOffline }),
     ),
-    appLifecycle.subscribe((isForeground) => {
-      sessionStore.setState({ isForeground });
-      if (isForeground) {
+    appLifecycle.subscribe((appStatus) => {
+      sessionStore.setState({ appStatus });
+      if (appStatus === 'active') {
+        void refreshVoiceLanguages();
         void locationStore.getState().refreshPermission();
         void locationStore.getState().refreshFixIfDue();
         void catalogStore.getState().syncCatalogIfDue();

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AppStatus } from '@/adapters/appLifecycle';
+import type { Language } from '@/lib/i18n/languages';
 import type { ResumePath } from '@/lib/userData/types';
 
 /** State that lasts until the app closes and is never stored. */
@@ -11,7 +13,9 @@ export interface SessionState {
   /** Set at the launch after a language restart, until the route is open. */
   resumePath: ResumePath;
   isOffline: boolean;
-  isForeground: boolean;
+  appStatus: AppStatus;
+  /** The languages that the phone can read aloud, or null if that is unknown. */
+  voiceLanguages: readonly Language[] | null;
 }
 
 export function createSessionStore(): StoreApi<SessionState> {
@@ -20,6 +24,7 @@ export function createSessionStore(): StoreApi<SessionState> {
     hasUnreadableData: false,
     resumePath: null,
     isOffline: false,
-    isForeground: true,
+    appStatus: 'active',
+    voiceLanguages: null,
   }));
 }

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '@/lib/i18n/languages';
+
 function createEmitter() {
   const listeners = new Set();
   return {
@@ -35,7 +37,9 @@ export function createFakeAppLifecycle() {
     ...subscription,
     restartCount: 0,
     isSplashScreenHidden: false,
-    setForeground: emitEvent,
+    setStatus: emitEvent,
+    setForeground: (isForeground) =>
+      emitEvent(isForeground ? 'active' : 'background'),
     hideSplashScreen() {
       lifecycle.isSplashScreenHidden = true;
     },
@@ -97,32 +101,49 @@ export function createFakeExternalApps() {
   return externalApps;
 }
 
-/** Speech lasts until `finishSpeaking` or `stopSpeaking`. */
+/** Speech moves on at `finishUtterance`, and ends at `finishSpeaking` or `stopSpeaking`. */
 export function createFakeSpeechSynthesizer() {
-  let resolveSpeech = null;
+  let request = null;
 
   function endSpeech() {
     synthesizer.isSpeaking = false;
-    resolveSpeech?.();
+    request?.resolve();
+  }
+
+  function startNextUtterance() {
+    if (request.pendingIndexes.length === 0) {
+      endSpeech();
+    } else {
+      request.onUtteranceStart(request.pendingIndexes.shift());
+    }
+  }
+
+  function hasVoice({ language }) {
+    return synthesizer.voiceLanguages.includes(language);
   }
 
   const synthesizer = {
-    voiceLanguages: ['en', 'es', 'ar'],
+    voiceLanguages: LANGUAGES,
     spokenUtterances: [],
     isSpeaking: false,
     isFailing: false,
+    finishUtterance: startNextUtterance,
     finishSpeaking: endSpeech,
     stopSpeaking: endSpeech,
-    hasVoice: async (language) => synthesizer.voiceLanguages.includes(language),
-    async speakUtterances(utterances) {
+    listVoiceLanguages: async () => synthesizer.voiceLanguages,
+    async speakUtterances(utterances, onUtteranceStart) {
       endSpeech();
       if (synthesizer.isFailing) {
         throw new Error('Speech engine failed');
       }
-      synthesizer.spokenUtterances.push(...utterances);
+      const pendingIndexes = [...utterances.keys()].filter((index) =>
+        hasVoice(utterances[index]),
+      );
+      synthesizer.spokenUtterances.push(...utterances.filter(hasVoice));
       synthesizer.isSpeaking = true;
       await new Promise((resolve) => {
-        resolveSpeech = resolve;
+        request = { pendingIndexes, onUtteranceStart, resolve };
+        startNextUtterance();
       });
     },
   };

@@ -13,7 +13,6 @@ import { renderApp } from '@test/renderApp';
 import {
   getButton,
   getHeading,
-  getNoVoiceMessage,
   listCardTitles,
   listOutline,
 } from '@test/screenQueries';
@@ -152,18 +151,12 @@ describe('What to say', () => {
     expect(speechSynthesizer.isSpeaking).toBe(false);
   });
 
-  it.each(LANGUAGES)(
-    'says in "%s" that the phone has no English voice',
-    async (language) => {
-      const { speechSynthesizer } = await renderApp({
-        path: '/emergency',
-        language,
-      });
-      speechSynthesizer.voiceLanguages = [];
+  it('shows the phrases as plain text on a phone with no English voice', async () => {
+    await renderApp({ path: '/emergency', voiceLanguages: [] });
 
-      await pressButton(getTranslator(language)('emergency.phrases.fire'));
-
-      expect(getNoVoiceMessage('en', language)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('There is a fire')).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: 'There is a fire' }),
+    ).toBeNull();
+  });
 });

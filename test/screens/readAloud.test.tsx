@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { CLINIC } from '@test/factories/sampleCatalog';
-import { renderResourceDetail } from '@test/renderApp';
-import { getButton, getNoVoiceMessage } from '@test/screenQueries';
+import { renderApp, renderResourceDetail } from '@test/renderApp';
+import { getButton, queryButton } from '@test/screenQueries';
 import { applyDeviceEvent, pressButton } from '@test/userActions';
 
 function getSpokenText({ spokenUtterances }) {
@@ -71,27 +71,36 @@ it('offers Listen again when the speech ends', async () => {
   expect(getButton('Listen')).toBeOnTheScreen();
 });
 
-it.each([
-  ['en', 'en'],
-  ['es', 'es'],
-  ['ar', 'ar'],
-  ['ar', 'en'],
-])(
-  'in "%s" says that the "%s" voice is missing, and speaks nothing',
-  async (language, missingLanguage) => {
-    const { speechSynthesizer } = await renderResourceDetail(CLINIC, {
-      language,
+describe('with no voice for the app language', () => {
+  it('offers no Listen button', async () => {
+    await renderResourceDetail(CLINIC, {
+      language: 'es',
+      voiceLanguages: ['en'],
     });
-    speechSynthesizer.voiceLanguages = LANGUAGES.filter(
-      (code) => code !== missingLanguage,
+
+    expect(queryButton('Escuchar')).toBeNull();
+  });
+
+  it('says why in Settings', async () => {
+    await renderApp({ path: '/settings', voiceLanguages: [] });
+
+    expect(
+      screen.getByText(/^This phone has no English voice/),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers Listen after the user installs the voice and returns', async () => {
+    const { appLifecycle, speechSynthesizer } = await renderResourceDetail(
+      CLINIC,
+      { voiceLanguages: [] },
     );
+    speechSynthesizer.voiceLanguages = ['en'];
 
-    await pressButton(getTranslator(language)('speech.listen'));
+    await applyDeviceEvent(() => appLifecycle.setStatus('active'));
 
-    expect(getNoVoiceMessage(missingLanguage, language)).toBeOnTheScreen();
-    expect(speechSynthesizer.spokenUtterances).toEqual([]);
-  },
-);
+    expect(getButton('Listen')).toBeOnTheScreen();
+  });
+});
 
 it('reports a failure of the speech engine', async () => {
   const { speechSynthesizer } = await renderResourceDetail(CLINIC);

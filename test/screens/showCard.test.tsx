@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { CLINIC } from '@test/factories/sampleCatalog';
 import { renderApp, renderResourceDetail, restartApp } from '@test/renderApp';
-import { getLayoutDirection, getNoVoiceMessage } from '@test/screenQueries';
+import { getLayoutDirection, queryButton } from '@test/screenQueries';
 import { pressButton, pressRadio } from '@test/userActions';
 
 describe.each([
@@ -25,10 +25,11 @@ describe.each([
     ).toBeOnTheScreen();
   });
 
-  it('speaks the card with the English voice', async () => {
+  it('speaks the card on a phone that has only an English voice', async () => {
     const { speechSynthesizer } = await renderApp({
       path: '/show-card?id=clinic',
       language,
+      voiceLanguages: ['en'],
     });
 
     await pressButton(t('showCard.speak'));
@@ -43,16 +44,15 @@ describe.each([
     ]);
   });
 
-  it('says that the phone has no English voice', async () => {
-    const { speechSynthesizer } = await renderApp({
+  it('does not offer to speak on a phone with no English voice', async () => {
+    await renderApp({
       path: '/show-card',
       language,
+      voiceLanguages: ['es', 'ar'],
     });
-    speechSynthesizer.voiceLanguages = ['es', 'ar'];
 
-    await pressButton(t('showCard.speak'));
-
-    expect(getNoVoiceMessage('en', language)).toBeOnTheScreen();
+    expect(screen.getByText(expectedRequest)).toBeOnTheScreen();
+    expect(queryButton(t('showCard.speak'))).toBeNull();
   });
 });
 

@@ -1,33 +1,29 @@
 import { createSpeechSynthesizer } from '@/adapters/device/speechSynthesizer';
 import type { SpeechSynthesizer } from '@/adapters/speechSynthesizer';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
 import { readPreviewSettings } from '../previewSettings';
 
-/** With the `available` voice setting, speech is silent and lasts until it is stopped. */
+/** With the `available` voice setting, speech is silent and stays at its first utterance until it is stopped. */
 export function createPreviewSpeechSynthesizer(): SpeechSynthesizer {
   const browserSynthesizer = createSpeechSynthesizer();
   let endSilentSpeech: (() => void) | undefined;
 
-  // A browser starts to load its voices at the first query.
-  window.speechSynthesis.getVoices();
-
   return {
-    async hasVoice(language) {
+    async listVoiceLanguages() {
       const { voice } = readPreviewSettings();
-      if (voice !== 'browser') {
-        return voice === 'available';
+      if (voice === 'browser') {
+        // The query times out in a browser that has no voice at all.
+        return browserSynthesizer.listVoiceLanguages().catch(() => []);
       }
-      // expo-speech never answers in a browser that has no voice at all.
-      return (
-        window.speechSynthesis.getVoices().length > 0 &&
-        browserSynthesizer.hasVoice(language)
-      );
+      return voice === 'available' ? LANGUAGES : [];
     },
-    speakUtterances(utterances) {
+    speakUtterances(utterances, onUtteranceStart) {
       endSilentSpeech?.();
       if (readPreviewSettings().voice === 'browser') {
-        return browserSynthesizer.speakUtterances(utterances);
+        return browserSynthesizer.speakUtterances(utterances, onUtteranceStart);
       }
+      onUtteranceStart(0);
       return new Promise((resolve) => {
         endSilentSpeech = resolve;
       });

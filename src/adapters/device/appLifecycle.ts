@@ -10,7 +10,9 @@ void SplashScreen.preventAutoHideAsync();
 export const appLifecycle: AppLifecycle = {
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (status) =>
-      listener(status === 'active'),
+      listener(
+        status === 'active' || status === 'inactive' ? status : 'background',
+      ),
     );
     return () => subscription.remove();
   },

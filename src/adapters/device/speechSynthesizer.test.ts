@@ -14,61 +14,83 @@ const UTTERANCES = [
   { text: 'عيادة', language: 'ar' },
 ];
 
-function getSpokenUtterances() {
-  return Speech.speak.mock.calls.map(([text, { language }]) => ({
-    text,
-    language,
-  }));
+function installVoices(...tags) {
+  Speech.getAvailableVoicesAsync.mockResolvedValue(
+    tags.map((tag) => ({ identifier: tag, language: tag })),
+  );
+}
+
+function listSpokenTexts() {
+  return Speech.speak.mock.calls.map(([text]) => text);
 }
 
 /** Starts a request whose first utterance does not end. */
 async function startSpeaking() {
   const synthesizer = createSpeechSynthesizer();
   Speech.speak.mockImplementationOnce(() => undefined);
-  const request = synthesizer.speakUtterances(UTTERANCES);
+  const request = synthesizer.speakUtterances(UTTERANCES, jest.fn());
   await jest.runAllTimersAsync();
   return { synthesizer, request, callbacks: Speech.speak.mock.lastCall[1] };
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
+  installVoices('en-US', 'es-US', 'ar');
   Speech.stop.mockResolvedValue();
   Speech.speak.mockReset().mockImplementation((_text, { onDone }) => onDone());
 });
 
-describe('hasVoice', () => {
+describe('listVoiceLanguages', () => {
   it.each([
-    ['ar', true],
-    ['ar-001', true],
-    ['ar_SA', true],
-    ['arn-CL', false],
-    ['en-US', false],
-  ])('matches a voice tagged %s to Arabic: %s', async (language, expected) => {
-    Speech.getAvailableVoicesAsync.mockResolvedValue([{ language }]);
+    ['ar', ['ar']],
+    ['ar-001', ['ar']],
+    ['ar_SA', ['ar']],
+    ['arn-CL', []],
+    ['en-GB', ['en']],
+  ])('maps a voice tagged %s to %j', async (tag, expected) => {
+    installVoices(tag);
 
-    await expect(createSpeechSynthesizer().hasVoice('ar')).resolves.toBe(
-      expected,
-    );
+    await expect(
+      createSpeechSynthesizer().listVoiceLanguages(),
+    ).resolves.toEqual(expected);
   });
 
-  it.each([
-    ['fails', () => Promise.reject(new Error('No engine'))],
-    ['never settles', () => new Promise(() => undefined)],
-  ])('returns false when the voice query %s', async (_title, getVoices) => {
-    Speech.getAvailableVoicesAsync.mockImplementation(getVoices);
+  it('rejects when the voice query never settles', async () => {
+    Speech.getAvailableVoicesAsync.mockReturnValue(
+      new Promise(() => undefined),
+    );
 
-    const result = createSpeechSynthesizer().hasVoice('en');
-    await jest.runAllTimersAsync();
+    const result = createSpeechSynthesizer().listVoiceLanguages();
+    jest.runAllTimers();
 
-    await expect(result).resolves.toBe(false);
+    await expect(result).rejects.toThrow('timed out');
   });
 });
 
 describe('speakUtterances', () => {
-  it('speaks each utterance in order, in its language', async () => {
-    await createSpeechSynthesizer().speakUtterances(UTTERANCES);
+  it('speaks each utterance in order, and reports its index', async () => {
+    const onUtteranceStart = jest.fn();
 
-    expect(getSpokenUtterances()).toEqual(UTTERANCES);
+    await createSpeechSynthesizer().speakUtterances(
+      UTTERANCES,
+      onUtteranceStart,
+    );
+
+    expect(listSpokenTexts()).toEqual(['Clinic', 'عيادة']);
+    expect(onUtteranceStart.mock.calls).toEqual([[0], [1]]);
+  });
+
+  it('skips an utterance whose language has no voice', async () => {
+    const onUtteranceStart = jest.fn();
+    installVoices('ar');
+
+    await createSpeechSynthesizer().speakUtterances(
+      UTTERANCES,
+      onUtteranceStart,
+    );
+
+    expect(listSpokenTexts()).toEqual(['عيادة']);
+    expect(onUtteranceStart.mock.calls).toEqual([[1]]);
   });
 
   it.each([
@@ -76,11 +98,12 @@ describe('speakUtterances', () => {
     ['abcdefghijkl', ['abcdefghij', 'kl']],
     [' ', []],
   ])("splits %j at the engine's limit into %j", async (text, expectedTexts) => {
-    await createSpeechSynthesizer().speakUtterances([{ text, language: 'en' }]);
-
-    expect(getSpokenUtterances().map((utterance) => utterance.text)).toEqual(
-      expectedTexts,
+    await createSpeechSynthesizer().speakUtterances(
+      [{ text, language: 'en' }],
+      jest.fn(),
     );
+
+    expect(listSpokenTexts()).toEqual(expectedTexts);
   });
 
   it('resolves on stopSpeaking even if the engine emits no event', async () => {
@@ -91,10 +114,19 @@ describe('speakUtterances', () => {
     await expect(request).resolves.toBeUndefined();
   });
 
+  it('drops the remaining utterances when the system stops one', async () => {
+    const { request, callbacks } = await startSpeaking();
+
+    callbacks.onStopped();
+    await request;
+
+    expect(listSpokenTexts()).toEqual(['Clinic']);
+  });
+
   it('speaks nothing if it is stopped before the engine starts', async () => {
     const synthesizer = createSpeechSynthesizer();
 
-    synthesizer.speakUtterances(UTTERANCES);
+    synthesizer.speakUtterances(UTTERANCES, jest.fn());
     synthesizer.stopSpeaking();
     await jest.runAllTimersAsync();
 
@@ -103,12 +135,15 @@ describe('speakUtterances', () => {
 
   it('drops the rest of an earlier request', async () => {
     const { synthesizer, callbacks } = await startSpeaking();
-    const nextUtterance = { text: 'Hola', language: 'es' };
 
-    await synthesizer.speakUtterances([nextUtterance]);
+    await synthesizer.speakUtterances(
+      [{ text: 'Hola', language: 'es' }],
+      jest.fn(),
+    );
     callbacks.onDone();
+    await jest.runAllTimersAsync();
 
-    expect(getSpokenUtterances()).toEqual([UTTERANCES[0], nextUtterance]);
+    expect(listSpokenTexts()).toEqual(['Clinic', 'Hola']);
   });
 
   it('rejects when the engine fails', async () => {

@@ -1,78 +1,74 @@
 import * as Speech from 'expo-speech';
 
 import type { SpeechSynthesizer } from '@/adapters/speechSynthesizer';
-import { applyTimeout } from '@/lib/async/timeout';
-import type { TaggedText } from '@/lib/i18n/localizedText';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
-const VOICE_QUERY_TIMEOUT_MS = 5000;
-
-/** Resolves with no voices if the query fails, or if the speech engine never starts. */
-function getVoices(): Promise<Speech.Voice[]> {
-  return applyTimeout(
-    Speech.getAvailableVoicesAsync(),
-    VOICE_QUERY_TIMEOUT_MS,
-  ).catch(() => []);
-}
+import { findVoice, getVoiceOptions, listVoices } from './speechVoices';
 
 /** Splits at spaces where possible. Android drops text over its limit with no error event. */
-function splitUtterance({ text, language }: TaggedText): TaggedText[] {
+function splitText(text: string): string[] {
   if (text.length <= Speech.maxSpeechInputLength) {
-    return text.trim() === '' ? [] : [{ text, language }];
+    return text.trim() === '' ? [] : [text];
   }
   const spaceIndex = text.lastIndexOf(' ', Speech.maxSpeechInputLength - 1);
   const endIndex =
     spaceIndex === -1 ? Speech.maxSpeechInputLength : spaceIndex + 1;
-  return [
-    { text: text.slice(0, endIndex), language },
-    ...splitUtterance({ text: text.slice(endIndex), language }),
-  ];
+  return [text.slice(0, endIndex), ...splitText(text.slice(endIndex))];
+}
+
+/** Resolves when `text` ends or `request` is aborted. A stop by the system aborts `request`. */
+function speakText(
+  text: string,
+  voice: Speech.Voice,
+  request: AbortController,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    request.signal.onabort = () => resolve();
+    Speech.speak(text, {
+      ...getVoiceOptions(voice),
+      // On iOS, silent mode mutes the app's audio session.
+      useApplicationAudioSession: false,
+      onDone: () => resolve(),
+      onStopped: () => request.abort(),
+      onError: reject,
+    });
+  });
 }
 
 export function createSpeechSynthesizer(): SpeechSynthesizer {
-  /** Drops the remaining utterances of the latest request and resolves it. */
-  let finishRequest: (() => void) | undefined;
+  let currentRequest: AbortController | undefined;
 
   function stopCurrentRequest(): Promise<void> {
-    finishRequest?.();
+    currentRequest?.abort();
     return Speech.stop();
   }
 
   return {
-    async hasVoice(language) {
-      const voices = await getVoices();
-      return voices.some(
-        (voice) => voice.language.split(/[-_]/)[0] === language,
-      );
+    async listVoiceLanguages() {
+      const voices = await listVoices();
+      return LANGUAGES.filter((language) => findVoice(voices, language));
     },
 
-    speakUtterances(utterances) {
+    async speakUtterances(utterances, onUtteranceStart) {
       const stopped = stopCurrentRequest();
-      let queue = utterances.flatMap(splitUtterance);
-
-      return new Promise((resolve, reject) => {
-        function finishQueue(): void {
-          queue = [];
-          resolve();
-        }
-
-        // Android has one language setting for the whole engine, so utterances are not queued natively.
-        function speakNextUtterance(): void {
-          const utterance = queue.shift();
-          if (utterance === undefined) {
-            resolve();
-            return;
-          }
-          Speech.speak(utterance.text, {
-            language: utterance.language,
-            onDone: speakNextUtterance,
-            onStopped: finishQueue,
-            onError: reject,
-          });
-        }
-
-        finishRequest = finishQueue;
-        stopped.then(speakNextUtterance).catch(reject);
+      const request = new AbortController();
+      currentRequest = request;
+      const [voices] = await Promise.all([listVoices(), stopped]);
+      const parts = utterances.flatMap(({ text, language }, utteranceIndex) => {
+        const voice = findVoice(voices, language);
+        return voice
+          ? splitText(text).map((part) => ({ part, voice, utteranceIndex }))
+          : [];
       });
+
+      // Android has one voice setting for the whole engine, so parts are not queued natively.
+      for (const { part, voice, utteranceIndex } of parts) {
+        if (request.signal.aborted) {
+          return;
+        }
+        onUtteranceStart(utteranceIndex);
+        await speakText(part, voice, request);
+      }
     },
 
     stopSpeaking() {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSpeech } from '@/components/hooks/useSpeech';
+import { useHasVoice, useSpeech } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLanguage } from '@/components/ui/LanguageScope';
@@ -26,7 +26,8 @@ export function EmergencyPhrases(): ReactElement {
   const { t } = useTranslation();
   const appLanguage = useLanguage();
   const spokenLanguageCode = useSpokenLanguageCode();
-  const { activeUtterances, startSpeaking, stopSpeaking } = useSpeech();
+  const hasVoice = useHasVoice('en');
+  const { activeItemId, startSpeaking, stopSpeaking } = useSpeech();
   const phraseIds: PhraseId[] = [
     spokenLanguageCode === 'en' ? 'interpreter' : 'language',
     'ambulance',
@@ -44,7 +45,13 @@ export function EmergencyPhrases(): ReactElement {
     <RowGroup title={t('emergency.whatToSay')}>
       {phraseIds.map((phraseId) => {
         const text = formatPhrase(phraseId, 'en');
-        const isSpeaking = activeUtterances?.[0]?.text === text;
+        const isSpeaking = activeItemId === phraseId;
+        const toggleSpeech = isSpeaking
+          ? stopSpeaking
+          : (): void =>
+              startSpeaking([
+                { id: phraseId, utterances: [{ text, language: 'en' }] },
+              ]);
         return (
           <Row
             key={phraseId}
@@ -57,13 +64,11 @@ export function EmergencyPhrases(): ReactElement {
             label={isolateLeftToRight(text, appLanguage)}
             language="en"
             trailing={
-              <Icon name={isSpeaking ? 'stop' : 'volume-high'} size={26} />
+              hasVoice && (
+                <Icon name={isSpeaking ? 'stop' : 'volume-high'} size={26} />
+              )
             }
-            onPress={
-              isSpeaking
-                ? stopSpeaking
-                : () => startSpeaking([{ text, language: 'en' }])
-            }
+            onPress={hasVoice ? toggleSpeech : undefined}
           />
         );
       })}

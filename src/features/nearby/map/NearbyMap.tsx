@@ -41,7 +41,7 @@ export function NearbyMap({
   const { gutter } = useContentLayout();
   const { MapView } = useAdapters();
   const isFocused = useIsFocused();
-  const isForeground = useSessionStore((state) => state.isForeground);
+  const isAppActive = useSessionStore((state) => state.appStatus === 'active');
   const isPermissionGranted = useLocationStore(
     (state) => state.isPermissionGranted,
   );
@@ -80,7 +80,8 @@ export function NearbyMap({
       <MapView
         targetRegion={targetRegion}
         markers={markers}
-        isActive={isFocused && isForeground}
+        isScreenFocused={isFocused}
+        isActive={isFocused && isAppActive}
         isDark={isDark}
         showsUserLocation={isPermissionGranted}
         onRegionChange={handleRegionChange}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useResource } from '@/components/hooks/useCatalog';
+import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { listSpokenLanguageOptions } from '@/components/languageOptions';
@@ -32,6 +33,7 @@ export function ShowCardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const resource = useResource(id);
   const spokenLanguageCode = useSpokenLanguageCode();
+  const hasEnglishVoice = useHasVoice('en');
   const reportWrite = useWriteReporter();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
   const languageOptions = useMemo(
@@ -69,12 +71,15 @@ export function ShowCardScreen(): ReactElement {
           />
         </RowGroup>
       </ScrollContent>
-      <Footer>
-        <SpeakButton
-          label={t('showCard.speak')}
-          utterances={[createCardUtterance(spokenLanguageCode, resource)]}
-        />
-      </Footer>
+      {hasEnglishVoice && (
+        <Footer>
+          <SpeakButton
+            label={t('showCard.speak')}
+            voiceLanguage="en"
+            utterances={[createCardUtterance(spokenLanguageCode, resource)]}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

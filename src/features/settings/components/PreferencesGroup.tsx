@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { APP_LANGUAGE_OPTIONS } from '@/components/languageOptions';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { listRadiusOptions } from '@/features/location/radiusOptions';
+import { getLanguageName } from '@/lib/i18n/languageNames';
 import { APPEARANCES } from '@/lib/userData/types';
 import { useLocationStore, useSettingsStore } from '@/stores/hooks';
 
@@ -16,6 +19,7 @@ export function PreferencesGroup(): ReactElement {
   const { settings, updateSettings, changeLanguage } = useSettingsStore(
     (state) => state,
   );
+  const hasVoice = useHasVoice(settings.language);
 
   return (
     <RowGroup title={t('settings.preferences')}>
@@ -48,6 +52,14 @@ export function PreferencesGroup(): ReactElement {
         selectedValue={settings.appearance}
         onSelect={(appearance) => reportWrite(updateSettings({ appearance }))}
       />
+      {!hasVoice && (
+        <Row
+          icon="volume-off"
+          label={t('speech.noVoice', {
+            language: getLanguageName(settings.language, settings.language),
+          })}
+        />
+      )}
     </RowGroup>
   );
 }
