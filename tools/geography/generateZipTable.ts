@@ -1,4 +1,4 @@
-import path from 'node:path';
+import { groupBy } from 'es-toolkit';
 
 import { getDistanceMiles } from '@/lib/geo/distance';
 import type { ZipRecord } from '@/lib/geo/types';
@@ -10,19 +10,6 @@ import {
   type ZipGroup,
 } from '@/lib/geo/zipTableFormat';
 
-import { loadZipRecords } from './zipRecords';
-
-export const ZIP_TABLE_PATH = path.join(
-  __dirname,
-  '../../assets/data/zipTable.json',
-);
-
-interface RecordGroup {
-  prefix: string;
-  state: string;
-  records: ZipRecord[];
-}
-
 function convertToUnits(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE);
 }
@@ -31,20 +18,12 @@ function getMidpoint(values: number[]): number {
   return (Math.min(...values) + Math.max(...values)) / 2;
 }
 
-function groupRecords(records: ZipRecord[]): RecordGroup[] {
-  const groupsByKey = new Map<string, RecordGroup>();
-  for (const record of records) {
-    const { state } = record;
-    const prefix = record.zip.slice(0, ZIP_PREFIX_LENGTH);
-    const key = `${prefix}${state}`;
-    const group = groupsByKey.get(key) ?? { prefix, state, records: [] };
-    group.records.push(record);
-    groupsByKey.set(key, group);
-  }
-  return [...groupsByKey.values()];
+function getPrefix({ zip }: ZipRecord): string {
+  return zip.slice(0, ZIP_PREFIX_LENGTH);
 }
 
-function encodeZipGroup({ prefix, state, records }: RecordGroup): ZipGroup {
+function encodeZipGroup(groupKey: string, records: ZipRecord[]): ZipGroup {
+  const [prefix = '', state = ''] = groupKey.split(' ');
   const centerLat = convertToUnits(getMidpoint(records.map(({ lat }) => lat)));
   const centerLon = convertToUnits(getMidpoint(records.map(({ lon }) => lon)));
   const center = {
@@ -68,9 +47,13 @@ function encodeZipGroup({ prefix, state, records }: RecordGroup): ZipGroup {
 }
 
 /** Returns the table's JSON text, with one group a line. */
-export function generateZipTable(): string {
-  const lines = groupRecords(loadZipRecords()).map((group) =>
-    JSON.stringify(encodeZipGroup(group)),
+export function generateZipTable(zipRecords: ZipRecord[]): string {
+  const groups = groupBy(
+    zipRecords,
+    (record) => `${getPrefix(record)} ${record.state}`,
+  );
+  const lines = Object.entries(groups).map(([groupKey, records]) =>
+    JSON.stringify(encodeZipGroup(groupKey, records)),
   );
   return `[\n${lines.join(',\n')}\n]\n`;
 }

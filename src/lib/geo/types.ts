@@ -12,10 +12,22 @@ export interface ZipRecord extends Coordinates {
   state: string;
 }
 
+/** A town, borough or neighborhood, or a whole state, which lies at its largest town. */
+export interface Town extends Coordinates {
+  kind: 'town' | 'state';
+  /** The English name. */
+  name: string;
+  state: string;
+  /** A ZIP code at or near the center. */
+  zip: string;
+  /** 0 if unknown, as for most towns with under 1,000 residents. A state has the sum of its towns. */
+  population: number;
+}
+
 export interface ZipLookup {
   /** Returns the record of a five-digit `zip`, or null if the table lacks it. */
   findByZip(zip: string): ZipRecord | null;
-  /** Returns the record nearest to `coordinates`, or null far outside the United States. */
+  /** Returns the record nearest to `coordinates`, or null outside the United States. */
   findNearest(coordinates: Coordinates): ZipRecord | null;
 }
 

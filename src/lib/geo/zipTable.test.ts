@@ -6,6 +6,9 @@ const { findByZip, findNearest } = bundledZipLookup;
 describe('findByZip', () => {
   it.each([
     ['60601', 'Chicago', 'IL'],
+    ['75072', 'McKinney', 'TX'],
+    ['72713', 'Bentonville', 'AR'],
+    ['96860', 'JBPHH', 'HI'],
     ['02108', 'Boston', 'MA'],
     ['00901', 'San Juan', 'PR'],
     ['96910', 'Hagatna', 'GU'],
@@ -38,6 +41,20 @@ describe('findByZip', () => {
     );
   });
 
+  it.each([
+    ['34142', 'Immokalee', 26.42, -81.42],
+    ['66040', 'La Cygne', 38.35, -94.76],
+  ])('locates the rural code %s at %s', (zip, _, lat, lon) => {
+    expect(getDistanceMiles(findByZip(zip), { lat, lon })).toBeLessThan(1);
+  });
+
+  it.each([
+    ['a code of a large city to its center', '60628', 41.69, -87.62],
+    ['a code to a distant town of the same name', '18052', 40.66, -75.5],
+  ])('does not move %s', (_, zip, lat, lon) => {
+    expect(getDistanceMiles(findByZip(zip), { lat, lon })).toBeLessThan(1);
+  });
+
   it('keeps a remote town that is numbered among the codes of a distant city', () => {
     const goldfield = findByZip('89013');
 
@@ -56,7 +73,19 @@ describe('findNearest', () => {
   });
 
   it.each([
+    ['San Ysidro', 32.545, -117.03],
+    ['El Paso', 31.752, -106.486],
+    ['Detroit', 42.329, -83.04],
+    ['San Ygnacio', 27.043, -99.44],
+  ])('finds the border town %s', (city, lat, lon) => {
+    expect(findNearest({ lat, lon })).toMatchObject({ city });
+  });
+
+  it.each([
     ['Amman', 31.95, 35.93],
+    ['Tijuana', 32.533, -117.038],
+    ['Ciudad Juárez', 31.739, -106.487],
+    ['Windsor', 42.317, -83.036],
     ['Mexico City', 19.43, -99.13],
     ['invalid coordinates', NaN, NaN],
   ])('returns null for %s', (_, lat, lon) => {

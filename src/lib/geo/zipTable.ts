@@ -3,6 +3,7 @@ import {
   createRadiusPredicate,
   getDistanceMiles,
 } from './distance';
+import { isInUnitedStates } from './nationalBorder';
 import type { ZipLookup, ZipRecord } from './types';
 import {
   decodeZipGroup,
@@ -11,8 +12,11 @@ import {
   type ZipGroup,
 } from './zipTableFormat';
 
-/** A point farther than this from every ZIP code is outside the United States. */
+/** A point farther than this from every ZIP code is at sea or in a wilderness. */
 const MAX_NEAREST_DISTANCE_MILES = 100;
+
+/** The border's polygon is simplified, and leaves out the centers of a few border towns. */
+const BORDER_TOLERANCE_MILES = 0.5;
 
 interface ZipArea extends Coordinates {
   radiusMiles: number;
@@ -89,7 +93,9 @@ function findCandidateAreas(
 
 function findNearest(coordinates: Coordinates): ZipRecord | null {
   let nearestRecord: ZipRecord | null = null;
-  let nearestDistanceMiles = MAX_NEAREST_DISTANCE_MILES;
+  let nearestDistanceMiles = isInUnitedStates(coordinates)
+    ? MAX_NEAREST_DISTANCE_MILES
+    : BORDER_TOLERANCE_MILES;
 
   for (const { area, minDistanceMiles } of findCandidateAreas(coordinates)) {
     if (minDistanceMiles > nearestDistanceMiles) {

@@ -2,17 +2,43 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 
 import { getDistanceMiles } from '@/lib/geo/distance';
+import { isInUnitedStates } from '@/lib/geo/nationalBorder';
+import { findTowns } from '@/lib/geo/townSearch';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
-import { generateZipTable, ZIP_TABLE_PATH } from './generateZipTable';
+import { TOWN_TABLE_PATH, ZIP_TABLE_PATH } from './assetPaths';
+import { generateTownTable } from './generateTownTable';
+import { generateZipTable } from './generateZipTable';
+import { loadPopulatedPlaces } from './populatedPlaces';
+import { listTowns } from './towns';
 import { loadZipRecords } from './zipRecords';
 
-describe('the bundled ZIP table', () => {
-  const records = loadZipRecords();
+const places = loadPopulatedPlaces();
+const records = loadZipRecords(places);
 
-  it('equals the output of `npm run generate:zip-table`', () => {
+describe('the bundled town table', () => {
+  it('equals the output of `npm run generate:geography`', () => {
     const isCurrent =
-      readFileSync(ZIP_TABLE_PATH, 'utf8') === generateZipTable();
+      readFileSync(TOWN_TABLE_PATH, 'utf8') ===
+      generateTownTable(listTowns(places, records));
+
+    expect(isCurrent).toBe(true);
+  });
+
+  it('has the town of every ZIP code', () => {
+    const missingRecords = records.filter(
+      ({ city, state }) =>
+        !findTowns(city).some((town) => town.state === state),
+    );
+
+    expect(missingRecords).toEqual([]);
+  });
+});
+
+describe('the bundled ZIP table', () => {
+  it('equals the output of `npm run generate:geography`', () => {
+    const isCurrent =
+      readFileSync(ZIP_TABLE_PATH, 'utf8') === generateZipTable(records);
 
     expect(isCurrent).toBe(true);
   });
@@ -37,6 +63,7 @@ describe('the bundled ZIP table', () => {
         (recordIndex, latOffset, lonOffset) => {
           const { lat, lon } = records[recordIndex];
           const point = { lat: lat + latOffset, lon: lon + lonOffset };
+          fc.pre(isInUnitedStates(point));
           const expectedMiles = Math.min(
             ...records.map((record) => getDistanceMiles(point, record)),
           );
