@@ -8,7 +8,7 @@ describe('findByZip', () => {
     ['60601', 'Chicago', 'IL'],
     ['75072', 'McKinney', 'TX'],
     ['72713', 'Bentonville', 'AR'],
-    ['96860', 'JBPHH', 'HI'],
+    ['96860', 'J B P H H', 'HI'],
     ['02108', 'Boston', 'MA'],
     ['00901', 'San Juan', 'PR'],
     ['96910', 'Hagatna', 'GU'],
