@@ -88,3 +88,19 @@ export function closeSheet() {
 export function navigateBack() {
   return applyDeviceEvent(() => router.back());
 }
+
+let doubleTapCount = 0;
+
+/** Taps one point twice, 200 ms apart. `getSecondElement` returns what the first tap has put there. */
+export async function doubleTap(firstElement, getSecondElement) {
+  doubleTapCount += 1;
+  const timestamp = doubleTapCount * 1000;
+  const point = { pageX: 100, pageY: 100 };
+
+  await dispatchEvent(firstElement, 'press', {
+    nativeEvent: { ...point, timestamp },
+  });
+  await dispatchEvent(getSecondElement(), 'press', {
+    nativeEvent: { ...point, timestamp: timestamp + 200 },
+  });
+}

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { getTranslator } from '@/lib/i18n/i18n';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/touch/doubleTap';
 
 import { expect } from '../support/fixtures';
 import { openApp, type OpenAppOptions } from '../support/preview';
@@ -19,9 +20,16 @@ export interface Scene {
 
 export const CHICAGO_ZIP = '60601';
 
+let lastTapTime = 0;
+
 /** Taps the last match, which is the one in a sheet if a sheet is open. */
 export async function tapButton(page: Page, name: string): Promise<void> {
+  // The app would ignore a faster tap on a button that replaced the previous one.
+  await page.waitForTimeout(
+    Math.max(0, lastTapTime + DOUBLE_TAP_TIMEOUT_MS - Date.now()),
+  );
   await page.getByRole('button', { name }).last().click();
+  lastTapTime = Date.now();
 }
 
 /** Waits until images are drawn, and CSS animations and the snackbar's scripted fade have ended. */

@@ -7,7 +7,7 @@ import { type CatalogState, createCatalogStore } from './catalogStore';
 import { type CrashLog, createCrashLog } from './crashLog';
 import type { LocationState } from './locationState';
 import { createLocationStore } from './locationStore';
-import { createUserData } from './persistence/userData';
+import { createUserData, type UserData } from './persistence/userData';
 import { restartWithResumeState } from './restartApp';
 import { createSavedStore, type SavedState } from './savedStore';
 import { createSessionStore, type SessionState } from './sessionStore';
@@ -27,12 +27,13 @@ export interface Stores {
   /** Returns the loaded resume state, and starts its deletion from storage. */
   consumeResumeState: () => ResumeState | null;
   /**
-   * Deletes saved items, notes, locations, the resume state, set-aside values,
+   * Deletes saved items, notes, drafts, locations, the resume state, backups,
    * the spoken language and the crash log. Keeps the other settings, the catalog
    * and a permission denial. Attempts every deletion, and resolves with false if
    * any failed.
    */
   clearUserData: () => Promise<boolean>;
+  getLastWriteFailure: UserData['getLastWriteFailure'];
 }
 
 /** Creates the stores in their initial state. Reads no storage and subscribes to no adapter. */
@@ -47,6 +48,7 @@ export function createStores(adapters: Adapters): Stores {
   );
   const catalogStore = createCatalogStore(dependencies, settingsStore);
   const locationStore = createLocationStore(dependencies, settingsStore);
+  const savedStore = createSavedStore(dependencies);
   const sessionStore = createSessionStore();
 
   function isSyncRunning(): boolean {
@@ -57,6 +59,7 @@ export function createStores(adapters: Adapters): Stores {
     return restartWithResumeState(
       dependencies,
       locationStore.getState(),
+      sessionStore.getState(),
       resumePath,
     );
   }
@@ -64,7 +67,7 @@ export function createStores(adapters: Adapters): Stores {
   return {
     settingsStore,
     catalogStore,
-    savedStore: createSavedStore(dependencies),
+    savedStore,
     locationStore,
     sessionStore,
     crashLog,
@@ -85,15 +88,16 @@ export function createStores(adapters: Adapters): Stores {
     clearUserData: async () => {
       // The result is ignored because the key that it writes is deleted next.
       await locationStore.getState().clearCurrentLocation();
+      savedStore.setState({ unsavedResources: [] });
       const results = [
         await userData.savedResources.deleteValue(),
         await userData.notes.deleteValue(),
+        await userData.labelDrafts.deleteValue(),
+        await userData.noteDrafts.deleteValue(),
         await userData.locations.deleteValue(),
         await userData.resumeState.deleteValue(),
-        await settingsStore
-          .getState()
-          .updateSettings({ spokenLanguageCode: null }),
-        await userData.deleteSetAsideValues(),
+        await settingsStore.getState().clearSpokenLanguages(),
+        await userData.deleteBackups(),
         crashLog.clearEntries(),
       ];
       const isCleared = results.every(Boolean);
@@ -102,5 +106,7 @@ export function createStores(adapters: Adapters): Stores {
       }
       return isCleared;
     },
+
+    getLastWriteFailure: userData.getLastWriteFailure,
   };
 }

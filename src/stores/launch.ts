@@ -16,6 +16,7 @@ export async function restoreSession(stores: Stores): Promise<void> {
     isUserDataLoaded: true,
     hasUnreadableData: !isReadable,
     resumePath: resumeState?.path ?? null,
+    nearbyParams: resumeState?.nearbyParams ?? {},
   });
   await Promise.all(locationTasks);
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppStatus } from '@/adapters/appLifecycle';
 import type { Language } from '@/lib/i18n/languages';
-import type { ResumePath } from '@/lib/userData/types';
+import type { ResumePath, RouteParams } from '@/lib/userData/types';
 
 /** State that lasts until the app closes and is never stored. */
 export interface SessionState {
@@ -12,6 +12,8 @@ export interface SessionState {
   hasUnreadableData: boolean;
   /** Set at the launch after a language restart, until the route is open. */
   resumePath: ResumePath;
+  /** A copy of the route parameters that hold Nearby's filter, for a restart. */
+  nearbyParams: RouteParams;
   isOffline: boolean;
   appStatus: AppStatus;
   /** The languages that the phone can read aloud, or null if that is unknown. */
@@ -23,6 +25,7 @@ export function createSessionStore(): StoreApi<SessionState> {
     isUserDataLoaded: false,
     hasUnreadableData: false,
     resumePath: null,
+    nearbyParams: {},
     isOffline: false,
     appStatus: 'active',
     voiceLanguages: null,

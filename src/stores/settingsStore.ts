@@ -3,6 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { getTextDirection, type Language } from '@/lib/i18n/languages';
 import type { TextDirection } from '@/lib/i18n/locales/types';
+import {
+  hasSpokenLanguage,
+  NO_SPOKEN_LANGUAGES,
+  switchSpokenLanguage,
+} from '@/lib/userData/spokenLanguage';
 import type { ResumePath, Settings } from '@/lib/userData/types';
 
 import type { StoreDependencies } from './storeDependencies';
@@ -15,14 +20,16 @@ export interface SettingsState {
    */
   updateSettings: (changes: Partial<Settings>) => Promise<boolean>;
   /**
-   * Stores `language`, sets `hasChosenLanguage`, and resets `spokenLanguageCode`
-   * if the language differs. If the native direction must change and the write
-   * succeeded, sets the layout flags and restarts at `resumePath`.
+   * Stores `language`, its spoken language and `hasChosenLanguage`. If the native
+   * direction must change and the write succeeded, sets the layout flags and
+   * restarts at `resumePath`.
    */
   changeLanguage: (
     language: Language,
     resumePath?: ResumePath,
   ) => Promise<boolean>;
+  /** Resolves with false if a spoken language remains in storage. */
+  clearSpokenLanguages: () => Promise<boolean>;
   /** Sets the native layout flags from the language. Never restarts. */
   applyLayoutDirection: () => void;
 }
@@ -75,18 +82,20 @@ export function createSettingsStore(
       updateSettings,
       applyLayoutDirection,
 
+      clearSpokenLanguages: async () => {
+        // The write can fail because of an unrelated change in `sessionChanges`.
+        await updateSettings(NO_SPOKEN_LANGUAGES);
+        return !hasSpokenLanguage(userData.settings.getValue());
+      },
+
       changeLanguage: async (language, resumePath = null) => {
         const previousSettings = get().settings;
         layoutDirection ??= getTextDirection(previousSettings.language);
-        const changes: Partial<Settings> = {
+        const isStored = await updateSettings({
           language,
           hasChosenLanguage: true,
-        };
-        if (language !== previousSettings.language) {
-          // The show card must not name the language of the previous user.
-          changes.spokenLanguageCode = null;
-        }
-        const isStored = await updateSettings(changes);
+          ...switchSpokenLanguage(previousSettings, language),
+        });
 
         const direction = getTextDirection(get().settings.language);
         // The first launch precedes the flags, and React Native on Android

@@ -100,7 +100,7 @@ describe('saving', () => {
   });
 
   it.each([
-    ['0 / 1000', ' \u200f\n', 'Write something first'],
+    ['0 / 1000', ' \u200b\n', 'Write something first'],
     ['1001 / 1000', 'a'.repeat(1001), /^This is too long/],
   ])(
     'keeps and refuses a text counted as %s',
@@ -123,6 +123,30 @@ describe('saving', () => {
 
     expect(getWriteFailureMessage()).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
+  });
+
+  it('says what to do when the notes have reached their size limit', async () => {
+    await renderApp({
+      path: '/note/clinic',
+      notes: [{ resource: PANTRY, text: 'a'.repeat(1_999_700) }],
+    });
+    await enterText('Note', 'Friday at 9');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/Delete some notes/)).toBeOnTheScreen();
+  });
+
+  it('stores a phone number without the marks that order it on screen', async () => {
+    const { keyValueStorage } = await renderEditorWithText('رقم 773-254');
+    await enterText(
+      'Note',
+      `${screen.getByLabelText('Note').props.value}-1400`,
+    );
+
+    await pressButton('Save');
+
+    expect(keyValueStorage.items.get('notes')).toContain('"رقم 773-254-1400"');
   });
 
   it('succeeds on a retry after a failed write', async () => {
@@ -156,14 +180,26 @@ describe('deleting', () => {
     expect(screen.getByText(STORED_TEXT)).toBeOnTheScreen();
   });
 
-  it('keeps the note and reports a failed write', async () => {
-    const { keyValueStorage } = await renderEditorWithText(STORED_TEXT);
+  it('is undone into an editor that was opened since', async () => {
+    await renderEditorWithText(STORED_TEXT);
+    await pressButton('Delete note');
+    await pressButton('Add note');
+    await enterText('Note', 'Friday at 9');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    expect(screen.getByText(`${STORED_TEXT}\nFriday at 9`)).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text and reports a failed write', async () => {
+    const { keyValueStorage } = await renderEditorWithText('Friday at 9');
     keyValueStorage.isDiskFull = true;
 
     await pressButton('Delete note');
 
     expect(getWriteFailureMessage()).toBeOnTheScreen();
-    expect(screen.getByText(STORED_TEXT)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
   });
 });
 

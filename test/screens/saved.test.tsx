@@ -48,7 +48,24 @@ it('opens Resource detail from an item', async () => {
   expect(getHeading('Lakeside Clinic')).toBeOnTheScreen();
 });
 
+it('shows the first line of a note', async () => {
+  await renderSaved({
+    notes: [{ resource: CLINIC, text: 'Tuesday\nBring papers' }],
+  });
+
+  expect(getButton('Family clinic')).toHaveAccessibleName(/\. Tuesday$/);
+});
+
 describe('saving', () => {
+  it('keeps the label when the star is turned off and on', async () => {
+    await renderResourceDetail(CLINIC, { savedItems: [SAVED_CLINIC] });
+
+    await pressCheckbox('Saved');
+    await pressCheckbox('Save');
+
+    expect(getButton(/^My label: Family clinic/)).toBeOnTheScreen();
+  });
+
   it('takes one tap and then offers a label', async () => {
     await renderResourceDetail(CLINIC);
 
@@ -186,12 +203,15 @@ describe('deleting', () => {
     expect(listCardTitles()).toEqual(['Family clinic']);
   });
 
-  it('offers Undo on Resource detail too', async () => {
+  it('names the item and offers Undo on Resource detail too', async () => {
     await renderResourceDetail(CLINIC, { savedItems: [SAVED_CLINIC] });
 
     await pressCheckbox('Saved');
 
     expect(screen.getByRole('checkbox', { name: 'Save' })).not.toBeChecked();
+    expect(
+      screen.getByText('Removed from Saved: Family clinic'),
+    ).toBeOnTheScreen();
     expect(getButton('Undo')).toBeOnTheScreen();
   });
 
@@ -226,7 +246,7 @@ describe('deleting', () => {
 
     await deleteCard('Lakeside Clinic');
 
-    expect(screen.getByText('Note deleted')).toBeOnTheScreen();
+    expect(screen.getByText('Note deleted: Lakeside Clinic')).toBeOnTheScreen();
     expect(getNothingSavedHeading()).toBeOnTheScreen();
   });
 });

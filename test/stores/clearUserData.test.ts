@@ -24,7 +24,7 @@ it.each([false, true])(
   },
 );
 
-it('clears the GPS fix, set-aside values and the crash log', async () => {
+it('clears the GPS fix, backups and the crash log', async () => {
   const { clearUserData, crashLog, keyValueStorage, locationStore } =
     await createTestStores();
   await locationStore.getState().selectDeviceLocation();
@@ -124,4 +124,46 @@ it('reports a failed deletion, keeps that data visible and deletes the rest', as
 
   expect(isCleared).toBe(false);
   expect(getUserData(stores)).toEqual({ ...NO_USER_DATA, notes });
+});
+
+it('succeeds on a full disk while a settings change is not stored', async () => {
+  const stores = await createPopulatedStores();
+  stores.keyValueStorage.isDiskFull = true;
+  await stores.settingsStore.getState().updateSettings({ appearance: 'dark' });
+
+  expect(await stores.clearUserData()).toBe(true);
+});
+
+it('fails if the spoken language remains in storage', async () => {
+  const { clearUserData, keyValueStorage, settingsStore } =
+    await createTestStores();
+  await settingsStore.getState().updateSettings({ spokenLanguageCode: 'mam' });
+  keyValueStorage.isDiskFull = true;
+
+  expect(await clearUserData()).toBe(false);
+});
+
+it('clears the spoken language of an earlier app language', async () => {
+  const { clearUserData, keyValueStorage, settingsStore } =
+    await createTestStores();
+  await settingsStore.getState().updateSettings({ spokenLanguageCode: 'mam' });
+  await settingsStore.getState().changeLanguage('es');
+
+  await clearUserData();
+
+  expect(keyValueStorage.getStoredText()).not.toContain('mam');
+});
+
+it.each(['noteDrafts', 'labelDrafts'])('clears %s', async (listName) => {
+  const { clearUserData, keyValueStorage, savedStore } =
+    await createTestStores();
+  await savedStore.getState().saveDraft(listName, {
+    resourceId: 'clinic',
+    resourceName: { en: 'Clinic' },
+    text: 'Court date',
+  });
+
+  await clearUserData();
+
+  expect(keyValueStorage.getStoredText()).not.toContain('Court');
 });

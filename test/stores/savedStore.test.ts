@@ -123,3 +123,44 @@ it.each([
     );
   },
 );
+
+it('stores both of two concurrent saves', async () => {
+  const { adapters, savedStore } = await createTestStores();
+  const { saveNote } = savedStore.getState();
+
+  await Promise.all([
+    saveNote(resource, 'First'),
+    saveNote(createResource({ id: 'other' }), 'Second'),
+  ]);
+
+  expect(getUserData(await createTestStores(adapters)).notes).toMatchObject([
+    { text: 'Second' },
+    { text: 'First' },
+  ]);
+});
+
+describe('saving a labeled resource again', () => {
+  it.each([
+    ['unsaveResource', 'Family clinic'],
+    ['deleteSavedResource', ''],
+  ])('after %s gives the label "%s"', async (action, expectedLabel) => {
+    const { savedStore } = await createPopulatedStores();
+    await savedStore.getState().setLabel(resource.id, 'Family clinic');
+    await savedStore.getState()[action](resource.id);
+
+    await savedStore.getState().saveResource(resource);
+
+    expect(savedStore.getState().savedResources[0].label).toBe(expectedLabel);
+  });
+
+  it('after clearUserData gives no label', async () => {
+    const { clearUserData, savedStore } = await createPopulatedStores();
+    await savedStore.getState().setLabel(resource.id, 'Family clinic');
+    await savedStore.getState().unsaveResource(resource.id);
+    await clearUserData();
+
+    await savedStore.getState().saveResource(resource);
+
+    expect(savedStore.getState().savedResources[0].label).toBe('');
+  });
+});

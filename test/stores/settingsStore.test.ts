@@ -139,3 +139,14 @@ it.each([
     });
   },
 );
+
+it('restores the spoken language when the app returns to its language', async () => {
+  const { adapters, settingsStore } = await createTestStores();
+  await settingsStore.getState().updateSettings({ spokenLanguageCode: 'mam' });
+  await settingsStore.getState().changeLanguage('ar');
+  const restartedStores = await createTestStores(adapters);
+
+  await restartedStores.settingsStore.getState().changeLanguage('en');
+
+  expect((await loadSettings(adapters)).spokenLanguageCode).toBe('mam');
+});

@@ -14,7 +14,10 @@ const ERROR_CODES = [
   'too_long',
 ] as const;
 
-interface FormFieldProps<Output> extends Omit<TextFieldProps, 'errorMessage'> {
+interface FormFieldProps<Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'errorMessage'
+> {
   control: Control<FormValues<string>, unknown, FormValues<Output>>;
   /** Shows a counter. Longer text stays in the field, and the schema refuses it. */
   characterLimit?: number;
@@ -39,7 +42,7 @@ export function FormField<Output>({
     if (errorCode) {
       return t(`form.errors.${errorCode}`);
     }
-    return formState.errors.root ? t('common.writeFailed') : null;
+    return formState.errors.root?.message ?? null;
   }
 
   return (

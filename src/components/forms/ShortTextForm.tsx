@@ -7,12 +7,14 @@ import { useSheetCloseGuard } from '@/components/ui/Sheet';
 import { normalizeUserText } from '@/lib/format/userText';
 
 import { FormField } from './FormField';
+import { type FieldDraft, useDraftSync } from './useDraftSync';
 import { useSingleFieldForm } from './useSingleFieldForm';
 
 interface ShortTextFormProps {
   label: string;
   placeholder: string;
   initialText: string;
+  draft?: FieldDraft;
   schema: z.ZodString;
   characterLimit: number;
   /** Resolves with false if the write failed. */
@@ -23,6 +25,7 @@ interface ShortTextFormProps {
 /** A one-line field and its Save button. */
 export function ShortTextForm({
   initialText,
+  draft,
   schema,
   saveText,
   onSaved,
@@ -31,7 +34,7 @@ export function ShortTextForm({
   const { t } = useTranslation();
   const { control, text, submitForm } = useSingleFieldForm({
     schema,
-    initialText,
+    initialText: draft?.text ?? initialText,
     onSubmit: async (text) => {
       const isStored = await saveText(text);
       if (isStored) {
@@ -40,7 +43,9 @@ export function ShortTextForm({
       return isStored;
     },
   });
-  useSheetCloseGuard(normalizeUserText(text) !== initialText);
+  const hasUnsavedText = normalizeUserText(text) !== initialText;
+  useSheetCloseGuard(hasUnsavedText);
+  useDraftSync(draft, text, hasUnsavedText);
 
   return (
     <>

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useWriteFailureMessage } from '@/components/hooks/useWriteReporter';
+
 export interface FormValues<Value> {
   value: Value;
 }
@@ -16,6 +18,7 @@ interface SingleFieldFormOptions<Output> {
 interface SingleFieldForm<Output> {
   control: Control<FormValues<string>, unknown, FormValues<Output>>;
   text: string;
+  setText: (text: string) => void;
   submitForm: () => void;
 }
 
@@ -24,7 +27,8 @@ export function useSingleFieldForm<Output>({
   initialText = '',
   onSubmit,
 }: SingleFieldFormOptions<Output>): SingleFieldForm<Output> {
-  const { control, formState, handleSubmit, setError } = useForm<
+  const getFailureMessage = useWriteFailureMessage();
+  const { control, formState, handleSubmit, setError, setValue } = useForm<
     FormValues<string>,
     unknown,
     FormValues<Output>
@@ -37,7 +41,7 @@ export function useSingleFieldForm<Output>({
 
   const submitValues = handleSubmit(async ({ value }) => {
     if ((await onSubmit(value)) === false) {
-      setError('root', { type: 'write_failed' });
+      setError('root', { message: getFailureMessage() });
     }
   });
 
@@ -47,5 +51,10 @@ export function useSingleFieldForm<Output>({
     }
   }
 
-  return { control, text, submitForm };
+  return {
+    control,
+    text,
+    setText: (nextText) => setValue('value', nextText),
+    submitForm,
+  };
 }

@@ -12,17 +12,31 @@ type ReportWrite = (
   successContent?: SnackbarContent,
 ) => void;
 
+const WRITE_FAILURE_KEYS = {
+  storage_failed: 'common.writeFailed',
+  value_too_large: 'saved.limitReached',
+} as const;
+
+/** Returns a function that explains the most recent failed write to the user. */
+export function useWriteFailureMessage(): () => string {
+  const { settingsStore, getLastWriteFailure } = useStores();
+
+  return () => {
+    // The write itself may have changed the language.
+    const t = getTranslator(settingsStore.getState().settings.language);
+    return t(WRITE_FAILURE_KEYS[getLastWriteFailure()]);
+  };
+}
+
 /** Returns a function that tells the user how a store's write ended. A failure is always shown. */
 export function useWriteReporter(): ReportWrite {
-  const { settingsStore } = useStores();
+  const getFailureMessage = useWriteFailureMessage();
   const showSnackbar = useSnackbar();
 
   return (write, successContent) => {
     void write.then((isStored) => {
       if (!isStored) {
-        // The write itself may have changed the language.
-        const t = getTranslator(settingsStore.getState().settings.language);
-        showSnackbar({ message: t('common.writeFailed') });
+        showSnackbar({ message: getFailureMessage() });
       } else if (successContent) {
         showSnackbar(successContent);
       }

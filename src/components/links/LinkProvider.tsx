@@ -17,6 +17,8 @@ export interface Link {
   urls: string[];
   /** The number or address to show if none opens. */
   displayText: string;
+  /** True for 911 and 988. The link's button must set `acceptsEveryTap`. */
+  isUrgent?: boolean;
 }
 
 type OpenLink = (link: Link) => Promise<void>;

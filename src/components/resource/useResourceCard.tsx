@@ -49,6 +49,7 @@ function useContactButtons(
       accessibilityLabel: callLink
         ? t('resource.callName', { name })
         : t('resource.websiteName', { name }),
+      acceptsEveryTap: link.isUrgent,
       onPress: () => void openLink(link),
     },
   ];

@@ -12,7 +12,7 @@ import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
-import { Touchable } from './Touchable';
+import { type PressProps, Touchable } from './Touchable';
 
 interface ButtonColors {
   fill: ColorName;
@@ -30,7 +30,7 @@ const VARIANT_COLORS = {
   header: { fill: 'headerControl', content: 'onFill' },
 } satisfies Record<string, ButtonColors>;
 
-interface ButtonProps {
+interface ButtonProps extends PressProps {
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
@@ -38,7 +38,6 @@ interface ButtonProps {
   size?: 'pill' | 'regular' | 'large';
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
-  onPress: () => void;
 }
 
 export function Button({
@@ -49,7 +48,7 @@ export function Button({
   size = 'regular',
   isBusy = false,
   style,
-  onPress,
+  ...pressProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content, border }: ButtonColors = VARIANT_COLORS[variant];
@@ -60,7 +59,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isBusy}
-      onPress={onPress}
+      {...pressProps}
       style={[
         styles.button,
         styles[size],

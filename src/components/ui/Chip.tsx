@@ -7,6 +7,7 @@ import { BORDER_RADIUS, MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ChipProps {
   label: string;
@@ -55,6 +56,7 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const handlePress = useDoubleTapGuard(onPress);
   const { content, ...pillColors } = getChipColors(
     colors,
     isSelected,
@@ -70,7 +72,7 @@ export function Chip({
       role={isToggle ? 'checkbox' : 'button'}
       aria-label={accessibilityLabel}
       aria-checked={isToggle ? isSelected : undefined}
-      onPress={onPress}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.pill, pillColors]}>

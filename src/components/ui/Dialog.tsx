@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -36,7 +36,6 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   const { isStacked } = useContentLayout();
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Overlay

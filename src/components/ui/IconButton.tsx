@@ -6,20 +6,19 @@ import { BORDER_RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
 import { type Tone, TONES } from './tones';
-import { Touchable } from './Touchable';
+import { type PressProps, Touchable } from './Touchable';
 
-export interface IconButtonProps {
+export interface IconButtonProps extends PressProps {
   icon: IconName;
   accessibilityLabel: string;
   tone?: Tone;
-  onPress: () => void;
 }
 
 export function IconButton({
   icon,
   accessibilityLabel,
   tone = 'primary',
-  onPress,
+  ...pressProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, content } = TONES[tone];
@@ -27,7 +26,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} color={content} />

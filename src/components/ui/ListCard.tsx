@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { NoteExcerpt } from './NoteExcerpt';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useContentLayout } from './useContentLayout';
@@ -16,6 +17,8 @@ export interface ListCardProps {
   icon: ReactNode;
   title: string;
   subtitle: string | null;
+  /** One line of the user's own note. */
+  excerpt?: string;
   /** Leads the badge line: a distance or a city. */
   highlight: string | null;
   badges: BadgeProps[];
@@ -33,6 +36,7 @@ export function ListCard({
   icon,
   title,
   subtitle,
+  excerpt,
   highlight,
   badges,
   buttons,
@@ -53,7 +57,7 @@ export function ListCard({
     <Card>
       <Touchable
         aria-label={joinParts(
-          [title, subtitle, highlight, ...badgeLabels],
+          [title, subtitle, highlight, ...badgeLabels, excerpt],
           '. ',
         )}
         accessibilityActions={accessibilityActions.map((action, index) => ({
@@ -88,6 +92,7 @@ export function ListCard({
               <Badge key={index} {...badge} />
             ))}
           </View>
+          {excerpt !== undefined && <NoteExcerpt text={excerpt} />}
         </View>
       </Touchable>
       {/* The buttons lie over the card's own button, because buttons must not nest. */}

@@ -1,6 +1,12 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   type StyleProp,
   StyleSheet,
@@ -15,7 +21,9 @@ import { SPACING } from '@/lib/theme/metrics';
 
 import { FadeInView } from './FadeInView';
 import { useOverlayRegistration } from './OverlayHost';
+import { OverlaySnackbar } from './SnackbarProvider';
 import { useAnnouncement } from './useAnnouncement';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface OverlayProps {
   accessibilityLabel: string;
@@ -47,8 +55,13 @@ export function Overlay({
   const marginBottom = placement === 'center' ? insets.bottom : 0;
   const maxHeight =
     heightAboveKeyboard - insets.top - marginBottom - SPACING.xl;
+  const handleDismiss = useDoubleTapGuard(onClose);
   useOverlayRegistration();
   useAnnouncement(accessibilityLabel);
+
+  // KeyboardAvoidingView does not know of a keyboard that was open before it mounted.
+  // Portal mounts `children` after this effect, so their `autoFocus` still applies.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
@@ -66,7 +79,7 @@ export function Overlay({
           <Modal
             visible
             overlayAccessibilityLabel={t('common.close')}
-            onDismiss={onClose}
+            onDismiss={handleDismiss}
             style={[styles[placement], { marginBottom }]}
             contentContainerStyle={styles.surface}
           >
@@ -74,9 +87,10 @@ export function Overlay({
               role="dialog"
               aria-modal
               aria-label={accessibilityLabel}
-              style={[{ maxHeight }, panelStyle]}
+              style={[styles.column, { maxHeight }]}
             >
-              {children}
+              <OverlaySnackbar />
+              <View style={[styles.panel, panelStyle]}>{children}</View>
             </View>
           </Modal>
         </FadeInView>
@@ -89,5 +103,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  column: { pointerEvents: 'box-none' },
+  panel: { flexShrink: 1 },
   surface: { boxShadow: 'none', elevation: 0 },
 });

@@ -36,17 +36,29 @@ export function useSheetCloseGuard(hasUnsavedText: boolean): void {
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Called before `onClose` when the user agrees to lose unsaved text. */
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  onDiscard,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
   const discardDialog = useDisclosure();
   const requestClose = hasUnsavedText ? discardDialog.open : onClose;
+
+  function discardText(): void {
+    onDiscard?.();
+    onClose();
+  }
 
   return (
     <>
@@ -84,7 +96,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
         </ScrollView>
       </Overlay>
       {discardDialog.isOpen && (
-        <DiscardDialog onConfirm={onClose} onCancel={discardDialog.close} />
+        <DiscardDialog onConfirm={discardText} onCancel={discardDialog.close} />
       )}
     </>
   );

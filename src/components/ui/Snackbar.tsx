@@ -14,15 +14,16 @@ const BOTTOM_OFFSET = 76;
 interface SnackbarProps {
   message: string;
   action?: MessageAction;
-  durationMs: number;
+  /** An inline snackbar takes its own space and covers nothing. */
+  placement: 'floating' | 'inline';
   onClose: () => void;
 }
 
-/** A short message that closes itself. */
+/** A short message. SnackbarProvider holds its timeout. */
 export function Snackbar({
   message,
   action,
-  durationMs,
+  placement,
   onClose,
 }: SnackbarProps): ReactElement {
   const { gutter } = useContentLayout();
@@ -37,9 +38,9 @@ export function Snackbar({
   return (
     <PaperSnackbar
       visible
-      duration={durationMs}
+      duration={Infinity}
       onDismiss={onClose}
-      wrapperStyle={{ bottom: BOTTOM_OFFSET, paddingHorizontal: gutter }}
+      wrapperStyle={[styles[placement], { paddingHorizontal: gutter }]}
       style={styles.snackbar}
       contentStyle={styles.content}
     >
@@ -56,6 +57,8 @@ export function Snackbar({
 }
 
 const styles = StyleSheet.create({
+  floating: { bottom: BOTTOM_OFFSET },
+  inline: { position: 'relative', paddingBottom: SPACING.sm },
   snackbar: { margin: 0, borderRadius: BORDER_RADIUS.control },
   content: { justifyContent: 'center', marginVertical: SPACING.xs },
 });

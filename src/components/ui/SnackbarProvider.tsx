@@ -2,10 +2,11 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  useCallback,
+  useEffect,
   useState,
 } from 'react';
 import { Keyboard } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useRequiredContext } from '@/adapters/useRequiredContext';
 
@@ -23,14 +24,73 @@ export interface SnackbarContent {
   action?: MessageAction;
 }
 
-type ShowSnackbar = (content: SnackbarContent) => void;
+interface SnackbarState {
+  /** `id` differs between two snackbars with equal text. */
+  content: (SnackbarContent & { id: number }) | null;
+  overlayCount: number;
+  showSnackbar: (content: SnackbarContent) => void;
+  hideSnackbar: () => void;
+  /** Counts an open sheet or dialog until the returned function is called. */
+  registerOverlay: () => () => void;
+}
 
-const SnackbarContext = createContext<ShowSnackbar | null>(null);
+function createSnackbarStore(): StoreApi<SnackbarState> {
+  let shownCount = 0;
 
-export function useSnackbar(): ShowSnackbar {
+  return createStore<SnackbarState>((set, get) => ({
+    content: null,
+    overlayCount: 0,
+    showSnackbar: (content) => {
+      // The keyboard would cover the snackbar.
+      Keyboard.dismiss();
+      shownCount += 1;
+      set({ content: { ...content, id: shownCount } });
+    },
+    hideSnackbar: () => set({ content: null }),
+    registerOverlay: () => {
+      set({ overlayCount: get().overlayCount + 1 });
+      return () => set({ overlayCount: get().overlayCount - 1 });
+    },
+  }));
+}
+
+const SnackbarContext = createContext<StoreApi<SnackbarState> | null>(null);
+
+function useSnackbarStore(): StoreApi<SnackbarState> {
   return useRequiredContext(
     SnackbarContext,
-    'useSnackbar requires a SnackbarProvider ancestor',
+    'useSnackbarStore requires a SnackbarProvider ancestor',
+  );
+}
+
+export function useSnackbar(): SnackbarState['showSnackbar'] {
+  return useSnackbarStore().getState().showSnackbar;
+}
+
+export function useHideSnackbar(): () => void {
+  return useSnackbarStore().getState().hideSnackbar;
+}
+
+/**
+ * Replaces the floating snackbar, which would cover an overlay's controls. It
+ * shows only a message that arrives while the overlay is open.
+ */
+export function OverlaySnackbar(): ReactElement | null {
+  const { content, hideSnackbar, registerOverlay } =
+    useStore(useSnackbarStore());
+  const [earlierContent] = useState(content);
+  useEffect(registerOverlay, [registerOverlay]);
+
+  if (content === null || content === earlierContent) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={content.id}
+      {...content}
+      placement="inline"
+      onClose={hideSnackbar}
+    />
   );
 }
 
@@ -38,30 +98,32 @@ export function useSnackbar(): ShowSnackbar {
 export function SnackbarProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const [content, setContent] = useState<SnackbarContent | null>(null);
+  const [store] = useState(createSnackbarStore);
+  const { content, overlayCount, hideSnackbar } = useStore(store);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const [shownCount, setShownCount] = useState(0);
 
-  const showSnackbar = useCallback<ShowSnackbar>((nextContent) => {
-    // The keyboard would cover the snackbar.
-    Keyboard.dismiss();
-    setContent(nextContent);
-    setShownCount((count) => count + 1);
-  }, []);
+  useEffect(() => {
+    if (content === null) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(
+      hideSnackbar,
+      isScreenReaderEnabled && content.action
+        ? SCREEN_READER_DURATION_MS
+        : DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [content, hideSnackbar, isScreenReaderEnabled]);
 
   return (
-    <SnackbarContext value={showSnackbar}>
+    <SnackbarContext value={store}>
       {children}
-      {content && (
+      {content && overlayCount === 0 && (
         <Snackbar
-          key={shownCount}
+          key={content.id}
           {...content}
-          durationMs={
-            isScreenReaderEnabled && content.action
-              ? SCREEN_READER_DURATION_MS
-              : DURATION_MS
-          }
-          onClose={() => setContent(null)}
+          placement="floating"
+          onClose={hideSnackbar}
         />
       )}
     </SnackbarContext>

@@ -15,15 +15,20 @@ import {
 import { useMaxFontScale } from './FixedBarScope';
 import { useIsRightToLeft } from './LanguageScope';
 import { useTheme } from './ThemeProvider';
+import { useMarkedInput } from './useMarkedInput';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
+  value: string;
+  onChangeText: (text: string) => void;
   /** Shows large centered digits, left to right in every language. */
   isNumeric?: boolean;
 }
 
 /** A bare input with the app's font, colors and direction. Autofill is off, so no other app keeps the text. */
 export function TextInput({
+  value,
+  onChangeText,
   isNumeric = false,
   style,
   ...inputProps
@@ -32,6 +37,7 @@ export function TextInput({
   const maxFontScale = useMaxFontScale(isNumeric ? 'headline' : 'body');
   // In TextInput, unlike Text, `textAlign` is physical.
   const textAlign = useIsRightToLeft() ? 'right' : 'left';
+  const markedInputProps = useMarkedInput(value, onChangeText);
 
   return (
     <NativeTextInput
@@ -44,10 +50,12 @@ export function TextInput({
       style={[
         styles.input,
         { color: colors.text, textAlign },
+        inputProps.multiline && styles.multiline,
         isNumeric && styles.numeric,
         style,
       ]}
       {...inputProps}
+      {...markedInputProps}
     />
   );
 }
@@ -57,13 +65,15 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,
+  },
+  // iOS draws a single line off center if it has a lineHeight.
+  multiline: {
     // People type Arabic whatever the app's language.
     lineHeight: getLineHeight('body', 'ar'),
   },
   numeric: {
     fontFamily: FONT_FAMILIES.medium,
     fontSize: FONT_SIZES.headline,
-    lineHeight: getLineHeight('headline', 'en'),
     letterSpacing: 4,
     textAlign: 'center',
     writingDirection: 'ltr',

@@ -3,20 +3,30 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useLanguage } from './LanguageScope';
 import { useTheme } from './ThemeProvider';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
+
+export interface PressProps {
+  /** Skips the double-tap guard. For an emergency call or a keypad, where no tap may be lost. */
+  acceptsEveryTap?: boolean;
+  onPress: () => void;
+}
 
 type TouchableProps = Omit<
   ComponentProps<typeof TouchableRipple>,
   'children' | 'onPress'
-> & { onPress: () => void; children: ReactNode };
+> &
+  PressProps & { children: ReactNode };
 
 /** The base of everything tappable: a button with press feedback clipped to its corners. */
 export function Touchable({
+  acceptsEveryTap = false,
   onPress,
   children,
   ...rippleProps
 }: TouchableProps): ReactElement {
   const { colors } = useTheme();
   const language = useLanguage();
+  const handleGuardedPress = useDoubleTapGuard(onPress);
 
   return (
     <TouchableRipple
@@ -27,7 +37,7 @@ export function Touchable({
       background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
-      onPress={() => onPress()}
+      onPress={acceptsEveryTap ? () => onPress() : handleGuardedPress}
       {...rippleProps}
     >
       {/* TouchableRipple accepts exactly one child. */}

@@ -1,4 +1,10 @@
-import { isolateLeftToRight, isolateTaggedText, isolateUserText } from './bidi';
+import {
+  isolateLeftToRight,
+  isolateTaggedText,
+  isolateUserText,
+  markDigitGroups,
+  removeDirectionMarks,
+} from './bidi';
 
 it.each(['en', 'es'])('adds no mark inside "%s"', (language) => {
   expect(isolateLeftToRight('(312) 555-0199', language)).toBe('(312) 555-0199');
@@ -27,4 +33,28 @@ it.each([
   [{ text: 'عيادة', language: 'ar' }, 'عيادة'],
 ])('keeps %j in the direction of its language', (taggedText, expected) => {
   expect(isolateTaggedText(taggedText, 'ar')).toBe(expected);
+});
+
+describe('markDigitGroups', () => {
+  const CASES = [
+    ['رقم 773-254-1400', 'رقم \u200e773-254-1400'],
+    ['رقم (773) 254 1400 غدا', 'رقم \u200e(773) 254 1400 غدا'],
+    ['رقم +17732541400', 'رقم \u200e+17732541400'],
+    ['رقم ٧٧٣-٢٥٤', 'رقم \u200e٧٧٣\u200e-٢٥٤'],
+    ['773 254 رقم', '\u200f\u200e773 254 رقم'],
+    ['الساعة 10، 11', 'الساعة 10، 11'],
+    ['Call 773-254-1400', 'Call 773-254-1400'],
+  ];
+
+  it.each(CASES)('marks "%s" as %j', (text, expected) => {
+    expect(markDigitGroups(text, 'en')).toBe(expected);
+  });
+
+  it.each(CASES)('is undone to "%s"', (text, markedText) => {
+    expect(removeDirectionMarks(markedText)).toBe(text);
+  });
+
+  it('marks a number with no letters inside a right-to-left language', () => {
+    expect(markDigitGroups('773 254', 'ar')).toBe('\u200e773 254');
+  });
 });

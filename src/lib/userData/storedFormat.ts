@@ -21,7 +21,9 @@ export interface StoredFormat<Value> {
 
 export type StoredValueStatus = 'valid' | 'corrupt' | 'newer_format';
 
-function parseEnvelope(text: string): z.output<typeof envelopeSchema> | null {
+export function parseEnvelope(
+  text: string,
+): z.output<typeof envelopeSchema> | null {
   try {
     return envelopeSchema.parse(JSON.parse(text));
   } catch {

@@ -13,6 +13,8 @@ export interface Settings {
   hasChosenLanguage: boolean;
   /** ISO 639 code for the show card and the language filter. Null follows `language`. */
   spokenLanguageCode: string | null;
+  /** The `spokenLanguageCode` that was in use when the app last left each language. */
+  previousSpokenLanguageCodes: Record<string, string>;
   /** The radius that each launch starts with. */
   radiusMiles: RadiusMiles;
   appearance: Appearance;
@@ -24,12 +26,15 @@ export interface Settings {
 /** The route to reopen. Null opens the initial route. */
 export type ResumePath = '/settings' | null;
 
+export type RouteParams = Record<string, unknown>;
+
 /** The session state that outlasts the restart for a change of direction. The next launch deletes it. */
 export interface ResumeState {
   path: ResumePath;
   /** Null unless the current location is an unsaved ZIP code. */
   zip: string | null;
   radiusMiles: RadiusMiles;
+  nearbyParams: RouteParams;
 }
 
 export interface SavedResource {
@@ -49,6 +54,9 @@ export interface Note {
   text: string;
   updatedAt: string;
 }
+
+/** A note or label that was typed and is not saved yet. `text` is not validated. */
+export type Draft = Pick<Note, 'resourceId' | 'resourceName' | 'text'>;
 
 export interface SavedLocation extends Coordinates {
   id: string;

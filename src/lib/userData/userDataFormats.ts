@@ -12,6 +12,7 @@ import { type Language, LANGUAGES } from '@/lib/i18n/languages';
 import type { ReadField, StoredFormat } from './storedFormat';
 import {
   APPEARANCES,
+  type Draft,
   type Note,
   type PermissionAnswer,
   type ResumeState,
@@ -29,6 +30,7 @@ const settingsChangesSchema: z.ZodType<Partial<Settings>> = z
     language: z.enum(LANGUAGES),
     hasChosenLanguage: z.boolean(),
     spokenLanguageCode: z.string().nullable(),
+    previousSpokenLanguageCodes: z.record(z.string(), z.string()),
     radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
     appearance: z.enum(APPEARANCES),
     onboardingDone: z.boolean(),
@@ -53,6 +55,12 @@ const noteSchema: z.ZodType<Note> = z.object({
   updatedAt: timestampSchema,
 });
 
+const draftSchema: z.ZodType<Draft> = z.object({
+  resourceId: z.string(),
+  resourceName: localizedTextSchema,
+  text: z.string(),
+});
+
 const savedLocationSchema: z.ZodType<SavedLocation> = z.object({
   id: z.string(),
   name: z.string(),
@@ -67,6 +75,7 @@ const resumeStateSchema: z.ZodType<ResumeState> = z.object({
   path: z.literal('/settings').nullable(),
   zip: z.string().nullable(),
   radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
+  nearbyParams: objectSchema.default({}),
 });
 
 function readItems<Item>(
@@ -86,6 +95,7 @@ export function createSettingsFormat(
     language: defaultLanguage,
     hasChosenLanguage: false,
     spokenLanguageCode: null,
+    previousSpokenLanguageCodes: {},
     radiusMiles: DEFAULT_RADIUS_MILES,
     appearance: 'system',
     onboardingDone: false,
@@ -117,6 +127,17 @@ export const NOTES_FORMAT: StoredFormat<Note[]> = {
   key: 'notes',
   defaultValue: [],
   readData: (data, readField) => readItems(noteSchema, data, readField),
+};
+
+export const NOTE_DRAFTS_FORMAT: StoredFormat<Draft[]> = {
+  key: 'noteDrafts',
+  defaultValue: [],
+  readData: (data, readField) => readItems(draftSchema, data, readField),
+};
+
+export const LABEL_DRAFTS_FORMAT: StoredFormat<Draft[]> = {
+  ...NOTE_DRAFTS_FORMAT,
+  key: 'labelDrafts',
 };
 
 export const LOCATIONS_FORMAT: StoredFormat<StoredLocations> = {

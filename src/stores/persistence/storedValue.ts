@@ -1,5 +1,6 @@
-import type { Adapters } from '@/adapters/adapters';
-import { createTaskQueue } from '@/lib/async/taskQueue';
+import pLimit from 'p-limit';
+
+import type { KeyValueStorage } from '@/adapters/keyValueStorage';
 import {
   parseStoredValue,
   serializeStoredValue,
@@ -8,8 +9,11 @@ import {
 } from '@/lib/userData/storedFormat';
 
 import type { CrashLog } from '../crashLog';
+import type { Backups } from './backups';
+import { ValueTooLargeError, type WriteMonitor } from './writeMonitor';
 
-export const SET_ASIDE_KEY_PREFIX = 'setAside.';
+/** Android writes a value that exceeds its 2 MiB cursor window, but cannot read it back. */
+const MAX_VALUE_BYTES = 2_000_000;
 
 /**
  * The value under one storage key. Operations run in call order and never
@@ -21,23 +25,49 @@ export interface StoredValue<Value> {
   subscribe: (listener: (value: Value) => void) => void;
   /** Resolves with false if any part of the stored value is unreadable. */
   loadValue: () => Promise<boolean>;
-  /** Applies `getNextValue` to the loaded value. Resolves with false if the write fails. */
-  updateValue: (getNextValue: (value: Value) => Value) => Promise<boolean>;
+  /**
+   * Applies `getNextValue` to the loaded value, and removes the items that hold one of
+   * `erasedStrings` from the key's backups. Resolves with false if a write fails.
+   */
+  updateValue: (
+    getNextValue: (value: Value) => Value,
+    erasedStrings?: string[],
+  ) => Promise<boolean>;
   /** Deletes the key, readable or not. Resolves with false on failure. */
   deleteValue: () => Promise<boolean>;
 }
 
+interface StoredValueDependencies {
+  keyValueStorage: KeyValueStorage;
+  backups: Backups;
+  crashLog: CrashLog;
+  reportWrite: WriteMonitor['reportWrite'];
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
+/** Allows a value that is already too large, as one can be on iOS, to shrink. */
+function assertValueSize(text: string, previousText: string): void {
+  const byteCount = countBytes(text);
+  if (byteCount > MAX_VALUE_BYTES && byteCount > countBytes(previousText)) {
+    throw new ValueTooLargeError(
+      `Value size ${byteCount} exceeds MAX_VALUE_BYTES (${MAX_VALUE_BYTES})`,
+    );
+  }
+}
+
 export function createStoredValue<Value>(
   format: StoredFormat<Value>,
-  { keyValueStorage, createUuid }: Adapters,
-  crashLog: CrashLog,
+  { keyValueStorage, backups, crashLog, reportWrite }: StoredValueDependencies,
 ): StoredValue<Value> {
-  const enqueueTask = createTaskQueue();
+  const enqueueTask = pLimit(1);
   const listeners: ((value: Value) => void)[] = [];
   let value = format.defaultValue;
   /** Null until a read succeeds. */
   let status: StoredValueStatus | null = null;
-  /** The text that must be set aside before the key is overwritten. */
+  /** The text that must be backed up before the key is overwritten. */
   let unreadableText: string | null = null;
   let initialLoad: Promise<boolean> | null = null;
 
@@ -56,35 +86,31 @@ export function createStoredValue<Value>(
     }
   }
 
-  /** Rejects without overwriting the key if it cannot be read, or its unreadable text cannot be set aside. */
+  /** Rejects without overwriting the key if it cannot be read, or its unreadable text cannot be backed up. */
   async function writeValue(
     getNextValue: (value: Value) => Value,
+    erasedStrings?: string[],
   ): Promise<void> {
     await readValueIfUnread();
     const nextValue = getNextValue(value);
+    const text = serializeStoredValue(value);
     const nextText = serializeStoredValue(nextValue);
-    if (status === 'valid' && nextText === serializeStoredValue(value)) {
+
+    if (unreadableText !== null) {
+      await backups.addBackup(format.key, unreadableText);
+      unreadableText = null;
+    }
+    if (erasedStrings) {
+      await backups.redactBackups(format.key, erasedStrings);
+    }
+    if (status === 'valid' && nextText === text) {
       return;
     }
 
-    if (unreadableText !== null) {
-      const setAsideKey = `${SET_ASIDE_KEY_PREFIX}${format.key}.${createUuid()}`;
-      await keyValueStorage.setItem(setAsideKey, unreadableText);
-      unreadableText = null;
-    }
+    assertValueSize(nextText, text);
     await keyValueStorage.setItem(format.key, nextText);
     status = 'valid';
     publishValue(nextValue);
-  }
-
-  async function reportWrite(write: Promise<void>): Promise<boolean> {
-    try {
-      await write;
-      return true;
-    } catch (error) {
-      crashLog.recordError('storage_write_failed', error);
-      return false;
-    }
   }
 
   async function loadValue(): Promise<boolean> {
@@ -121,9 +147,11 @@ export function createStoredValue<Value>(
       listeners.push(listener);
     },
     loadValue: loadValueOnce,
-    updateValue: (getNextValue) => {
+    updateValue: (getNextValue, erasedStrings) => {
       void loadValueOnce();
-      return enqueueTask(() => reportWrite(writeValue(getNextValue)));
+      return enqueueTask(() =>
+        reportWrite(writeValue(getNextValue, erasedStrings)),
+      );
     },
     deleteValue: () => enqueueTask(() => reportWrite(deleteValue())),
   };

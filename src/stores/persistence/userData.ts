@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import { getDefaultLanguage } from '@/lib/i18n/languages';
 import type {
+  Draft,
   Note,
   PermissionAnswer,
   ResumeState,
@@ -10,7 +11,9 @@ import type {
 } from '@/lib/userData/types';
 import {
   createSettingsFormat,
+  LABEL_DRAFTS_FORMAT,
   LOCATIONS_FORMAT,
+  NOTE_DRAFTS_FORMAT,
   NOTES_FORMAT,
   PERMISSION_ANSWER_FORMAT,
   RESUME_STATE_FORMAT,
@@ -18,24 +21,25 @@ import {
 } from '@/lib/userData/userDataFormats';
 
 import type { CrashLog } from '../crashLog';
-import {
-  createStoredValue,
-  SET_ASIDE_KEY_PREFIX,
-  type StoredValue,
-} from './storedValue';
+import { createBackups } from './backups';
+import { createStoredValue, type StoredValue } from './storedValue';
+import { createWriteMonitor, type WriteMonitor } from './writeMonitor';
 
 /** Everything that the app keeps in key-value storage. */
 export interface UserData {
   settings: StoredValue<Settings>;
   savedResources: StoredValue<SavedResource[]>;
   notes: StoredValue<Note[]>;
+  labelDrafts: StoredValue<Draft[]>;
+  noteDrafts: StoredValue<Draft[]>;
   locations: StoredValue<StoredLocations>;
   permissionAnswer: StoredValue<PermissionAnswer>;
   resumeState: StoredValue<ResumeState | null>;
   /** Resolves with the number of values that are not fully readable. */
   loadValues: () => Promise<number>;
   /** Resolves with false on failure. */
-  deleteSetAsideValues: () => Promise<boolean>;
+  deleteBackups: () => Promise<boolean>;
+  getLastWriteFailure: WriteMonitor['getLastWriteFailure'];
 }
 
 export function createUserData(
@@ -46,21 +50,18 @@ export function createUserData(
   const settingsFormat = createSettingsFormat(
     getDefaultLanguage(localization.getLanguageCodes()),
   );
+  const backups = createBackups(adapters);
+  const { reportWrite, getLastWriteFailure } = createWriteMonitor(crashLog);
+  const dependencies = { keyValueStorage, backups, crashLog, reportWrite };
   const storedValues = {
-    settings: createStoredValue(settingsFormat, adapters, crashLog),
-    savedResources: createStoredValue(
-      SAVED_RESOURCES_FORMAT,
-      adapters,
-      crashLog,
-    ),
-    notes: createStoredValue(NOTES_FORMAT, adapters, crashLog),
-    locations: createStoredValue(LOCATIONS_FORMAT, adapters, crashLog),
-    permissionAnswer: createStoredValue(
-      PERMISSION_ANSWER_FORMAT,
-      adapters,
-      crashLog,
-    ),
-    resumeState: createStoredValue(RESUME_STATE_FORMAT, adapters, crashLog),
+    settings: createStoredValue(settingsFormat, dependencies),
+    savedResources: createStoredValue(SAVED_RESOURCES_FORMAT, dependencies),
+    notes: createStoredValue(NOTES_FORMAT, dependencies),
+    labelDrafts: createStoredValue(LABEL_DRAFTS_FORMAT, dependencies),
+    noteDrafts: createStoredValue(NOTE_DRAFTS_FORMAT, dependencies),
+    locations: createStoredValue(LOCATIONS_FORMAT, dependencies),
+    permissionAnswer: createStoredValue(PERMISSION_ANSWER_FORMAT, dependencies),
+    resumeState: createStoredValue(RESUME_STATE_FORMAT, dependencies),
   };
 
   return {
@@ -73,19 +74,7 @@ export function createUserData(
       return results.filter((isReadable) => !isReadable).length;
     },
 
-    deleteSetAsideValues: async () => {
-      try {
-        const keys = await keyValueStorage.getAllKeys();
-        await Promise.all(
-          keys
-            .filter((key) => key.startsWith(SET_ASIDE_KEY_PREFIX))
-            .map((key) => keyValueStorage.removeItem(key)),
-        );
-        return true;
-      } catch (error) {
-        crashLog.recordError('storage_write_failed', error);
-        return false;
-      }
-    },
+    deleteBackups: () => reportWrite(backups.deleteBackups()),
+    getLastWriteFailure,
   };
 }

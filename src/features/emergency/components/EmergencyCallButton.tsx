@@ -27,6 +27,7 @@ export function EmergencyCallButton({
       variant={isPill ? 'dangerOutline' : 'danger'}
       size={size}
       style={style}
+      acceptsEveryTap
       onPress={() => openLink(createPhoneLink(EMERGENCY_NUMBER))}
     />
   );

@@ -69,6 +69,7 @@ export function ResourceActions({
               variant={index === 0 ? 'primary' : 'outline'}
               icon={icon}
               label={t(`resource.${name}`)}
+              acceptsEveryTap={link.isUrgent}
               onPress={() => openLink(link)}
               style={styles.button}
             />

@@ -7,6 +7,8 @@ import { labelSchema, MAX_LABEL_LENGTH } from '@/lib/userData/textSchemas';
 import type { SavedResource } from '@/lib/userData/types';
 import { useSavedStore } from '@/stores/hooks';
 
+import { useFieldDraft } from '../hooks/useFieldDraft';
+
 interface LabelSheetProps {
   savedResource: SavedResource;
   onClose: () => void;
@@ -18,13 +20,19 @@ export function LabelSheet({
 }: LabelSheetProps): ReactElement {
   const { t } = useTranslation();
   const setLabel = useSavedStore((state) => state.setLabel);
+  const draft = useFieldDraft('labelDrafts', savedResource);
 
   return (
-    <Sheet title={t('saved.label')} onClose={onClose}>
+    <Sheet
+      title={t('saved.label')}
+      onClose={onClose}
+      onDiscard={draft.deleteDraft}
+    >
       <ShortTextForm
         label={t('saved.labelField')}
         placeholder={t('saved.labelPlaceholder')}
         initialText={savedResource.label}
+        draft={draft}
         schema={labelSchema}
         characterLimit={MAX_LABEL_LENGTH}
         saveText={(label) => setLabel(savedResource.resourceId, label)}

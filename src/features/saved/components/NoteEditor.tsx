@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
 import { FormField } from '@/components/forms/FormField';
+import { useDraftSync } from '@/components/forms/useDraftSync';
 import { useSingleFieldForm } from '@/components/forms/useSingleFieldForm';
 import { goBack } from '@/components/navigation';
 import { CategoryIcon } from '@/components/resource/CategoryIcon';
@@ -16,6 +17,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import type { Resource } from '@/lib/catalog/types';
+import { joinParts } from '@/lib/format/list';
 import { formatName } from '@/lib/format/resourceText';
 import { normalizeUserText } from '@/lib/format/userText';
 import { SPACING } from '@/lib/theme/metrics';
@@ -23,6 +25,7 @@ import { MAX_NOTE_LENGTH, noteTextSchema } from '@/lib/userData/textSchemas';
 import { useSavedStore } from '@/stores/hooks';
 
 import { UnsavedTextGuard } from './UnsavedTextGuard';
+import { useFieldDraft } from '../hooks/useFieldDraft';
 import { useSavedDeletion } from '../hooks/useSavedDeletion';
 import { useNote } from '../hooks/useSavedItems';
 
@@ -35,16 +38,30 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
   const deleteSavedItems = useSavedDeletion();
   const [isFinished, setIsFinished] = useState(false);
   const storedText = note?.text ?? '';
+  const [hadNoteOnOpen] = useState(note !== undefined);
+  const owner = { resourceId: resource.id, resourceName: resource.name };
+  const draft = useFieldDraft('noteDrafts', owner);
 
-  const { control, text, submitForm } = useSingleFieldForm({
+  const { control, text, setText, submitForm } = useSingleFieldForm({
     schema: noteTextSchema,
-    initialText: storedText,
+    initialText: draft.text ?? storedText,
     onSubmit: async (validText) => {
       const isStored = await saveNote(resource, validText);
       setIsFinished(isStored);
       return isStored;
     },
   });
+
+  const hasUnsavedText = normalizeUserText(text) !== storedText;
+  useDraftSync(draft, text, hasUnsavedText);
+
+  // Undo can restore a deleted note under this editor. Save must not overwrite it unseen.
+  const showRestoredText = useEffectEvent((restoredText: string) => {
+    if (!hadNoteOnOpen && !normalizeUserText(text).includes(restoredText)) {
+      setText(joinParts([restoredText, text], '\n'));
+    }
+  });
+  useEffect(() => showRestoredText(storedText), [storedText]);
 
   // Leaves only after the render that lifts UnsavedTextGuard.
   useEffect(() => {
@@ -53,11 +70,11 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
     }
   }, [isFinished]);
 
-  function deleteNote(): void {
+  async function deleteNote(): Promise<void> {
     // Undo brings back the text as it was last shown, unsaved edits included.
     const shownText = noteTextSchema.safeParse(text).data ?? storedText;
-    deleteSavedItems({ note: note && { ...note, text: shownText } });
-    setIsFinished(true);
+    const shownNote = note && { ...note, text: shownText };
+    setIsFinished(await deleteSavedItems({ ...owner, note: shownNote }));
   }
 
   return (
@@ -103,7 +120,8 @@ export function NoteEditor({ resource }: { resource: Resource }): ReactElement {
         )}
       </ScrollContent>
       <UnsavedTextGuard
-        hasUnsavedText={!isFinished && normalizeUserText(text) !== storedText}
+        hasUnsavedText={hasUnsavedText && !isFinished}
+        onDiscard={draft.deleteDraft}
       />
     </Screen>
   );

@@ -14,8 +14,10 @@ import { SPACING } from '@/lib/theme/metrics';
 
 interface PrivateTextCardProps {
   title: string;
-  text: string;
-  /** The icon and label of the row that stands in for an empty `text`. */
+  storedText: string;
+  /** Shown in place of `storedText`, and marked as not saved. */
+  draftText: string | undefined;
+  /** The icon and label of the row that stands in for an empty text. */
   addIcon: IconName;
   addLabel: string;
   onEdit: () => void;
@@ -24,13 +26,17 @@ interface PrivateTextCardProps {
 /** Shows the user's own note or label, set apart from the public facts. */
 export function PrivateTextCard({
   title,
-  text,
+  storedText,
+  draftText,
   addIcon,
   addLabel,
   onEdit,
 }: PrivateTextCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const text = draftText ?? storedText;
+  const heading =
+    draftText === undefined ? title : t('saved.draftTitle', { title });
 
   if (text === '') {
     return (
@@ -43,13 +49,13 @@ export function PrivateTextCard({
   return (
     <Card variant="note">
       <Touchable
-        aria-label={`${title}: ${text}. ${t('common.edit')}`}
+        aria-label={`${heading}: ${text}. ${t('common.edit')}`}
         onPress={onEdit}
         style={styles.content}
       >
         <View style={styles.titleLine}>
           <Icon name="lock-outline" size={18} color="text" />
-          <Text weight="medium">{title}</Text>
+          <Text weight="medium">{heading}</Text>
           <Text weight="medium" color="primary" style={styles.editLabel}>
             {t('common.edit')}
           </Text>

@@ -5,7 +5,7 @@ import { useDisclosure } from '@/components/ui/useDisclosure';
 
 import { LabelSheet } from './LabelSheet';
 import { PrivateTextCard } from './PrivateTextCard';
-import { useSavedResource } from '../hooks/useSavedItems';
+import { useDraft, useSavedResource } from '../hooks/useSavedItems';
 
 /** The user's label on Resource detail. Renders nothing until the resource is saved. */
 export function ResourceLabel({
@@ -16,6 +16,7 @@ export function ResourceLabel({
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const savedResource = useSavedResource(resourceId);
+  const draft = useDraft('labelDrafts', resourceId);
   if (!savedResource) {
     return null;
   }
@@ -24,7 +25,8 @@ export function ResourceLabel({
     <>
       <PrivateTextCard
         title={t('saved.label')}
-        text={savedResource.label}
+        storedText={savedResource.label}
+        draftText={draft?.text}
         addIcon="tag-plus-outline"
         addLabel={t('saved.addLabel')}
         onEdit={sheet.open}

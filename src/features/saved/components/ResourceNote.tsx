@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openResource } from '@/components/navigation';
 
 import { PrivateTextCard } from './PrivateTextCard';
-import { useNote } from '../hooks/useSavedItems';
+import { useDraft, useNote } from '../hooks/useSavedItems';
 
 /** The user's note on Resource detail. */
 export function ResourceNote({
@@ -14,11 +14,13 @@ export function ResourceNote({
 }): ReactElement {
   const { t } = useTranslation();
   const note = useNote(resourceId);
+  const draft = useDraft('noteDrafts', resourceId);
 
   return (
     <PrivateTextCard
       title={t('note.title')}
-      text={note?.text ?? ''}
+      storedText={note?.text ?? ''}
+      draftText={draft?.text}
       addIcon="note-edit-outline"
       addLabel={t('note.add')}
       onEdit={() => openResource(resourceId, '/note/[id]')}

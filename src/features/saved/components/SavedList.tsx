@@ -13,15 +13,20 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
   const { t } = useTranslation();
   const savedResources = useSavedStore((state) => state.savedResources);
   const notes = useSavedStore((state) => state.notes);
+  const noteDrafts = useSavedStore((state) => state.noteDrafts);
   const [itemToRename, setItemToRename] = useState<SavedResource | null>(null);
 
   const sections = useMemo(() => {
-    const { saved, notesOnly } = groupSavedEntries(savedResources, notes);
+    const { saved, notesOnly } = groupSavedEntries(
+      savedResources,
+      notes,
+      noteDrafts,
+    );
     return [
       { title: null, items: saved },
       { title: t('saved.notes'), items: notesOnly },
     ];
-  }, [savedResources, notes, t]);
+  }, [savedResources, notes, noteDrafts, t]);
 
   return (
     <>

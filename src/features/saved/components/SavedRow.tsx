@@ -14,7 +14,7 @@ import { NO_FILTER } from '@/lib/query/resourceFilter';
 import type { SavedResource } from '@/lib/userData/types';
 
 import { useSavedDeletion } from '../hooks/useSavedDeletion';
-import type { SavedEntry } from '../savedEntries';
+import { formatNoteExcerpt, type SavedEntry } from '../savedEntries';
 import { UnlistedCard } from './UnlistedCard';
 
 interface SavedRowProps extends SavedEntry {
@@ -25,12 +25,12 @@ interface SavedRowProps extends SavedEntry {
 
 function ListedCard({
   resource,
-  savedResource,
-  note,
   isEditing,
   onRename,
+  ...entry
 }: SavedRowProps & { resource: Resource }): ReactElement {
   const { t } = useTranslation();
+  const { savedResource, noteDraft } = entry;
   const { origin, language } = useQueryContext();
   const deleteSavedItems = useSavedDeletion();
   const card = useResourceCard(
@@ -42,7 +42,11 @@ function ListedCard({
 
   // Unsaving keeps the note, which then appears in the Notes section.
   function deleteEntry(): void {
-    deleteSavedItems(savedResource ? { savedResource } : { note });
+    void deleteSavedItems(
+      savedResource
+        ? { ...entry, note: undefined, noteDraft: undefined }
+        : entry,
+    );
   }
 
   const editButtons: IconButtonProps[] = [
@@ -67,9 +71,8 @@ function ListedCard({
         {...card}
         title={title}
         subtitle={label ? card.title : card.subtitle}
-        badges={
-          note ? [{ label: t('note.badge'), icon: 'note-text-outline' }] : []
-        }
+        excerpt={formatNoteExcerpt(entry, language)}
+        badges={noteDraft ? [{ label: t('note.draft'), tone: 'warning' }] : []}
         buttons={isEditing ? editButtons : card.buttons}
         accessibilityActions={[...card.buttons, ...editButtons]}
       />

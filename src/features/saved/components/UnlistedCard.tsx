@@ -18,11 +18,8 @@ import { useSavedDeletion } from '../hooks/useSavedDeletion';
 import type { SavedEntry } from '../savedEntries';
 
 /** A resource that left the catalog. Its name, label and whole note stay readable. */
-export function UnlistedCard({
-  resourceName,
-  savedResource,
-  note,
-}: Omit<SavedEntry, 'resourceId'>): ReactElement {
+export function UnlistedCard(entry: SavedEntry): ReactElement {
+  const { resourceName, savedResource, note, noteDraft } = entry;
   const { t } = useTranslation();
   const language = useLanguage();
   const { isStacked } = useContentLayout();
@@ -31,7 +28,7 @@ export function UnlistedCard({
   const label = isolateUserText(savedResource?.label ?? '', language);
 
   function deleteEntry(): void {
-    deleteSavedItems({ savedResource, note });
+    void deleteSavedItems(entry);
   }
 
   return (
@@ -64,6 +61,12 @@ export function UnlistedCard({
         {note && (
           <Card variant="note" style={styles.card}>
             <Text selectable>{isolateUserText(note.text, language)}</Text>
+          </Card>
+        )}
+        {noteDraft && (
+          <Card variant="note" style={styles.card}>
+            <Text weight="medium">{t('note.draft')}</Text>
+            <Text selectable>{isolateUserText(noteDraft.text, language)}</Text>
           </Card>
         )}
       </Card>

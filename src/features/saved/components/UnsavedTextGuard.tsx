@@ -7,12 +7,16 @@ import { type ReactElement, useState } from 'react';
 
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 
-/** Asks before any way of leaving the screen: a button, Android's Back or the iOS swipe. */
+interface UnsavedTextGuardProps {
+  hasUnsavedText: boolean;
+  onDiscard: () => void;
+}
+
+/** Asks before any way of going back: a button, Android's Back or the iOS swipe. */
 export function UnsavedTextGuard({
   hasUnsavedText,
-}: {
-  hasUnsavedText: boolean;
-}): ReactElement | null {
+  onDiscard,
+}: UnsavedTextGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -22,7 +26,10 @@ export function UnsavedTextGuard({
   return (
     blockedAction && (
       <DiscardDialog
-        onConfirm={() => navigation.dispatch(blockedAction)}
+        onConfirm={() => {
+          onDiscard();
+          navigation.dispatch(blockedAction);
+        }}
         onCancel={() => setBlockedAction(null)}
       />
     )

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeletionReporter } from '@/components/hooks/useWriteReporter';
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { useStores } from '@/stores/hooks';
 
-import type { SavedEntry } from '../savedEntries';
-
-type SavedItems = Pick<SavedEntry, 'savedResource' | 'note'>;
+import { formatEntryTitle, type SavedEntry } from '../savedEntries';
 
 /** Resolves with false if any of `writes` failed. An undefined entry is no write. */
 async function combineWrites(
@@ -17,24 +16,38 @@ async function combineWrites(
   return results.every(Boolean);
 }
 
-/** Returns a function that deletes a saved item, a note or both, and offers Undo. */
-export function useSavedDeletion(): (items: SavedItems) => void {
+/** Returns a function that deletes each part of `entry`, offers Undo, and resolves with false on failure. */
+export function useSavedDeletion(): (entry: SavedEntry) => Promise<boolean> {
   const { t } = useTranslation();
+  const language = useLanguage();
   const reportDeletion = useDeletionReporter();
-  const { unsaveResource, restoreSavedResource, deleteNote, restoreNote } =
-    useStores().savedStore.getState();
+  const {
+    deleteSavedResource,
+    restoreSavedResource,
+    deleteNote,
+    restoreNote,
+    saveDraft,
+  } = useStores().savedStore.getState();
 
-  return ({ savedResource, note }) =>
+  return (entry) => {
+    const { resourceId, savedResource, note, noteDraft } = entry;
+    const name = formatEntryTitle(entry, language);
+    const write = combineWrites(
+      savedResource && deleteSavedResource(resourceId),
+      (note ?? noteDraft) && deleteNote(resourceId),
+    );
     reportDeletion({
-      write: combineWrites(
-        savedResource && unsaveResource(savedResource.resourceId),
-        note && deleteNote(note.resourceId),
-      ),
-      message: savedResource ? t('saved.removed') : t('note.deleted'),
+      write,
+      message: savedResource
+        ? t('saved.removed', { name })
+        : t('note.deleted', { name }),
       undo: () =>
         combineWrites(
           savedResource && restoreSavedResource(savedResource),
           note && restoreNote(note),
+          noteDraft && saveDraft('noteDrafts', noteDraft),
         ),
     });
+    return write;
+  };
 }

@@ -10,7 +10,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 
 import { FindHelpButton } from '../components/FindHelpButton';
 import { UnlistedCard } from '../components/UnlistedCard';
-import { useNote, useSavedResource } from '../hooks/useSavedItems';
+import { useDraft, useNote, useSavedResource } from '../hooks/useSavedItems';
 
 interface MissingResourceProps {
   resourceId: string;
@@ -20,15 +20,18 @@ function UnlistedState({ resourceId }: MissingResourceProps): ReactElement {
   const { t } = useTranslation();
   const savedResource = useSavedResource(resourceId);
   const note = useNote(resourceId);
-  const resourceName = (savedResource ?? note)?.resourceName;
+  const noteDraft = useDraft('noteDrafts', resourceId);
+  const resourceName = (savedResource ?? note ?? noteDraft)?.resourceName;
 
   return (
     <>
       {resourceName && (
         <UnlistedCard
+          resourceId={resourceId}
           resourceName={resourceName}
           savedResource={savedResource}
           note={note}
+          noteDraft={noteDraft}
         />
       )}
       <EmptyState

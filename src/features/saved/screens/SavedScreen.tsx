@@ -34,7 +34,10 @@ export function SavedScreen(): ReactElement {
   const isFocused = useIsFocused();
   const isCatalogLoaded = useIsCatalogLoaded();
   const isEmpty = useSavedStore(
-    (state) => state.savedResources.length === 0 && state.notes.length === 0,
+    (state) =>
+      state.savedResources.length === 0 &&
+      state.notes.length === 0 &&
+      state.noteDrafts.length === 0,
   );
   const [isEditing, setIsEditing] = useState(false);
   const showsList = isCatalogLoaded && !isEmpty;

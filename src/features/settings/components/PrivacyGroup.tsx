@@ -7,17 +7,20 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useSnackbar } from '@/components/ui/SnackbarProvider';
 import { useDisclosure } from '@/components/ui/useDisclosure';
+import { useBrowsingReset } from '@/features/privacy/hooks/useBrowsingReset';
 import { useStores } from '@/stores/hooks';
 
 export function PrivacyGroup(): ReactElement {
   const { t } = useTranslation();
   const { clearUserData } = useStores();
   const showSnackbar = useSnackbar();
+  const resetBrowsing = useBrowsingReset();
   const dialog = useDisclosure();
 
   async function clearData(): Promise<void> {
     dialog.close();
     const isCleared = await clearUserData();
+    resetBrowsing('settings');
     showSnackbar({
       message: isCleared ? t('settings.cleared') : t('settings.clearFailed'),
     });

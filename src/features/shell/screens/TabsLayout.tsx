@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { useStores } from '@/stores/hooks';
 
@@ -8,6 +8,7 @@ import { TabBar, TABS } from '../components/TabBar';
 
 export function TabsLayout(): ReactElement {
   const { sessionStore } = useStores();
+  const [resumedNearbyParams] = useState(sessionStore.getState().nearbyParams);
 
   // Returns to the tab where a change of language restarted the app.
   useEffect(() => {
@@ -22,10 +23,24 @@ export function TabsLayout(): ReactElement {
     <Tabs
       backBehavior="firstRoute"
       screenOptions={{ headerShown: false }}
+      screenListeners={{
+        state: ({ data }) => {
+          const nearbyRoute = data.state.routes.find(
+            ({ name }) => name === 'nearby',
+          );
+          sessionStore.setState({ nearbyParams: { ...nearbyRoute?.params } });
+        },
+      }}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          initialParams={
+            routeName === 'nearby' ? resumedNearbyParams : undefined
+          }
+        />
       ))}
     </Tabs>
   );
