@@ -17,6 +17,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   // NetInfo reads the Wi-Fi name when this permission is granted.
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -151,6 +152,8 @@ export default function createExpoConfig(): ExpoConfig {
       },
     },
     plugins: [
+      // An app built with Xcode 27 closes at launch without the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { sitemap: false }],
       // With supportsRTL or forcesRTL, iOS overwrites the app's forceRTL flag at each launch.
       ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
@@ -179,6 +182,7 @@ export default function createExpoConfig(): ExpoConfig {
         'react-native-maps',
         { androidGoogleMapsApiKey: environment.CANDIL_GOOGLE_MAPS_API_KEY },
       ],
+      './plugins/withAdvanceWidthText',
       './plugins/withDataExtractionRules',
     ],
     extra: {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const { Manifest } = AndroidConfig;
+const { Manifest, Resources, Styles } = AndroidConfig;
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
@@ -11,6 +11,8 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.ACCESS_NETWORK_STATE',
+  // expo-screen-capture fails at launch on Android 14 without this permission.
+  'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.INTERNET',
 ];
 
@@ -60,6 +62,24 @@ async function assertAllDataExcluded(rulesPath: string): Promise<void> {
   });
 }
 
+async function assertAdvanceWidthText(stylesPath: string): Promise<void> {
+  const styles = await Resources.readResourcesXMLAsync({ path: stylesPath });
+  const theme = Styles.getStylesGroupAsObject(styles, { name: 'AppTheme' });
+
+  assert.equal(theme?.['android:textViewStyle'], '@style/AppTextView');
+  assert.deepEqual(
+    Styles.getStylesGroupAsObject(styles, {
+      name: 'AppTextView',
+      parent: 'Widget.AppCompat.TextView',
+    }),
+    { 'android:useBoundsForWidth': 'false' },
+  );
+  assert.ok(
+    styles.resources.$?.['xmlns:tools'],
+    'styles.xml must declare the namespace of tools:targetApi',
+  );
+}
+
 export async function assertAndroidConfig(
   projectDirectory: string,
   expectedMapsApiKey: string | null,
@@ -92,6 +112,9 @@ export async function assertAndroidConfig(
       usesCleartextTraffic: undefined,
       mapsApiKey: expectedMapsApiKey,
     },
+  );
+  await assertAdvanceWidthText(
+    path.join(sourceDirectory, 'res/values/styles.xml'),
   );
   await assertAllDataExcluded(
     path.join(sourceDirectory, 'res/xml/data_extraction_rules.xml'),

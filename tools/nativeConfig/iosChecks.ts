@@ -45,6 +45,19 @@ export function assertIosConfig(projectDirectory: string): void {
     'NSAllowsArbitraryLoads must be false',
   );
 
+  const [sceneConfiguration] =
+    infoPlist.UIApplicationSceneManifest?.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication ?? [];
+  assert.equal(
+    sceneConfiguration?.UISceneDelegateClassName,
+    'EXExpoAppSceneDelegate',
+    'UIApplicationSceneManifest must name the Expo scene delegate',
+  );
+  assert.match(
+    readAppFile('AppDelegate.swift'),
+    /ExpoReactNativeFactoryProvider/,
+  );
+
   for (const language of LANGUAGES) {
     const stringsPath = `Supporting/${language}.lproj/InfoPlist.strings`;
     const permissionTexts = JSON.parse(

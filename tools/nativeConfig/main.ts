@@ -11,6 +11,7 @@ const PREBUILD_INPUT_PATHS = [
   'assets/images',
   'package.json',
   'plugins',
+  'src/lib/i18n/locales',
 ];
 
 const SAMPLE_MAPS_API_KEY = 'AIza'.padEnd(39, '0');
