@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 const ISOLATE_MARK_PATTERN = /[\u2066-\u2069]/g;
 
@@ -47,8 +47,13 @@ export function getHeading(name) {
   return screen.getByRole('heading', { name });
 }
 
+export function getTab(options) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  return within(screen.getByTestId('tab-bar')).getByRole(role, options);
+}
+
 export function getSelectedTab() {
-  return screen.getByRole('tab', { selected: true });
+  return getTab({ selected: true });
 }
 
 export function getNothingSavedHeading() {

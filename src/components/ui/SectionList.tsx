@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/metrics';
 
+import { ListCell } from './ListCell';
 import { SectionTitle } from './SectionTitle';
 import { useContentLayout } from './useContentLayout';
 
@@ -86,6 +87,7 @@ export function SectionList<Item extends object>({
           <View style={styles.item}>{renderItem(entry)}</View>
         )
       }
+      CellRendererComponent={ListCell}
       drawDistance={OFFSCREEN_DRAW_DISTANCE}
       ListHeaderComponent={header}
       // New results start at the top, not at a row that happens to remain.

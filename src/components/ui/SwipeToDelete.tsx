@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -25,6 +25,7 @@ export function SwipeToDelete({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isRightToLeft = useIsRightToLeft();
+  const [isOpen, setIsOpen] = useState(false);
 
   function renderAction(): ReactElement {
     return (
@@ -46,23 +47,39 @@ export function SwipeToDelete({
   }
 
   return (
-    <Swipeable
-      overshootLeft={false}
-      overshootRight={false}
-      renderLeftActions={isRightToLeft ? renderAction : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderAction}
-      // Swipeable positions its actions by the native flag, which can differ from the language.
-      containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
-    >
-      <View style={{ direction: isRightToLeft ? 'rtl' : 'ltr' }}>
-        {children}
-      </View>
-    </Swipeable>
+    <View>
+      <Swipeable
+        overshootLeft={false}
+        overshootRight={false}
+        renderLeftActions={isRightToLeft ? renderAction : undefined}
+        renderRightActions={isRightToLeft ? undefined : renderAction}
+        onSwipeableWillOpen={() => setIsOpen(true)}
+        onSwipeableCloseStartDrag={() => setIsOpen(false)}
+        onSwipeableWillClose={() => setIsOpen(false)}
+        // Swipeable positions its actions by the native flag, which can differ from the language.
+        containerStyle={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}
+      >
+        <View style={{ direction: isRightToLeft ? 'rtl' : 'ltr' }}>
+          {children}
+        </View>
+      </Swipeable>
+      {/* Swipeable's empty right container covers a left action and takes its taps, so a copy lies on top. */}
+      {isRightToLeft && isOpen && (
+        <View style={styles.topAction}>{renderAction()}</View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   action: { paddingHorizontal: SPACING.xs },
+  topAction: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: 0,
+    flexDirection: 'row',
+  },
   button: {
     flex: 1,
     alignItems: 'center',

@@ -42,6 +42,7 @@ function renderMap() {
   const props = {
     targetRegion: CHICAGO,
     markers: [createMarker('clinic')],
+    isScreenFocused: true,
     isActive: true,
     isDark: false,
     showsUserLocation: false,

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -11,6 +11,12 @@ import { useMapLoading } from './useMapLoading';
 import { useVersionedValue } from './useVersionedValue';
 
 const CAMERA_ANIMATION_MS = 350;
+
+/** Where the camera came to rest, and the `targetRegion` at that time. */
+interface CameraPosition {
+  visibleRegion: MapRegion;
+  targetRegion: MapRegion;
+}
 
 function toNativeRegion(region: MapRegion): Region {
   return {
@@ -33,6 +39,7 @@ function toMapRegion(region: Region): MapRegion {
 }
 
 function MapInstance({
+  startRegion,
   targetRegion,
   markers,
   isActive,
@@ -41,10 +48,10 @@ function MapInstance({
   onRegionChange,
   onMarkerPress,
   onLoadFailure,
-}: MapViewProps): ReactElement {
+}: MapViewProps & { startRegion: MapRegion }): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
   const appliedRegionRef = useRef(targetRegion);
-  const [initialRegion] = useState(() => toNativeRegion(targetRegion));
+  const [initialRegion] = useState(() => toNativeRegion(startRegion));
   const [hasLayout, setHasLayout] = useState(false);
   const isMotionReduced = useReducedMotion();
   const { isReady, handleMapReady, cancelTileTimeout } = useMapLoading(
@@ -53,8 +60,8 @@ function MapInstance({
   );
 
   // On Android, react-native-maps 1.27.2 corrupts its marker list on a mid-list
-  // insertion, or on any change while the screen is detached. The version in
-  // each key replaces the whole set, and only while the map is active.
+  // insertion, so the version in each key replaces the whole set, and only
+  // while the map is active.
   const { value: markerSet, version: markerSetVersion } = useVersionedValue(
     markers,
     isActive,
@@ -108,15 +115,38 @@ function MapInstance({
 
 /** Apple Maps on iOS and Google Maps on Android. Mount it only if `appConfig.isMapAvailable`. */
 export function MapView(props: MapViewProps): ReactElement {
+  const { targetRegion, isScreenFocused, onRegionChange } = props;
+  const [lastPosition, setLastPosition] = useState<CameraPosition | null>(null);
   // Android reads userInterfaceStyle only when it creates the map.
   const { value: isDark, version: themeVersion } = useVersionedValue(
     props.isDark,
     props.isActive,
   );
 
+  // Android detaches an unfocused screen. A reattached map restores its old
+  // markers over the new ones and leaks a renderer, so a new map replaces it.
+  const isMounted = isScreenFocused || Platform.OS !== 'android';
+  const startRegion =
+    lastPosition?.targetRegion === targetRegion
+      ? lastPosition.visibleRegion
+      : targetRegion;
+
+  function handleRegionChange(visibleRegion: MapRegion): void {
+    setLastPosition({ visibleRegion, targetRegion });
+    onRegionChange(visibleRegion);
+  }
+
   return (
     <View style={styles.container}>
-      <MapInstance key={themeVersion} {...props} isDark={isDark} />
+      {isMounted && (
+        <MapInstance
+          key={themeVersion}
+          {...props}
+          isDark={isDark}
+          startRegion={startRegion}
+          onRegionChange={handleRegionChange}
+        />
+      )}
     </View>
   );
 }

@@ -29,6 +29,9 @@ export function TabBar({
     <View
       // VoiceOver announces tabs only inside a view with the tab bar trait.
       accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      // A collapsable view's children are mounted beside it, not inside it.
+      collapsable={false}
+      testID="tab-bar"
       style={[
         styles.bar,
         {
@@ -44,7 +47,8 @@ export function TabBar({
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            // The tab role maps to no iOS trait.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={t(labelKey)}
             aria-selected={isSelected}
             // Merging keeps the tab's params, which hold Nearby's filter.

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { LocaleProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -33,6 +34,7 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <StatusBar style="light" />
+      <NavigationBar style="auto" />
       <ThemeProvider isDark={colorScheme === 'dark'}>
         <LanguageScope language={language} style={styles.root}>
           <FeedbackProviders>
