@@ -1,5 +1,6 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { networkInterfaces } from 'node:os';
+import getPort from 'get-port';
+import { lanNetwork } from 'lan-network';
 import path from 'node:path';
 
 import { FEED_PATH } from '../endpoints';
@@ -7,7 +8,7 @@ import { createDevServer } from './devServer';
 import { readFeedFileVersion } from './feedSource';
 import { startMetro } from './metroProcess';
 import { createMetroProxy } from './metroProxy';
-import { findFreePort, findLanAddress, listenOnPort } from './network';
+import { listenOnPort } from './network';
 
 interface CommandOptions {
   port: number;
@@ -67,9 +68,9 @@ async function startServers(options: CommandOptions): Promise<void> {
 
   // Only the default instance asks for Metro's usual port, so that instances
   // that start together do not race for it.
-  const metroPort = await findFreePort(
-    options.port === DEFAULT_PORT ? DEFAULT_METRO_PORT : undefined,
-  );
+  const metroPort = await getPort({
+    port: options.port === DEFAULT_PORT ? DEFAULT_METRO_PORT : undefined,
+  });
   const server = createDevServer({
     feedFilePath: options.feed,
     isProduction: options.production,
@@ -83,9 +84,9 @@ async function startServers(options: CommandOptions): Promise<void> {
     ),
   );
 
-  const lanAddress =
-    process.env.REACT_NATIVE_PACKAGER_HOSTNAME ??
-    findLanAddress(networkInterfaces());
+  // These options choose among the local interfaces and send no packet.
+  const { address } = await lanNetwork({ noProbe: true, noDhcp: true });
+  const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? address;
   const feedUrl = `http://${lanAddress}:${options.port}${FEED_PATH}`;
   console.log(`Browser preview: http://localhost:${options.port}`);
   console.log(`Feed for phones: ${feedUrl} (${feedDescription})\n`);

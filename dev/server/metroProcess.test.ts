@@ -12,13 +12,18 @@ it('configures the app for the stand-in feed and Expo for offline use', () => {
   });
 });
 
-it('keeps an editor address that is already set', () => {
-  const parentEnvironment = { CANDIL_EDITOR_EMAIL: 'list@example.com' };
+it.each([{ CANDIL_EDITOR_EMAIL: 'list@example.com' }, { EXPO_OFFLINE: '0' }])(
+  'keeps %j from the parent environment',
+  (parentEnvironment) => {
+    const environment = createMetroEnvironment(
+      parentEnvironment,
+      FEED_URL,
+      true,
+    );
 
-  const environment = createMetroEnvironment(parentEnvironment, FEED_URL, true);
-
-  expect(environment.CANDIL_EDITOR_EMAIL).toBe('list@example.com');
-});
+    expect(environment).toMatchObject(parentEnvironment);
+  },
+);
 
 it('runs Expo headless without a TTY', () => {
   const environment = createMetroEnvironment({}, FEED_URL, false);

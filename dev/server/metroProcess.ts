@@ -10,11 +10,12 @@ export function createMetroEnvironment(
 ): NodeJS.ProcessEnv {
   return {
     CANDIL_EDITOR_EMAIL: 'editor@example.org',
+    // Expo Go on an iPhone needs EXPO_OFFLINE=0, because offline mode ignores the Expo login.
+    EXPO_OFFLINE: '1',
     ...parentEnvironment,
     CANDIL_DEV_SERVER: '1',
     CANDIL_FEED_URL: feedUrl,
     EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
     // Headless mode skips the DevTools download and the network probes.
     ...(isTty ? {} : { EXPO_UNSTABLE_HEADLESS: '1' }),
   };

@@ -1,23 +1,21 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import which from 'which';
 
 const EXECUTABLE_NAMES = [
   'chromium',
   'chromium-browser',
   'google-chrome',
-  'chrome.exe',
+  'chrome',
 ];
 
 /** Returns CHROMIUM_PATH if it is set, and otherwise the first of EXECUTABLE_NAMES on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    EXECUTABLE_NAMES.flatMap((name) =>
-      directories.map((directory) => path.join(directory, name)),
-    ).find((candidatePath) => existsSync(candidatePath));
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
 
-  if (executablePath === undefined) {
+  if (!executablePath) {
     throw new Error(
       `Chromium not found: PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium, or set CHROMIUM_PATH to its executable.`,
     );

@@ -1,27 +1,29 @@
 import { useLayoutEffect, useRef } from 'react';
-import type { MouseEvent, PointerEvent, ReactElement, ReactNode } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
+import { Image } from 'react-native';
 
-import { panCamera, zoomCamera } from './camera';
-import type { Camera } from './camera';
+import type { MapViewProps } from '@/adapters/mapView';
+import type { Coordinates } from '@/lib/geo/distance';
+
+import { projectToScreen } from './camera';
+import type { Size } from './camera';
 import { drawBaseMap } from './drawBaseMap';
+import { useCamera } from './useCamera';
+import { CHICAGO_COORDINATES } from '../adapters/locationProvider';
 
-interface MapSurfaceProps {
-  camera: Camera;
-  isDark: boolean;
-  onCameraChange: (updateCamera: (camera: Camera) => Camera) => void;
-  children: ReactNode;
-}
-
-const WHEEL_PIXELS_PER_ZOOM_LEVEL = 200;
-
-/** Draws the outlines under `children`. A drag pans; the wheel or a double click zooms. */
+/** Draws the markers over the outlines. A drag pans; the wheel, a pinch or a double click zooms. */
 export function MapSurface({
-  camera,
+  size,
+  targetRegion,
+  markers,
   isDark,
-  onCameraChange,
-  children,
-}: MapSurfaceProps): ReactElement {
+  showsUserLocation,
+  onRegionChange,
+  onMarkerPress,
+}: MapViewProps & { size: Size }): ReactElement {
+  const surfaceRef = useRef<HTMLDivElement>(null);
   const canvasRef = useRef<HTMLCanvasElement>(null);
+  const camera = useCamera({ surfaceRef, size, targetRegion, onRegionChange });
 
   useLayoutEffect(() => {
     if (canvasRef.current !== null) {
@@ -29,36 +31,32 @@ export function MapSurface({
     }
   }, [camera, isDark]);
 
-  function panWithPointer(event: PointerEvent): void {
-    if (event.currentTarget.hasPointerCapture(event.pointerId)) {
-      const offset = { x: event.movementX, y: event.movementY };
-      onCameraChange((current) => panCamera(current, offset));
-    }
-  }
-
-  function zoomAtPointer(event: MouseEvent, factor: number): void {
-    const { left, top } = event.currentTarget.getBoundingClientRect();
-    const anchor = { x: event.clientX - left, y: event.clientY - top };
-    onCameraChange((current) => zoomCamera(current, factor, anchor));
+  function getPositionStyle(coordinates: Coordinates): CSSProperties {
+    const { x, y } = projectToScreen(camera, coordinates);
+    return { left: x, top: y };
   }
 
   return (
-    <div
-      className="map"
-      data-testid="map"
-      onWheel={(event) =>
-        zoomAtPointer(event, 2 ** (-event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL))
-      }
-    >
-      <canvas
-        ref={canvasRef}
-        onDoubleClick={(event) => zoomAtPointer(event, 2)}
-        onPointerDown={(event) =>
-          event.currentTarget.setPointerCapture(event.pointerId)
-        }
-        onPointerMove={panWithPointer}
-      />
-      {children}
+    <div ref={surfaceRef} className="map" data-testid="map">
+      <canvas ref={canvasRef} />
+      {showsUserLocation && (
+        <div
+          className="map-user-location"
+          style={getPositionStyle(CHICAGO_COORDINATES)}
+        />
+      )}
+      {markers.map((marker) => (
+        <button
+          key={marker.id}
+          type="button"
+          className="map-marker"
+          style={getPositionStyle(marker)}
+          aria-label={marker.accessibilityLabel}
+          onClick={() => onMarkerPress(marker.id)}
+        >
+          <Image source={marker.image} />
+        </button>
+      ))}
     </div>
   );
 }

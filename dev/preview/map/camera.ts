@@ -1,4 +1,6 @@
 import { geoMercator } from 'd3-geo';
+import { zoomIdentity } from 'd3-zoom';
+import type { ZoomTransform } from 'd3-zoom';
 
 import type { Coordinates } from '@/lib/geo/distance';
 import type { MapRegion } from '@/lib/geo/types';
@@ -13,17 +15,17 @@ export interface Size {
   height: number;
 }
 
-/** A viewport of `width` by `height` pixels, centered on the world point (`x`, `y`). */
-export interface Camera extends Point, Size {
-  /** Pixels per world unit. */
-  scale: number;
+/** A viewport of `width` by `height` pixels. */
+export interface Camera extends Size {
+  /** Maps world units to pixels. */
+  transform: ZoomTransform;
 }
 
 /** World units per degree of longitude. */
 const UNITS_PER_DEGREE = 100;
 
-const MIN_SCALE = 0.02;
-const MAX_SCALE = 2000;
+export const MIN_SCALE = 0.02;
+export const MAX_SCALE = 2000;
 
 // The rotation keeps Guam and the Aleutians west of the mainland.
 export const projection = geoMercator()
@@ -36,20 +38,15 @@ function projectToWorld({ lat, lon }: Coordinates): Point {
   return { x, y };
 }
 
-function unprojectFromWorld({ x, y }: Point): Coordinates {
-  const [lon, lat] = projection.invert?.([x, y]) ?? [0, 0];
+function unprojectFromScreen(camera: Camera, { x, y }: Point): Coordinates {
+  const [lon, lat] = projection.invert?.(camera.transform.invert([x, y])) ?? [
+    0, 0,
+  ];
   return { lat, lon };
 }
 
-function clampScale(scale: number): number {
-  return Math.min(MAX_SCALE, Math.max(MIN_SCALE, scale));
-}
-
-export function convertWorldToScreen(camera: Camera, point: Point): Point {
-  return {
-    x: (point.x - camera.x) * camera.scale + camera.width / 2,
-    y: (point.y - camera.y) * camera.scale + camera.height / 2,
-  };
+export function convertWorldToScreen(camera: Camera, { x, y }: Point): Point {
+  return { x: camera.transform.applyX(x), y: camera.transform.applyY(y) };
 }
 
 export function projectToScreen(
@@ -59,8 +56,8 @@ export function projectToScreen(
   return convertWorldToScreen(camera, projectToWorld(coordinates));
 }
 
-/** Returns the closest camera that shows all of `region`. */
-export function fitCamera(region: MapRegion, size: Size): Camera {
+/** Returns the closest transform that shows all of `region`. */
+export function fitRegion(region: MapRegion, size: Size): ZoomTransform {
   const { lat, lon, latDelta, lonDelta } = region;
   const north = projectToWorld({ lat: lat + latDelta / 2, lon });
   const south = projectToWorld({ lat: lat - latDelta / 2, lon });
@@ -68,48 +65,20 @@ export function fitCamera(region: MapRegion, size: Size): Camera {
     size.width / (lonDelta * UNITS_PER_DEGREE),
     size.height / (south.y - north.y),
   );
-  return {
-    x: north.x,
-    y: (north.y + south.y) / 2,
-    width: size.width,
-    height: size.height,
-    scale: clampScale(scale),
-  };
+  return zoomIdentity
+    .translate(size.width / 2, size.height / 2)
+    .scale(Math.min(MAX_SCALE, Math.max(MIN_SCALE, scale)))
+    .translate(-north.x, -(north.y + south.y) / 2);
 }
 
 export function getVisibleRegion(camera: Camera): MapRegion {
-  const halfHeight = camera.height / camera.scale / 2;
-  const north = unprojectFromWorld({ x: camera.x, y: camera.y - halfHeight });
-  const south = unprojectFromWorld({ x: camera.x, y: camera.y + halfHeight });
+  const { width, height, transform } = camera;
+  const north = unprojectFromScreen(camera, { x: width / 2, y: 0 });
+  const south = unprojectFromScreen(camera, { x: width / 2, y: height });
   return {
     lat: (north.lat + south.lat) / 2,
     lon: north.lon,
     latDelta: north.lat - south.lat,
-    lonDelta: camera.width / camera.scale / UNITS_PER_DEGREE,
-  };
-}
-
-/** Moves the map's content by `offset` pixels. */
-export function panCamera(camera: Camera, offset: Point): Camera {
-  return {
-    ...camera,
-    x: camera.x - offset.x / camera.scale,
-    y: camera.y - offset.y / camera.scale,
-  };
-}
-
-/** Magnifies the map by `factor`, keeping the content at the screen point `anchor` still. */
-export function zoomCamera(
-  camera: Camera,
-  factor: number,
-  anchor: Point,
-): Camera {
-  const scale = clampScale(camera.scale * factor);
-  const unitsPerPixelChange = 1 / camera.scale - 1 / scale;
-  return {
-    ...camera,
-    x: camera.x + (anchor.x - camera.width / 2) * unitsPerPixelChange,
-    y: camera.y + (anchor.y - camera.height / 2) * unitsPerPixelChange,
-    scale,
+    lonDelta: width / transform.k / UNITS_PER_DEGREE,
   };
 }

@@ -40,7 +40,7 @@ export function drawBaseMap(
   context.scale(devicePixelRatio, devicePixelRatio);
 
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
-  const showsCounties = camera.scale >= MIN_COUNTY_SCALE;
+  const showsCounties = camera.transform.k >= MIN_COUNTY_SCALE;
   const states = getVisibleOutlines('states', camera);
   const counties = showsCounties ? getVisibleOutlines('counties', camera) : [];
   const landPath = createScreenPath(states, camera);
@@ -50,7 +50,7 @@ export function drawBaseMap(
   context.fillStyle = colors.land;
   context.fill(landPath);
 
-  if (camera.scale >= MIN_GRID_SCALE) {
+  if (camera.transform.k >= MIN_GRID_SCALE) {
     context.save();
     context.clip(landPath);
     context.lineWidth = 2;
@@ -65,7 +65,7 @@ export function drawBaseMap(
   context.strokeStyle = colors.stateBorder;
   context.stroke(landPath);
 
-  if (camera.scale >= MIN_LABEL_SCALE) {
+  if (camera.transform.k >= MIN_LABEL_SCALE) {
     context.fillStyle = colors.label;
     drawLabels(context, showsCounties ? counties : states, camera);
   }
@@ -75,7 +75,7 @@ function createScreenPath(outlines: Outline[], camera: Camera): Path2D {
   const origin = convertWorldToScreen(camera, { x: 0, y: 0 });
   const transform = new DOMMatrix()
     .translate(origin.x, origin.y)
-    .scale(camera.scale);
+    .scale(camera.transform.k);
   const path = new Path2D();
   for (const outline of outlines) {
     path.addPath(outline.path, transform);
@@ -86,8 +86,9 @@ function createScreenPath(outlines: Outline[], camera: Camera): Path2D {
 /** The grid makes panning and zooming visible inside a county, where no border is in view. */
 function createGridPath(camera: Camera): Path2D {
   const origin = convertWorldToScreen(camera, { x: 0, y: 0 });
-  const zoomLevel = Math.floor(Math.log2(camera.scale));
-  const spacing = (MIN_GRID_SPACING_PIXELS * camera.scale) / 2 ** zoomLevel;
+  const zoomLevel = Math.floor(Math.log2(camera.transform.k));
+  const spacing =
+    (MIN_GRID_SPACING_PIXELS * camera.transform.k) / 2 ** zoomLevel;
   const path = new Path2D();
   for (let x = origin.x % spacing; x < camera.width; x += spacing) {
     path.moveTo(x, 0);
@@ -110,7 +111,7 @@ function drawLabels(
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   for (const { name, area, centroid } of outlines) {
-    const availableWidth = 0.8 * Math.sqrt(area) * camera.scale;
+    const availableWidth = 0.8 * Math.sqrt(area) * camera.transform.k;
     if (context.measureText(name).width < availableWidth) {
       const { x, y } = convertWorldToScreen(camera, centroid);
       context.fillText(name, x, y);

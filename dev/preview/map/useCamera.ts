@@ -1,54 +1,58 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { select } from 'd3-selection';
+import { zoom, zoomIdentity } from 'd3-zoom';
+import type { D3ZoomEvent } from 'd3-zoom';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import type { RefObject } from 'react';
 
 import type { MapRegion } from '@/lib/geo/types';
 
-import { fitCamera, getVisibleRegion } from './camera';
-import type { Camera } from './camera';
-
-interface CameraControls {
-  /** Null until the map has a size. */
-  camera: Camera | null;
-  changeCamera: (updateCamera: (camera: Camera) => Camera) => void;
-  handleLayout: (event: LayoutChangeEvent) => void;
-}
+import { fitRegion, getVisibleRegion, MAX_SCALE, MIN_SCALE } from './camera';
+import type { Camera, Size } from './camera';
 
 const REGION_CHANGE_DEBOUNCE_MS = 100;
 
-/** Follows `targetRegion`, and reports the region once movement ends, as a native map does. */
-export function useCamera(
-  targetRegion: MapRegion,
-  onRegionChange: (region: MapRegion) => void,
-): CameraControls {
-  const [camera, setCamera] = useState<Camera | null>(null);
-  const [fittedRegion, setFittedRegion] = useState(targetRegion);
+interface CameraOptions {
+  surfaceRef: RefObject<HTMLDivElement | null>;
+  size: Size;
+  targetRegion: MapRegion;
+  onRegionChange: (region: MapRegion) => void;
+}
+
+/** Follows `targetRegion` and the gestures on the surface, and reports the region once movement ends. */
+export function useCamera({
+  surfaceRef,
+  size,
+  targetRegion,
+  onRegionChange,
+}: CameraOptions): Camera {
+  const [transform, setTransform] = useState(zoomIdentity);
+  const [zoomBehavior] = useState(() =>
+    zoom<HTMLDivElement, unknown>()
+      .scaleExtent([MIN_SCALE, MAX_SCALE])
+      .on('zoom', (event: D3ZoomEvent<HTMLDivElement, unknown>) =>
+        setTransform(event.transform),
+      ),
+  );
+  const camera = useMemo(() => ({ ...size, transform }), [size, transform]);
   const reportRegion = useEffectEvent(onRegionChange);
 
-  function changeCamera(updateCamera: (camera: Camera) => Camera): void {
-    setCamera((current) => current && updateCamera(current));
-  }
-
-  function handleLayout(event: LayoutChangeEvent): void {
-    const { width, height } = event.nativeEvent.layout;
-    // A screen that another one covers has no size in a browser.
-    if (width > 0 && height > 0) {
-      setCamera((current) =>
-        current === null
-          ? fitCamera(targetRegion, { width, height })
-          : { ...current, width, height },
-      );
+  const showRegion = useEffectEvent((region: MapRegion) => {
+    if (surfaceRef.current !== null) {
+      select(surfaceRef.current)
+        .call(zoomBehavior)
+        .call(zoomBehavior.transform, fitRegion(region, size));
     }
-  }
+  });
 
-  if (fittedRegion !== targetRegion) {
-    setFittedRegion(targetRegion);
-    changeCamera((current) => fitCamera(targetRegion, current));
-  }
+  useLayoutEffect(() => showRegion(targetRegion), [targetRegion]);
 
   useEffect(() => {
-    if (camera === null) {
-      return undefined;
-    }
     const timer = setTimeout(
       () => reportRegion(getVisibleRegion(camera)),
       REGION_CHANGE_DEBOUNCE_MS,
@@ -56,5 +60,5 @@ export function useCamera(
     return () => clearTimeout(timer);
   }, [camera]);
 
-  return { camera, changeCamera, handleLayout };
+  return camera;
 }

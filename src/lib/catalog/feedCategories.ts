@@ -1,7 +1,7 @@
+import Color from 'color';
 import { z } from 'zod';
 
 import { LIGHT_COLORS } from '@/lib/theme/colors';
-import { getContrastRatio } from '@/lib/theme/contrast';
 
 import { type Category, CATEGORY_IDS, DEFAULT_CATEGORIES } from './categories';
 import { ignoreInvalid, translationsSchema } from './fieldSchemas';
@@ -16,10 +16,11 @@ const categorySchema = z.object({
   color: ignoreInvalid(
     z
       .string()
-      .regex(/^#[0-9a-f]{6}$/i)
+      .regex(/^#[0-9a-f]{6}$/i, { abort: true })
       .refine(
         (color) =>
-          getContrastRatio(color, LIGHT_COLORS.onFill) >= MIN_CONTRAST_RATIO,
+          Color(color).contrast(Color(LIGHT_COLORS.onFill)) >=
+          MIN_CONTRAST_RATIO,
       ),
   ),
 });

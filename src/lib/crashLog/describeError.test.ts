@@ -48,7 +48,7 @@ it.each([
     '    at run (http://dev.example:8081/index.bundle//&platform=ios:12:3)',
     'at run (index.bundle:12:3)',
   ],
-  ['    at /app/src/store.ts:5:6', 'at anonymous (store.ts:5:6)'],
+  ['    at /app/src/store.ts:5:6', 'at <unknown> (store.ts:5:6)'],
 ])('removes the directory from %j', (frame, expected) => {
   const error = createHermesError('Failed', ['    at apply (native)', frame]);
 

@@ -1,13 +1,12 @@
+import { parse as parseStack, type StackFrame } from 'stacktrace-parser';
+
 const MAX_FRAME_COUNT = 12;
 const MAX_FRAME_LENGTH = 500;
 
 const ERROR_NAME_PATTERN = /^[A-Za-z]{0,40}Error$/;
 /** Hermes replaces the middle of a deep stack with "... skipping N frames". */
 const FRAME_LINE_PATTERN = /^ {4}(?:at |\.{3} skipping \d+ frames$)/;
-const FUNCTION_NAME_PATTERN =
-  /^ {4}at (?:async |new )?([A-Za-z_$][\w$.<>]*) \(/;
 const SCRIPT_NAME_PATTERN = /[\w.-]+\.(?:bundle|jsbundle|hbc|[jt]sx?)\b/;
-const POSITION_PATTERN = /(:\d+:\d+)\)?$/;
 
 interface ErrorFields {
   name?: unknown;
@@ -36,14 +35,17 @@ function getFrameLines({ message, stack }: ErrorFields): string[] {
   return hasSameMessage && hasOnlyFrames ? frameLines : [];
 }
 
-/** Rebuilds a frame from its function, script and position. Returns null for a native frame. */
-function formatFrame(line: string): string | null {
-  const functionName = FUNCTION_NAME_PATTERN.exec(line)?.[1] ?? 'anonymous';
-  const scriptName = SCRIPT_NAME_PATTERN.exec(line)?.[0];
-  const position = POSITION_PATTERN.exec(line)?.[1];
-  return scriptName === undefined || position === undefined
+/** Omits the script's directory. Returns null for a native frame. */
+function formatFrame({
+  methodName,
+  file,
+  lineNumber,
+  column,
+}: StackFrame): string | null {
+  const scriptName = file?.match(SCRIPT_NAME_PATTERN)?.[0];
+  return scriptName === undefined
     ? null
-    : `at ${functionName} (${scriptName}${position})`;
+    : `at ${methodName} (${scriptName}:${lineNumber}:${column})`;
 }
 
 /**
@@ -59,7 +61,9 @@ export function describeError(error: unknown): string[] {
   const frames = getFrameLines(error)
     .slice(0, MAX_FRAME_COUNT)
     .filter((line) => line.length <= MAX_FRAME_LENGTH)
-    .flatMap((line) => formatFrame(line) ?? []);
+    // The parser takes this prefix of a Hermes bytecode position for part of the function name.
+    .flatMap((line) => parseStack(line.replace('(address at ', '(')))
+    .flatMap((frame) => formatFrame(frame) ?? []);
   return typeof name === 'string' && ERROR_NAME_PATTERN.test(name)
     ? [name, ...frames]
     : frames;

@@ -1,7 +1,8 @@
+import Color from 'color';
+
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
-import { getContrastRatio } from './contrast';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -42,7 +43,7 @@ describe.each([
     'has a contrast of 4.5 for %s on %s',
     (textName, backgroundName) => {
       expect(
-        getContrastRatio(colors[textName], colors[backgroundName]),
+        Color(colors[textName]).contrast(Color(colors[backgroundName])),
       ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },
   );
@@ -50,17 +51,17 @@ describe.each([
   it("has a contrast of 4.5 for onFill on a control at the header's end edge", () => {
     const background = blendColors(colors.headerControl, colors.headerEnd);
 
-    expect(getContrastRatio(colors.onFill, background)).toBeGreaterThanOrEqual(
-      MIN_TEXT_CONTRAST,
-    );
+    expect(
+      Color(colors.onFill).contrast(Color(background)),
+    ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   it.each(Object.values(DEFAULT_CATEGORIES))(
     'has a contrast of 4.5 for onFill on category $id',
     ({ color }) => {
-      expect(getContrastRatio(colors.onFill, color)).toBeGreaterThanOrEqual(
-        MIN_TEXT_CONTRAST,
-      );
+      expect(
+        Color(colors.onFill).contrast(Color(color)),
+      ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },
   );
 });
