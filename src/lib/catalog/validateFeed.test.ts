@@ -77,6 +77,7 @@ it("applies a category's valid values and fills in its missing translations", ()
 it.each([
   { color: '#777777' },
   { color: 'navy' },
+  { color: 'not a color' },
   { color: '#036' },
   { icon: '' },
   { label: 'Clinics' },
