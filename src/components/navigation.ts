@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
 import type { CategoryId } from '@/lib/catalog/categories';
@@ -26,15 +26,32 @@ export function openResource(
   router.navigate({ pathname, params: { id: encodeUrlText(resourceId) } });
 }
 
-/** Opens Nearby with `categoryId` as its only filter, or with no filter. */
-export function openNearby(categoryId?: CategoryId): void {
-  const href = {
-    pathname: '/nearby',
-    params: { categories: categoryId ?? '', services: '', speaks: '' },
-  };
+/** Closes the screens above the tabs, and selects the tab at `href`. */
+function openTab(href: Href): void {
   if (router.canDismiss()) {
     router.dismissTo(href);
   } else {
     router.navigate(href);
   }
+}
+
+/** Opens Nearby with `categoryId` as its only filter, or with no filter. */
+export function openNearby(categoryId?: CategoryId): void {
+  openTab({
+    pathname: '/nearby',
+    params: { categories: categoryId ?? '', services: '', speaks: '' },
+  });
+}
+
+export function openGuides(): void {
+  openTab('/guides');
+}
+
+export function openGuide(guideId: string): void {
+  Keyboard.dismiss();
+  router.navigate({ pathname: '/guide/[id]', params: { id: guideId } });
+}
+
+export function openRightsCard(): void {
+  router.navigate('/rights-card');
 }

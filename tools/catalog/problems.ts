@@ -5,6 +5,8 @@ export interface SourcePosition {
   /** The one-based number that a spreadsheet program shows. */
   rowNumber?: number;
   column?: string;
+  /** The one-based line of a text file. */
+  lineNumber?: number;
 }
 
 /** A fault that the content editor can correct. `message` says how, in their words. */
@@ -16,8 +18,14 @@ export function formatPosition({
   file,
   rowNumber,
   column,
+  lineNumber,
 }: SourcePosition): string {
-  return [file, rowNumber && `row ${rowNumber}`, column && `column ${column}`]
+  return [
+    file,
+    rowNumber && `row ${rowNumber}`,
+    column && `column ${column}`,
+    lineNumber && `line ${lineNumber}`,
+  ]
     .filter(Boolean)
     .join(', ');
 }

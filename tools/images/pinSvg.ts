@@ -1,17 +1,11 @@
-import * as materialIcons from '@mdi/js';
-
 import type { Category } from '@/lib/catalog/categories';
 import { type ClusterSize, PIN_SIZE_POINTS } from '@/lib/map/pins';
 
-const ICON_PATHS = new Map(Object.entries(materialIcons));
+import { findIconPath } from './iconPaths';
 
 function getIconPath(iconName: string): string {
-  const exportName = `mdi-${iconName}`.replaceAll(
-    /-(.)/g,
-    (_, letter: string) => letter.toUpperCase(),
-  );
-  const iconPath = ICON_PATHS.get(exportName);
-  if (typeof iconPath !== 'string') {
+  const iconPath = findIconPath(iconName);
+  if (iconPath === undefined) {
     throw new Error(`@mdi/js has no icon for iconName "${iconName}"`);
   }
   return iconPath;

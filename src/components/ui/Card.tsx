@@ -8,6 +8,7 @@ import { useTheme } from './ThemeProvider';
 
 const VARIANT_COLORS = {
   plain: { fill: 'surface', border: 'border' },
+  primary: { fill: 'primaryContainer', border: 'primaryBorder' },
   danger: { fill: 'dangerContainer', border: 'dangerBorder' },
   note: { fill: 'noteContainer', border: 'noteBorder' },
 } satisfies Record<string, { fill: ColorName; border: ColorName }>;

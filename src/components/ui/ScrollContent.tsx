@@ -1,11 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useRef,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/metrics';
 
 import { FadeInView } from './FadeInView';
 import { useContentLayout } from './useContentLayout';
+
+type ScrollIntoView = (view: View) => void;
+
+const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
+
+/** Returns a function that scrolls the enclosing ScrollContent to `view`, or null outside one. */
+export function useScrollIntoView(): ScrollIntoView | null {
+  return use(ScrollIntoViewContext);
+}
 
 interface ScrollContentProps {
   /** Full-width content that scrolls above the column. */
@@ -20,24 +37,46 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { gutter } = useContentLayout();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollIntoView = useCallback<ScrollIntoView>(
+    (view) => {
+      if (contentRef.current) {
+        view.measureLayout(contentRef.current, (_x, y) =>
+          scrollViewRef.current?.scrollTo({
+            y: y - SPACING.xxl,
+            animated: !isMotionReduced,
+          }),
+        );
+      }
+    },
+    [isMotionReduced],
+  );
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      {hero}
-      <FadeInView
-        style={[
-          styles.column,
-          {
-            paddingHorizontal: gutter,
-            paddingBottom: insets.bottom + SPACING.lg,
-          },
-        ]}
-      >
-        {children}
-      </FadeInView>
+      <View ref={contentRef} collapsable={false} style={styles.container}>
+        {hero}
+        <FadeInView
+          style={[
+            styles.column,
+            {
+              paddingHorizontal: gutter,
+              paddingBottom: insets.bottom + SPACING.lg,
+            },
+          ]}
+        >
+          <ScrollIntoViewContext value={scrollIntoView}>
+            {children}
+          </ScrollIntoViewContext>
+        </FadeInView>
+      </View>
     </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseCategories } from './feedCategories';
-import { timestampSchema } from './fieldSchemas';
+import { ignoreInvalid, timestampSchema } from './fieldSchemas';
 
 /** Unlike `z.array`, takes constant time. */
 const uncheckedArraySchema = z.custom<unknown[]>(
@@ -17,9 +17,10 @@ const envelopeSchema = z.object({
     .catch([])
     .transform(parseCategories),
   resources: uncheckedArraySchema,
+  guides: ignoreInvalid(uncheckedArraySchema),
 });
 
-/** Validates all of `document` but its records. Throws if it is malformed. */
+/** Validates all of `document` but its records and guides. Throws if it is malformed. */
 export function parseFeedEnvelope(
   document: unknown,
 ): z.output<typeof envelopeSchema> {

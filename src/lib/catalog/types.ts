@@ -1,3 +1,4 @@
+import type { Guide } from '@/lib/guides/types';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
 import type { Category, CategoryId } from './categories';
@@ -56,6 +57,8 @@ export interface Feed {
   publishedAt: string;
   categories: Category[];
   resources: Resource[];
+  /** If absent or empty, the guides that ship in the app apply. */
+  guides?: Guide[];
 }
 
 export interface CatalogMeta {

@@ -1,3 +1,5 @@
+import { parseGuides } from '@/lib/guides/guideSchema';
+
 import { parseFeedEnvelope } from './feedEnvelope';
 import { MAX_RESOURCE_COUNT } from './feedLimits';
 import { resourceSchema } from './resourceSchema';
@@ -51,12 +53,16 @@ export function validateFeed(document: unknown): {
   feed: Feed;
   droppedCount: number;
 } {
-  const envelope = parseFeedEnvelope(document);
+  const { guides, ...envelope } = parseFeedEnvelope(document);
   const recordCount = envelope.resources.length;
   assertRecordCount(recordCount);
 
   const resources = acceptRecords(envelope.resources, new Set());
   const droppedCount = recordCount - resources.length;
   assertDroppedCount(droppedCount, recordCount);
-  return { feed: { ...envelope, resources }, droppedCount };
+  const feed: Feed = { ...envelope, resources };
+  if (guides !== undefined) {
+    feed.guides = parseGuides(guides);
+  }
+  return { feed, droppedCount };
 }

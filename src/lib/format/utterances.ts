@@ -24,6 +24,11 @@ function separateDigits(text: string): string {
   return digitGroups.map((group) => group.split('').join(' ')).join(', ');
 }
 
+/** Makes a voice read the phone numbers in `text` digit by digit. */
+export function separatePhoneDigits(text: string): string {
+  return text.replace(PHONE_IN_TEXT_PATTERN, separateDigits);
+}
+
 export function formatSpokenAddress(resource: Resource): string {
   const { street, city, state, zip } = resource;
   return joinParts(
@@ -89,6 +94,6 @@ export function createResourceUtterances(
 
   return [...introduction, ...fieldUtterances].map((utterance) => ({
     ...utterance,
-    text: utterance.text.replace(PHONE_IN_TEXT_PATTERN, separateDigits),
+    text: separatePhoneDigits(utterance.text),
   }));
 }

@@ -8,8 +8,14 @@ const MIN_TEXT_CONTRAST = 4.5;
 
 /** The backgrounds on which the components draw each text color. */
 const BACKGROUNDS_BY_TEXT_COLOR = {
-  text: ['background', 'surface', 'surfaceMuted', 'noteContainer'],
-  textSecondary: ['background', 'surface', 'surfaceMuted'],
+  text: [
+    'background',
+    'surface',
+    'surfaceMuted',
+    'noteContainer',
+    'primaryContainer',
+  ],
+  textSecondary: ['background', 'surface', 'surfaceMuted', 'primaryContainer'],
   primary: ['background', 'surface', 'noteContainer'],
   onPrimaryContainer: ['primaryContainer'],
   onFill: ['headerStart', 'headerEnd', 'primaryFill', 'dangerFill'],

@@ -10,6 +10,11 @@ const LOST_LETTERS_PATTERN = /\?{3}|\?{2} \?{2}|\uFFFD/;
 const MOJIBAKE_PATTERN =
   /Ã[\u00A1-\u00BF]|â€|Ø[\u00A1-\u00BA]|ń[aeiouáéíóú]|Ń[AEIOU]/;
 
+/** Returns true if `text` was saved or opened in the wrong encoding. */
+export function hasDamagedLetters(text: string): boolean {
+  return LOST_LETTERS_PATTERN.test(text) || MOJIBAKE_PATTERN.test(text);
+}
+
 /** Throws a CellError if a spreadsheet program damaged `text`. */
 export function assertUndamagedText(text: string): void {
   if (EXCEL_ERROR_PATTERN.test(text)) {

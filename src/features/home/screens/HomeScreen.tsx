@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchBoxButton } from '@/components/ui/SearchBox';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyBanner } from '@/features/emergency/components/EmergencyBanner';
+import { RightsBanner } from '@/features/guides/components/RightsBanner';
 import { LaunchLocateNotice } from '@/features/location/components/LaunchLocateNotice';
 import { LocationButton } from '@/features/location/components/LocationButton';
 import { LanguageIconButton } from '@/features/settings/components/LanguageIconButton';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
       )}
       <ScrollContent>
         <EmergencyBanner />
+        <RightsBanner />
         <LaunchLocateNotice />
         {hasUnreadableData && (
           <Notice icon="alert-outline" message={t('home.unreadableData')} />

@@ -37,6 +37,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="resource/[id]" />
         <Stack.Screen name="note/[id]" />
         <Stack.Screen name="show-card" />
+        <Stack.Screen name="guide/[id]" />
+        <Stack.Screen name="rights-card" />
         <Stack.Screen name="about" />
         <Stack.Screen name="crash-log" />
         <Stack.Screen name="[...unknownPath]" />

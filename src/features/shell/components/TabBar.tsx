@@ -12,6 +12,7 @@ import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 export const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: 'home' },
   { routeName: 'nearby', labelKey: 'tabs.nearby', icon: 'map-marker' },
+  { routeName: 'guides', labelKey: 'guides.title', icon: 'book-open-variant' },
   { routeName: 'saved', labelKey: 'tabs.saved', icon: 'star' },
   { routeName: 'settings', labelKey: 'tabs.settings', icon: 'cog' },
 ] as const;

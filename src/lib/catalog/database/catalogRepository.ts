@@ -1,6 +1,8 @@
 import type { Database } from '@/lib/database/database';
+import type { Guide } from '@/lib/guides/types';
 
 import { countByCategory, listSpokenLanguageCodes } from './countQueries';
+import { listGuides } from './guideQueries';
 import { findResourcesByIds } from './idQueries';
 import { countResources, listResources, type PageQuery } from './listQueries';
 import { findByText, type TextQuery } from './textSearch';
@@ -25,6 +27,8 @@ export interface CatalogRepository {
   findByText(query: TextQuery): Promise<ListedResource[]>;
   /** Lists each code in any `languagesSpoken` once: the most frequent first, then alphabetically. */
   listSpokenLanguageCodes(): Promise<string[]>;
+  /** Lists the feed's guides, or the bundled ones if it has none. */
+  listGuides(): Promise<Guide[]>;
 }
 
 /** `database` must have been filled by `importFeed`. */
@@ -36,5 +40,6 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     findResourcesByIds: (ids) => findResourcesByIds(database, ids),
     findByText: (query) => findByText(database, query),
     listSpokenLanguageCodes: () => listSpokenLanguageCodes(database),
+    listGuides: () => listGuides(database),
   };
 }

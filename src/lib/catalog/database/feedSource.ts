@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
 import { selectRow } from '@/lib/database/statements';
+import { parseGuides } from '@/lib/guides/guideSchema';
 
 import { parseFeedEnvelope } from '../feedEnvelope';
 import type { Feed, Resource } from '../types';
@@ -12,6 +13,8 @@ export interface FeedSource {
   envelope: Omit<Feed, 'resources'>;
   /** Includes the records that `readResources` drops. */
   recordCount: number;
+  /** The invalid and repeated guides that `envelope` leaves out. */
+  droppedGuideCount: number;
   /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read each range once. */
   readResources(startIndex: number, endIndex: number): Promise<Resource[]>;
 }
@@ -21,6 +24,7 @@ export function createFeedSource({ resources, ...envelope }: Feed): FeedSource {
   return {
     envelope,
     recordCount: resources.length,
+    droppedGuideCount: 0,
     readResources: async (startIndex, endIndex) =>
       resources.slice(startIndex, endIndex),
   };
@@ -65,12 +69,17 @@ export async function stageFeedSource(
         json_array_length(json, '$.resources') AS recordCount
       FROM document`,
   );
+  const { guides: guideRecords = [], ...envelope } = parseFeedEnvelope(
+    JSON.parse(envelopeJson),
+  );
+  const guides = parseGuides(guideRecords);
   const acceptedIds = new Set<string>();
   let recordSplit: Promise<void> | undefined;
 
   return {
-    envelope: parseFeedEnvelope(JSON.parse(envelopeJson)),
+    envelope: { ...envelope, guides },
     recordCount,
+    droppedGuideCount: guideRecords.length - guides.length,
     async readResources(startIndex, endIndex) {
       // Deferred, because most downloads are not newer and are never read.
       recordSplit ??= stagingDatabase.executeScript(SPLIT_RECORDS_SCRIPT);

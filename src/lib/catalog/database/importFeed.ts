@@ -55,13 +55,18 @@ export async function importFeed(
   const droppedCount = recordCount - resourceCount;
   assertDroppedCount(droppedCount, recordCount);
 
-  const { version, publishedAt, categories } = envelope;
+  const { version, publishedAt, categories, guides = [] } = envelope;
   const summary: CatalogSummary = {
     meta: { version, publishedAt, downloadedAt, resourceCount },
     categories,
     bundledFeedChecksum,
   };
+  await insertRows(
+    database,
+    'guides',
+    guides.map((json) => ({ json })),
+  );
   await insertRows(database, 'summary', [{ json: summary }]);
   await database.executeScript('COMMIT');
-  return { droppedCount };
+  return { droppedCount: droppedCount + source.droppedGuideCount };
 }

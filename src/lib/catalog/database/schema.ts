@@ -9,6 +9,9 @@ export const CATALOG_SCHEMA = `
   -- One row: a CatalogSummary.
   CREATE TABLE summary (json TEXT NOT NULL);
 
+  -- One row for each Guide, in the order of the feed.
+  CREATE TABLE guides (json TEXT NOT NULL);
+
   CREATE TABLE resources (
     resource_key INTEGER PRIMARY KEY,
     json TEXT NOT NULL

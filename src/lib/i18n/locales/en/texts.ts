@@ -4,6 +4,7 @@ import languageNames from './languageNames.json';
 import about from './messages/about.json';
 import common from './messages/common.json';
 import emergency from './messages/emergency.json';
+import guides from './messages/guides.json';
 import home from './messages/home.json';
 import links from './messages/links.json';
 import location from './messages/location.json';
@@ -22,6 +23,7 @@ export const texts = {
     ...about,
     ...common,
     ...emergency,
+    ...guides,
     ...home,
     ...links,
     ...location,

@@ -5,6 +5,7 @@ import languageNames from './languageNames.json';
 import about from './messages/about.json';
 import common from './messages/common.json';
 import emergency from './messages/emergency.json';
+import guides from './messages/guides.json';
 import home from './messages/home.json';
 import links from './messages/links.json';
 import location from './messages/location.json';
@@ -23,6 +24,7 @@ export const texts: LocaleTexts = {
     ...about,
     ...common,
     ...emergency,
+    ...guides,
     ...home,
     ...links,
     ...location,

@@ -1,0 +1,1 @@
+export { RightsCardScreen as default } from '@/features/guides/screens/RightsCardScreen';

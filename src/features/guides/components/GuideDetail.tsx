@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BackHeader } from '@/components/BackHeader';
+import { useSpeech } from '@/components/hooks/useSpeech';
+import { openRightsCard } from '@/components/navigation';
+import { SpeakItemsButton } from '@/components/SpeakButton';
+import { Button } from '@/components/ui/Button';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
+import {
+  isGuideTextOld,
+  isTranslationOutdated,
+  resolveGuideText,
+} from '@/lib/guides/guideText';
+import type { Guide } from '@/lib/guides/types';
+import { SPACING } from '@/lib/theme/metrics';
+
+import { createGuideSpeechItems } from '../guideSpeech';
+import { GuideSources } from './GuideSources';
+import { GuideSteps } from './GuideSteps';
+import { GuideTitle } from './GuideTitle';
+import { ShareGuideButton } from './ShareGuideButton';
+
+interface GuideDetailProps {
+  guide: Guide;
+  languageSwitch: ReactNode;
+}
+
+export function GuideDetail({
+  guide,
+  languageSwitch,
+}: GuideDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const speech = useSpeech();
+  const text = resolveGuideText(guide, language);
+
+  return (
+    <>
+      <BackHeader>
+        <View style={styles.headerButtons}>
+          <ShareGuideButton guide={guide} />
+          <SpeakItemsButton
+            variant="header"
+            size="pill"
+            label={t('speech.listen')}
+            voiceLanguage={text.language}
+            speech={speech}
+            items={createGuideSpeechItems(text)}
+          />
+        </View>
+      </BackHeader>
+      <ScrollContent
+        hero={<GuideTitle guide={guide}>{languageSwitch}</GuideTitle>}
+      >
+        {guide.action === 'call_911' && <EmergencyCallButton />}
+        {guide.action === 'rights_card' && (
+          <Button
+            icon="card-account-details"
+            label={t('rightsCard.show')}
+            onPress={openRightsCard}
+          />
+        )}
+        <GuideSteps
+          text={text}
+          icons={guide.stepIcons}
+          spokenItemId={speech.activeItemId}
+        />
+        {isTranslationOutdated(guide, language) && (
+          <Notice icon="translate" message={t('guides.englishIsNewer')} />
+        )}
+        {isGuideTextOld(text, new Date()) && (
+          <Notice icon="calendar-alert" message={t('guides.old')} />
+        )}
+        <GuideSources text={text} sources={guide.sources} />
+      </ScrollContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row', flexShrink: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,77 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useHasVoice } from '@/components/hooks/useSpeech';
+import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
+import { SpeakButton } from '@/components/SpeakButton';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Footer } from '@/components/ui/Footer';
+import { Hint } from '@/components/ui/Hint';
+import { useLanguage } from '@/components/ui/LanguageScope';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { listRightsStatements } from '@/lib/guides/rightsCardText';
+
+import { RightsStatements } from './RightsStatements';
+
+/** Fills a screen below its header. It needs no route, catalog, location or saved item. */
+export function RightsCard(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const spokenLanguageCode = useSpokenLanguageCode();
+  const hasEnglishVoice = useHasVoice('en');
+  // A language hints at an origin, so the card starts without it.
+  const [showsLanguage, setShowsLanguage] = useState(false);
+  // Android rejects the deactivation if the activity is already destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const shownLanguageCode = showsLanguage ? spokenLanguageCode : null;
+  const statements = listRightsStatements(shownLanguageCode, 'en');
+
+  return (
+    <>
+      <ScrollContent>
+        <RightsStatements statements={statements} />
+        {language !== 'en' && (
+          <Card isPadded style={styles.meaning}>
+            <Text size="small" color="textSecondary">
+              {t('showCard.meaning')}
+            </Text>
+            <Text>
+              {listRightsStatements(shownLanguageCode, language).join(' ')}
+            </Text>
+          </Card>
+        )}
+        <Hint icon="hand-back-left" text={t('rightsCard.phoneAdvice')} />
+        {spokenLanguageCode !== 'en' && (
+          <Button
+            variant="text"
+            icon={showsLanguage ? 'minus' : 'plus'}
+            label={
+              showsLanguage
+                ? t('rightsCard.removeLanguage')
+                : t('rightsCard.addLanguage')
+            }
+            onPress={() => setShowsLanguage(!showsLanguage)}
+          />
+        )}
+      </ScrollContent>
+      {hasEnglishVoice && (
+        <Footer>
+          <SpeakButton
+            label={t('showCard.speak')}
+            voiceLanguage="en"
+            utterances={[{ text: statements.join(' '), language: 'en' }]}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  meaning: { gap: 0 },
+});

@@ -1,0 +1,110 @@
+import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
+import {
+  type ListedResource,
+  type Need,
+  NO_FILTER,
+  type QueryContext,
+} from '@/lib/catalog/queryTypes';
+import type { ResourceScope } from '@/lib/catalog/resourceScope';
+import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
+import { moveToFront } from '@/lib/collections/lists';
+
+import type { Guide } from './types';
+
+const MAX_STATE_LINE_COUNT = 2;
+const MAX_OFFICE_COUNT = 3;
+const MAX_NATIONAL_LINE_COUNT = 3;
+const MAX_OFFICE_DISTANCE_MILES = 200;
+const MAX_CANDIDATE_LINE_COUNT = 100;
+
+/** ICE and consulates give information, but do not act for the user. */
+const GOVERNMENT_SERVICE_TYPE_IDS: ServiceTypeId[] = [
+  'detention_information',
+  'consular_services',
+];
+
+export type GuideHelp = Record<ResourceScope, ListedResource[]>;
+
+function isGovernmentLine({ resource }: ListedResource): boolean {
+  return GOVERNMENT_SERVICE_TYPE_IDS.some((id) =>
+    resource.serviceTypeIds?.includes(id),
+  );
+}
+
+/** Returns the first line whose main topic is `topicId`, or else the first that lists it. */
+function findLineForTopic(
+  lines: ListedResource[],
+  topicId: string,
+): ListedResource | undefined {
+  return (
+    lines.find(({ resource }) => resource.topicIds?.[0] === topicId) ??
+    lines.find(({ resource }) => resource.topicIds?.includes(topicId))
+  );
+}
+
+/** Returns one line for each of `topicIds`, then the lines that list no topic. Government lines go last. */
+function selectLines(
+  lines: ListedResource[],
+  topicIds: readonly string[],
+): ListedResource[] {
+  const selectedLines = [
+    ...topicIds.flatMap((topicId) => findLineForTopic(lines, topicId) ?? []),
+    ...lines.filter(({ resource }) => resource.topicIds === undefined),
+  ];
+  return moveToFront(
+    selectedLines,
+    selectedLines.filter((line) => !isGovernmentLine(line)),
+  );
+}
+
+async function findLines(
+  repository: CatalogRepository,
+  scope: ResourceScope,
+  need: Need,
+  context: QueryContext,
+): Promise<ListedResource[]> {
+  const lines = await repository.listResources({
+    scope,
+    // English names break ties, so that every language gets the same lines.
+    context: { ...context, language: 'en' },
+    filter: { ...NO_FILTER, need },
+    limit: MAX_CANDIDATE_LINE_COUNT,
+  });
+  return selectLines(lines, need.topicIds);
+}
+
+/** Returns the resources under "Who can help". With no origin, they are all nationwide. */
+export async function findGuideHelp(
+  repository: CatalogRepository,
+  { serviceTypeIds, topicIds }: Guide,
+  context: QueryContext,
+): Promise<GuideHelp> {
+  const nationalLines = await findLines(
+    repository,
+    'nationwide',
+    { serviceTypeIds: [], topicIds },
+    context,
+  );
+  const nationwide = nationalLines.slice(0, MAX_NATIONAL_LINE_COUNT);
+  if (context.origin === null) {
+    return { statewide: [], local: [], nationwide };
+  }
+
+  const stateLines = await findLines(
+    repository,
+    'statewide',
+    { serviceTypeIds, topicIds },
+    context,
+  );
+  const local = await repository.listResources({
+    scope: 'local',
+    context: { ...context, radiusMiles: MAX_OFFICE_DISTANCE_MILES },
+    filter: { ...NO_FILTER, need: { serviceTypeIds, topicIds: [] } },
+    limit: MAX_OFFICE_COUNT,
+  });
+  return {
+    statewide: stateLines.slice(0, MAX_STATE_LINE_COUNT),
+    local,
+    nationwide,
+  };
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { isCategoryId } from '@/lib/catalog/categories';
+import {
+  deleteUndefinedFields,
+  ignoreInvalid,
+  textSchema,
+  timestampSchema,
+} from '@/lib/catalog/fieldSchemas';
+import { isServiceTypeId } from '@/lib/catalog/serviceTypes';
+import { mapLanguages } from '@/lib/i18n/languages';
+import { GUIDE_COLOR_NAMES } from '@/lib/theme/guideColors';
+
+import {
+  GUIDE_ID_PATTERN,
+  MAX_GUIDE_COUNT,
+  MAX_SOURCE_COUNT,
+  MAX_STEP_COUNT,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from './guideLimits';
+import { type Guide, GUIDE_ACTIONS, GUIDE_GROUP_IDS } from './types';
+
+const titleSchema = textSchema.max(MAX_TITLE_LENGTH);
+const paragraphSchema = textSchema.max(MAX_TEXT_LENGTH);
+const idListSchema = z.array(z.string()).default([]).catch([]);
+
+export const guideTextSchema = z.object({
+  title: titleSchema,
+  updatedAt: timestampSchema,
+  steps: z
+    .array(z.object({ title: titleSchema, text: paragraphSchema }))
+    .min(1)
+    .max(MAX_STEP_COUNT),
+});
+
+function hasMatchingSteps({ texts, stepIcons, keyStepIndex }: Guide): boolean {
+  return (
+    keyStepIndex < stepIcons.length &&
+    Object.values(texts).every(({ steps }) => steps.length === stepIcons.length)
+  );
+}
+
+/** Validates one guide. A bad translation, action or id in a list is left out of the result. */
+export const guideSchema: z.ZodType<Guide> = z
+  .object({
+    id: z.string().regex(GUIDE_ID_PATTERN),
+    groupId: z.enum(GUIDE_GROUP_IDS).catch('daily_life'),
+    icon: textSchema,
+    color: z.enum(GUIDE_COLOR_NAMES).catch('blue'),
+    stepIcons: z.array(textSchema),
+    keyStepIndex: z.int().nonnegative(),
+    action: ignoreInvalid(z.enum(GUIDE_ACTIONS)),
+    categoryIds: idListSchema.transform((ids) => ids.filter(isCategoryId)),
+    serviceTypeIds: idListSchema.transform((ids) =>
+      ids.filter(isServiceTypeId),
+    ),
+    topicIds: idListSchema,
+    sources: z.array(paragraphSchema).min(1).max(MAX_SOURCE_COUNT),
+    texts: z
+      .object({
+        ...mapLanguages(() => ignoreInvalid(guideTextSchema)),
+        en: guideTextSchema,
+      })
+      .overwrite(deleteUndefinedFields),
+  })
+  .refine(hasMatchingSteps);
+
+/** Returns the valid guides among the first MAX_GUIDE_COUNT `records`. Keeps the first of duplicate ids. */
+export function parseGuides(records: readonly unknown[]): Guide[] {
+  const guides: Guide[] = [];
+  for (const record of records.slice(0, MAX_GUIDE_COUNT)) {
+    const { data: guide } = guideSchema.safeParse(record);
+    if (guide && !guides.some(({ id }) => id === guide.id)) {
+      guides.push(guide);
+    }
+  }
+  return guides;
+}
