@@ -1,29 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { nativeMap } from '@test/integration/nativeModules/maps';
+
 import { MapView } from './MapView';
 
-const mockAnimateToRegion = jest.fn();
-const mockHandleMapMount = jest.fn();
-const mockHandleMarkerMount = jest.fn();
-
-jest.mock('react-native-maps', () => {
-  const { useEffect, useImperativeHandle } = jest.requireActual('react');
-  const { View } = jest.requireActual('react-native');
-
-  function NativeMapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-    useEffect(() => mockHandleMapMount(), []);
-    return <View testID="map" {...props} />;
-  }
-
-  function Marker(props) {
-    useEffect(() => mockHandleMarkerMount(), []);
-    return <View testID="marker" {...props} />;
-  }
-
-  return { __esModule: true, default: NativeMapView, Marker };
-});
+jest.mock('react-native-maps', () =>
+  jest.requireActual('@test/integration/nativeModules/maps'),
+);
 
 const IS_ANDROID = Platform.OS === 'android';
 const CHICAGO = { lat: 41.88, lon: -87.63, latDelta: 1, lonDelta: 2 };
@@ -62,6 +46,12 @@ function emitMapEvent(eventName, ...eventArguments) {
   fireEvent(screen.getByTestId('map'), eventName, ...eventArguments);
 }
 
+function renderReadyMap() {
+  const map = renderMap();
+  emitMapEvent('mapReady');
+  return map;
+}
+
 function expireTimeouts() {
   act(() => jest.advanceTimersByTime(60_000));
 }
@@ -73,7 +63,7 @@ beforeEach(() => {
 
 describe('markers', () => {
   it('draws a pin with the image prop on Android and a child view on iOS', () => {
-    renderMap();
+    renderReadyMap();
 
     expect(screen.getByTestId('marker').props.image).toBe(
       IS_ANDROID ? 7 : undefined,
@@ -84,7 +74,7 @@ describe('markers', () => {
   });
 
   it('reports the id of a pressed marker', () => {
-    const { onMarkerPress } = renderMap();
+    const { onMarkerPress } = renderReadyMap();
 
     fireEvent.press(screen.getByTestId('marker'));
 
@@ -95,16 +85,18 @@ describe('markers', () => {
     ['every marker when one is added', ['clinic', 'library'], 2],
     ['no marker when the set is equal', ['clinic'], 0],
   ])('mounts %s', (_title, markerIds, expectedMountCount) => {
-    const { updateProps } = renderMap();
-    mockHandleMarkerMount.mockClear();
+    const { updateProps } = renderReadyMap();
+    nativeMap.handleMarkerMount.mockClear();
 
     updateProps({ markers: markerIds.map(createMarker) });
 
-    expect(mockHandleMarkerMount).toHaveBeenCalledTimes(expectedMountCount);
+    expect(nativeMap.handleMarkerMount).toHaveBeenCalledTimes(
+      expectedMountCount,
+    );
   });
 
   it('keeps its markers while inactive', () => {
-    const { updateProps } = renderMap();
+    const { updateProps } = renderReadyMap();
 
     updateProps({ isActive: false, markers: [] });
 
@@ -112,7 +104,7 @@ describe('markers', () => {
   });
 
   it('applies deferred markers on becoming active', () => {
-    const { updateProps } = renderMap();
+    const { updateProps } = renderReadyMap();
     updateProps({ isActive: false, markers: [] });
 
     updateProps({ isActive: true, markers: [] });
@@ -132,7 +124,7 @@ describe('camera', () => {
       'initialRegion',
       NATIVE_CHICAGO,
     );
-    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+    expect(nativeMap.animateToRegion).not.toHaveBeenCalled();
   });
 
   it.each([
@@ -149,7 +141,9 @@ describe('camera', () => {
 
       eventNames.forEach((eventName) => emitMapEvent(eventName));
 
-      expect(mockAnimateToRegion).toHaveBeenCalledTimes(expectedMoveCount);
+      expect(nativeMap.animateToRegion).toHaveBeenCalledTimes(
+        expectedMoveCount,
+      );
     },
   );
 
@@ -168,12 +162,45 @@ describe('camera', () => {
   );
 });
 
+describe('after the screen was unfocused', () => {
+  const PANNED_REGION = { ...NATIVE_CHICAGO, latitude: 42 };
+
+  function panAndRefocus(nextProps) {
+    const { updateProps } = renderReadyMap();
+    emitMapEvent('regionChangeComplete', PANNED_REGION);
+    updateProps({ isScreenFocused: false, isActive: false });
+    updateProps(nextProps);
+  }
+
+  it('creates a new map on Android only', () => {
+    panAndRefocus({});
+
+    expect(nativeMap.handleMapMount).toHaveBeenCalledTimes(IS_ANDROID ? 2 : 1);
+  });
+
+  it.each([
+    ['where the user left it', {}, PANNED_REGION],
+    [
+      'at a targetRegion that changed',
+      { targetRegion: { ...CHICAGO, lat: 30 } },
+      { ...NATIVE_CHICAGO, latitude: 30 },
+    ],
+  ])('starts that new map %s', (_title, nextProps, expectedRegion) => {
+    panAndRefocus(nextProps);
+
+    expect(screen.getByTestId('map')).toHaveProp(
+      'initialRegion',
+      IS_ANDROID ? expectedRegion : NATIVE_CHICAGO,
+    );
+  });
+});
+
 it('creates a new map when the theme changes', () => {
   const { updateProps } = renderMap();
 
   updateProps({ isDark: true });
 
-  expect(mockHandleMapMount).toHaveBeenCalledTimes(2);
+  expect(nativeMap.handleMapMount).toHaveBeenCalledTimes(2);
   expect(screen.getByTestId('map')).toHaveProp('userInterfaceStyle', 'dark');
 });
 
