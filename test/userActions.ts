@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { getTab } from './screenQueries';
+
 const FRAME_MS = 17;
 
 /** The longest chain is launch: user data, first frame, catalog, list layout. */
@@ -50,7 +52,7 @@ export function pressRadio(name) {
 }
 
 export function pressTab(name) {
-  return pressElement(screen.getByRole('tab', { name }));
+  return pressElement(getTab({ name }));
 }
 
 /** Presses a list card's round button, which is hidden from screen readers. */
