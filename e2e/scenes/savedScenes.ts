@@ -9,7 +9,7 @@ const CLOSED_PANTRY = {
   resourceName: { en: 'Sample Pantry' },
 };
 
-const AT_SAVED_LIST = {
+export const AT_SAVED_LIST = {
   zip: CHICAGO_ZIP,
   path: '/saved',
   savedResources: [
@@ -31,7 +31,7 @@ const AT_SAVED_LIST = {
 const AT_NOTE_EDITOR = { ...AT_SAVED_LIST, path: '/note/il-chicago-nijc' };
 
 /** Drags the first row toward its start edge. */
-async function swipeFirstRow(page: Page): Promise<void> {
+export async function swipeFirstRow(page: Page): Promise<void> {
   const row = page.getByRole('button', { name: 'Family clinic' }).first();
   const { y, direction } = await row.evaluate((element) => ({
     y: element.getBoundingClientRect().y + 8,
