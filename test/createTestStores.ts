@@ -3,6 +3,7 @@ import { restoreSession, subscribeToDevice } from '@/stores/launch';
 
 import { createNationwideResource, createResource } from './factories/resource';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
+import { createZipLocation } from './fakes/fakeLocation';
 
 /**
  * Runs the launch sequence as `AppProvider` does, without loading the catalog.
@@ -31,7 +32,7 @@ export async function createPopulatedStores(adapters) {
   await saveNote(createResource(), 'Court date on March 3');
   await stores.locationStore
     .getState()
-    .selectZip(stores.zipLookup.findByZip('60601'));
+    .addSavedLocation(createZipLocation('60601'));
   return stores;
 }
 

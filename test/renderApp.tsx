@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 import { LANGUAGES } from '@/lib/i18n/languages';
+import { resolveZipLocation } from '@/lib/userData/currentLocation';
 import { AppProvider } from '@/stores/AppProvider';
 import { createStores } from '@/stores/createStores';
 
@@ -63,7 +64,9 @@ export async function createSeededAdapters({
     ...settings,
   });
   if (zip !== null) {
-    await locationStore.getState().selectZip(adapters.zipLookup.findByZip(zip));
+    await locationStore
+      .getState()
+      .addSavedLocation(resolveZipLocation(adapters.zipLookup.findByZip(zip)));
   }
   for (const { resource, label = '' } of savedItems) {
     await saveResource(resource);

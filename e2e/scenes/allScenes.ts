@@ -1,4 +1,5 @@
 import { HOME_SCENES } from './homeScenes';
+import { LOCATION_SCENES } from './locationScenes';
 import { NEARBY_SCENES } from './nearbyScenes';
 import { ONBOARDING_SCENES } from './onboardingScenes';
 import { RESOURCE_SCENES } from './resourceScenes';
@@ -10,6 +11,7 @@ import { SETTINGS_SCENES } from './settingsScenes';
 export const ALL_SCENES: Scene[] = [
   ...ONBOARDING_SCENES,
   ...HOME_SCENES,
+  ...LOCATION_SCENES,
   ...NEARBY_SCENES,
   ...RESOURCE_SCENES,
   ...SEARCH_SCENES,

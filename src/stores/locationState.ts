@@ -1,13 +1,29 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LocationPermission } from '@/adapters/locationProvider';
 import type { RadiusMiles } from '@/lib/geo/radius';
-import type { ZipRecord } from '@/lib/geo/types';
 import type { CurrentLocation } from '@/lib/userData/currentLocation';
+import type { LocationEvent } from '@/lib/userData/locationReducer';
+import type {
+  LocateFailure,
+  LocationStatus,
+} from '@/lib/userData/locationStatus';
 import type {
   NewSavedLocation,
   ResumeState,
   SavedLocation,
 } from '@/lib/userData/types';
 
-export type LocateFailure = 'permission_denied' | 'services_off' | 'no_fix';
+/**
+ * 'denied' is the user's answer to the prompt, which then stays off. 'revoked'
+ * is any other refusal by the system, such as an expired one-time grant: a tap
+ * may prompt.
+ */
+export type PermissionStatus = LocationPermission | 'revoked';
+
+export function isPermissionGranted(permission: PermissionStatus): boolean {
+  return permission === 'precise' || permission === 'approximate';
+}
 
 export type FixResult =
   { status: 'located'; location: CurrentLocation } | { status: LocateFailure };
@@ -20,36 +36,34 @@ export type LocateResult =
   | 'superseded';
 
 export interface DeviceLocationActions {
-  /** Takes a fix without selecting it. Can prompt for the permission, so call only from a tap. */
+  /** Requests a fix without selecting it. Can prompt for the permission, so call only from a tap. */
   requestFix: () => Promise<FixResult>;
-  /** Takes a fix and selects it. Can prompt for the permission, so call only from a tap. */
+  /** Requests a fix and selects it. Can prompt for the permission, so call only from a tap. */
   selectDeviceLocation: () => Promise<LocateResult>;
-  /** Supersedes a pending `selectDeviceLocation`. An automatic fix continues. */
+  /** Supersedes a pending `selectDeviceLocation`. A pending `refreshFix` continues. */
   cancelDeviceSelection: () => void;
-  /** Rereads the permission. Never prompts. */
-  refreshPermission: () => Promise<void>;
-  /** While GPS is the user's choice, repeats a fix that is stale or that a system setting prevented. Never prompts. */
+  dismissSwitchFailure: () => void;
+  /** Requests a fix and selects it. Never prompts. */
+  refreshFix: () => Promise<LocateResult>;
   refreshFixIfDue: () => Promise<void>;
+  /** Rereads the permission, and dismisses a failure that the user may have corrected. Never prompts. */
+  refreshPermission: () => Promise<void>;
+  /** Afterward, a tap may prompt again. Rejects if the settings do not open. */
+  openSystemSettings: () => Promise<void>;
 }
 
 /** An action that resolves with a boolean resolves with false if its write fails. */
 export interface LocationState extends DeviceLocationActions {
+  status: LocationStatus;
+  /** Derived from `status`. */
   currentLocation: CurrentLocation | null;
+  permission: PermissionStatus;
   savedLocations: SavedLocation[];
   /** Starts at `settings.radiusMiles` and follows changes to it. */
   radiusMiles: RadiusMiles;
-  isLocating: boolean;
-  isPermissionGranted: boolean;
-  /** True after a denial, until the user grants the permission in the system settings. */
-  isPermissionDenied: boolean;
-  /** The result of the automatic fix, taken at launch or on return to the foreground while GPS is the user's choice. */
-  launchLocateResult: LocateResult | null;
   setRadius: (radiusMiles: RadiusMiles) => void;
-  /**
-   * Sets `currentLocation` at once, to the saved location with that ZIP code if
-   * one exists. With no saved location yet, also saves it as "City, ST".
-   */
-  selectZip: (zipRecord: ZipRecord) => Promise<boolean>;
+  /** Selects a typed ZIP code or town without storing it, or else the saved location that already has it. */
+  selectLocation: (location: CurrentLocation) => Promise<boolean>;
   selectSavedLocation: (savedLocationId: string) => Promise<boolean>;
   /** Chooses no location, for a view of the whole country. */
   clearCurrentLocation: () => Promise<boolean>;
@@ -64,4 +78,11 @@ export interface LocationState extends DeviceLocationActions {
   restoreSavedLocation: (savedLocation: SavedLocation) => Promise<boolean>;
   /** Restores `resumeState`, or else the stored choice, unless the user has already made another. Never prompts. */
   restoreLastChoice: (resumeState: ResumeState | null) => Promise<void>;
+}
+
+export interface LocationStoreAccess {
+  get: StoreApi<LocationState>['getState'];
+  set: StoreApi<LocationState>['setState'];
+  /** The only writer of `status` and `currentLocation`. */
+  dispatch: (event: LocationEvent) => void;
 }

@@ -2,20 +2,27 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
   type CurrentLocation,
-  formatZipName,
+  resolveActiveLocation,
+  resolveResumedLocation,
   resolveSavedLocation,
-  resolveZipLocation,
 } from '@/lib/userData/currentLocation';
+import {
+  type LocationEvent,
+  reduceLocationStatus,
+} from '@/lib/userData/locationReducer';
+import {
+  getCurrentLocation,
+  INITIAL_LOCATION_STATUS,
+} from '@/lib/userData/locationStatus';
 import {
   activateLocation,
   addLocation,
   createSavedLocation,
   deleteLocation,
-  findLocationByZip,
+  findMatchingLocation,
   renameLocation,
   restoreLocation,
 } from '@/lib/userData/savedLocations';
-import type { SavedLocation } from '@/lib/userData/types';
 
 import { createDeviceLocationActions } from './deviceLocationActions';
 import type { LocationState } from './locationState';
@@ -29,50 +36,22 @@ export function createLocationStore(
   const { zipLookup, createUuid } = dependencies.adapters;
   const storedLocations = dependencies.userData.locations;
   const updateLocations = storedLocations.updateValue;
-  let choiceCount = 0;
 
   return createStore<LocationState>((set, get) => {
-    /** Supersedes any pending choice. Returns a check that this one is still the latest. */
-    function beginChoice(changes?: Partial<LocationState>): () => boolean {
-      choiceCount += 1;
-      const choiceNumber = choiceCount;
-      set({ isLocating: false, launchLocateResult: null, ...changes });
-      return () => choiceNumber === choiceCount;
+    function dispatch(event: LocationEvent): void {
+      const status = reduceLocationStatus(get().status, event);
+      set({ status, currentLocation: getCurrentLocation(status) });
     }
 
-    function findLocation(
-      isMatch: (location: SavedLocation) => boolean,
-    ): CurrentLocation | null {
-      const location = get().savedLocations.find(isMatch);
-      return location ? resolveSavedLocation(location, zipLookup) : null;
+    function setManualLocation(location: CurrentLocation | null): void {
+      dispatch({ type: 'location_selected', location });
     }
 
-    /** Returns false, and keeps the current location, if no saved location is active. */
-    function applyActiveLocation(): boolean {
-      const currentLocation = findLocation(({ isActive }) => isActive);
-      if (currentLocation !== null) {
-        set({ currentLocation });
-      }
-      return currentLocation !== null;
+    function getActiveLocation(): CurrentLocation | null {
+      return resolveActiveLocation(get().savedLocations, zipLookup);
     }
 
-    const { takeLaunchFix, ...deviceLocationActions } =
-      createDeviceLocationActions(dependencies, {
-        get,
-        set,
-        beginChoice,
-        applyActiveLocation,
-      });
-
-    storedLocations.subscribe(({ savedLocations }) => {
-      set({ savedLocations });
-      // The current location follows a rename or the deletion of its saved location.
-      const { savedLocationId, name } = get().currentLocation ?? {};
-      const currentLocation = findLocation(({ id }) => id === savedLocationId);
-      if (savedLocationId !== undefined && currentLocation?.name !== name) {
-        set({ currentLocation });
-      }
-    });
+    storedLocations.subscribe(({ savedLocations }) => set({ savedLocations }));
 
     settingsStore.subscribe(({ settings }, previousState) => {
       if (settings.radiusMiles !== previousState.settings.radiusMiles) {
@@ -81,105 +60,103 @@ export function createLocationStore(
     });
 
     return {
+      status: INITIAL_LOCATION_STATUS,
       currentLocation: null,
+      permission: 'undetermined',
       savedLocations: [],
       radiusMiles: settingsStore.getState().settings.radiusMiles,
-      isLocating: false,
-      isPermissionGranted: false,
-      isPermissionDenied: false,
-      launchLocateResult: null,
-      ...deviceLocationActions,
+      ...createDeviceLocationActions(dependencies, { get, set, dispatch }),
       setRadius: (radiusMiles) => set({ radiusMiles }),
 
-      selectZip: async (zipRecord) => {
-        const match = findLocationByZip(get().savedLocations, zipRecord.zip);
+      selectLocation: async (location) => {
+        const match = findMatchingLocation(get().savedLocations, location);
         if (match) {
           return get().selectSavedLocation(match.id);
         }
-
-        const isLatestChoice = beginChoice({
-          currentLocation: resolveZipLocation(zipRecord),
-        });
-        const name = formatZipName(zipRecord);
-        const location = createSavedLocation(createUuid(), {
-          ...zipRecord,
-          name,
-        });
-        const isStored = await updateLocations((locations) =>
-          locations.savedLocations.length === 0
-            ? addLocation(locations, location)
-            : locations,
-        );
-        const currentLocation = findLocation(({ id }) => id === location.id);
-        if (currentLocation !== null && isLatestChoice()) {
-          set({ currentLocation });
-        }
-        return isStored;
+        setManualLocation(location);
+        return true;
       },
 
       selectSavedLocation: async (savedLocationId) => {
-        const currentLocation = findLocation(
+        const match = get().savedLocations.find(
           ({ id }) => id === savedLocationId,
         );
-        if (currentLocation === null) {
+        if (!match) {
           return false;
         }
-        beginChoice({ currentLocation });
+        setManualLocation(resolveSavedLocation(match, zipLookup));
         return updateLocations(({ savedLocations }) =>
           activateLocation(savedLocations, savedLocationId),
         );
       },
 
       clearCurrentLocation: () => {
-        beginChoice({ currentLocation: null });
+        setManualLocation(null);
         return updateLocations(({ savedLocations }) =>
           activateLocation(savedLocations, null),
         );
       },
 
       addSavedLocation: async (fields) => {
-        const isLatestChoice = beginChoice();
+        // Supersedes a pending fix, which would otherwise become the stored choice.
+        setManualLocation(get().currentLocation);
+        const statusBeforeWrite = get().status;
         const isStored = await updateLocations((locations) =>
           addLocation(locations, createSavedLocation(createUuid(), fields)),
         );
-        if (isStored && isLatestChoice()) {
-          applyActiveLocation();
+        if (isStored && get().status === statusBeforeWrite) {
+          setManualLocation(getActiveLocation());
         }
         return isStored;
       },
 
-      renameSavedLocation: (id, name) =>
-        updateLocations((locations) => renameLocation(locations, id, name)),
+      renameSavedLocation: async (savedLocationId, name) => {
+        const isStored = await updateLocations((locations) =>
+          renameLocation(locations, savedLocationId, name),
+        );
+        if (isStored) {
+          dispatch({ type: 'saved_location_renamed', savedLocationId, name });
+        }
+        return isStored;
+      },
 
-      deleteSavedLocation: (id) =>
-        updateLocations((locations) => deleteLocation(locations, id)),
+      deleteSavedLocation: async (savedLocationId) => {
+        const isStored = await updateLocations((locations) =>
+          deleteLocation(locations, savedLocationId),
+        );
+        if (isStored) {
+          dispatch({ type: 'saved_location_deleted', savedLocationId });
+        }
+        return isStored;
+      },
 
       restoreSavedLocation: async (location) => {
         const isStored = await updateLocations((locations) =>
           restoreLocation(locations, location),
         );
-        if (isStored && get().currentLocation === null) {
-          applyActiveLocation();
+        if (isStored) {
+          dispatch({
+            type: 'saved_location_restored',
+            activeSavedLocation: getActiveLocation(),
+          });
         }
         return isStored;
       },
 
       restoreLastChoice: async (resumeState) => {
-        if (choiceCount > 0) {
+        if (get().status.kind !== 'initial') {
           return;
         }
         if (resumeState) {
           set({ radiusMiles: resumeState.radiusMiles });
         }
 
-        const zipRecord =
-          resumeState?.zip && zipLookup.findByZip(resumeState.zip);
-        if (zipRecord) {
-          set({ currentLocation: resolveZipLocation(zipRecord) });
-        } else if (storedLocations.getValue().usesDeviceLocation) {
-          await takeLaunchFix();
+        const resumedLocation =
+          resumeState && resolveResumedLocation(resumeState, zipLookup);
+        if (!resumedLocation && storedLocations.getValue().usesDeviceLocation) {
+          await get().refreshFix();
         } else {
-          applyActiveLocation();
+          setManualLocation(resumedLocation ?? getActiveLocation());
         }
       },
     };

@@ -1,3 +1,4 @@
+import { createResumedLocation } from '@/lib/userData/currentLocation';
 import type { ResumePath } from '@/lib/userData/types';
 
 import type { LocationState } from './locationState';
@@ -11,10 +12,9 @@ export async function restartWithResumeState(
   { nearbyParams }: SessionState,
   path: ResumePath,
 ): Promise<void> {
-  const zip = currentLocation?.source === 'zip' ? currentLocation.zip : null;
   await userData.resumeState.updateValue(() => ({
     path,
-    zip,
+    ...createResumedLocation(currentLocation),
     radiusMiles,
     // Every change of the app's language resets the language filter.
     nearbyParams: { ...nearbyParams, speaks: '' },

@@ -1,4 +1,5 @@
 import { getDistanceMiles } from '@/lib/geo/distance';
+import { resolveZipLocation } from '@/lib/userData/currentLocation';
 
 const MAX_NEAREST_ZIP_MILES = 100;
 
@@ -13,6 +14,11 @@ const ZIP_RECORDS = [
 
 /** A GPS fix near ZIP 02108. Its digits occur in no ZIP record. */
 export const BOSTON = { lat: 42.3512, lon: -71.0534 };
+
+/** Returns the location that a user gets by typing `zip`. */
+export function createZipLocation(zip) {
+  return resolveZipLocation(ZIP_RECORDS.find((record) => record.zip === zip));
+}
 
 export function createFakeZipLookup(zipRecords = ZIP_RECORDS) {
   const zipLookup = {

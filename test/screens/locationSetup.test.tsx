@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
-import { FIX_TIMEOUT_MS } from '@/stores/deviceLocation';
-import { renderLocationSetup } from '@test/renderApp';
+import { FIX_TIMEOUT_MS } from '@/stores/deviceLocationActions';
+import { renderLocationSetup, restartApp } from '@test/renderApp';
 import {
   getButton,
   getSelectedTab,
@@ -133,8 +133,9 @@ describe('Use my location', () => {
 
 describe('Enter ZIP code, offline', () => {
   async function renderZipForm() {
-    await renderLocationSetup({ isOffline: true });
+    const adapters = await renderLocationSetup({ isOffline: true });
     await pressButton('Enter ZIP code');
+    return adapters;
   }
 
   it('opens Nearby at that ZIP', async () => {
@@ -144,6 +145,27 @@ describe('Enter ZIP code, offline', () => {
 
     expect(getSelectedTab()).toHaveAccessibleName('Nearby');
     expect(getButton('Chicago, IL')).toBeOnTheScreen();
+  });
+
+  it('uses a ZIP that could not be saved', async () => {
+    const { keyValueStorage } = await renderZipForm();
+    keyValueStorage.isDiskFull = true;
+
+    await submitZip('60601');
+
+    expect(getButton('Chicago, IL')).toBeOnTheScreen();
+  });
+
+  it('saves a town that is picked after "ZIP code not found"', async () => {
+    const adapters = await renderZipForm();
+    await submitZip('00000');
+    await pressButton('Enter a town');
+    await enterText('Town or city', 'dearb');
+
+    await pressButton('Dearborn, Michigan');
+    await restartApp(adapters);
+
+    expect(getButton(/^Help near Dearborn, MI/)).toBeOnTheScreen();
   });
 
   it('leaves only Home behind Nearby', async () => {

@@ -29,7 +29,7 @@ describe('preferences', () => {
   it('keep the default radius across a restart', async () => {
     const adapters = await renderSettings();
 
-    await pressButton('Search distance');
+    await pressButton('Starting distance');
     await pressRadio('10 miles');
     await restartApp(adapters, '/nearby');
 

@@ -34,9 +34,7 @@ it('clears the GPS fix, backups and the crash log', async () => {
   await clearUserData();
 
   expect(locationStore.getState().currentLocation).toBeNull();
-  expect([...keyValueStorage.items.keys()]).toEqual([
-    'locationPermissionAnswer',
-  ]);
+  expect([...keyValueStorage.items.keys()]).toEqual([]);
   expect(await crashLog.readText()).toBe('');
 });
 

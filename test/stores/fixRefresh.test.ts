@@ -3,7 +3,7 @@ import {
   createTestStores,
   returnToForeground,
 } from '@test/createTestStores';
-import { BOSTON } from '@test/fakes/fakeLocation';
+import { BOSTON, createZipLocation } from '@test/fakes/fakeLocation';
 
 jest.useFakeTimers();
 
@@ -17,7 +17,7 @@ describe('on return to the foreground after a failed fix at launch', () => {
   }
 
   it.each([{ areServicesEnabled: false }, { permission: 'denied' }])(
-    'takes a fix once the user has corrected %j',
+    'requests a fix once the user has corrected %j',
     async (providerState) => {
       const { adapters, locationStore, locationProvider } =
         await launchWithFailedFix(providerState);
@@ -28,7 +28,7 @@ describe('on return to the foreground after a failed fix at launch', () => {
 
       expect(locationStore.getState()).toMatchObject({
         currentLocation: { source: 'gps' },
-        launchLocateResult: 'located',
+        status: { kind: 'gps_located' },
       });
     },
   );
@@ -44,9 +44,9 @@ describe('on return to the foreground after a failed fix at launch', () => {
   });
 
   it('keeps a ZIP code that the user has entered since', async () => {
-    const { adapters, locationStore, locationProvider, zipLookup } =
+    const { adapters, locationStore, locationProvider } =
       await launchWithFailedFix({ areServicesEnabled: false });
-    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
+    await locationStore.getState().selectLocation(createZipLocation('48126'));
     locationProvider.areServicesEnabled = true;
 
     await returnToForeground(adapters);
@@ -56,7 +56,7 @@ describe('on return to the foreground after a failed fix at launch', () => {
 });
 
 describe('on return to the foreground after a fix', () => {
-  /** Takes a fix in Chicago, then moves the device to Boston. */
+  /** Gets a fix in Chicago, then moves the device to Boston. */
   async function createStoresWithFix(ageMinutes) {
     const stores = await createPopulatedStores();
     await stores.locationStore.getState().selectDeviceLocation();
@@ -90,15 +90,15 @@ describe('on return to the foreground after a fix', () => {
     await returnToForeground(stores);
 
     expect(stores.locationProvider.promptCount).toBe(1);
-    expect(stores.locationStore.getState().launchLocateResult).toBe(
+    expect(stores.locationStore.getState().status.failure).toBe(
       'permission_denied',
     );
   });
 
   it('keeps a ZIP code that the user has entered since', async () => {
     const stores = await createStoresWithFix(16);
-    const { locationStore, zipLookup } = stores;
-    await locationStore.getState().selectZip(zipLookup.findByZip('48126'));
+    const { locationStore } = stores;
+    await locationStore.getState().selectLocation(createZipLocation('48126'));
 
     await returnToForeground(stores);
 
@@ -127,4 +127,15 @@ describe('on return to the foreground after a fix', () => {
       BOSTON,
     );
   });
+});
+
+it('drops the failure of a tap on return to the foreground', async () => {
+  const stores = await createPopulatedStores();
+  stores.locationProvider.areServicesEnabled = false;
+  await stores.locationStore.getState().selectDeviceLocation();
+  stores.locationProvider.areServicesEnabled = true;
+
+  await returnToForeground(stores);
+
+  expect(stores.locationStore.getState().status.kind).toBe('manual');
 });

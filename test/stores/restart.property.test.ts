@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { createTestStores, getUserData } from '@test/createTestStores';
 import { createResource } from '@test/factories/resource';
+import { createZipLocation } from '@test/fakes/fakeLocation';
 
 /** Each action takes the stores' merged state and one generated input. */
 const ACTIONS = {
@@ -13,11 +14,11 @@ const ACTIONS = {
   saveNote: (state, { resource, text }) => state.saveNote(resource, text),
   deleteNote: (state, { resource }) => state.deleteNote(resource.id),
   restoreNote: (state, { notes: [note] }) => note && state.restoreNote(note),
-  selectZip: (state, { zipRecord }) => state.selectZip(zipRecord),
+  selectLocation: (state, { zipLocation }) => state.selectLocation(zipLocation),
   selectDeviceLocation: (state) => state.selectDeviceLocation(),
   clearCurrentLocation: (state) => state.clearCurrentLocation(),
-  addSavedLocation: (state, { zipRecord, text }) =>
-    state.addSavedLocation({ ...zipRecord, name: text }),
+  addSavedLocation: (state, { zipLocation, text }) =>
+    state.addSavedLocation({ ...zipLocation, name: text }),
   selectSavedLocation: (state, { location }) =>
     location && state.selectSavedLocation(location.id),
   renameSavedLocation: (state, { location, text }) =>
@@ -52,7 +53,7 @@ async function runActions(stores, steps) {
         ...snapshot,
         location: snapshot.savedLocations.at(-1),
         resource: createResource({ id: step.resourceId }),
-        zipRecord: stores.zipLookup.findByZip(step.zip),
+        zipLocation: createZipLocation(step.zip),
         text: step.text,
       },
     );

@@ -1,14 +1,16 @@
+import { findTowns } from '@/lib/geo/townSearch';
+import { resolveTownLocation } from '@/lib/userData/currentLocation';
 import {
   createPopulatedStores,
   createTestStores,
 } from '@test/createTestStores';
-import { BOSTON } from '@test/fakes/fakeLocation';
+import { BOSTON, createZipLocation } from '@test/fakes/fakeLocation';
 
 /** Returns stores with 60601 saved, and with 48126 and 100 miles in memory only. */
 async function createStoresWithUnsavedZip() {
   const stores = await createPopulatedStores();
-  const { selectZip, setRadius } = stores.locationStore.getState();
-  await selectZip(stores.zipLookup.findByZip('48126'));
+  const { selectLocation, setRadius } = stores.locationStore.getState();
+  await selectLocation(createZipLocation('48126'));
   setRadius(100);
   return stores;
 }
@@ -32,14 +34,26 @@ it('restores an unsaved ZIP code and the radius after a language restart', async
 
 it('restores an unsaved ZIP code that was entered after GPS', async () => {
   const stores = await createPopulatedStores();
-  const { selectDeviceLocation, selectZip } = stores.locationStore.getState();
+  const { selectDeviceLocation, selectLocation } =
+    stores.locationStore.getState();
   await selectDeviceLocation();
-  await selectZip(stores.zipLookup.findByZip('48126'));
+  await selectLocation(createZipLocation('48126'));
 
   await switchToArabic(stores);
   const { locationStore } = await createTestStores(stores.adapters);
 
   expect(locationStore.getState().currentLocation.zip).toBe('48126');
+});
+
+it('restores an unsaved town after a language restart', async () => {
+  const stores = await createPopulatedStores();
+  const dallas = resolveTownLocation(findTowns('Dallas')[0]);
+  await stores.locationStore.getState().selectLocation(dallas);
+
+  await switchToArabic(stores);
+  const { locationStore } = await createTestStores(stores.adapters);
+
+  expect(locationStore.getState().currentLocation).toEqual(dallas);
 });
 
 it('stores no GPS fix for a language restart', async () => {

@@ -51,8 +51,18 @@ describe('format version 1', () => {
     expect(stores.settingsStore.getState().settings).toMatchObject(
       items.settings.data,
     );
-    expect(stores.locationStore.getState().isPermissionDenied).toBe(true);
     expect(stores.sessionStore.getState().hasUnreadableData).toBe(false);
+  });
+
+  it('loads the denial of the location prompt', async () => {
+    const adapters = createAdaptersWithItems(
+      serializeValues(storedDataV1.items),
+    );
+    adapters.locationProvider.permission = 'denied';
+
+    const { locationStore } = await createTestStores(adapters);
+
+    expect(locationStore.getState().permission).toBe('denied');
   });
 
   it('loads the resume state', async () => {

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { locationProvider } from './locationProvider';
 
@@ -50,7 +51,10 @@ it.each([
 
     expect(position).toEqual({ lat: 41.88, lon: -87.63 });
     expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
-      accuracy: Location.Accuracy.High,
+      accuracy: {
+        ios: Location.Accuracy.Balanced,
+        android: Location.Accuracy.High,
+      }[Platform.OS],
       mayShowUserSettingsDialog: false,
     });
   },

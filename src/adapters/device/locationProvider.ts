@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type {
   LocationPermission,
@@ -6,6 +7,13 @@ import type {
 } from '@/adapters/locationProvider';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
+
+/**
+ * On Android, less than High may not use GPS, the only source that works
+ * offline. On iOS, High waits about 10 s for ten meters, past the fix timeout.
+ */
+const ACCURACY =
+  Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
 
 function toLocationPermission({
   status,
@@ -41,8 +49,7 @@ export const locationProvider: LocationProvider = {
     const { coords } =
       recentPosition ??
       (await Location.getCurrentPositionAsync({
-        // The default accuracy may not use GPS, the only source that works offline.
-        accuracy: Location.Accuracy.High,
+        accuracy: ACCURACY,
         mayShowUserSettingsDialog: false,
       }));
     return { lat: coords.latitude, lon: coords.longitude };

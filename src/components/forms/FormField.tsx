@@ -10,6 +10,7 @@ import type { FormValues } from './useSingleFieldForm';
 const ERROR_CODES = [
   'zip_format',
   'zip_not_found',
+  'duplicate_location',
   'empty',
   'too_long',
 ] as const;

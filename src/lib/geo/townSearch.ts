@@ -2,7 +2,7 @@ import { splitFoldedWords } from '@/lib/search/text/foldText';
 
 import { getStateName } from './states';
 import { findTownsByKey, findTownsByKeyPrefix } from './townTable';
-import { createTownKey } from './townTableFormat';
+import { createTownKey, TOWN_PREFIX_LENGTH } from './townTableFormat';
 import type { Town } from './types';
 
 /** "Northern Mariana Islands" */
@@ -38,6 +38,11 @@ function findTownsWithStateSuffix(text: string): Town[] {
     towns.push(...findTownsInState(name, words.slice(index).join(' ')));
   }
   return towns;
+}
+
+/** Returns true if `text` is long enough for `suggestTowns` to complete it. */
+export function canSuggestTowns(text: string): boolean {
+  return createTownKey(text).length >= TOWN_PREFIX_LENGTH;
 }
 
 /** Returns up to `maxCount` towns for partly typed `text`: whole names, then completions, each largest first. */

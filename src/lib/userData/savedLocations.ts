@@ -2,19 +2,36 @@ import type { NewSavedLocation, SavedLocation, StoredLocations } from './types';
 
 export function createSavedLocation(
   id: string,
-  { name, zip, lat, lon }: NewSavedLocation,
+  { name, zip, state, lat, lon }: NewSavedLocation,
 ): SavedLocation {
   const createdAt = new Date().toISOString();
-  return { id, name, zip, lat, lon, isActive: true, createdAt };
+  return { id, name, zip, state, lat, lon, isActive: true, createdAt };
 }
 
-/** Prefers the active location if several have `zip`. */
-export function findLocationByZip(
+/** Finds the saved location that has `zip`, or with no `zip` the coordinates. Prefers the active one. */
+export function findMatchingLocation(
   savedLocations: SavedLocation[],
-  zip: string,
+  { zip, lat, lon }: Pick<SavedLocation, 'zip' | 'lat' | 'lon'>,
 ): SavedLocation | undefined {
-  const matches = savedLocations.filter((location) => location.zip === zip);
+  const matches = savedLocations.filter((location) =>
+    zip === null
+      ? location.lat === lat && location.lon === lon
+      : location.zip === zip,
+  );
   return matches.find(({ isActive }) => isActive) ?? matches[0];
+}
+
+/** Finds another saved location whose row would read the same: equal `zip` and, ignoring case, equal `name`. */
+export function findDuplicateLocation(
+  savedLocations: SavedLocation[],
+  { id, name, zip }: { id?: string; name: string; zip: string | null },
+): SavedLocation | undefined {
+  return savedLocations.find(
+    (other) =>
+      other.id !== id &&
+      other.zip === zip &&
+      other.name.toLowerCase() === name.toLowerCase(),
+  );
 }
 
 /** Makes `savedLocationId` the user's choice. Null chooses no location. */
@@ -31,11 +48,15 @@ export function activateLocation(
   };
 }
 
+/** Adds and activates `location`, or activates its duplicate. */
 export function addLocation(
   { savedLocations }: StoredLocations,
   location: SavedLocation,
 ): StoredLocations {
-  return activateLocation([...savedLocations, location], location.id);
+  const duplicate = findDuplicateLocation(savedLocations, location);
+  return duplicate
+    ? activateLocation(savedLocations, duplicate.id)
+    : activateLocation([...savedLocations, location], location.id);
 }
 
 export function renameLocation(
@@ -69,7 +90,10 @@ export function restoreLocation(
   location: SavedLocation,
 ): StoredLocations {
   const { savedLocations } = locations;
-  if (savedLocations.some(({ id }) => id === location.id)) {
+  if (
+    savedLocations.some(({ id }) => id === location.id) ||
+    findDuplicateLocation(savedLocations, location)
+  ) {
     return locations;
   }
 

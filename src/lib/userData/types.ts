@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/lib/geo/distance';
 import type { RadiusMiles } from '@/lib/geo/radius';
+import type { Origin } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
@@ -33,6 +34,8 @@ export interface ResumeState {
   path: ResumePath;
   /** Null unless the current location is an unsaved ZIP code. */
   zip: string | null;
+  /** Present if the current location is an unsaved town. */
+  town?: Origin & { name: string | null };
   radiusMiles: RadiusMiles;
   nearbyParams: RouteParams;
 }
@@ -62,13 +65,15 @@ export interface SavedLocation extends Coordinates {
   id: string;
   name: string;
   zip: string | null;
+  /** If absent or null, the ZIP table supplies it. */
+  state?: string | null;
   isActive: boolean;
   createdAt: string;
 }
 
 export type NewSavedLocation = Pick<
   SavedLocation,
-  'name' | 'zip' | 'lat' | 'lon'
+  'name' | 'zip' | 'state' | 'lat' | 'lon'
 >;
 
 export interface StoredLocations {
@@ -78,5 +83,5 @@ export interface StoredLocations {
   usesDeviceLocation: boolean;
 }
 
-/** The user's last answer to the location permission prompt. Null before the first prompt. */
+/** 'denied' while the user's denial of the location prompt holds. Format 1 also allows 'granted', which equals null. */
 export type PermissionAnswer = 'granted' | 'denied' | null;

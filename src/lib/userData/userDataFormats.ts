@@ -65,6 +65,7 @@ const savedLocationSchema: z.ZodType<SavedLocation> = z.object({
   id: z.string(),
   name: z.string(),
   zip: z.string().nullable(),
+  state: z.string().nullish(),
   lat: latitudeSchema,
   lon: longitudeSchema,
   isActive: z.boolean(),
@@ -74,6 +75,14 @@ const savedLocationSchema: z.ZodType<SavedLocation> = z.object({
 const resumeStateSchema: z.ZodType<ResumeState> = z.object({
   path: z.literal('/settings').nullable(),
   zip: z.string().nullable(),
+  town: z
+    .object({
+      name: z.string().nullable(),
+      state: z.string().nullable(),
+      lat: latitudeSchema,
+      lon: longitudeSchema,
+    })
+    .optional(),
   radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
   nearbyParams: objectSchema.default({}),
 });

@@ -10,7 +10,7 @@ import { SearchBoxButton } from '@/components/ui/SearchBox';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyBanner } from '@/features/emergency/components/EmergencyBanner';
 import { RightsBanner } from '@/features/guides/components/RightsBanner';
-import { LaunchLocateNotice } from '@/features/location/components/LaunchLocateNotice';
+import { GpsFailureNotice } from '@/features/location/components/GpsFailureNotice';
 import { LocationButton } from '@/features/location/components/LocationButton';
 import { LanguageIconButton } from '@/features/settings/components/LanguageIconButton';
 import { useSessionStore } from '@/stores/hooks';
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
       <ScrollContent>
         <EmergencyBanner />
         <RightsBanner />
-        <LaunchLocateNotice />
+        <GpsFailureNotice />
         {hasUnreadableData && (
           <Notice icon="alert-outline" message={t('home.unreadableData')} />
         )}

@@ -2,20 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/ui/Sheet';
-import type { ZipRecord } from '@/lib/geo/types';
-import {
-  type CurrentLocation,
-  resolveZipLocation,
-} from '@/lib/userData/currentLocation';
-import { useLocationStore } from '@/stores/hooks';
-import type { FixResult, LocateFailure } from '@/stores/locationState';
+import type { CurrentLocation } from '@/lib/userData/currentLocation';
 
 import { DeviceLocationOption } from './DeviceLocationOption';
+import { LocationEntry } from './LocationEntry';
 import { NewLocationForm } from './NewLocationForm';
-import { ZipForm } from './ZipForm';
-import { useCancelableRequest } from '../hooks/useCancelableRequest';
+import { useFixRequest } from '../hooks/useFixRequest';
 
-/** Two steps: choose a ZIP code or the device's position, then name it. Only Save changes the current location. */
+/** Two steps: choose a ZIP code, a town or the device's position, then name it. Only Save changes the current location. */
 export function AddLocationSheet({
   onClose,
 }: {
@@ -23,24 +17,12 @@ export function AddLocationSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const [location, setLocation] = useState<CurrentLocation | null>(null);
-  const [failure, setFailure] = useState<LocateFailure | null>(null);
-  const requestFix = useLocationStore((state) => state.requestFix);
-  const { isPending, startRequest, cancelRequest } = useCancelableRequest(
-    requestFix,
-    handleFix,
-  );
+  const { isLocating, failure, startRequest, cancelRequest } =
+    useFixRequest(setLocation);
 
-  function handleFix(fix: FixResult): void {
-    if (fix.status === 'located') {
-      setLocation(fix.location);
-    } else {
-      setFailure(fix.status);
-    }
-  }
-
-  function chooseZip(zipRecord: ZipRecord): void {
+  function chooseLocation(typedLocation: CurrentLocation): void {
     cancelRequest();
-    setLocation(resolveZipLocation(zipRecord));
+    setLocation(typedLocation);
   }
 
   return (
@@ -48,14 +30,13 @@ export function AddLocationSheet({
       {location ? (
         <NewLocationForm location={location} onSaved={onClose} />
       ) : (
-        <>
-          <ZipForm onEdit={cancelRequest} onSubmit={chooseZip} />
+        <LocationEntry onEdit={cancelRequest} onSubmit={chooseLocation}>
           <DeviceLocationOption
-            isLocating={isPending}
+            isLocating={isLocating}
             failure={failure}
             onPress={startRequest}
           />
-        </>
+        </LocationEntry>
       )}
     </Sheet>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import type { LocateFailure } from '@/lib/userData/locationStatus';
 import { useLocationStore } from '@/stores/hooks';
-import type { LocateFailure } from '@/stores/locationState';
 
 import { LocateFailureNotice } from './LocateFailureNotice';
 
@@ -23,7 +23,7 @@ export function DeviceLocationOption({
   onPress,
 }: DeviceLocationOptionProps): ReactElement {
   const { t } = useTranslation();
-  const isDenied = useLocationStore((state) => state.isPermissionDenied);
+  const isDenied = useLocationStore((state) => state.permission === 'denied');
 
   if (isDenied) {
     return <LocateFailureNotice failure="permission_denied" />;

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeletionReporter } from '@/components/hooks/useWriteReporter';
 import { Button } from '@/components/ui/Button';
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { Sheet } from '@/components/ui/Sheet';
+import { isolateUserText } from '@/lib/i18n/bidi';
 import type { SavedLocation } from '@/lib/userData/types';
 import { useStores } from '@/stores/hooks';
 
@@ -19,6 +21,7 @@ export function EditLocationSheet({
   onClose,
 }: EditLocationSheetProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const reportDeletion = useDeletionReporter();
   const { renameSavedLocation, deleteSavedLocation, restoreSavedLocation } =
     useStores().locationStore.getState();
@@ -27,7 +30,9 @@ export function EditLocationSheet({
     onClose();
     reportDeletion({
       write: deleteSavedLocation(savedLocation.id),
-      message: t('location.deleted'),
+      message: t('location.deleted', {
+        name: isolateUserText(savedLocation.name, language),
+      }),
       undo: () => restoreSavedLocation(savedLocation),
     });
   }
@@ -35,6 +40,7 @@ export function EditLocationSheet({
   return (
     <Sheet title={t('location.edit')} onClose={onClose}>
       <LocationNameForm
+        location={savedLocation}
         initialText={savedLocation.name}
         saveText={(name) => renameSavedLocation(savedLocation.id, name)}
         onSaved={onClose}

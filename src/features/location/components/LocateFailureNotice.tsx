@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { LocateFailure } from '@/stores/locationState';
+import type { LocateFailure } from '@/lib/userData/locationStatus';
 
 import { useOpenSystemSettings } from '../hooks/useOpenSystemSettings';
 

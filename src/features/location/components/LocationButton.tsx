@@ -23,7 +23,9 @@ export function LocationButton({
   const sheet = useDisclosure();
   const locationName = useCurrentLocationName();
   const radiusMiles = useLocationStore((state) => state.radiusMiles);
-  const isLocating = useLocationStore((state) => state.isLocating);
+  const isLocating = useLocationStore(
+    (state) => state.status.kind === 'locating',
+  );
 
   function getCaption(): string {
     if (isLocating) {

@@ -9,16 +9,16 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CurrentLocation } from '@/lib/userData/currentLocation';
+import { getLocateFailure } from '@/lib/userData/locationStatus';
 import { useLocationStore } from '@/stores/hooks';
-import type { LocateFailure } from '@/stores/locationState';
 
 import { useCurrentLocationName } from '../hooks/useCurrentLocationName';
 import { useSelectDeviceLocation } from '../hooks/useSelectDeviceLocation';
 import { listRadiusOptions } from '../radiusOptions';
 import { DeviceLocationOption } from './DeviceLocationOption';
+import { LocationEntry } from './LocationEntry';
 import { NewLocationForm } from './NewLocationForm';
 import { SavedLocationRow } from './SavedLocationRow';
-import { ZipForm } from './ZipForm';
 
 export function LocationSheet({
   onClose,
@@ -31,18 +31,14 @@ export function LocationSheet({
   const [locationToName, setLocationToName] = useState<CurrentLocation | null>(
     null,
   );
-  const [failure, setFailure] = useState<LocateFailure | null>(null);
-  const selectDeviceLocation = useSelectDeviceLocation({
-    onLocated: onClose,
-    onFailure: setFailure,
-  });
+  const selectDeviceLocation = useSelectDeviceLocation({ onLocated: onClose });
   const {
     currentLocation,
     savedLocations,
     radiusMiles,
-    isLocating,
+    status,
     setRadius,
-    selectZip,
+    selectLocation,
     clearCurrentLocation,
     cancelDeviceSelection,
   } = useLocationStore((state) => state);
@@ -68,50 +64,51 @@ export function LocationSheet({
 
   return (
     <Sheet title={t('location.title')} onClose={onClose}>
-      <ZipForm
+      <LocationEntry
         onEdit={cancelDeviceSelection}
-        onSubmit={(zipRecord) => finishSelection(selectZip(zipRecord))}
-      />
-      <DeviceLocationOption
-        isLocating={isLocating}
-        failure={failure}
-        onPress={selectDeviceLocation}
-      />
-      <RowGroup>
-        {unsavedName !== null && (
-          <Row label={unsavedName} isChecked onPress={onClose} />
-        )}
-        {savedLocations.map((savedLocation) => (
-          <SavedLocationRow
-            key={savedLocation.id}
-            savedLocation={savedLocation}
-            onSelected={onClose}
-          />
-        ))}
-        <Row
-          label={t('location.wholeCountry')}
-          isChecked={currentLocation === null}
-          onPress={() => finishSelection(clearCurrentLocation())}
+        onSubmit={(location) => finishSelection(selectLocation(location))}
+      >
+        <DeviceLocationOption
+          isLocating={status.kind === 'locating'}
+          failure={getLocateFailure(status)}
+          onPress={selectDeviceLocation}
         />
-        {unsavedName !== null && (
+        <RowGroup>
+          {unsavedName !== null && (
+            <Row label={unsavedName} isChecked onPress={onClose} />
+          )}
+          {savedLocations.map((savedLocation) => (
+            <SavedLocationRow
+              key={savedLocation.id}
+              savedLocation={savedLocation}
+              onSelected={onClose}
+            />
+          ))}
           <Row
-            icon="plus"
-            label={t('location.saveCurrent', { name: unsavedName })}
-            onPress={startNaming}
+            label={t('location.wholeCountry')}
+            isChecked={currentLocation === null}
+            onPress={() => finishSelection(clearCurrentLocation())}
           />
+          {unsavedName !== null && (
+            <Row
+              icon="plus"
+              label={t('location.saveCurrent', { name: unsavedName })}
+              onPress={startNaming}
+            />
+          )}
+        </RowGroup>
+        {currentLocation && (
+          <View>
+            <SectionTitle title={t('radius.title')} />
+            <SegmentedControl
+              accessibilityLabel={t('radius.title')}
+              options={listRadiusOptions(t, 'short')}
+              selectedValue={radiusMiles}
+              onSelect={setRadius}
+            />
+          </View>
         )}
-      </RowGroup>
-      {currentLocation && (
-        <View>
-          <SectionTitle title={t('radius.title')} />
-          <SegmentedControl
-            accessibilityLabel={t('radius.title')}
-            options={listRadiusOptions(t, 'short')}
-            selectedValue={radiusMiles}
-            onSelect={setRadius}
-          />
-        </View>
-      )}
+      </LocationEntry>
     </Sheet>
   );
 }

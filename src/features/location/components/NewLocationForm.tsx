@@ -16,12 +16,12 @@ export function NewLocationForm({
   onSaved,
 }: NewLocationFormProps): ReactElement {
   const addSavedLocation = useLocationStore((state) => state.addSavedLocation);
-  const { zip, lat, lon } = location;
 
   return (
     <LocationNameForm
+      location={location}
       initialText={location.name ?? ''}
-      saveText={(name) => addSavedLocation({ name, zip, lat, lon })}
+      saveText={(name) => addSavedLocation({ ...location, name })}
       onSaved={onSaved}
     />
   );

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
@@ -17,12 +18,14 @@ interface ZipFormProps {
   /** Called on each change to the text. */
   onEdit?: () => void;
   onSubmit: (zipRecord: ZipRecord) => void;
+  onSwitchToTown: () => void;
 }
 
 export function ZipForm({
   autoFocus,
   onEdit,
   onSubmit,
+  onSwitchToTown,
 }: ZipFormProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -32,6 +35,8 @@ export function ZipForm({
     schema,
     onSubmit: (zipRecord) => void onSubmit(zipRecord),
   });
+  const { errors } = useFormState({ control });
+  const isNotFound = errors.value?.message === 'zip_not_found';
 
   const typedZipRecord = schema.safeParse(text).data;
   const hint: HintProps = typedZipRecord
@@ -41,6 +46,14 @@ export function ZipForm({
         text: isolateLeftToRight(formatZipName(typedZipRecord), language),
       }
     : { icon: 'mailbox-outline', text: t('location.zipHint') };
+  const townButton = (
+    <Button
+      variant="outline"
+      icon="city-variant-outline"
+      label={t('location.enterTown')}
+      onPress={onSwitchToTown}
+    />
+  );
 
   return (
     <>
@@ -54,11 +67,14 @@ export function ZipForm({
         onChange={onEdit}
         onSubmitEditing={submitForm}
       />
+      {/* A small screen has room for one button above the keyboard. */}
+      {isNotFound && townButton}
       <Button
         icon="arrow-right"
         label={t('common.continue')}
         onPress={submitForm}
       />
+      {!isNotFound && townButton}
     </>
   );
 }

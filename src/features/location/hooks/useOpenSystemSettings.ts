@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '@/adapters/AdaptersContext';
 import { useSnackbar } from '@/components/ui/SnackbarProvider';
+import { useLocationStore } from '@/stores/hooks';
 
 export function useOpenSystemSettings(): () => void {
   const { t } = useTranslation();
-  const { externalApps } = useAdapters();
+  const openSystemSettings = useLocationStore(
+    (state) => state.openSystemSettings,
+  );
   const showSnackbar = useSnackbar();
 
   return () => {
-    externalApps
-      .openSystemSettings()
-      .catch(() =>
-        showSnackbar({ message: t('location.systemSettingsFailed') }),
-      );
+    openSystemSettings().catch(() =>
+      showSnackbar({ message: t('location.systemSettingsFailed') }),
+    );
   };
 }

@@ -1,44 +1,53 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '@/components/ui/SnackbarProvider';
-import { useLocationStore } from '@/stores/hooks';
-import type { LocateFailure, LocateResult } from '@/stores/locationState';
-
-import { useCancelableRequest } from './useCancelableRequest';
+import { useStores } from '@/stores/hooks';
 
 /** Neither callback runs after the component unmounts. */
 interface SelectionCallbacks {
   /** Called once a fix, or the saved location used as its fallback, is the current location. */
   onLocated: () => void;
-  onFailure: (failure: LocateFailure) => void;
+  onFailure?: () => void;
 }
 
-/** Returns the press handler that makes a GPS fix the current location. */
+/**
+ * Returns the press handler that makes a GPS fix the current location. The
+ * component shows a failure while it is mounted, and a snackbar does afterward.
+ */
 export function useSelectDeviceLocation({
   onLocated,
   onFailure,
 }: SelectionCallbacks): () => Promise<void> {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const selectDeviceLocation = useLocationStore(
-    (state) => state.selectDeviceLocation,
-  );
+  const { selectDeviceLocation, dismissSwitchFailure } =
+    useStores().locationStore.getState();
+  const isMountedRef = useRef(false);
 
-  async function locateDevice(): Promise<LocateResult> {
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      dismissSwitchFailure();
+    };
+  }, [dismissSwitchFailure]);
+
+  return async () => {
     const result = await selectDeviceLocation();
-    if (result === 'used_saved_location') {
-      showSnackbar({ message: t('location.failures.used_saved_location') });
+    if (result === 'superseded') {
+      return;
     }
-    return result;
-  }
 
-  function handleResult(result: LocateResult): void {
-    if (result === 'located' || result === 'used_saved_location') {
-      onLocated();
-    } else if (result !== 'superseded') {
-      onFailure(result);
+    const isMounted = isMountedRef.current;
+    const isFallbackUsed = result === 'used_saved_location';
+    if (result !== 'located' && (isFallbackUsed || !isMounted)) {
+      showSnackbar({ message: t(`location.failures.${result}`) });
     }
-  }
-
-  return useCancelableRequest(locateDevice, handleResult).startRequest;
+    if (isMounted) {
+      const onResult =
+        result === 'located' || isFallbackUsed ? onLocated : onFailure;
+      onResult?.();
+    }
+  };
 }

@@ -16,6 +16,7 @@ import type { ListedResource, ResourceFilter } from '@/lib/query/types';
 import { SHADOWS } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/metrics';
 import { useLocationStore, useSessionStore } from '@/stores/hooks';
+import { isPermissionGranted } from '@/stores/locationState';
 
 import { MapSummaryCard } from './MapSummaryCard';
 import { SharedAddressSheet } from './SharedAddressSheet';
@@ -42,8 +43,8 @@ export function NearbyMap({
   const { MapView } = useAdapters();
   const isFocused = useIsFocused();
   const isAppActive = useSessionStore((state) => state.appStatus === 'active');
-  const isPermissionGranted = useLocationStore(
-    (state) => state.isPermissionGranted,
+  const showsUserLocation = useLocationStore((state) =>
+    isPermissionGranted(state.permission),
   );
   const [resourcesAtPin, setResourcesAtPin] = useState<
     readonly ListedResource[] | null
@@ -83,7 +84,7 @@ export function NearbyMap({
         isScreenFocused={isFocused}
         isActive={isFocused && isAppActive}
         isDark={isDark}
-        showsUserLocation={isPermissionGranted}
+        showsUserLocation={showsUserLocation}
         onRegionChange={handleRegionChange}
         onMarkerPress={handleMarkerPress}
         onLoadFailure={onLoadFailure}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,13 +16,13 @@ import { useDisclosure } from '@/components/ui/useDisclosure';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
 import { DeviceLocationOption } from '@/features/location/components/DeviceLocationOption';
 import { LocateFailureNotice } from '@/features/location/components/LocateFailureNotice';
-import { ZipForm } from '@/features/location/components/ZipForm';
+import { LocationEntry } from '@/features/location/components/LocationEntry';
 import { useSelectDeviceLocation } from '@/features/location/hooks/useSelectDeviceLocation';
 import { LanguageIconButton } from '@/features/settings/components/LanguageIconButton';
-import type { ZipRecord } from '@/lib/geo/types';
 import { SPACING } from '@/lib/theme/metrics';
+import type { TypedLocation } from '@/lib/userData/currentLocation';
+import { getLocateFailure } from '@/lib/userData/locationStatus';
 import { useLocationStore, useSettingsStore } from '@/stores/hooks';
-import type { LocateFailure } from '@/stores/locationState';
 
 import { LocationIntroduction } from '../components/LocationIntroduction';
 
@@ -33,14 +33,20 @@ export function LocationSetupScreen(): ReactElement {
   const { gutter } = useContentLayout();
   const reportWrite = useWriteReporter();
   const zipSheet = useDisclosure();
-  const [failure, setFailure] = useState<LocateFailure | null>(null);
   const updateSettings = useSettingsStore((state) => state.updateSettings);
-  const { isLocating, selectZip, clearCurrentLocation, cancelDeviceSelection } =
-    useLocationStore((state) => state);
+  const {
+    status,
+    selectLocation,
+    addSavedLocation,
+    clearCurrentLocation,
+    cancelDeviceSelection,
+    dismissSwitchFailure,
+  } = useLocationStore((state) => state);
   const selectDeviceLocation = useSelectDeviceLocation({
     onLocated: finishOnboarding,
-    onFailure: openZipSheet,
+    onFailure: zipSheet.open,
   });
+  const failure = getLocateFailure(status);
   const isDenialShownInSheet =
     zipSheet.isOpen && failure === 'permission_denied';
 
@@ -48,8 +54,10 @@ export function LocationSetupScreen(): ReactElement {
     reportWrite(updateSettings({ onboardingDone: true }));
   }
 
-  function finishWithZip(zipRecord: ZipRecord): void {
-    reportWrite(selectZip(zipRecord));
+  function finishWithLocation(location: TypedLocation): void {
+    // Selected first, so that Nearby uses it even if the write fails.
+    reportWrite(selectLocation(location));
+    reportWrite(addSavedLocation(location));
     finishOnboarding();
     router.navigate('/nearby');
   }
@@ -60,9 +68,9 @@ export function LocationSetupScreen(): ReactElement {
     finishOnboarding();
   }
 
-  function openZipSheet(reason: LocateFailure | null): void {
+  function openZipSheet(): void {
     cancelDeviceSelection();
-    setFailure(reason);
+    dismissSwitchFailure();
     zipSheet.open();
   }
 
@@ -83,7 +91,7 @@ export function LocationSetupScreen(): ReactElement {
         {!isDenialShownInSheet && (
           <DeviceLocationOption
             variant="primary"
-            isLocating={isLocating}
+            isLocating={status.kind === 'locating'}
             onPress={selectDeviceLocation}
           />
         )}
@@ -91,7 +99,7 @@ export function LocationSetupScreen(): ReactElement {
           variant="outline"
           icon="dialpad"
           label={t('location.enterZip')}
-          onPress={() => openZipSheet(null)}
+          onPress={openZipSheet}
         />
         <Button
           variant="text"
@@ -100,9 +108,12 @@ export function LocationSetupScreen(): ReactElement {
         />
       </ScrollContent>
       {zipSheet.isOpen && (
-        <Sheet title={t('location.enterZip')} onClose={zipSheet.close}>
-          {failure && <LocateFailureNotice failure={failure} />}
-          <ZipForm autoFocus onSubmit={finishWithZip} />
+        <Sheet title={t('location.zipOrTown')} onClose={zipSheet.close}>
+          <LocationEntry
+            autoFocus
+            notice={failure && <LocateFailureNotice failure={failure} />}
+            onSubmit={finishWithLocation}
+          />
         </Sheet>
       )}
     </Screen>

@@ -8,7 +8,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import type { ZipRecord } from '@/lib/geo/types';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
-import { formatZipName } from '@/lib/userData/currentLocation';
+import {
+  formatZipName,
+  resolveZipLocation,
+} from '@/lib/userData/currentLocation';
 import { useLocationStore } from '@/stores/hooks';
 
 export function ZipSuggestion({
@@ -19,7 +22,7 @@ export function ZipSuggestion({
   const { t } = useTranslation();
   const language = useLanguage();
   const reportWrite = useWriteReporter();
-  const selectZip = useLocationStore((state) => state.selectZip);
+  const selectLocation = useLocationStore((state) => state.selectLocation);
 
   return (
     <EmptyState
@@ -30,7 +33,7 @@ export function ZipSuggestion({
         icon="magnify"
         label={t('search.nearZip', { zip: zipRecord.zip })}
         onPress={() => {
-          reportWrite(selectZip(zipRecord));
+          reportWrite(selectLocation(resolveZipLocation(zipRecord)));
           openNearby();
         }}
       />

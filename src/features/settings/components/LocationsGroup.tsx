@@ -21,7 +21,9 @@ export function LocationsGroup(): ReactElement {
     null,
   );
   const savedLocations = useLocationStore((state) => state.savedLocations);
-  const isDenied = useLocationStore((state) => state.isPermissionDenied);
+  const isPermissionOff = useLocationStore(
+    ({ permission }) => permission === 'denied' || permission === 'revoked',
+  );
 
   return (
     <>
@@ -45,7 +47,7 @@ export function LocationsGroup(): ReactElement {
           hasChevron
           onPress={addSheet.open}
         />
-        {isDenied && (
+        {isPermissionOff && (
           <Row
             icon="crosshairs-off"
             caption={t('location.permissionOff')}

@@ -34,7 +34,7 @@ export function PreferencesGroup(): ReactElement {
       />
       <OptionRow
         icon="radius-outline"
-        title={t('radius.title')}
+        title={t('location.defaultRadius')}
         options={listRadiusOptions(t, 'long')}
         selectedValue={settings.radiusMiles}
         onSelect={(radiusMiles) => {

@@ -1,11 +1,11 @@
 import { createStores } from '@/stores/createStores';
-import { FIX_TIMEOUT_MS } from '@/stores/deviceLocation';
+import { FIX_TIMEOUT_MS } from '@/stores/deviceLocationActions';
 import { restoreSession } from '@/stores/launch';
 import {
   createPopulatedStores,
   createTestStores,
 } from '@test/createTestStores';
-import { BOSTON } from '@test/fakes/fakeLocation';
+import { BOSTON, createZipLocation } from '@test/fakes/fakeLocation';
 
 jest.useFakeTimers();
 
@@ -44,7 +44,7 @@ describe('fix', () => {
     expect(keyValueStorage.getStoredText()).not.toMatch(/42\.35|Boston/);
   });
 
-  it('is taken again at launch when GPS was the last choice', async () => {
+  it('is requested again at launch when GPS was the last choice', async () => {
     const { adapters, locationStore, locationProvider } =
       await createPopulatedStores();
     await locationStore.getState().selectDeviceLocation();
@@ -54,7 +54,7 @@ describe('fix', () => {
 
     expect(restartedStores.locationStore.getState()).toMatchObject({
       currentLocation: BOSTON,
-      launchLocateResult: 'located',
+      status: { kind: 'gps_located' },
     });
   });
 
@@ -120,7 +120,7 @@ describe('fix', () => {
       expect(await result).toBe(expectedResult);
       expect(locationStore.getState()).toMatchObject({
         currentLocation,
-        isLocating: false,
+        status: { kind: 'switch_failed' },
       });
     },
   );
@@ -128,8 +128,8 @@ describe('fix', () => {
   it.each([
     [
       'a ZIP code',
-      ({ locationStore, zipLookup }) =>
-        locationStore.getState().selectZip(zipLookup.findByZip('60601')),
+      ({ locationStore }) =>
+        locationStore.getState().selectLocation(createZipLocation('60601')),
     ],
     ['a data reset', ({ clearUserData }) => clearUserData()],
   ])('is superseded by %s', async (_description, runAction) => {

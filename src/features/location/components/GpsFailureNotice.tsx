@@ -3,24 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useDisclosure } from '@/components/ui/useDisclosure';
+import { describeFailure } from '@/lib/userData/locationStatus';
 import { useLocationStore } from '@/stores/hooks';
 
 import { LocationSheet } from './LocationSheet';
 
-/** Says that the automatic GPS fix failed, and offers ZIP entry. */
-export function LaunchLocateNotice(): ReactElement {
+/** Says that GPS is the choice but gave no fix, and offers ZIP entry. */
+export function GpsFailureNotice(): ReactElement {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const result = useLocationStore((state) => state.launchLocateResult);
-  const hasFailed =
-    result !== null && result !== 'located' && result !== 'superseded';
+  const status = useLocationStore((state) => state.status);
 
   return (
     <>
-      {hasFailed && (
+      {status.kind === 'gps_failed' && (
         <Notice
           icon="crosshairs-off"
-          message={t(`location.failures.${result}`)}
+          message={t(
+            `location.failures.${describeFailure(status.failure, status.location)}`,
+          )}
           action={{ label: t('location.change'), onPress: sheet.open }}
         />
       )}
