@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
@@ -9,6 +10,7 @@ import englishPermissionTexts from './src/lib/i18n/locales/en/permissions.json';
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
 
+const BUNDLED_FEED_PATH = path.join(__dirname, 'assets/data/catalog.json');
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/lib/i18n/locales');
 
 const LAUNCH_BACKGROUND = { light: '#2563EB', dark: '#1E3A8A' };
@@ -186,6 +188,10 @@ export default function createExpoConfig(): ExpoConfig {
       './plugins/withDataExtractionRules',
     ],
     extra: {
+      // Tells the app that an update changed the bundled feed, whose version can stay the same.
+      bundledFeedChecksum: createHash('sha256')
+        .update(readFileSync(BUNDLED_FEED_PATH))
+        .digest('hex'),
       feedUrl: environment.CANDIL_FEED_URL,
       editorEmail: environment.CANDIL_EDITOR_EMAIL,
       publisherName: environment.CANDIL_PUBLISHER_NAME,

@@ -10,6 +10,8 @@ import {
   FEED_VERSION_PATH,
   FEED_VERSIONS,
   getPreviewBundlePath,
+  SQLITE_MODULE_PATH,
+  SQLITE_WASM_PATH,
 } from '../endpoints';
 import type { FeedVersion } from '../endpoints';
 import { createStandInFeed } from './feedSource';
@@ -61,6 +63,10 @@ export function createDevServer({
     } else if (pathname === FEED_VERSION_PATH && request.method === 'PUT') {
       defaultFeedVersion = parseFeedVersion(searchParams);
       response.writeHead(204).end();
+    } else if (pathname === SQLITE_MODULE_PATH) {
+      await sendSqliteFile(response, pathname, 'text/javascript');
+    } else if (pathname === SQLITE_WASM_PATH) {
+      await sendSqliteFile(response, pathname, 'application/wasm');
     } else if (pathname === STYLESHEET_PATH) {
       sendText(response, 200, 'text/css', await readPreviewFile('preview.css'));
     } else if (
@@ -110,6 +116,16 @@ function readPreviewFile(fileName: string): Promise<string> {
 async function renderPage(isProduction: boolean): Promise<string> {
   const template = await readPreviewFile('index.html');
   return template.replace('%BUNDLE_PATH%', getPreviewBundlePath(isProduction));
+}
+
+async function sendSqliteFile(
+  response: ServerResponse,
+  fileName: string,
+  mediaType: string,
+): Promise<void> {
+  const wasmPath = require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm');
+  const body = await readFile(path.join(path.dirname(wasmPath), fileName));
+  response.writeHead(200, { 'Content-Type': mediaType }).end(body);
 }
 
 async function sendFeed(

@@ -6,6 +6,7 @@ import type { Appearance } from '@/lib/userData/types';
 
 import type { AppConfig } from './appConfig';
 import type { AppLifecycle } from './appLifecycle';
+import type { DatabaseDirectory } from './databaseDirectory';
 import type { ErrorMonitor } from './errorMonitor';
 import type { ExternalApps } from './externalApps';
 import type { FeedClient } from './feedClient';
@@ -21,7 +22,7 @@ import type { SpeechSynthesizer } from './speechSynthesizer';
 export interface Adapters {
   appConfig: AppConfig;
   appLifecycle: AppLifecycle;
-  catalogDirectory: FileDirectory;
+  catalogDirectory: DatabaseDirectory;
   crashLogDirectory: FileDirectory;
   errorMonitor: ErrorMonitor;
   externalApps: ExternalApps;
@@ -33,6 +34,8 @@ export interface Adapters {
   speechSynthesizer: SpeechSynthesizer;
   zipLookup: ZipLookup;
   createUuid: () => string;
+  /** Differs whenever the result of `loadBundledFeed` does, and costs nothing to read. */
+  getBundledFeedChecksum: () => string;
   loadBundledFeed: () => Feed;
   /** Applies the appearance setting to system dialogs and other native views. */
   setNativeAppearance: (appearance: Appearance) => void;

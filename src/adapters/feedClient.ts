@@ -6,11 +6,11 @@ export interface DownloadProgress {
 
 export interface FeedClient {
   /**
-   * Resolves with the response body, or with null for HTTP 304. Rejects on a
+   * Resolves with the body's chunks, or with null for HTTP 304. Rejects on a
    * timeout, a network error, any other non-200 status or an oversized body.
    */
   downloadFeed(
     feedUrl: string,
     onProgress: (progress: DownloadProgress) => void,
-  ): Promise<string | null>;
+  ): Promise<Uint8Array[] | null>;
 }

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { Adapters } from '@/adapters/adapters';
@@ -6,6 +7,7 @@ import { AdaptersContext } from '@/adapters/AdaptersContext';
 import { createStores } from './createStores';
 import { StoresContext } from './hooks';
 import { restoreSession, subscribeToDevice } from './launch';
+import { createQueryClient } from './queryClient';
 
 interface AppProviderProps {
   /** Read once, on mount. */
@@ -17,6 +19,7 @@ interface AppProviderProps {
 export function AppProvider(props: AppProviderProps): ReactElement {
   const [adapters] = useState(props.adapters);
   const [stores] = useState(() => createStores(adapters));
+  const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     const unsubscribe = subscribeToDevice(adapters, stores);
@@ -26,7 +29,11 @@ export function AppProvider(props: AppProviderProps): ReactElement {
 
   return (
     <AdaptersContext value={adapters}>
-      <StoresContext value={stores}>{props.children}</StoresContext>
+      <StoresContext value={stores}>
+        <QueryClientProvider client={queryClient}>
+          {props.children}
+        </QueryClientProvider>
+      </StoresContext>
     </AdaptersContext>
   );
 }

@@ -1,17 +1,16 @@
+import pMemoize from 'p-memoize';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NetworkMonitor } from '@/adapters/networkMonitor';
-import { sharePendingCall } from '@/lib/async/sharePendingCall';
 import {
   type CategoriesById,
   DEFAULT_CATEGORIES,
   indexCategories,
 } from '@/lib/catalog/categories';
 import { isSyncDue } from '@/lib/catalog/syncSchedule';
-import type { CatalogMeta, Feed, Resource } from '@/lib/catalog/types';
+import type { CatalogMeta } from '@/lib/catalog/types';
 
-import { downloadNewerFeed } from './downloadNewerFeed';
-import { createCatalogFiles } from './persistence/catalogFiles';
+import { type ActiveCatalog, createActiveCatalog } from './activeCatalog';
 import type { SettingsState } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -19,25 +18,26 @@ type SyncResult = 'updated' | 'already_current' | 'failed';
 
 export interface SyncProgress {
   phase: 'downloading' | 'validating';
-  /** From 0 to 1, or null if the total is unknown. */
+  /** From 0 to 1 in whole percents, or null if the total is unknown. */
   fraction: number | null;
 }
 
 export interface CatalogState {
   /** Null until the catalog has loaded. */
   meta: CatalogMeta | null;
-  resources: readonly Resource[];
   categories: CategoriesById;
+  /** Changes whenever another database takes over, which can have the same version. */
+  revision: number;
+  /** True while an older catalog stands in for a stored JSON catalog that is being imported. */
+  isMigrating: boolean;
   /** Null unless an update is running. */
   syncProgress: SyncProgress | null;
+  readCatalog: ActiveCatalog['readCatalog'];
   /** Fetches the feed regardless of the 24-hour limit. Concurrent calls share one request. */
   syncCatalog: () => Promise<SyncResult>;
   /** Fetches the feed unless the device is offline or the 24-hour limit applies. */
   syncCatalogIfDue: () => Promise<void>;
-  /**
-   * Loads the catalog once, then starts `syncCatalogIfDue` without waiting for
-   * it. Never rejects. Call it after the first paint, because it blocks the JS thread.
-   */
+  /** Loads the catalog once, then starts `syncCatalogIfDue` without waiting for it. Never rejects. */
   loadCatalog: () => Promise<void>;
 }
 
@@ -54,115 +54,107 @@ async function checkIsOffline(
 }
 
 export function createCatalogStore(
-  dependencies: StoreDependencies,
+  { adapters, crashLog, userData }: StoreDependencies,
   settingsStore: StoreApi<SettingsState>,
 ): StoreApi<CatalogState> {
-  const { adapters, crashLog, userData } = dependencies;
   const { feedUrl } = adapters.appConfig;
   const { updateSettings } = settingsStore.getState();
-  const catalogFiles = createCatalogFiles(adapters.catalogDirectory, crashLog);
-  let initialLoad: Promise<void> | null = null;
 
   return createStore<CatalogState>((set, get) => {
-    function activateCatalog(feed: Feed, downloadedAt: string | null): void {
-      const { version, publishedAt, resources } = feed;
-      const resourceCount = resources.length;
-      set({
-        meta: { version, publishedAt, downloadedAt, resourceCount },
-        resources,
-        categories: indexCategories(feed.categories),
-      });
-      catalogFiles.deleteObsoleteFiles(version);
-    }
-
-    async function loadNewestCatalog(): Promise<void> {
-      try {
-        // Only the bundled feed holds its version, and an app update can make it the newest.
-        const bundledFeed = adapters.loadBundledFeed();
-        const storedCatalog = await catalogFiles.readNewestCatalog(
-          bundledFeed.version,
-        );
-        activateCatalog(
-          storedCatalog ?? bundledFeed,
-          storedCatalog?.downloadedAt ?? null,
-        );
-      } catch (error) {
-        crashLog.recordError('catalog_load_failed', error);
-      }
-    }
-
-    function loadCatalogOnce(): Promise<void> {
-      initialLoad ??= loadNewestCatalog();
-      return initialLoad;
-    }
+    const activeCatalog = createActiveCatalog(
+      adapters,
+      crashLog,
+      (summary, isMigrating) =>
+        set(({ revision }) => ({
+          meta: summary.meta,
+          categories: indexCategories(summary.categories),
+          revision: revision + 1,
+          isMigrating,
+        })),
+    );
 
     function setProgress(
       phase: SyncProgress['phase'],
-      fraction: number | null,
+      exactFraction: number | null,
     ): void {
+      const fraction =
+        exactFraction === null
+          ? null
+          : Math.min(1, Math.round(100 * exactFraction) / 100);
       const { syncProgress } = get();
       if (syncProgress?.phase !== phase || syncProgress.fraction !== fraction) {
         set({ syncProgress: { phase, fraction } });
       }
     }
 
-    const syncCatalog = sharePendingCall(async (): Promise<SyncResult> => {
+    async function downloadFeed(url: string): Promise<Uint8Array[] | null> {
+      try {
+        return await adapters.feedClient.downloadFeed(
+          url,
+          ({ receivedBytes, totalBytes }) =>
+            setProgress(
+              'downloading',
+              totalBytes ? receivedBytes / totalBytes : null,
+            ),
+        );
+      } finally {
+        // After the download, so that one cut short by the end of the process is repeated.
+        // Before the import, so that a feed that crashes the app is not retried at each launch.
+        await updateSettings({ lastSyncAttempt: new Date().toISOString() });
+      }
+    }
+
+    async function runSync(): Promise<SyncResult> {
       if (feedUrl === null) {
         return 'failed';
       }
 
       setProgress('downloading', null);
       try {
-        await loadCatalogOnce();
-        // Stored first, so that a feed that crashes the app is not retried at each launch.
-        await updateSettings({ lastSyncAttempt: new Date().toISOString() });
-        const feed = await downloadNewerFeed(dependencies, {
-          feedUrl,
-          currentVersion: get().meta?.version ?? 0,
-          onDownloadProgress: (fraction) =>
-            setProgress('downloading', fraction),
-          onValidationStart: () => setProgress('validating', null),
-        });
-
-        const syncedAt = new Date().toISOString();
-        if (feed !== null) {
-          await catalogFiles.writeCatalog(feed, syncedAt);
-          activateCatalog(feed, syncedAt);
-        }
-        await updateSettings({ lastSyncSuccess: syncedAt });
-        return feed === null ? 'already_current' : 'updated';
+        await activeCatalog.loadOnce();
+        const chunks = await downloadFeed(feedUrl);
+        setProgress('validating', null);
+        const isUpdated =
+          chunks !== null &&
+          (await activeCatalog.applyDownload(chunks, (fraction) =>
+            setProgress('validating', fraction),
+          ));
+        await updateSettings({ lastSyncSuccess: new Date().toISOString() });
+        return isUpdated ? 'updated' : 'already_current';
       } catch (error) {
         crashLog.recordError('catalog_sync_failed', error);
         return 'failed';
       } finally {
         set({ syncProgress: null });
       }
-    });
+    }
 
-    const syncCatalogIfDue = sharePendingCall(async () => {
+    async function runSyncIfDue(): Promise<void> {
       await userData.settings.loadValue();
       const isOffline = await checkIsOffline(adapters.networkMonitor);
       const { lastSyncAttempt } = settingsStore.getState().settings;
-      // Before `loadCatalog`, a sync would parse the catalog ahead of the first screen.
+      // Before `loadCatalog`, a sync would load the catalog ahead of the first screen.
       if (
-        initialLoad !== null &&
+        get().meta !== null &&
         !isOffline &&
         isSyncDue(lastSyncAttempt, new Date())
       ) {
-        await syncCatalog();
+        await get().syncCatalog();
       }
-    });
+    }
 
     return {
       meta: null,
-      resources: [],
       categories: DEFAULT_CATEGORIES,
+      revision: 0,
+      isMigrating: false,
       syncProgress: null,
-      syncCatalog,
-      syncCatalogIfDue,
+      readCatalog: activeCatalog.readCatalog,
+      syncCatalog: pMemoize(runSync, { cache: false }),
+      syncCatalogIfDue: pMemoize(runSyncIfDue, { cache: false }),
       loadCatalog: async () => {
-        await loadCatalogOnce();
-        void syncCatalogIfDue();
+        await activeCatalog.loadOnce();
+        void get().syncCatalogIfDue();
       },
     };
   });

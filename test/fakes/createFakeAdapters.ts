@@ -1,5 +1,6 @@
 import { createFeed } from '@test/factories/resource';
 
+import { createFakeDatabaseDirectory } from './fakeDatabaseDirectory';
 import {
   createFakeAppLifecycle,
   createFakeErrorMonitor,
@@ -26,7 +27,7 @@ export function createFakeAdapters(overrides = {}) {
   let uuidCount = 0;
   return {
     appLifecycle: createFakeAppLifecycle(),
-    catalogDirectory: createFakeFileDirectory(),
+    catalogDirectory: createFakeDatabaseDirectory(),
     crashLogDirectory: createFakeFileDirectory(),
     errorMonitor: createFakeErrorMonitor(),
     externalApps: createFakeExternalApps(),
@@ -38,6 +39,7 @@ export function createFakeAdapters(overrides = {}) {
     speechSynthesizer: createFakeSpeechSynthesizer(),
     zipLookup: createFakeZipLookup(),
     createUuid: () => `uuid-${++uuidCount}`,
+    getBundledFeedChecksum: () => 'first-release',
     loadBundledFeed: () => createFeed(),
     setNativeAppearance: jest.fn(),
     MapView: () => null,

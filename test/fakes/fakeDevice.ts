@@ -161,9 +161,12 @@ export function createFakeFeedClient() {
       if (response instanceof Error) {
         throw response;
       }
-      return response === null || typeof response === 'string'
-        ? response
-        : JSON.stringify(response);
+      if (response === null) {
+        return null;
+      }
+      const body =
+        typeof response === 'string' ? response : JSON.stringify(response);
+      return [Buffer.from(body)];
     },
   };
   return feedClient;

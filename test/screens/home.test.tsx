@@ -52,7 +52,7 @@ describe('category tiles', () => {
 
     await pressButton('Emergency help, By phone or online');
 
-    expect(listCardTitles()).toEqual(['Safe Harbor', 'Sample Hotline']);
+    expect(listCardTitles()).toEqual(['Sample Hotline', 'Safe Harbor']);
   });
 
   it('take their label from the feed and tolerate an unknown icon', async () => {

@@ -96,23 +96,34 @@ describe('a long list', () => {
 });
 
 describe('an empty radius', () => {
-  it('is followed by the three nearest matches and nationwide help', async () => {
+  it('is followed by state lines, the three nearest matches and nationwide help', async () => {
     await renderNearby({
       resources: [
         HOTLINE,
-        ...[400, 300, 200, 150].map((miles) => createResourceAtDistance(miles)),
+        SHELTER,
+        ...[190, 180, 170, 150].map((miles) => createResourceAtDistance(miles)),
       ],
     });
 
     expect(listOutline()).toEqual([
       '# No resources within 25 miles',
+      '# Serves your state',
+      'Safe Harbor',
       '# Closest to you',
       'Office 150',
-      'Office 200',
-      'Office 300',
+      'Office 170',
+      'Office 180',
       '# Nationwide',
       'Sample Hotline',
     ]);
+  });
+
+  it('offers 211', async () => {
+    const { externalApps } = await renderNearby({ zip: '68850' });
+
+    await pressButton('Call 211');
+
+    expect(externalApps.openedUrls).toEqual(['tel:211']);
   });
 
   it('has no Widen button at 100 miles', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as resourceBadges from '@/components/resource/resourceBadges';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { CLINIC, PANTRY } from '@test/factories/sampleCatalog';
 import { CLINIC_NOTE, SAVED_CLINIC } from '@test/factories/savedItems';
@@ -88,27 +89,23 @@ describe('saving', () => {
   it.each(['/nearby', '/saved'])(
     'does not re-render the other rows of %s',
     async (path) => {
-      // Only a render of the row reads costType.
-      const getCostType = jest.fn();
-      const observedResource = Object.defineProperty(
-        { ...PANTRY },
-        'costType',
-        { get: getCostType },
-      );
+      // Each render of a row lists its badges.
+      const listBadges = jest.spyOn(resourceBadges, 'listResourceBadges');
+      const listRenderedIds = () => listBadges.mock.calls.map(([{ id }]) => id);
       await renderApp({
         path,
-        resources: [CLINIC, observedResource],
+        resources: [CLINIC, PANTRY],
         savedItems: [{ resource: PANTRY }],
         notes: [CLINIC_NOTE],
       });
       await pressButton('Lakeside Clinic');
-      expect(getCostType).toHaveBeenCalled();
-      getCostType.mockClear();
+      expect(listRenderedIds()).toContain(PANTRY.id);
+      listBadges.mockClear();
 
       await pressCheckbox('Save');
       await pressButton('Back');
 
-      expect(getCostType).not.toHaveBeenCalled();
+      expect(listRenderedIds()).not.toContain(PANTRY.id);
     },
   );
 });

@@ -34,14 +34,12 @@ describe('loadCatalog', () => {
   });
 
   it('reads the catalog once', async () => {
-    const loadBundledFeed = jest.fn(createFeed);
-    const { catalogStore } = await launchWithCatalog(
-      createFakeAdapters({ loadBundledFeed }),
-    );
+    const { catalogStore, catalogDirectory } = await launchWithCatalog();
+    const openDatabase = jest.spyOn(catalogDirectory, 'openDatabase');
 
     await catalogStore.getState().loadCatalog();
 
-    expect(loadBundledFeed).toHaveBeenCalledTimes(1);
+    expect(openDatabase).not.toHaveBeenCalled();
   });
 });
 
@@ -67,6 +65,16 @@ describe('the automatic update', () => {
     const { feedClient } = await launchWithCatalog(adapters);
 
     expect(feedClient.requestCount).toBe(1);
+  });
+
+  it('repeats at the next launch if the process ended during the download', async () => {
+    const adapters = createFakeAdapters();
+    adapters.feedClient.response = new Promise(() => {});
+    await launchWithCatalog(adapters);
+
+    const { feedClient } = await launchWithCatalog(adapters);
+
+    expect(feedClient.requestCount).toBe(2);
   });
 
   it.each([
@@ -182,7 +190,7 @@ describe('a manual update', () => {
       [500, 501, 1000].forEach((receivedBytes) =>
         onProgress({ receivedBytes, totalBytes: 1000 }),
       );
-      return JSON.stringify(createFeed());
+      return [Buffer.from(JSON.stringify(createFeed()))];
     };
     const reports = [];
     catalogStore.subscribe(({ syncProgress }) => reports.push(syncProgress));

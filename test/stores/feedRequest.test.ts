@@ -25,13 +25,13 @@ async function syncWithResponseDelay(delayMs) {
   return result;
 }
 
-it('sends one GET to the configured URL, with no cookie or user data', async () => {
+it('sends one GET to the configured URL, with no cookie, language or user data', async () => {
   await syncWithResponseDelay(0);
 
   expect(fetch).toHaveBeenCalledTimes(1);
   expect(fetch).toHaveBeenCalledWith('https://feed.example/catalog.json', {
     credentials: 'omit',
-    headers: { 'Cache-Control': 'max-age=0' },
+    headers: { 'Cache-Control': 'max-age=0', 'Accept-Language': '*' },
     signal: expect.any(AbortSignal),
   });
 });

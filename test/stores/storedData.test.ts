@@ -1,3 +1,5 @@
+import { createFakeDatabaseDirectory } from '@test/fakes/fakeDatabaseDirectory';
+import { readCatalogContent } from './catalogFixtures';
 import { createStores } from '@/stores/createStores';
 import { restoreSession } from '@/stores/launch';
 import {
@@ -7,10 +9,7 @@ import {
 } from '@test/createTestStores';
 import { createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
-import {
-  createFakeFileDirectory,
-  createFakeKeyValueStorage,
-} from '@test/fakes/fakeStorage';
+import { createFakeKeyValueStorage } from '@test/fakes/fakeStorage';
 import storedDataV1 from '@test/fixtures/storedDataV1.json';
 
 const [storedNote] = storedDataV1.items.notes.data;
@@ -79,7 +78,7 @@ describe('format version 1', () => {
 
   it('loads the catalog file', async () => {
     const { catalogFiles } = storedDataV1;
-    const catalogDirectory = createFakeFileDirectory(
+    const catalogDirectory = createFakeDatabaseDirectory(
       serializeValues(catalogFiles),
     );
     const { catalogStore } = await createTestStores(
@@ -90,9 +89,11 @@ describe('format version 1', () => {
 
     expect(catalogStore.getState()).toMatchObject({
       meta: { version: 6, downloadedAt: '2027-01-05T09:30:02.000Z' },
-      resources: catalogFiles['catalog-6.json'].resources,
       categories: { health: { label: { en: 'Clinics' } } },
     });
+    expect((await readCatalogContent(catalogStore)).resources).toEqual(
+      catalogFiles['catalog-6.json'].resources,
+    );
   });
 });
 

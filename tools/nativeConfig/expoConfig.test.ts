@@ -11,6 +11,7 @@ it.each([{}, { CANDIL_FEED_URL: '', CANDIL_GOOGLE_MAPS_API_KEY: ' ' }])(
   'configures nothing for %j',
   (variables) => {
     expect(createConfig(variables).extra).toEqual({
+      bundledFeedChecksum: expect.stringMatching(/^[0-9a-f]{64}$/),
       hasGoogleMapsApiKey: false,
     });
   },
@@ -28,6 +29,7 @@ it("passes the publisher's values to the app", () => {
   });
 
   expect(extra).toEqual({
+    bundledFeedChecksum: expect.stringMatching(/^[0-9a-f]{64}$/),
     feedUrl: 'https://example.org/feed.json',
     editorEmail: 'editor@example.org',
     publisherName: 'Sample Publisher',

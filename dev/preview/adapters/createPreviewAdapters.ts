@@ -1,16 +1,20 @@
-import { randomUUID } from 'expo-crypto';
+import {
+  CryptoDigestAlgorithm,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
 
 import type { Adapters } from '@/adapters/adapters';
 import { readAppConfig } from '@/adapters/device/appConfig';
 import { appLifecycle } from '@/adapters/device/appLifecycle';
 import { localization } from '@/adapters/device/localization';
-import type { FileDirectory } from '@/adapters/fileDirectory';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
 import { FEED_PATH } from '../../endpoints';
 import { PreviewMapView } from '../map/PreviewMapView';
 import { readPreviewSettings, writePreviewSettings } from '../previewSettings';
+import { openDatabaseDirectory } from './databaseDirectory';
 import { errorMonitor } from './errorMonitor';
 import { externalApps } from './externalApps';
 import { locationProvider } from './locationProvider';
@@ -20,7 +24,12 @@ import { keyValueStorage, openFileDirectory } from './storage';
 
 export async function createPreviewAdapters(): Promise<Adapters> {
   const { canLoadCatalog, isFeedConfigured, map } = readPreviewSettings();
-  const catalogDirectory = await openFileDirectory('catalog');
+  const catalogDirectory = await openDatabaseDirectory('catalog');
+  // Metro caches the app config of a web bundle, so its checksum can be stale.
+  const bundledFeedChecksum = await digestStringAsync(
+    CryptoDigestAlgorithm.SHA256,
+    JSON.stringify(loadBundledFeed()),
+  );
 
   return {
     appConfig: {
@@ -31,7 +40,7 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     appLifecycle,
     catalogDirectory: canLoadCatalog
       ? catalogDirectory
-      : stallCatalogLoading(catalogDirectory),
+      : { ...catalogDirectory, openDatabase: () => new Promise(() => {}) },
     crashLogDirectory: await openFileDirectory('crash-log'),
     errorMonitor,
     externalApps,
@@ -47,20 +56,12 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     speechSynthesizer: createPreviewSpeechSynthesizer(),
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
+    getBundledFeedChecksum: () => bundledFeedChecksum,
     loadBundledFeed,
     setNativeAppearance: (appearance) => {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? '' : appearance;
     },
     MapView: PreviewMapView,
-  };
-}
-
-/** Lists a catalog newer than the bundled one, and never finishes reading it. */
-function stallCatalogLoading(directory: FileDirectory): FileDirectory {
-  return {
-    ...directory,
-    listFileNames: () => ['catalog-999999.json'],
-    readText: () => new Promise(() => {}),
   };
 }

@@ -1,3 +1,5 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
 import { keyValueStorage as deviceStorage } from '@/adapters/device/keyValueStorage';
 import type { FileDirectory } from '@/adapters/fileDirectory';
 import type { KeyValueStorage } from '@/adapters/keyValueStorage';
@@ -20,69 +22,58 @@ export const keyValueStorage: KeyValueStorage = {
   },
 };
 
+type FileContent = string | Uint8Array;
+
+export interface PreviewDirectory extends FileDirectory {
+  readFile<Content extends FileContent>(fileName: string): Promise<Content>;
+  writeFile(fileName: string, content: FileContent): void;
+}
+
 /**
  * Keeps files in IndexedDB, because a national catalog exceeds the localStorage
  * quota. Transactions run in order, so a read sees every earlier write.
  */
 export async function openFileDirectory(
   directoryName: string,
-): Promise<FileDirectory> {
-  const openRequest = indexedDB.open(directoryName);
-  openRequest.onupgradeneeded = () =>
-    openRequest.result.createObjectStore(STORE_NAME);
-  const database = await waitForResult(openRequest);
+): Promise<PreviewDirectory> {
+  const store = createStore(directoryName, STORE_NAME);
+  const fileNames = new Set(await keys<string>(store));
 
-  function openStore(): IDBObjectStore {
-    return database
-      .transaction(STORE_NAME, 'readwrite')
-      .objectStore(STORE_NAME);
-  }
-
-  const storedKeys = await waitForResult(openStore().getAllKeys());
-  const fileNames = new Set(storedKeys.map(String));
-
-  async function readText(fileName: string): Promise<string> {
-    if (!fileNames.has(fileName)) {
+  async function readFile<Content extends FileContent>(
+    fileName: string,
+  ): Promise<Content> {
+    const content = await get<Content>(fileName, store);
+    if (content === undefined) {
       throw new Error(`File ${fileName} does not exist`);
     }
-    return waitForResult<string>(openStore().get(fileName));
+    return content;
+  }
+
+  function writeFile(fileName: string, content: FileContent): void {
+    assertWritable();
+    void set(fileName, content, store);
+    fileNames.add(fileName);
+  }
+
+  function deleteFile(fileName: string): void {
+    void del(fileName, store);
+    fileNames.delete(fileName);
   }
 
   return {
     listFileNames: () => [...fileNames],
-    readText,
-    writeText(fileName, text) {
-      assertWritable();
-      openStore().put(text, fileName);
-      fileNames.add(fileName);
-    },
+    readFile,
+    readText: readFile,
+    writeFile,
+    writeText: writeFile,
+    deleteFile,
     async moveFile(sourceFileName, targetFileName) {
-      const text = await readText(sourceFileName);
-      const store = openStore();
-      // `add` aborts the transaction if targetFileName exists.
-      store.add(text, targetFileName);
-      store.delete(sourceFileName);
-      await waitForCommit(store.transaction);
+      if (fileNames.has(targetFileName)) {
+        throw new Error(`File ${targetFileName} already exists`);
+      }
+      await set(targetFileName, await readFile(sourceFileName), store);
       fileNames.add(targetFileName);
-      fileNames.delete(sourceFileName);
-    },
-    deleteFile(fileName) {
-      openStore().delete(fileName);
-      fileNames.delete(fileName);
+      deleteFile(sourceFileName);
     },
   };
-}
-
-function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-}
-
-function waitForCommit(transaction: IDBTransaction): Promise<void> {
-  return new Promise((resolve, reject) => {
-    transaction.oncomplete = () => resolve();
-    transaction.onabort = () => reject(transaction.error);
-  });
 }

@@ -12,6 +12,7 @@ interface ConfigExtra {
   publisherUrl?: string;
   partnerName?: string;
   partnerUrl?: string;
+  bundledFeedChecksum?: string;
   hasGoogleMapsApiKey?: boolean;
 }
 
@@ -29,8 +30,16 @@ function createOrganization(
   return name === undefined ? null : { name, website: website ?? null };
 }
 
+function readExtra(): ConfigExtra {
+  return Constants.expoConfig?.extra ?? {};
+}
+
+export function getBundledFeedChecksum(): string {
+  return readExtra().bundledFeedChecksum ?? '';
+}
+
 export function readAppConfig(): AppConfig {
-  const extra: ConfigExtra = Constants.expoConfig?.extra ?? {};
+  const extra = readExtra();
   return {
     appVersion: Constants.expoConfig?.version ?? '',
     feedUrl: getFeedUrl(extra),

@@ -5,8 +5,9 @@ import type { Adapters } from '@/adapters/adapters';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
-import { readAppConfig } from './appConfig';
+import { getBundledFeedChecksum, readAppConfig } from './appConfig';
 import { appLifecycle } from './appLifecycle';
+import { createDatabaseDirectory } from './databaseDirectory';
 import { createErrorMonitor } from './errorMonitor';
 import { externalApps } from './externalApps';
 import { createFeedClient } from './feedClient';
@@ -24,7 +25,7 @@ export function createDeviceAdapters(): Adapters {
     appConfig: readAppConfig(),
     appLifecycle,
     // Not in the cache directory, which the system may purge.
-    catalogDirectory: createFileDirectory(
+    catalogDirectory: createDatabaseDirectory(
       new Directory(Paths.document, 'catalog'),
     ),
     // Not in the document directory, which iOS backs up.
@@ -41,6 +42,7 @@ export function createDeviceAdapters(): Adapters {
     speechSynthesizer: createSpeechSynthesizer(),
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
+    getBundledFeedChecksum,
     loadBundledFeed,
     setNativeAppearance,
     MapView,

@@ -1,12 +1,10 @@
+import pTimeout from 'p-timeout';
+
 import type { DownloadProgress, FeedClient } from '@/adapters/feedClient';
-import { runStepsInSlices, type Steps } from '@/lib/async/steps';
-import { applyTimeout } from '@/lib/async/timeout';
 import { MAX_FEED_BYTES } from '@/lib/catalog/feedLimits';
 
 const FEED_IDLE_TIMEOUT_MS = 10_000;
 const FEED_TOTAL_TIMEOUT_MS = 5 * 60_000;
-
-const DECODE_STEP_BYTES = 64 * 1024;
 
 const HTTP_OK = 200;
 const HTTP_NOT_MODIFIED = 304;
@@ -48,33 +46,15 @@ async function readChunks(
   const reader = response.body.getReader();
   const chunks: Uint8Array[] = [];
   let receivedBytes = 0;
-  let chunk = await applyTimeout(reader.read(), idleTimeoutMs);
+  let chunk = await pTimeout(reader.read(), { milliseconds: idleTimeoutMs });
   while (!chunk.done) {
     receivedBytes += chunk.value.byteLength;
     assertFeedSize(receivedBytes);
     chunks.push(chunk.value);
     onProgress({ receivedBytes, totalBytes });
-    chunk = await applyTimeout(reader.read(), idleTimeoutMs);
+    chunk = await pTimeout(reader.read(), { milliseconds: idleTimeoutMs });
   }
   return chunks;
-}
-
-/**
- * Decodes UTF-8 and strips a byte order mark. Expo implements TextDecoder in
- * JavaScript, and a response that has already ended arrives as a single chunk.
- */
-function* decodeChunks(chunks: Uint8Array[]): Steps<string> {
-  const decoder = new TextDecoder();
-  const textParts: string[] = [];
-  for (const chunk of chunks) {
-    for (let offset = 0; offset < chunk.length; offset += DECODE_STEP_BYTES) {
-      const bytes = chunk.subarray(offset, offset + DECODE_STEP_BYTES);
-      textParts.push(decoder.decode(bytes, { stream: true }));
-      yield;
-    }
-  }
-  textParts.push(decoder.decode());
-  return textParts.join('');
 }
 
 export function createFeedClient({
@@ -86,14 +66,18 @@ export function createFeedClient({
     signal: AbortSignal,
     onProgress: (progress: DownloadProgress) => void,
   ): Promise<Uint8Array[] | null> {
-    const response = await applyTimeout(
+    const response = await pTimeout(
       fetch(feedUrl, {
         signal,
         credentials: 'omit',
-        // Makes the native HTTP cache revalidate. Expo's fetch ignores the `cache` option.
-        headers: { 'Cache-Control': 'max-age=0' },
+        headers: {
+          // Makes the native HTTP cache revalidate. Expo's fetch ignores the `cache` option.
+          'Cache-Control': 'max-age=0',
+          // iOS would otherwise send the phone's languages.
+          'Accept-Language': '*',
+        },
       }),
-      idleTimeoutMs,
+      { milliseconds: idleTimeoutMs },
     );
     if (response.status === HTTP_NOT_MODIFIED) {
       return null;
@@ -108,11 +92,10 @@ export function createFeedClient({
     async downloadFeed(feedUrl, onProgress) {
       const abortController = new AbortController();
       try {
-        const chunks = await applyTimeout(
+        return await pTimeout(
           requestFeed(feedUrl, abortController.signal, onProgress),
-          totalTimeoutMs,
+          { milliseconds: totalTimeoutMs },
         );
-        return chunks === null ? null : runStepsInSlices(decodeChunks(chunks));
       } catch (error) {
         abortController.abort();
         throw error;

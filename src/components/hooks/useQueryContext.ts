@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useLanguage } from '@/components/ui/LanguageScope';
-import type { QueryContext } from '@/lib/query/types';
+import type { QueryContext } from '@/lib/catalog/queryTypes';
 import { useLocationStore } from '@/stores/hooks';
 
 export function useQueryContext(): QueryContext {

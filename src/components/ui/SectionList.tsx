@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  isValidElement,
   type ReactElement,
+  type ReactNode,
   type Ref,
   useImperativeHandle,
-  useMemo,
   useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +22,7 @@ const OFFSCREEN_DRAW_DISTANCE = 160;
 export interface Section<Item> {
   title: string | null;
   items: Item[];
+  footer?: ReactNode;
 }
 
 export interface SectionListHandle {
@@ -30,20 +32,31 @@ export interface SectionListHandle {
 
 interface SectionListProps<Item> {
   ref?: Ref<SectionListHandle>;
-  /** Memoize it. A section with no items is left out. */
+  /** A section with no items shows only its footer. */
   sections: Section<Item>[];
   header?: ReactElement;
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
 }
 
-/** Returns the items of `sections`, each run preceded by its title. */
-function flattenSections<Item>(sections: Section<Item>[]): (Item | string)[] {
-  return sections
-    .filter(({ items }) => items.length > 0)
-    .flatMap(({ title, items }) =>
-      title === null ? items : [title, ...items],
-    );
+/** An item, a title or a footer. */
+type Entry<Item> = Item | string | ReactElement;
+
+function flattenSections<Item>(sections: Section<Item>[]): Entry<Item>[] {
+  return sections.flatMap(({ title, items, footer }, sectionIndex) => {
+    const entries: Entry<Item>[] = [...items];
+    if (title !== null && items.length > 0) {
+      entries.unshift(title);
+    }
+    if (footer) {
+      entries.push(
+        <View key={sectionIndex} style={styles.item}>
+          {footer}
+        </View>,
+      );
+    }
+    return entries;
+  });
 }
 
 /** A virtualized list of cards under section titles. */
@@ -56,8 +69,28 @@ export function SectionList<Item extends object>({
 }: SectionListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   const { gutter } = useContentLayout();
-  const listRef = useRef<FlashListRef<Item | string>>(null);
-  const entries = useMemo(() => flattenSections(sections), [sections]);
+  const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+  const entries = flattenSections(sections);
+
+  function getEntryKey(entry: Entry<Item>): string {
+    if (typeof entry === 'string') {
+      return `title:${entry}`;
+    }
+    return isValidElement(entry)
+      ? `footer:${entry.key}`
+      : `item:${getItemKey(entry)}`;
+  }
+
+  function renderEntry(entry: Entry<Item>): ReactElement {
+    if (typeof entry === 'string') {
+      return <SectionTitle title={entry} />;
+    }
+    return isValidElement(entry) ? (
+      entry
+    ) : (
+      <View style={styles.item}>{renderItem(entry)}</View>
+    );
+  }
 
   async function scrollToEntry(index: number): Promise<void> {
     // The first scroll uses estimated row heights. The second uses measured ones.
@@ -74,19 +107,9 @@ export function SectionList<Item extends object>({
     <FlashList
       ref={listRef}
       data={entries}
-      getItemType={(entry) => typeof entry}
-      keyExtractor={(entry) =>
-        typeof entry === 'string'
-          ? `title:${entry}`
-          : `item:${getItemKey(entry)}`
-      }
-      renderItem={({ item: entry }) =>
-        typeof entry === 'string' ? (
-          <SectionTitle title={entry} />
-        ) : (
-          <View style={styles.item}>{renderItem(entry)}</View>
-        )
-      }
+      getItemType={(entry) => (isValidElement(entry) ? 'footer' : typeof entry)}
+      keyExtractor={getEntryKey}
+      renderItem={({ item }) => renderEntry(item)}
       CellRendererComponent={ListCell}
       drawDistance={OFFSCREEN_DRAW_DISTANCE}
       ListHeaderComponent={header}

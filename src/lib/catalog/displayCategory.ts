@@ -3,7 +3,7 @@ import type { Resource } from './types';
 
 /** Returns the first category of `resource` among `selectedCategoryIds`, or else its main one. */
 export function getDisplayCategoryId(
-  resource: Resource,
+  resource: Pick<Resource, 'categoryIds'>,
   selectedCategoryIds: readonly CategoryId[],
 ): CategoryId {
   return (

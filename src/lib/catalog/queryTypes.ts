@@ -1,4 +1,4 @@
-import type { Origin } from '@/lib/geo/types';
+import type { MapRegion, Origin } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
 
 import type { CategoryId } from './categories';
@@ -52,6 +52,8 @@ export interface ResourceQuery {
   scope: ResourceScope;
   context: QueryContext;
   filter: ResourceFilter;
+  /** Narrows local resources to a part of the map. */
+  region?: MapRegion;
 }
 
 export interface CategoryCount {

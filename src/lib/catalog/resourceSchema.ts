@@ -18,7 +18,6 @@ import { isServiceTypeId } from './serviceTypes';
 import { COST_TYPES, type Resource } from './types';
 
 /** Excludes the premium-rate area code. */
-const CANONICAL_US_PHONE_PATTERN = /^\+1(?!900)[2-9]\d{9}$/;
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/i;
 const ZIP_PATTERN = /^\d{5}$/;
 
@@ -33,11 +32,6 @@ function parseStateCode(text: string): string | undefined {
 
 /** Returns the dial string and any extension, or undefined if `text` is not dialable. */
 function normalizePhone(text: string): string | undefined {
-  // parsePhone costs more than all the other checks of a record together.
-  if (CANONICAL_US_PHONE_PATTERN.test(text)) {
-    return text;
-  }
-
   const phone = parsePhone(text);
   return phone?.extension
     ? `${phone.dialString} ext. ${phone.extension}`

@@ -73,6 +73,6 @@ export interface CatalogMeta {
 export interface CatalogSummary {
   meta: CatalogMeta;
   categories: Category[];
-  /** Identifies the bundled feed that was imported. Absent after a download. */
+  /** Identifies the bundled feed of the app that ran the import. */
   bundledFeedChecksum?: string;
 }

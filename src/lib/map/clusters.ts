@@ -1,11 +1,9 @@
 import Supercluster from 'supercluster';
 
+import type { Resource } from '@/lib/catalog/types';
 import type { Coordinates } from '@/lib/geo/distance';
-import { isLocalResource } from '@/lib/query/resourceScope';
-import type { ListedResource } from '@/lib/query/types';
 
-import { containsPoint } from './region';
-import { getZoomSpanDegrees, type Viewport } from './viewport';
+import { getZoomSpanDegrees } from './viewport';
 
 const MAX_CLUSTER_COUNT = 150;
 
@@ -14,49 +12,24 @@ const CLUSTER_RADIUS = 1 / 7;
 const RADIUS_GROWTH_FACTOR = 1.25;
 const GRID_CELL_SIZE = CLUSTER_RADIUS / 3;
 
+/** The widest that a cluster gets while the radius has not grown, as a share of the zoom's span. */
+export const MAX_CLUSTER_WIDTH = 2 * (CLUSTER_RADIUS + GRID_CELL_SIZE);
+
 /** The resources behind one pin. */
 export interface Cluster extends Coordinates {
-  listedResources: [ListedResource, ...ListedResource[]];
+  resourceCount: number;
+  /** Points whose bounding region is that of the resources. */
+  corners: Coordinates[];
+  /** Null unless `resourceCount` is 1. */
+  resource: Pick<Resource, 'id' | 'name' | 'categoryIds'> | null;
 }
 
 /**
- * Groups the resources in `viewport` by grid cell, largest group first. The
- * cell count depends only on the shape of the view, so this one pass bounds
- * supercluster's input for a catalog of any size.
+ * Returns the size of the grid that groups resources before they are clustered.
+ * It bounds supercluster's input for a catalog of any size.
  */
-function groupByGridCell(
-  listedResources: readonly ListedResource[],
-  { zoom, paddedRegion }: Viewport,
-): Cluster[] {
-  const cellDegrees = getZoomSpanDegrees(zoom) * GRID_CELL_SIZE;
-  const columnCount = Math.ceil(360 / cellDegrees) + 1;
-  const cellsByIndex = new Map<number, Cluster>();
-
-  for (const listedResource of listedResources) {
-    const { resource } = listedResource;
-    if (!isLocalResource(resource) || !containsPoint(paddedRegion, resource)) {
-      continue;
-    }
-    const { lat, lon } = resource;
-    const cellIndex =
-      Math.floor(lat / cellDegrees) * columnCount +
-      Math.floor(lon / cellDegrees);
-    const cell = cellsByIndex.get(cellIndex);
-    if (cell === undefined) {
-      cellsByIndex.set(cellIndex, {
-        lat,
-        lon,
-        listedResources: [listedResource],
-      });
-    } else {
-      cell.listedResources.push(listedResource);
-    }
-  }
-
-  return Array.from(cellsByIndex.values()).sort(
-    (first, second) =>
-      second.listedResources.length - first.listedResources.length,
-  );
+export function getCellDegrees(zoom: number): number {
+  return getZoomSpanDegrees(zoom) * GRID_CELL_SIZE;
 }
 
 /** Returns the indexes of `cells`, grouped by cluster, each group ascending. */
@@ -95,28 +68,24 @@ function findNeighborIndexes(
   );
 }
 
-/** Adds the resources of `cell` to `cluster`, in place. */
 function mergeCell(cluster: Cluster, cell: Cluster): Cluster {
-  for (const listedResource of cell.listedResources) {
-    cluster.listedResources.push(listedResource);
-  }
-  return cluster;
+  return {
+    ...cluster,
+    resourceCount: cluster.resourceCount + cell.resourceCount,
+    corners: [...cluster.corners, ...cell.corners],
+    resource: null,
+  };
 }
 
 /**
- * Returns at most MAX_CLUSTER_COUNT clusters that hold each local resource in
- * `viewport` once. A cluster is positioned on its largest cell, supercluster's
- * seed point: seed points are at least a radius apart, while centroids overlap.
+ * Merges `cells`, which come largest first, into at most MAX_CLUSTER_COUNT
+ * clusters. A cluster is positioned on its largest cell, supercluster's seed
+ * point: seed points are at least a radius apart, while centroids overlap.
  */
-export function clusterResources(
-  listedResources: readonly ListedResource[],
-  viewport: Viewport,
-): Cluster[] {
-  const cells = groupByGridCell(listedResources, viewport);
-  return findNeighborIndexes(cells, viewport.zoom, CLUSTER_RADIUS).map(
-    (cellIndexes) =>
-      cellIndexes
-        .flatMap((cellIndex) => cells[cellIndex] ?? [])
-        .reduce(mergeCell),
+export function clusterCells(cells: Cluster[], zoom: number): Cluster[] {
+  return findNeighborIndexes(cells, zoom, CLUSTER_RADIUS).map((cellIndexes) =>
+    cellIndexes
+      .flatMap((cellIndex) => cells[cellIndex] ?? [])
+      .reduce(mergeCell),
   );
 }

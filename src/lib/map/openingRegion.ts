@@ -1,5 +1,5 @@
 import type { MapRegion } from '@/lib/geo/types';
-import type { ListedResource, QueryArea } from '@/lib/query/types';
+import type { ListedResource, QueryArea } from '@/lib/catalog/queryTypes';
 
 import { getRegionForRadius, UNITED_STATES_REGION } from './region';
 
@@ -8,10 +8,7 @@ const OPENING_RESOURCE_COUNT = 20;
 
 const MIN_OPENING_RADIUS_MILES = 1.5;
 
-/**
- * Returns a new region around the origin that shows the nearest of
- * `listedResources`, which must be in order of distance.
- */
+/** Returns a new region around the origin that shows the first of `listedResources`. */
 export function getOpeningRegion(
   listedResources: readonly ListedResource[],
   { origin, radiusMiles }: QueryArea,
@@ -20,8 +17,11 @@ export function getOpeningRegion(
     return { ...UNITED_STATES_REGION };
   }
 
-  const farthestShown = listedResources.slice(0, OPENING_RESOURCE_COUNT).pop();
-  const shownMiles = farthestShown?.distanceMiles ?? radiusMiles;
+  const distances = listedResources
+    .slice(0, OPENING_RESOURCE_COUNT)
+    .flatMap(({ distanceMiles }) => distanceMiles ?? []);
+  const shownMiles =
+    distances.length > 0 ? Math.max(...distances) : radiusMiles;
   return getRegionForRadius(
     origin,
     Math.max(shownMiles, MIN_OPENING_RADIUS_MILES),

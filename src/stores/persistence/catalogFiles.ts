@@ -1,37 +1,61 @@
-import type { FileDirectory } from '@/adapters/fileDirectory';
 import {
-  parseStoredCatalog,
-  serializeStoredCatalog,
-  type StoredCatalog,
-} from '@/lib/catalog/storedCatalog';
-import type { Feed } from '@/lib/catalog/types';
+  type DatabaseDirectory,
+  MEMORY_DATABASE_NAME,
+} from '@/adapters/databaseDirectory';
+import { readSummary } from '@/lib/catalog/database/inspectDatabase';
+import type { CatalogSummary } from '@/lib/catalog/types';
+import type { Database } from '@/lib/database/database';
 
 import type { CrashLog } from '../crashLog';
 import { listFileNumbers } from './fileNumbers';
 
-const CATALOG_FILE_PATTERN = /^catalog-(\d+)\.json$/;
 const TEMPORARY_FILE_NAME = 'catalog.tmp';
 
-interface CatalogFiles {
-  /** Resolves with the highest readable version above `bundledVersion`, or null. Never rejects. */
-  readNewestCatalog: (bundledVersion: number) => Promise<StoredCatalog | null>;
-  /** Stores `feed` atomically. Its version must be higher than that of the catalog in use. */
-  writeCatalog: (feed: Feed, downloadedAt: string) => Promise<void>;
-  /** Deletes the temporary file and the versions below `minVersion`. Never throws. */
-  deleteObsoleteFiles: (minVersion: number) => void;
+/** Catalog file format 1 is JSON. It is read only to be imported. */
+type FileExtension = 'db' | 'json';
+
+export interface OpenCatalog extends CatalogSummary {
+  database: Database;
+  /** Null if the database is in memory. */
+  fileName: string | null;
 }
 
-function getFileName(version: number): string {
-  return `catalog-${version}.json`;
+export type FillDatabase = (emptyDatabase: Database) => Promise<void>;
+
+export interface CatalogFiles {
+  /** Lists the stored versions, highest first. Never throws. */
+  listVersions: (extension: FileExtension) => number[];
+  /** Resolves with null if the file cannot be used. Never rejects. */
+  openCatalog: (version: number) => Promise<OpenCatalog | null>;
+  /** Stores a catalog atomically. `version` must not be that of the catalog in use. */
+  writeCatalog: (version: number, fill: FillDatabase) => Promise<OpenCatalog>;
+  /** Like `writeCatalog`, but after a failure, such as a full disk, fills a database in memory. */
+  writeCatalogOrUseMemory: (
+    version: number,
+    fill: FillDatabase,
+  ) => Promise<OpenCatalog>;
+  /** Never rejects. */
+  closeDatabase: (database: Database) => Promise<void>;
+  /** Closes `catalog` and deletes its file. Never rejects. */
+  discardCatalog: (catalog: OpenCatalog) => Promise<void>;
+  /** Never throws. */
+  discardFile: (fileName: string) => void;
+  /** Deletes the files that the stored database of `version` replaces. Never throws. */
+  deleteObsoleteFiles: (version: number) => void;
+}
+
+export function getFileName(version: number, extension: FileExtension): string {
+  return `catalog-${version}.${extension}`;
 }
 
 export function createCatalogFiles(
-  directory: FileDirectory,
+  directory: DatabaseDirectory,
   crashLog: CrashLog,
 ): CatalogFiles {
-  function listVersions(): number[] {
+  function listVersions(extension: FileExtension): number[] {
     try {
-      return listFileNumbers(directory, CATALOG_FILE_PATTERN);
+      const pattern = new RegExp(`^catalog-(\\d+)\\.${extension}$`);
+      return listFileNumbers(directory, pattern);
     } catch (error) {
       crashLog.recordError('catalog_load_failed', error);
       return [];
@@ -46,57 +70,90 @@ export function createCatalogFiles(
     }
   }
 
-  async function readCatalog(fileName: string): Promise<StoredCatalog | null> {
-    let text: string | null = null;
+  async function closeDatabase(database: Database): Promise<void> {
     try {
-      text = await directory.readText(fileName);
-      return parseStoredCatalog(text);
+      await database.close();
     } catch (error) {
-      crashLog.recordError('catalog_load_failed', error);
-      // A failed read may succeed at the next launch, but invalid text stays invalid.
-      if (text !== null) {
-        discardFile(fileName);
-      }
-      return null;
+      crashLog.recordError('catalog_cleanup_failed', error);
+    }
+  }
+
+  async function openFile(fileName: string): Promise<OpenCatalog> {
+    // A failed open may succeed at the next launch, but invalid content stays invalid.
+    const database = await directory.openDatabase(fileName);
+    try {
+      return { ...(await readSummary(database)), database, fileName };
+    } catch (error) {
+      await closeDatabase(database);
+      discardFile(fileName);
+      throw error;
+    }
+  }
+
+  // A move that overwrites is not atomic, so each version has its own file name.
+  async function writeCatalog(
+    version: number,
+    fill: FillDatabase,
+  ): Promise<OpenCatalog> {
+    const fileName = getFileName(version, 'db');
+    try {
+      directory.deleteFile(TEMPORARY_FILE_NAME);
+      const database = await directory.openDatabase(TEMPORARY_FILE_NAME);
+      await fill(database).finally(() => database.close());
+      // This file exists only if it could not be opened at launch.
+      directory.deleteFile(fileName);
+      await directory.moveFile(TEMPORARY_FILE_NAME, fileName);
+    } catch (error) {
+      discardFile(TEMPORARY_FILE_NAME);
+      throw error;
+    }
+    return openFile(fileName);
+  }
+
+  async function createMemoryCatalog(fill: FillDatabase): Promise<OpenCatalog> {
+    const database = await directory.openDatabase(MEMORY_DATABASE_NAME);
+    try {
+      await fill(database);
+      return { ...(await readSummary(database)), database, fileName: null };
+    } catch (error) {
+      await closeDatabase(database);
+      throw error;
     }
   }
 
   return {
-    readNewestCatalog: async (bundledVersion) => {
-      const versions = listVersions().filter(
-        (version) => version > bundledVersion,
-      );
-      for (const version of versions) {
-        const catalog = await readCatalog(getFileName(version));
-        if (catalog !== null) {
-          return catalog;
-        }
-      }
-      return null;
-    },
+    listVersions,
+    writeCatalog,
+    closeDatabase,
+    discardFile,
 
-    // A move that overwrites is not atomic, so each version has its own file name.
-    writeCatalog: async (feed, downloadedAt) => {
-      const fileName = getFileName(feed.version);
-      try {
-        directory.writeText(
-          TEMPORARY_FILE_NAME,
-          serializeStoredCatalog(feed, downloadedAt),
-        );
-        // This file exists only if it was unreadable at launch.
-        directory.deleteFile(fileName);
-        await directory.moveFile(TEMPORARY_FILE_NAME, fileName);
-      } catch (error) {
-        discardFile(TEMPORARY_FILE_NAME);
-        throw error;
+    openCatalog: (version) =>
+      openFile(getFileName(version, 'db')).catch((error: unknown) => {
+        crashLog.recordError('catalog_load_failed', error);
+        return null;
+      }),
+
+    writeCatalogOrUseMemory: (version, fill) =>
+      writeCatalog(version, fill).catch((error: unknown) => {
+        crashLog.recordError('catalog_load_failed', error);
+        return createMemoryCatalog(fill);
+      }),
+
+    discardCatalog: async ({ database, fileName }) => {
+      await closeDatabase(database);
+      if (fileName !== null) {
+        discardFile(fileName);
       }
     },
 
-    deleteObsoleteFiles: (minVersion) => {
+    deleteObsoleteFiles: (currentVersion) => {
       discardFile(TEMPORARY_FILE_NAME);
-      listVersions()
-        .filter((version) => version < minVersion)
-        .forEach((version) => discardFile(getFileName(version)));
+      listVersions('db')
+        .filter((version) => version < currentVersion)
+        .forEach((version) => discardFile(getFileName(version, 'db')));
+      listVersions('json')
+        .filter((version) => version <= currentVersion)
+        .forEach((version) => discardFile(getFileName(version, 'json')));
     },
   };
 }

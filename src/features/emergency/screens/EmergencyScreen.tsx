@@ -1,27 +1,26 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';
-import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { useNearbyResources } from '@/components/hooks/useNearbyResources';
+import { useScopeSections } from '@/components/resource/useScopeSections';
 import { ResourceList } from '@/components/resource/ResourceList';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
-import { useCatalogStore } from '@/stores/hooks';
+import { NO_FILTER, type ResourceFilter } from '@/lib/catalog/queryTypes';
 
 import { EmergencyGuide } from '../components/EmergencyGuide';
-import {
-  createEmergencySections,
-  EMERGENCY_FILTER,
-} from '../emergencySections';
+
+const EMERGENCY_FILTER: ResourceFilter = {
+  ...NO_FILTER,
+  categoryIds: ['emergency'],
+};
 
 export function EmergencyScreen(): ReactElement {
   const { t } = useTranslation();
-  const resources = useCatalogStore((state) => state.resources);
-  const context = useQueryContext();
-  const sections = useMemo(
-    () => createEmergencySections(resources, context),
-    [resources, context],
+  const { nationwide, statewide, local, closest } = useScopeSections(
+    useNearbyResources(EMERGENCY_FILTER),
   );
 
   return (
@@ -35,7 +34,7 @@ export function EmergencyScreen(): ReactElement {
       </BackHeader>
       <ResourceList
         header={<EmergencyGuide />}
-        sections={sections}
+        sections={[nationwide, statewide, local, closest]}
         filter={EMERGENCY_FILTER}
       />
     </Screen>

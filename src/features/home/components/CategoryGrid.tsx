@@ -1,16 +1,11 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { Grid } from '@/components/ui/Grid';
 import { useContentLayout } from '@/components/ui/useContentLayout';
-import { CATEGORY_IDS } from '@/lib/catalog/categories';
-import {
-  type CategoryCount,
-  countByCategory,
-} from '@/lib/query/countByCategory';
-import { useCatalogStore } from '@/stores/hooks';
+import { CATEGORY_IDS, type CategoryId } from '@/lib/catalog/categories';
 
 import { getTileLayout } from '../tileLayout';
 import { CategoryTile } from './CategoryTile';
@@ -19,19 +14,27 @@ export function CategoryGrid(): ReactElement {
   const { t } = useTranslation();
   const { contentWidth, fontScale } = useContentLayout();
   const layout = getTileLayout(contentWidth, fontScale);
-  const isCatalogLoaded = useIsCatalogLoaded();
-  const resources = useCatalogStore((state) => state.resources);
-  const context = useQueryContext();
-  const counts = useMemo(
-    () => countByCategory(resources, context),
-    [resources, context],
+  const { origin, radiusMiles } = useQueryContext();
+  const area = { origin, radiusMiles };
+  const result = useCatalogQuery(
+    ['categoryCounts', area],
+    async (repository) => ({
+      counts: await repository.countByCategory(area),
+      hasOrigin: origin !== null,
+    }),
   );
 
-  function formatCount({ localCount, remoteCount }: CategoryCount): string {
+  function formatCount(categoryId: CategoryId): string | null {
+    if (result === undefined) {
+      return null;
+    }
+
+    const { localCount = 0, remoteCount = 0 } =
+      result.counts.get(categoryId) ?? {};
     if (localCount === 0 && remoteCount > 0) {
       return t('home.remoteOnly');
     }
-    return context.origin
+    return result.hasOrigin
       ? t('home.nearbyCount', { count: localCount })
       : t('nearby.resourceCount', { count: localCount });
   }
@@ -42,7 +45,7 @@ export function CategoryGrid(): ReactElement {
         <CategoryTile
           key={categoryId}
           categoryId={categoryId}
-          countText={isCatalogLoaded ? formatCount(counts[categoryId]) : null}
+          countText={formatCount(categoryId)}
           layout={layout}
         />
       ))}

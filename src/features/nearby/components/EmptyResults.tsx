@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistanceText } from '@/components/hooks/useDistanceText';
@@ -7,27 +7,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import { NO_FILTER } from '@/lib/query/resourceFilter';
-import type { ListedResource } from '@/lib/query/types';
+import { NO_FILTER } from '@/lib/catalog/queryTypes';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
+import { HelpLineButton } from '@/components/links/HelpLineButton';
 
 import type { FilterProps } from './filterProps';
 import { useWidenAction } from '../hooks/useWidenAction';
 
-interface EmptyResultsProps extends FilterProps {
+interface EmptyResultsProps extends Pick<FilterProps, 'onChangeFilter'> {
   title: string;
-  /** Undefined if no local resource matches the filter at any distance. */
-  closest: ListedResource | undefined;
-  children: ReactNode;
+  results: NearbyResources;
 }
 
 export function EmptyResults({
   title,
-  closest,
-  filter,
+  results,
   onChangeFilter,
-  children,
 }: EmptyResultsProps): ReactElement {
   const { t } = useTranslation();
+  const { filter } = results;
+  const [closest] = results.closest;
   const distance = useDistanceText(closest, 'long');
   const widenAction = useWidenAction();
   const language = useLanguage();
@@ -36,7 +35,7 @@ export function EmptyResults({
     (radiusMiles) => radiusMiles >= (closest?.distanceMiles ?? Infinity),
   );
 
-  // Most resources list no languages, so the filter may be all that hides nearby results.
+  // The language filter may be all that hides nearby results.
   if (spokenLanguageCode !== null) {
     return (
       <EmptyState
@@ -63,7 +62,11 @@ export function EmptyResults({
     <EmptyState
       icon="map-search-outline"
       title={title}
-      message={distance ? t('nearby.closestDistance', { distance }) : undefined}
+      message={
+        distance
+          ? `${t('nearby.closestDistance', { distance })} ${t('nearby.emptyMessage')}`
+          : t('nearby.emptyMessage')
+      }
     >
       {widenAction && (
         <Button
@@ -72,6 +75,7 @@ export function EmptyResults({
           {...widenAction}
         />
       )}
+      <HelpLineButton variant={isClosestInReach ? 'outline' : 'primary'} />
       {closest === undefined && categoryIds.length > 0 && (
         <Button
           variant="outline"
@@ -80,7 +84,6 @@ export function EmptyResults({
           onPress={() => onChangeFilter(NO_FILTER)}
         />
       )}
-      {children}
     </EmptyState>
   );
 }

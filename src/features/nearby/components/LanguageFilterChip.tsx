@@ -9,8 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import { listSpokenLanguageCodes } from '@/lib/query/spokenLanguages';
-import { useCatalogStore } from '@/stores/hooks';
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 
 import type { FilterProps } from './filterProps';
 
@@ -18,21 +17,23 @@ function LanguageFilterSheet({
   filter,
   onChangeFilter,
   onClose,
-}: FilterProps & { onClose: () => void }): ReactElement {
+}: FilterProps & { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const resources = useCatalogStore((state) => state.resources);
-  const languageOptions = listSpokenLanguageOptions(
-    listSpokenLanguageCodes(resources),
-    useSpokenLanguageCode(),
-    useLanguage(),
+  const language = useLanguage();
+  const ownLanguageCode = useSpokenLanguageCode();
+  const languageCodes = useCatalogQuery(['spokenLanguages'], (repository) =>
+    repository.listSpokenLanguageCodes(),
   );
+  if (languageCodes === undefined) {
+    return null;
+  }
 
   return (
     <OptionSheet
       title={t('nearby.languageFilter')}
       options={[
         { value: null, label: t('nearby.anyLanguage') },
-        ...languageOptions,
+        ...listSpokenLanguageOptions(languageCodes, ownLanguageCode, language),
       ]}
       selectedValue={filter.spokenLanguageCode}
       onSelect={(spokenLanguageCode) =>

@@ -1,19 +1,27 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { ResourceList } from '@/components/resource/ResourceList';
-import { createScopeSections } from '@/components/resource/resourceSections';
+import { useScopeSections } from '@/components/resource/useScopeSections';
 import { Notice } from '@/components/ui/Notice';
 import type { SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { moveToFront } from '@/lib/collections/lists';
-import type { NearbyResources } from '@/lib/query/findNearbyResources';
-import type { ListedResource } from '@/lib/query/types';
+import { EmergencyCard } from '@/features/emergency/components/EmergencyCard';
+import {
+  isEmergencyFilter,
+  type NearbyResources,
+} from '@/lib/catalog/nearbyResources';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { splitLocalSection } from '../localSections';
 import { formatResultSummary } from '../resultSummary';
 import { EmptyResults } from './EmptyResults';
 import type { FilterProps } from './filterProps';
@@ -23,59 +31,71 @@ import { ResultSummary } from './ResultSummary';
 /** With more local rows than this, the sections after them start off the screen. */
 const MAX_SHORT_LIST_LENGTH = 3;
 
-/** A phone line works with no internet connection, and a website does not. */
-function movePhoneLinesFirst(items: ListedResource[]): ListedResource[] {
-  return moveToFront(
-    items,
-    items.filter(({ resource }) => resource.phone !== undefined),
-  );
-}
-
-interface NearbyListProps extends FilterProps {
+interface NearbyListProps extends Pick<FilterProps, 'onChangeFilter'> {
   results: NearbyResources;
 }
 
-export const NearbyList = memo(function NearbyList({
+interface LayoutProps extends NearbyListProps {
+  listRef: RefObject<SectionListHandle | null>;
+  summary: string;
+}
+
+/** 911 and the hotlines come before the offices. */
+function EmergencyLayout({
   results,
-  filter,
   onChangeFilter,
-}: NearbyListProps): ReactElement {
+  listRef,
+  summary,
+}: LayoutProps): ReactElement {
+  const { local, statewide, nationwide, closest } = useScopeSections(results);
+  const emptyState = results.local.totalCount === 0 && (
+    <EmptyResults
+      results={results}
+      title={summary}
+      onChangeFilter={onChangeFilter}
+    />
+  );
+  const offices = {
+    ...local,
+    title: summary,
+    footer: emptyState || local.footer,
+  };
+
+  return (
+    <ResourceList
+      ref={listRef}
+      header={
+        <View style={styles.emergencyCard}>
+          <EmergencyCard />
+        </View>
+      }
+      sections={[
+        nationwide,
+        statewide,
+        ...splitLocalSection(offices, results),
+        closest,
+      ]}
+      filter={results.filter}
+    />
+  );
+}
+
+function StandardLayout({
+  results,
+  onChangeFilter,
+  listRef,
+  summary,
+}: LayoutProps): ReactElement {
   const { t } = useTranslation();
-  const context = useQueryContext();
-  const listRef = useRef<SectionListHandle>(null);
-  const summary = formatResultSummary(results.local.length, context);
-  useAnnouncement(useIsFocused() ? summary : null);
-  useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
-
-  const { local, statewide, nationwide } = useMemo(
-    () => createScopeSections(results, context),
-    [results, context],
-  );
-  const sections = useMemo(
-    () => [
-      // The summary in the header is the title of the local section.
-      { ...local, title: null },
-      { title: t('sections.closest'), items: results.closest },
-      statewide,
-      { ...nationwide, items: movePhoneLinesFirst(nationwide.items) },
-    ],
-    [local, results.closest, statewide, nationwide, t],
-  );
-
+  const { local, statewide, nationwide, closest } = useScopeSections(results);
   const remoteTitle = [statewide, nationwide].find(
     ({ items }) => items.length > 0,
   )?.title;
-  const localCount = results.local.length;
-  const isListShort = localCount > 0 && localCount <= MAX_SHORT_LIST_LENGTH;
-  const remoteLink = remoteTitle && !isListShort && (
-    <RemoteHelpLink
-      onPress={() => listRef.current?.scrollToSection(remoteTitle)}
-    />
-  );
+  const localCount = results.local.totalCount;
 
   const header = (
     <>
-      {filter.spokenLanguageCode !== null && (
+      {results.filter.spokenLanguageCode !== null && (
         <Notice
           icon="account-voice"
           tone="primary"
@@ -84,16 +104,19 @@ export const NearbyList = memo(function NearbyList({
         />
       )}
       {localCount > 0 ? (
-        <ResultSummary summary={summary}>{remoteLink}</ResultSummary>
+        <ResultSummary summary={summary}>
+          {remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
+            <RemoteHelpLink
+              onPress={() => listRef.current?.scrollToSection(remoteTitle)}
+            />
+          )}
+        </ResultSummary>
       ) : (
         <EmptyResults
+          results={results}
           title={summary}
-          closest={results.closest[0]}
-          filter={filter}
           onChangeFilter={onChangeFilter}
-        >
-          {remoteLink}
-        </EmptyResults>
+        />
       )}
     </>
   );
@@ -102,12 +125,32 @@ export const NearbyList = memo(function NearbyList({
     <ResourceList
       ref={listRef}
       header={header}
-      sections={sections}
-      filter={filter}
+      sections={[
+        // The summary in the header is the title of the local section.
+        ...splitLocalSection({ ...local, title: null }, results),
+        statewide,
+        closest,
+        nationwide,
+      ]}
+      filter={results.filter}
     />
   );
+}
+
+export const NearbyList = memo(function NearbyList(
+  props: NearbyListProps,
+): ReactElement {
+  const { context, filter, local } = props.results;
+  const listRef = useRef<SectionListHandle>(null);
+  const summary = formatResultSummary(local.totalCount, context);
+  useAnnouncement(useIsFocused() ? summary : null);
+  useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
+
+  const Layout = isEmergencyFilter(filter) ? EmergencyLayout : StandardLayout;
+  return <Layout {...props} listRef={listRef} summary={summary} />;
 });
 
 const styles = StyleSheet.create({
+  emergencyCard: { paddingBottom: SPACING.sm },
   notice: { marginBottom: SPACING.md },
 });

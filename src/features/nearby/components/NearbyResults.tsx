@@ -1,12 +1,10 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
-import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
-import { useQueryContext } from '@/components/hooks/useQueryContext';
+import { useNearbyResources } from '@/components/hooks/useNearbyResources';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { findNearbyResources } from '@/lib/query/findNearbyResources';
-import type { ResourceFilter } from '@/lib/query/types';
-import { useCatalogStore } from '@/stores/hooks';
+import { EmergencyCard } from '@/features/emergency/components/EmergencyCard';
+import { isEmergencyFilter } from '@/lib/catalog/nearbyResources';
 
 import type { FilterProps } from './filterProps';
 import { NearbyList } from './NearbyList';
@@ -19,26 +17,19 @@ interface NearbyResultsProps extends FilterProps {
   onShowList: () => void;
 }
 
-/** Follows `filter` in a later render that can be interrupted, so the header and chips respond first. */
 export function NearbyResults({
-  filter: latestFilter,
+  filter,
   viewMode,
   onChangeFilter,
   onMapFailure,
   onShowList,
 }: NearbyResultsProps): ReactElement {
-  const isCatalogLoaded = useIsCatalogLoaded();
-  const resources = useCatalogStore((state) => state.resources);
-  const context = useQueryContext();
-  const filter = useDeferredValue<ResourceFilter | null>(latestFilter, null);
-  const results = useMemo(
-    () => filter && findNearbyResources(resources, context, filter),
-    [resources, context, filter],
-  );
+  const results = useNearbyResources(filter);
 
-  if (!isCatalogLoaded || !filter || !results) {
+  if (results === undefined) {
     return (
       <ScrollContent>
+        {isEmergencyFilter(filter) && <EmergencyCard />}
         <LoadingState />
       </ScrollContent>
     );
@@ -46,16 +37,11 @@ export function NearbyResults({
 
   return viewMode === 'map' ? (
     <NearbyMap
-      listedResources={results.local}
-      filter={filter}
+      results={results}
       onLoadFailure={onMapFailure}
       onShowList={onShowList}
     />
   ) : (
-    <NearbyList
-      results={results}
-      filter={filter}
-      onChangeFilter={onChangeFilter}
-    />
+    <NearbyList results={results} onChangeFilter={onChangeFilter} />
   );
 }

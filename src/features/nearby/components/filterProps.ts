@@ -1,4 +1,4 @@
-import type { ResourceFilter } from '@/lib/query/types';
+import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 
 export interface FilterProps {
   filter: ResourceFilter;

@@ -7,7 +7,7 @@ import {
   filterServiceTypesByCategory,
   isServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
-import type { ResourceFilter } from '@/lib/query/types';
+import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/;
 

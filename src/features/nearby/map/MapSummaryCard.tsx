@@ -1,34 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { ResourceRow } from '@/components/resource/ResourceRow';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useContentLayout } from '@/components/ui/useContentLayout';
-import type { ListedResource, ResourceFilter } from '@/lib/query/types';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
 
 import { useWidenAction } from '../hooks/useWidenAction';
 import { formatResultSummary } from '../resultSummary';
 
 interface MapSummaryCardProps {
-  listedResources: ListedResource[];
-  filter: ResourceFilter;
+  results: NearbyResources;
   onShowList: () => void;
 }
 
 /** Shows the nearest result. If there is none, or no room for it, shows the count and a way forward. */
 export function MapSummaryCard({
-  listedResources,
-  filter,
+  results: { local, context, filter },
   onShowList,
 }: MapSummaryCardProps): ReactElement {
   const { t } = useTranslation();
-  const context = useQueryContext();
   const { isShort } = useContentLayout();
   const widenAction = useWidenAction();
   const listAction = { label: t('nearby.showList'), onPress: onShowList };
-  const [nearest] = listedResources;
+  const [nearest] = local.items;
 
   if (nearest && context.origin && !isShort) {
     return <ResourceRow {...nearest} filter={filter} isCompact />;
@@ -39,7 +35,7 @@ export function MapSummaryCard({
       <Notice
         icon="map-search-outline"
         tone="primary"
-        message={formatResultSummary(listedResources.length, context)}
+        message={formatResultSummary(local.totalCount, context)}
         action={nearest ? undefined : (widenAction ?? listAction)}
       />
     </Card>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,12 +7,14 @@ import { useAdapters } from '@/adapters/AdaptersContext';
 import { openResource } from '@/components/navigation';
 import { Button } from '@/components/ui/Button';
 import { FixedBarScope } from '@/components/ui/FixedBarScope';
-import { useLanguage } from '@/components/ui/LanguageScope';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { useContentLayout } from '@/components/ui/useContentLayout';
-import type { Resource } from '@/lib/catalog/types';
-import { resolveText } from '@/lib/i18n/localizedText';
-import type { ListedResource, ResourceFilter } from '@/lib/query/types';
+import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
+import {
+  isEmergencyFilter,
+  type NearbyResources,
+} from '@/lib/catalog/nearbyResources';
+import type { MapRegion } from '@/lib/geo/types';
 import { SHADOWS } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/metrics';
 import { useLocationStore, useSessionStore } from '@/stores/hooks';
@@ -24,20 +26,17 @@ import { useMapMarkers } from './useMapMarkers';
 import { useTargetRegion } from './useTargetRegion';
 
 interface NearbyMapProps {
-  listedResources: ListedResource[];
-  filter: ResourceFilter;
+  results: NearbyResources;
   onLoadFailure: () => void;
   onShowList: () => void;
 }
 
 export function NearbyMap({
-  listedResources,
-  filter,
+  results,
   onLoadFailure,
   onShowList,
 }: NearbyMapProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { isDark } = useTheme();
   const { gutter } = useContentLayout();
   const { MapView } = useAdapters();
@@ -46,24 +45,13 @@ export function NearbyMap({
   const showsUserLocation = useLocationStore((state) =>
     isPermissionGranted(state.permission),
   );
-  const [resourcesAtPin, setResourcesAtPin] = useState<
-    readonly ListedResource[] | null
-  >(null);
-  const { targetRegion, moveToRegion, recenterMap } =
-    useTargetRegion(listedResources);
-  const { markers, handleRegionChange, getMarkerAction } = useMapMarkers({
-    listedResources,
-    selectedCategoryIds: filter.categoryIds,
+  const { query } = results.local;
+  const [listedRegion, setListedRegion] = useState<MapRegion | null>(null);
+  const { targetRegion, moveToRegion, recenterMap } = useTargetRegion(results);
+  const { markers, handleRegionChange, getMarkerAction } = useMapMarkers(
+    query,
     targetRegion,
-    getResourceLabel: useCallback(
-      (resource: Resource) => resolveText(resource.name, language).text,
-      [language],
-    ),
-    getClusterLabel: useCallback(
-      (count: number) => t('nearby.resourceCount', { count }),
-      [t],
-    ),
-  });
+  );
 
   function handleMarkerPress(markerId: string): void {
     const action = getMarkerAction(markerId);
@@ -72,7 +60,7 @@ export function NearbyMap({
     } else if (action?.type === 'zoom') {
       moveToRegion(action.region);
     } else if (action?.type === 'list_resources') {
-      setResourcesAtPin(action.listedResources);
+      setListedRegion(action.region);
     }
   }
 
@@ -91,26 +79,26 @@ export function NearbyMap({
       />
       <View style={[styles.controls, { start: gutter, end: gutter }]}>
         <FixedBarScope>
-          <Button
-            variant="outline"
-            size="pill"
-            icon="crosshairs-gps"
-            label={t('nearby.recenter')}
-            onPress={recenterMap}
-            style={styles.recenter}
-          />
-          <MapSummaryCard
-            listedResources={listedResources}
-            filter={filter}
-            onShowList={onShowList}
-          />
+          <View style={styles.buttons}>
+            {isEmergencyFilter(results.filter) && (
+              <EmergencyCallButton size="pill" style={styles.button} />
+            )}
+            <Button
+              variant="outline"
+              size="pill"
+              icon="crosshairs-gps"
+              label={t('nearby.recenter')}
+              onPress={recenterMap}
+              style={styles.button}
+            />
+          </View>
+          <MapSummaryCard results={results} onShowList={onShowList} />
         </FixedBarScope>
       </View>
-      {resourcesAtPin && (
+      {listedRegion && (
         <SharedAddressSheet
-          listedResources={resourcesAtPin}
-          filter={filter}
-          onClose={() => setResourcesAtPin(null)}
+          query={{ ...query, region: listedRegion }}
+          onClose={() => setListedRegion(null)}
         />
       )}
     </View>
@@ -127,5 +115,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  recenter: { alignSelf: 'flex-end', boxShadow: SHADOWS.floating },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  button: { boxShadow: SHADOWS.floating },
 });

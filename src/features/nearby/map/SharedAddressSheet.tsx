@@ -2,25 +2,30 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { ResourceRow } from '@/components/resource/ResourceRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ListedResource, ResourceFilter } from '@/lib/query/types';
+import type { ResourceQuery } from '@/lib/catalog/queryTypes';
+
+/** The sheet renders all of its rows at once. */
+const MAX_ROW_COUNT = 100;
 
 interface SharedAddressSheetProps {
-  listedResources: readonly ListedResource[];
-  filter: ResourceFilter;
+  query: ResourceQuery;
   onClose: () => void;
 }
 
 /** Lists the resources under one pin. It hides while one of them is open, and returns on Back. */
 export function SharedAddressSheet({
-  listedResources,
-  filter,
+  query,
   onClose,
 }: SharedAddressSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  if (!isFocused) {
+  const listedResources = useCatalogQuery(['pin', query], (repository) =>
+    repository.listResources({ ...query, limit: MAX_ROW_COUNT }),
+  );
+  if (!isFocused || listedResources === undefined) {
     return null;
   }
 
@@ -33,7 +38,7 @@ export function SharedAddressSheet({
         <ResourceRow
           key={listedResource.resource.id}
           {...listedResource}
-          filter={filter}
+          filter={query.filter}
         />
       ))}
     </Sheet>

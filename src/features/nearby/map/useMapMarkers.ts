@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import type { MapMarker } from '@/adapters/mapView';
-import type { CategoryId } from '@/lib/catalog/categories';
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { getDisplayCategoryId } from '@/lib/catalog/displayCategory';
-import type { Resource } from '@/lib/catalog/types';
+import type { ResourceQuery } from '@/lib/catalog/queryTypes';
 import type { MapRegion } from '@/lib/geo/types';
-import { type Cluster, clusterResources } from '@/lib/map/clusters';
+import { getTranslator } from '@/lib/i18n/i18n';
+import { resolveText } from '@/lib/i18n/localizedText';
+import type { Cluster } from '@/lib/map/clusters';
+import { findClusters } from '@/lib/map/findClusters';
 import { getClusterAction, type MarkerAction } from '@/lib/map/markerAction';
 import { getClusterSize } from '@/lib/map/pins';
 import {
@@ -13,19 +16,10 @@ import {
   updateViewport,
   type Viewport,
 } from '@/lib/map/viewport';
-import type { ListedResource } from '@/lib/query/types';
 
 import { CATEGORY_PIN_IMAGES, CLUSTER_PIN_IMAGES } from './pinImages';
 
-interface MapMarkersOptions {
-  /** Memoize it: a new array reclusters. */
-  listedResources: readonly ListedResource[];
-  selectedCategoryIds: readonly CategoryId[];
-  /** The object that `MapView` receives. */
-  targetRegion: MapRegion;
-  getResourceLabel: (resource: Resource) => string;
-  getClusterLabel: (resourceCount: number) => string;
-}
+const NO_PINS = { clusters: [], markers: [] };
 
 interface MapMarkers {
   markers: MapMarker[];
@@ -34,8 +28,27 @@ interface MapMarkers {
   getMarkerAction: (markerId: string) => MarkerAction | null;
 }
 
-function getMarkerId({ listedResources }: Cluster): string {
-  return `${listedResources.length}:${listedResources[0].resource.id}`;
+function getMarkerId({ resource, resourceCount, lat, lon }: Cluster): string {
+  return `${resourceCount}:${resource?.id ?? `${lat},${lon}`}`;
+}
+
+function createMarker(
+  cluster: Cluster,
+  { context: { language }, filter }: ResourceQuery,
+): MapMarker {
+  const t = getTranslator(language);
+  const { resource, resourceCount, lat, lon } = cluster;
+  return {
+    id: getMarkerId(cluster),
+    lat,
+    lon,
+    image: resource
+      ? CATEGORY_PIN_IMAGES[getDisplayCategoryId(resource, filter.categoryIds)]
+      : CLUSTER_PIN_IMAGES[getClusterSize(resourceCount)],
+    accessibilityLabel: resource
+      ? resolveText(resource.name, language).text
+      : t('nearby.resourceCount', { count: resourceCount }),
+  };
 }
 
 /** Follows the visible region, and starts again from each new `targetRegion`. */
@@ -65,42 +78,21 @@ function useViewport(
   return [viewport, handleRegionChange];
 }
 
-/** Clusters the local resources of `listedResources` into pins for the region in view. */
-export function useMapMarkers({
-  listedResources,
-  selectedCategoryIds,
-  targetRegion,
-  getResourceLabel,
-  getClusterLabel,
-}: MapMarkersOptions): MapMarkers {
+/** Clusters the resources of `query` into pins for the region in view. `MapView` receives the same `targetRegion`. */
+export function useMapMarkers(
+  query: ResourceQuery,
+  targetRegion: MapRegion,
+): MapMarkers {
   const [viewport, handleRegionChange] = useViewport(targetRegion);
-  const clusters = useMemo(
-    () => clusterResources(listedResources, viewport),
-    [listedResources, viewport],
+  const pins = useCatalogQuery(
+    ['pins', query, viewport],
+    async (repository) => {
+      const clusters = await findClusters(repository, query, viewport);
+      const markers = clusters.map((cluster) => createMarker(cluster, query));
+      return { clusters, markers };
+    },
   );
-
-  const markers = useMemo(
-    () =>
-      clusters.map((cluster): MapMarker => {
-        const resourceCount = cluster.listedResources.length;
-        const [{ resource }] = cluster.listedResources;
-        const isSingle = resourceCount === 1;
-        return {
-          id: getMarkerId(cluster),
-          lat: cluster.lat,
-          lon: cluster.lon,
-          image: isSingle
-            ? CATEGORY_PIN_IMAGES[
-                getDisplayCategoryId(resource, selectedCategoryIds)
-              ]
-            : CLUSTER_PIN_IMAGES[getClusterSize(resourceCount)],
-          accessibilityLabel: isSingle
-            ? getResourceLabel(resource)
-            : getClusterLabel(resourceCount),
-        };
-      }),
-    [clusters, selectedCategoryIds, getResourceLabel, getClusterLabel],
-  );
+  const { clusters, markers } = pins ?? NO_PINS;
 
   function getMarkerAction(markerId: string): MarkerAction | null {
     const cluster = clusters.find(

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { useQueryContext } from '@/components/hooks/useQueryContext';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
 import type { MapRegion } from '@/lib/geo/types';
 import { getOpeningRegion } from '@/lib/map/openingRegion';
 import { getRegionForRadius } from '@/lib/map/region';
-import type { ListedResource } from '@/lib/query/types';
 
 interface TargetRegionState {
   targetRegion: MapRegion;
@@ -13,17 +12,17 @@ interface TargetRegionState {
 }
 
 /** Opens on the nearest resources. A new origin recenters, a new radius shows all of it, and a new filter moves nothing. */
-export function useTargetRegion(
-  listedResources: ListedResource[],
-): TargetRegionState {
-  const area = useQueryContext();
+export function useTargetRegion({
+  local,
+  context: area,
+}: NearbyResources): TargetRegionState {
   const [shownArea, setShownArea] = useState(area);
   const [targetRegion, moveToRegion] = useState(() =>
-    getOpeningRegion(listedResources, area),
+    getOpeningRegion(local.items, area),
   );
 
   function recenterMap(): void {
-    moveToRegion(getOpeningRegion(listedResources, area));
+    moveToRegion(getOpeningRegion(local.items, area));
   }
 
   if (area.origin !== shownArea.origin) {

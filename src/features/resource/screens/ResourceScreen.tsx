@@ -1,3 +1,4 @@
+import { useUserDataId } from '@/features/saved/hooks/useSavedItems';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ export function ResourceScreen(): ReactElement {
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id: string }>();
   const resource = useResource(id);
+  const userDataId = useUserDataId(id, resource);
 
   if (!resource) {
     return <MissingResourceScreen resourceId={id} />;
@@ -40,10 +42,10 @@ export function ResourceScreen(): ReactElement {
         />
       </BackHeader>
       <ScrollContent hero={<ResourceTitle resource={resource} />}>
-        <ResourceActions resource={resource} />
-        <ResourceLabel resourceId={resource.id} />
+        <ResourceActions resource={{ ...resource, id: userDataId }} />
+        <ResourceLabel resourceId={userDataId} />
         <ResourceDescription resource={resource} />
-        <ResourceNote resourceId={resource.id} />
+        <ResourceNote resourceId={userDataId} />
         <ResourceFacts resource={resource} />
         <ReportProblemButton resource={resource} />
       </ScrollContent>

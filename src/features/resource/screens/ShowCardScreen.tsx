@@ -31,7 +31,7 @@ export function ShowCardScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const resource = useResource(id);
+  const resource = useResource(id) ?? undefined;
   const spokenLanguageCode = useSpokenLanguageCode();
   const hasEnglishVoice = useHasVoice('en');
   const reportWrite = useWriteReporter();

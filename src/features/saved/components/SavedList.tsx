@@ -1,11 +1,13 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { useResourceLookup } from '@/components/hooks/useCatalog';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionList } from '@/components/ui/SectionList';
 import type { SavedResource } from '@/lib/userData/types';
-import { useSavedStore } from '@/stores/hooks';
+import { useCatalogStore, useSavedStore } from '@/stores/hooks';
 
-import { groupSavedEntries } from '../savedEntries';
+import { groupSavedEntries, type SavedEntry } from '../savedEntries';
 import { LabelSheet } from './LabelSheet';
 import { SavedRow } from './SavedRow';
 
@@ -15,18 +17,28 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
   const notes = useSavedStore((state) => state.notes);
   const noteDrafts = useSavedStore((state) => state.noteDrafts);
   const [itemToRename, setItemToRename] = useState<SavedResource | null>(null);
+  const isMigrating = useCatalogStore((state) => state.isMigrating);
+  const { saved, notesOnly } = groupSavedEntries(
+    savedResources,
+    notes,
+    noteDrafts,
+  );
+  const lookup = useResourceLookup(
+    [...saved, ...notesOnly].map(({ resourceId }) => resourceId),
+  );
 
-  const sections = useMemo(() => {
-    const { saved, notesOnly } = groupSavedEntries(
-      savedResources,
-      notes,
-      noteDrafts,
-    );
-    return [
-      { title: null, items: saved },
-      { title: t('saved.notes'), items: notesOnly },
-    ];
-  }, [savedResources, notes, noteDrafts, t]);
+  function isLookedUp({ resourceId }: SavedEntry): boolean {
+    return lookup.has(resourceId);
+  }
+
+  const sections = [
+    { title: null, items: saved.filter(isLookedUp) },
+    {
+      title: t('saved.notes'),
+      items: notesOnly.filter(isLookedUp),
+      footer: (lookup.size === 0 || isMigrating) && <LoadingState />,
+    },
+  ];
 
   return (
     <>
@@ -38,6 +50,7 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
             // The key closes an open swipe when the list recycles this row.
             key={entry.resourceId}
             {...entry}
+            resource={lookup.get(entry.resourceId) ?? null}
             isEditing={isEditing}
             onRename={setItemToRename}
           />

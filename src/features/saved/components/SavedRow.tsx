@@ -1,7 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResource } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { useResourceCard } from '@/components/resource/useResourceCard';
 import type { IconButtonProps } from '@/components/ui/IconButton';
@@ -10,7 +10,7 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import type { Resource } from '@/lib/catalog/types';
 import { isolateUserText } from '@/lib/i18n/bidi';
 import { createListedResource } from '@/lib/query/listedResource';
-import { NO_FILTER } from '@/lib/query/resourceFilter';
+import { NO_FILTER } from '@/lib/catalog/queryTypes';
 import type { SavedResource } from '@/lib/userData/types';
 
 import { useSavedDeletion } from '../hooks/useSavedDeletion';
@@ -80,13 +80,19 @@ function ListedCard({
   );
 }
 
-export const SavedRow = memo(function SavedRow(
-  props: SavedRowProps,
-): ReactElement {
-  const resource = useResource(props.resourceId);
+/** Compares by value, because each lookup returns new resource objects. */
+function arePropsEqual(previousProps: object, nextProps: object): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+export const SavedRow = memo(function SavedRow({
+  resource,
+  ...props
+}: SavedRowProps & { resource: Resource | null }): ReactElement {
   return resource ? (
-    <ListedCard {...props} resource={resource} />
+    // The row opens under its own id, which differs if its record was merged.
+    <ListedCard {...props} resource={{ ...resource, id: props.resourceId }} />
   ) : (
     <UnlistedCard {...props} />
   );
-});
+}, arePropsEqual);

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDisclosure } from '@/components/ui/useDisclosure';
-import { findResourceById } from '@/lib/query/findResourceById';
-import { useCatalogStore, useSavedStore } from '@/stores/hooks';
+import { useResourceLookup } from '@/components/hooks/useCatalog';
+import { useSavedStore } from '@/stores/hooks';
 
 /** Shares the saved resources that are still listed. Renders nothing if there are none. */
 export function ShareListButton(): ReactElement | null {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const savedResources = useSavedStore((state) => state.savedResources);
-  const catalogResources = useCatalogStore((state) => state.resources);
-  const resources = savedResources.flatMap(
-    ({ resourceId }) => findResourceById(catalogResources, resourceId) ?? [],
-  );
+  const ids = savedResources.map(({ resourceId }) => resourceId);
+  const lookup = useResourceLookup(ids);
+  const resources = ids.flatMap((id) => lookup.get(id) ?? []);
   if (resources.length === 0) {
     return null;
   }

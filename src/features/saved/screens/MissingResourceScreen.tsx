@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';
-import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
+import { useResource } from '@/components/hooks/useCatalog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
@@ -45,18 +45,18 @@ function UnlistedState({ resourceId }: MissingResourceProps): ReactElement {
   );
 }
 
-/** Stands in for a resource's screen while the catalog loads, or if it does not list `resourceId`. */
+/** Stands in for a resource's screen during its lookup, or if the catalog does not list `resourceId`. */
 export function MissingResourceScreen(
   props: MissingResourceProps,
 ): ReactElement {
   const { t } = useTranslation();
-  const isCatalogLoaded = useIsCatalogLoaded();
+  const isUnlisted = useResource(props.resourceId) === null;
 
   return (
     <Screen>
       <BackHeader title={t('common.appName')} />
       <ScrollContent>
-        {isCatalogLoaded ? <UnlistedState {...props} /> : <LoadingState />}
+        {isUnlisted ? <UnlistedState {...props} /> : <LoadingState />}
       </ScrollContent>
     </Screen>
   );

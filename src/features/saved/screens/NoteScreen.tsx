@@ -1,3 +1,5 @@
+import type { Resource } from '@/lib/catalog/types';
+import { useUserDataId } from '../hooks/useSavedItems';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
@@ -9,11 +11,12 @@ import { NoteEditor } from '../components/NoteEditor';
 export function NoteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const listedResource = useResource(id);
+  const userDataId = useUserDataId(id, listedResource);
 
   // Keeps the editor, and the typed text, if an update removes the resource meanwhile.
-  const [resource, setResource] = useState(listedResource);
+  const [resource, setResource] = useState<Resource | null>(null);
   if (listedResource && !resource) {
-    setResource(listedResource);
+    setResource({ ...listedResource, id: userDataId });
   }
 
   return resource ? (

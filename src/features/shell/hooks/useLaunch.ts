@@ -6,7 +6,6 @@ import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
-import { yieldToEventLoop } from '@/lib/async/steps';
 import { FONT_FAMILIES } from '@/lib/theme/typography';
 import { useSessionStore, useStores } from '@/stores/hooks';
 
@@ -39,7 +38,7 @@ export function useLaunch(): boolean {
     appLifecycle.hideSplashScreen();
     // A frame callback runs before the frame is drawn, so yield once more.
     const frameId = requestAnimationFrame(() => {
-      void yieldToEventLoop().then(catalogStore.getState().loadCatalog);
+      setTimeout(() => void catalogStore.getState().loadCatalog(), 0);
     });
     return () => cancelAnimationFrame(frameId);
   }, [appLifecycle, catalogStore, isReady]);

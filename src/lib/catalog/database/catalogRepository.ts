@@ -1,3 +1,5 @@
+import type { Cluster } from '@/lib/map/clusters';
+import { type GridQuery, groupByGridCell } from './mapQueries';
 import type { Database } from '@/lib/database/database';
 import type { Guide } from '@/lib/guides/types';
 
@@ -22,6 +24,8 @@ export interface CatalogRepository {
   countResources(query: ResourceQuery): Promise<number>;
   /** Lists local resources by distance, others with phone lines first, and then all by name. */
   listResources(query: PageQuery): Promise<ListedResource[]>;
+  /** Returns one cluster for each grid cell that holds a resource, largest first. */
+  groupByGridCell(query: GridQuery): Promise<Cluster[]>;
   /** Maps each of `ids` to the resource that has it as its id or among its `aliasIds`. */
   findResourcesByIds(ids: readonly string[]): Promise<Map<string, Resource>>;
   findByText(query: TextQuery): Promise<ListedResource[]>;
@@ -37,6 +41,7 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     countByCategory: (area) => countByCategory(database, area),
     countResources: (query) => countResources(database, query),
     listResources: (query) => listResources(database, query),
+    groupByGridCell: (query) => groupByGridCell(database, query),
     findResourcesByIds: (ids) => findResourcesByIds(database, ids),
     findByText: (query) => findByText(database, query),
     listSpokenLanguageCodes: () => listSpokenLanguageCodes(database),

@@ -15,8 +15,13 @@ export interface FeedSource {
   recordCount: number;
   /** The invalid and repeated guides that `envelope` leaves out. */
   droppedGuideCount: number;
-  /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read each range once. */
+  /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read the ranges in order. */
   readResources(startIndex: number, endIndex: number): Promise<Resource[]>;
+}
+
+export interface StagedFeedSource extends FeedSource {
+  /** The document without its records, unvalidated. */
+  rawEnvelope: unknown;
 }
 
 /** Reads a `feed` that has passed `validateFeed`. */
@@ -45,18 +50,21 @@ const SPLIT_RECORDS_SCRIPT = `
 /**
  * Reads a feed from the consecutive `chunks` of its JSON, as text or UTF-8.
  * The empty `stagingDatabase` decodes and splits the document, so JavaScript
- * never parses more than one range of records. Rejects if the feed is malformed.
+ * never parses more than one range of records. Empties `chunks`, so that their
+ * memory is free during the import. Rejects if the feed is malformed.
  */
 export async function stageFeedSource(
   stagingDatabase: Database,
-  chunks: readonly (string | Uint8Array)[],
-): Promise<FeedSource> {
+  chunks: (string | Uint8Array)[],
+): Promise<StagedFeedSource> {
   await stagingDatabase.executeScript(STAGING_SCHEMA);
   for (const chunk of chunks) {
     await stagingDatabase.runStatement(
       sql`INSERT INTO chunks VALUES (${chunk})`,
     );
   }
+
+  chunks.length = 0;
 
   const { envelopeJson, recordCount } = await selectRow<{
     envelopeJson: string;
@@ -69,14 +77,15 @@ export async function stageFeedSource(
         json_array_length(json, '$.resources') AS recordCount
       FROM document`,
   );
-  const { guides: guideRecords = [], ...envelope } = parseFeedEnvelope(
-    JSON.parse(envelopeJson),
-  );
+  const rawEnvelope: unknown = JSON.parse(envelopeJson);
+  const { guides: guideRecords = [], ...envelope } =
+    parseFeedEnvelope(rawEnvelope);
   const guides = parseGuides(guideRecords);
   const acceptedIds = new Set<string>();
   let recordSplit: Promise<void> | undefined;
 
   return {
+    rawEnvelope,
     envelope: { ...envelope, guides },
     recordCount,
     droppedGuideCount: guideRecords.length - guides.length,
@@ -84,6 +93,10 @@ export async function stageFeedSource(
       // Deferred, because most downloads are not newer and are never read.
       recordSplit ??= stagingDatabase.executeScript(SPLIT_RECORDS_SCRIPT);
       await recordSplit;
+      if (startIndex === 0) {
+        acceptedIds.clear();
+      }
+
       const rows = await stagingDatabase.selectRows<{ json: string }>(sql`
         SELECT json FROM records
         WHERE record_index >= ${startIndex} AND record_index < ${endIndex}

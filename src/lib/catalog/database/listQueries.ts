@@ -8,6 +8,7 @@ import {
   matchArea,
   matchFilter,
   matchListColumn,
+  matchRegion,
 } from './conditions';
 import {
   ABUNDANT_SERVICE_TYPE_IDS,
@@ -53,8 +54,7 @@ function listOrderTerms(query: ListQuery): Sql {
   ]);
 }
 
-/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
-export function selectListings(query: ResourceQuery): Sql {
+function selectMatches(query: ResourceQuery): Sql {
   const matches = sql`
     SELECT * FROM listings
     WHERE ${matchFilter(query.filter)} AND ${matchArea(query.scope, query.context)}`;
@@ -75,6 +75,14 @@ export function selectListings(query: ResourceQuery): Sql {
     ],
     ' UNION ALL ',
   );
+}
+
+/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
+export function selectListings(query: ResourceQuery): Sql {
+  const matches = selectMatches(query);
+  return query.region === undefined
+    ? matches
+    : sql`SELECT * FROM (${matches}) WHERE ${matchRegion(query.region)}`;
 }
 
 export async function listResources(

@@ -1,0 +1,101 @@
+import {
+  createFeed,
+  createNationwideResource,
+  createResource,
+} from '@test/factories/resource';
+
+import { createCatalogRepository } from './catalogRepository';
+import { stageFeedSource } from './feedSource';
+import { importFeed } from './importFeed';
+import { readSummary } from './inspectDatabase';
+import { createNodeDatabase } from '../../../../tools/database/nodeDatabase';
+import { MAX_RESOURCE_COUNT } from '../feedLimits';
+
+async function importChunks(chunks, bundledFeed = createFeed()) {
+  const database = createNodeDatabase();
+  const source = await stageFeedSource(createNodeDatabase(), chunks);
+  const { droppedCount } = await importFeed(database, source, {
+    downloadedAt: null,
+    bundledFeed,
+  });
+  const { findResourcesByIds } = createCatalogRepository(database);
+  return {
+    ...(await readSummary(database)).meta,
+    droppedCount,
+    findResource: async (id) => (await findResourcesByIds([id])).get(id),
+  };
+}
+
+function importResources(resources, bundledFeed) {
+  return importChunks([JSON.stringify(createFeed({ resources }))], bundledFeed);
+}
+
+it('decodes characters and a byte order mark that are split across chunks', async () => {
+  const resource = createResource({ name: { en: 'Clinic 🏥', ar: 'عيادة' } });
+  const bytes = Buffer.from(
+    `\ufeff${JSON.stringify(createFeed({ resources: [resource] }))}`,
+  );
+
+  const { findResource } = await importChunks(
+    Array.from(bytes, (byte) => Buffer.of(byte)),
+  );
+
+  expect(await findResource(resource.id)).toEqual(resource);
+});
+
+it('drops invalid records and ids that an earlier batch has', async () => {
+  const resources = Array.from({ length: 200 }, (_, index) =>
+    createResource({ id: `r-${index}` }),
+  );
+
+  const result = await importResources([
+    null,
+    'text',
+    {},
+    ...resources,
+    resources[0],
+  ]);
+
+  expect(result).toMatchObject({ resourceCount: 200, droppedCount: 4 });
+});
+
+it.each([
+  ['no records', [], 'no resources'],
+  [
+    'an object in place of its records',
+    { a: createResource() },
+    'no resources',
+  ],
+  [
+    '1,510 records that share one id',
+    Array(1510).fill(createResource()),
+    '1509 of 1510',
+  ],
+  [
+    'too many records',
+    Array(MAX_RESOURCE_COUNT + 1).fill(0),
+    'exceeds MAX_RESOURCE_COUNT',
+  ],
+])(
+  'rejects a feed with %s',
+  async (_description, resources, expectedMessage) => {
+    await expect(importResources(resources)).rejects.toThrow(expectedMessage);
+  },
+);
+
+it.each([
+  [undefined, ['bundled_topic']],
+  [['own_topic'], ['own_topic']],
+])(
+  'gives a hotline with topicIds %j the topics %j',
+  async (topicIds, expectedTopicIds) => {
+    const hotline = createNationwideResource({ topicIds });
+    const bundledFeed = createFeed({
+      resources: [{ ...hotline, topicIds: ['bundled_topic'] }],
+    });
+
+    const { findResource } = await importResources([hotline], bundledFeed);
+
+    expect((await findResource(hotline.id)).topicIds).toEqual(expectedTopicIds);
+  },
+);

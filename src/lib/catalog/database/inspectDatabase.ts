@@ -1,0 +1,30 @@
+import sql from 'sql-template-tag';
+
+import type { Database } from '@/lib/database/database';
+import { selectRow } from '@/lib/database/statements';
+
+import { SCHEMA_VERSION } from './schema';
+import type { CatalogSummary } from '../types';
+
+/** Rejects unless `database` holds a finished import with the current schema. */
+export async function readSummary(database: Database): Promise<CatalogSummary> {
+  const { json } = await selectRow<{ json: string }>(
+    database,
+    sql`SELECT json FROM summary, pragma_user_version WHERE user_version = ${SCHEMA_VERSION}`,
+  );
+  return JSON.parse(json);
+}
+
+/** Reads the whole database, so call it only after a failure. Never rejects. */
+export async function checkIsDamaged(database: Database): Promise<boolean> {
+  try {
+    const problems = await database.selectRows(sql`
+      SELECT 1 FROM pragma_quick_check WHERE quick_check <> 'ok'
+      UNION ALL
+      SELECT 1 FROM resources WHERE NOT json_valid(json)
+      LIMIT 1`);
+    return problems.length > 0;
+  } catch {
+    return true;
+  }
+}
