@@ -1,17 +1,12 @@
-import { detect } from 'chardet';
-import { decode } from 'iconv-lite';
+import { ensureString } from 'ensure-string';
 import { parse, unparse } from 'papaparse';
 
-import { MAX_RESOURCE_COUNT } from '@/lib/catalog/feedLimits';
-
-import { createFileError, InputError } from '../problems';
-import { formatNumber } from '../text';
-import type { HeaderPredicate, Sheet } from './types';
+import { InputError } from '../problems';
+import { cleanCell } from './cleanCell';
+import { assertCsvLimit } from './limits';
+import type { HeaderPredicate, Sheet, TableRow } from './types';
 
 const MAX_HEADER_ROW_NUMBER = 100;
-
-/** Above MAX_RESOURCE_COUNT, because a cell can hold line breaks. */
-const MAX_LINE_COUNT = 2 * MAX_RESOURCE_COUNT;
 
 /** Without it, Excel reads a UTF-8 file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -27,15 +22,39 @@ function unescapeCell(text: string): string {
   return text.replace(/^="(.*)"$/, '$1').replace(/^'(?='*[=+\-@\t\r])/, '');
 }
 
-/** Refuses an oversized file before its encoding is detected, which takes seconds. */
-function assertLineCount(file: string, bytes: Buffer): void {
-  const lineCount = bytes.toString('latin1').match(/\w.*/g)?.length ?? 0;
-  if (lineCount > MAX_LINE_COUNT) {
-    throw createFileError(
-      file,
-      `This file has ${formatNumber(lineCount)} lines of text, and the app accepts at most ${formatNumber(MAX_RESOURCE_COUNT)} resources. Remove some rows.`,
-    );
+function assertLineLimits(file: string, text: string): void {
+  let lineCount = 0;
+  for (const [line] of text.matchAll(/[^\r\n]*(?:\r\n?|\n|$)/g)) {
+    lineCount += 1;
+    assertCsvLimit(file, 'lines', lineCount);
+    assertCsvLimit(file, 'characters in one line', line.length);
   }
+}
+
+function parseRows(file: string, text: string, delimiter: string): TableRow[] {
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  let cellCount = 0;
+  parse<string[]>(text, {
+    delimiter,
+    step({ data, errors }) {
+      rowNumber += 1;
+      // Every row after an unmatched quotation mark would be misread.
+      if (errors.length > 0) {
+        const message =
+          'A quotation mark (") is not closed at the end of its cell. Remove it, or save the file again from Excel.';
+        throw new InputError([{ file, rowNumber, message }]);
+      }
+      const cells = data.map((cell) => cell && cleanCell(unescapeCell(cell)));
+      if (cells.some(Boolean)) {
+        rows.push({ rowNumber, cells });
+        cellCount += cells.length;
+        assertCsvLimit(file, 'filled rows', rows.length);
+        assertCsvLimit(file, 'cells', cellCount);
+      }
+    },
+  });
+  return rows;
 }
 
 /** Returns the one sheet of a delimited text file, or none if no line passes `isHeader`. */
@@ -44,36 +63,19 @@ export function parseCsv(
   bytes: Buffer,
   isHeader: HeaderPredicate,
 ): Sheet[] {
-  assertLineCount(file, bytes);
-  const text = decode(bytes, detect(bytes) ?? 'utf8');
-  const lines = text.split(/\r\n?|\n/);
+  const decodedText = ensureString(bytes);
+  assertLineLimits(file, decodedText);
+  const text = decodedText.replace(/\r\n?/g, '\n');
 
   // Only the header shows the delimiter: titles have none, and cells hold commas and semicolons.
-  const header = lines
-    .slice(0, MAX_HEADER_ROW_NUMBER)
-    .map((line) => parse<string[]>(line))
-    .find(({ data }) => data.some(isHeader));
-  if (!header) {
-    return [];
+  for (const line of text.split('\n', MAX_HEADER_ROW_NUMBER)) {
+    const { data, meta } = parse<string[]>(line);
+    if (data.some(isHeader)) {
+      const rows = parseRows(file, text, meta.delimiter);
+      return [{ file, rows, problems: [] }];
+    }
   }
-
-  const { data, errors } = parse<string[]>(lines.join('\n'), {
-    delimiter: header.meta.delimiter,
-    transform: unescapeCell,
-  });
-  // Every row after an unmatched quotation mark is misread, so only the first error counts.
-  const [quoteError] = errors;
-  if (quoteError) {
-    throw new InputError([
-      {
-        file,
-        rowNumber: (quoteError.row ?? 0) + 1,
-        message:
-          'A quotation mark (") is not closed at the end of its cell. Remove it, or save the file again from Excel.',
-      },
-    ]);
-  }
-  return [{ file, rows: data }];
+  return [];
 }
 
 /** Returns CSV text that Excel opens with its accents intact and no live formula. */

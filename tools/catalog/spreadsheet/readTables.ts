@@ -1,25 +1,20 @@
 import { getExtension, readInputFile } from '../files';
 import { createFileError } from '../problems';
-import { BYTES_PER_MEGABYTE } from '../text';
 import { parseCsv } from './csv';
+import { MAX_FILE_BYTES } from './limits';
 import type { HeaderPredicate, Sheet, Spreadsheet, Table } from './types';
 import { parseWorkbook } from './workbook';
 
-const MAX_CSV_BYTES = 64 * BYTES_PER_MEGABYTE;
-const MAX_WORKBOOK_BYTES = 16 * BYTES_PER_MEGABYTE;
-
+const SUPPORTED_EXTENSIONS = ['.csv', '.tsv', '.xlsx'];
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
 
-/** Soft hyphens, zero-width spaces and direction marks, which text pasted from the web carries. */
-const INVISIBLE_PATTERN =
-  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
-function cleanCell(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, '')
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
-    .trim()
-    .normalize('NFC');
+/** Also true for a format that `readTables` refuses, so that such a file is never passed over. */
+export function hasSpreadsheetExtension(filePath: string): boolean {
+  return [...SUPPORTED_EXTENSIONS, ...UNSUPPORTED_EXTENSIONS].includes(
+    getExtension(filePath),
+  );
 }
 
 async function readSheets(
@@ -33,32 +28,25 @@ async function readSheets(
       `${extension} files cannot be read. Save the file as "Excel Workbook (.xlsx)" or "CSV UTF-8".`,
     );
   }
-  if (extension === '.xlsx') {
-    return parseWorkbook(
-      filePath,
-      await readInputFile(filePath, MAX_WORKBOOK_BYTES),
-    );
-  }
-  const bytes = await readInputFile(filePath, MAX_CSV_BYTES);
-  return parseCsv(filePath, bytes, isHeader);
+  const bytes = await readInputFile(filePath, MAX_FILE_BYTES);
+  const isZip = bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
+  return isZip || extension === '.xlsx'
+    ? parseWorkbook(filePath, bytes)
+    : parseCsv(filePath, bytes, isHeader);
 }
 
 /** Returns the part of `sheet` from the first row that passes `isHeader`, or null if none does. */
 function findTable(sheet: Sheet, isHeader: HeaderPredicate): Table | null {
-  const rows = sheet.rows.map((cells, index) => ({
-    rowNumber: index + 1,
-    cells: cells.map(cleanCell),
-  }));
-  const header = rows.find(({ cells }) => isHeader(cells));
+  const header = sheet.rows.find(({ cells }) => isHeader(cells));
   if (!header) {
     return null;
   }
-  const dataRows = rows
-    .slice(header.rowNumber)
-    .filter(({ cells }) =>
+  const rows = sheet.rows.filter(
+    ({ rowNumber, cells }) =>
+      rowNumber > header.rowNumber &&
       cells.some((cell, index) => cell !== '' && cell !== header.cells[index]),
-    );
-  return { file: sheet.file, header, rows: dataRows };
+  );
+  return { ...sheet, header, rows };
 }
 
 /** Reads the table of each sheet of a .xlsx or CSV file. */

@@ -1,19 +1,23 @@
-export interface Sheet {
-  /** The file path, followed by the sheet name if the file has several. */
-  file: string;
-  rows: string[][];
-}
+import type { Problem } from '../problems';
 
 export interface TableRow {
   rowNumber: number;
+  /** Passed through `cleanCell`. A row may have fewer cells than the header. */
   cells: string[];
 }
 
-export interface Table {
-  file: Sheet['file'];
-  header: TableRow;
-  /** The rows below the header, without empty rows and repeats of the header. */
+export interface Sheet {
+  /** The file path, followed by the sheet name if the file has several. */
+  file: string;
+  /** Only the rows that are not empty. */
   rows: TableRow[];
+  /** What the text of the cells does not show, such as a hidden row. */
+  problems: Problem[];
+}
+
+/** `rows` are those below the header, without repeats of the header. */
+export interface Table extends Sheet {
+  header: TableRow;
 }
 
 export interface Spreadsheet {
