@@ -5,6 +5,7 @@ import { unparse } from 'papaparse';
 
 import { buildFeed } from '../../tools/catalog/build/buildFeed';
 import { collectProblems } from '../../tools/catalog/problems';
+import { readSourceFiles } from '../../tools/catalog/rows/readSourceFiles';
 
 /** Returns the cells of a valid local resource in downtown Chicago. */
 export function createRow(overrides = {}) {
@@ -48,8 +49,8 @@ export function setUpWorkspace() {
     return getPath(fileName);
   }
 
-  function buildFiles(...filePaths) {
-    return buildFeed(filePaths, {
+  async function buildFiles(...filePaths) {
+    return buildFeed(await readSourceFiles(filePaths), {
       version: 6,
       publishedAt: '2026-12-01T00:00:00Z',
     });

@@ -1,4 +1,4 @@
-import { describeOutput } from './build/report';
+import { describeOutput } from './build/summary';
 import { writeFeedFile } from './feedFile';
 import { bundleGuides } from './guides/bundleGuides';
 import { runCommand } from './runCommand';

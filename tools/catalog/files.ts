@@ -1,5 +1,6 @@
-import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
 
 import { createFileError } from './problems';
 import { formatSize } from './text';
@@ -8,7 +9,7 @@ const LOCKED_FILE_MESSAGE =
   'This file is locked or read-only. Close it in Excel, or choose another folder.';
 
 const MESSAGE_BY_ERROR_CODE: Record<string, string> = {
-  ENOENT: 'This file does not exist. Check its name and folder.',
+  ENOENT: 'This file or folder does not exist. Check its name.',
   EISDIR: 'This is a folder. Give the name of a file.',
   EACCES: LOCKED_FILE_MESSAGE,
   EBUSY: LOCKED_FILE_MESSAGE,
@@ -55,21 +56,26 @@ export async function readInputFile(
   return bytes;
 }
 
-async function replaceFile(filePath: string, text: string): Promise<void> {
-  const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true });
-  try {
-    await writeFile(temporaryPath, text, { flush: true });
-    await rename(temporaryPath, filePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
+/** Returns the sorted paths in `directory`, without hidden files and the lock files of open spreadsheets. */
+export async function listDirectory(directory: string): Promise<string[]> {
+  const names = await explainSystemError(directory, readdir(directory));
+  return names
+    .filter((name) => !/^[.~]/.test(name))
+    .sort()
+    .map((name) => path.join(directory, name));
 }
 
-/**
- * Writes `text` atomically and creates missing directories. `filePath` must end
- * in `extension`, so that a misplaced argument cannot overwrite a spreadsheet.
- */
+/** Writes `content` atomically and creates missing directories. */
+export async function replaceFile(
+  filePath: string,
+  content: string | Buffer,
+): Promise<void> {
+  const directory = path.dirname(filePath);
+  await explainSystemError(filePath, mkdir(directory, { recursive: true }));
+  await explainSystemError(filePath, writeFileAtomic(filePath, content));
+}
+
+/** `filePath` must end in `extension`, so that a misplaced argument cannot overwrite a spreadsheet. */
 export async function writeOutputFile(
   filePath: string,
   extension: '.csv' | '.json',

@@ -12,7 +12,11 @@ export interface SourcePosition {
 /** A fault that the content editor can correct. `message` says how, in their words. */
 export interface Problem extends SourcePosition {
   message: string;
+  /** Replaces `message` in the report if `message` may quote a confidential address. */
+  redactedMessage?: string;
 }
+
+const MAX_LISTED_PROBLEM_COUNT = 500;
 
 export function formatPosition({
   file,
@@ -30,15 +34,17 @@ export function formatPosition({
     .join(', ');
 }
 
-/** Stops a command before it writes anything. The message lists one problem a line. */
+export function formatProblem(problem: Problem): string {
+  return `${formatPosition(problem)}: ${problem.message}`;
+}
+
+/** Stops a command before it writes a feed. The message lists the first problems, one a line. */
 export class InputError extends Error {
   readonly problems: Problem[];
 
   constructor(problems: Problem[]) {
     super(
-      problems
-        .map((problem) => `${formatPosition(problem)}: ${problem.message}`)
-        .join('\n'),
+      problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map(formatProblem).join('\n'),
     );
     this.problems = problems;
   }

@@ -4,6 +4,7 @@ import { formatCount } from './text';
 /** Prints the lines that `command` returns, or the problems of its InputError with exit code 1. */
 export async function runCommand(
   command: () => Promise<string[]>,
+  failureNote = 'Nothing was written.',
 ): Promise<void> {
   try {
     console.log((await command()).join('\n'));
@@ -12,9 +13,7 @@ export async function runCommand(
       throw error;
     }
     const problemCount = formatCount(error.problems.length, 'problem');
-    console.error(
-      `${error.message}\n\nFound ${problemCount}. Nothing was written.`,
-    );
+    console.error(`${error.message}\n\nFound ${problemCount}. ${failureNote}`);
     process.exitCode = 1;
   }
 }

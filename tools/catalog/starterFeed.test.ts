@@ -1,6 +1,7 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 
-import { buildStarterFeed, STARTER_VERSION } from './starterFeed';
+import { STARTER_VERSION } from './build/versions';
+import { buildStarterFeed } from './starterFeed';
 
 describe('the bundled feed', () => {
   it('is a published feed or the output of `npm run catalog:bundle`', async () => {

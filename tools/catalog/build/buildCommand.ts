@@ -5,18 +5,9 @@ import { timestampSchema } from '@/lib/catalog/fieldSchemas';
 import { CellError } from '../cells/cellError';
 import { parseDate } from '../cells/date';
 import { runCommand } from '../runCommand';
-import {
-  type BuildOptions,
-  FIRST_PUBLISHED_VERSION,
-  runBuild,
-} from './runBuild';
-
-function parseVersionOption(text: string): number {
-  if (!/^[1-9]\d{0,11}$/.test(text)) {
-    throw new InvalidArgumentError('Write a whole number, such as 7.');
-  }
-  return Number(text);
-}
+import { createAllowRemovalsOption, parseVersionOption } from './options';
+import { type BuildOptions, runBuild } from './runBuild';
+import { FIRST_PUBLISHED_VERSION } from './versions';
 
 /** Returns an ISO 8601 timestamp as given, and any other date at midnight UTC. */
 function parseDateOption(text: string): string {
@@ -42,12 +33,9 @@ export function createBuildCommand(): Command {
     .requiredOption('--output <file>', 'the .json file to write')
     .option(
       '--previous-feed <file>',
-      'the last published feed: sets the next version and lists the changes',
+      'the last published feed, to compare with (default: the output file)',
     )
-    .option(
-      '--allow-removals',
-      "allow removing over a fifth of the previous feed's resources",
-    )
+    .addOption(createAllowRemovalsOption())
     .option(
       '--catalog-version <number>',
       `the feed's version (default: the previous feed's plus one, or ${FIRST_PUBLISHED_VERSION})`,

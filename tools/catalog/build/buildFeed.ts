@@ -1,22 +1,38 @@
+import { difference, sortBy } from 'es-toolkit';
+
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import type { Feed, Resource } from '@/lib/catalog/types';
 
-import { InputError } from '../problems';
+import { findExposedRows, type WithheldRow } from '../confidential/exposedRows';
+import { InputError, type Problem } from '../problems';
 import { fillMissingDates } from './changes';
+import { findCopiesOfClosedRows } from './closedSites';
+import { findCorrectionWarnings } from './correctionWarnings';
 import { type Duplicate, removeDuplicates } from './duplicates';
-import { findExposedAddresses } from './exposedAddresses';
-import { type ParsedFile, readRows } from '../rows/readRows';
+import { parseFiles } from '../rows/parseFiles';
+import type { ParsedRow } from '../rows/parseRow';
+import type { SourceFiles } from '../rows/readSourceFiles';
+import type { ParsedFile } from '../rows/types';
 
 interface FeedSettings {
   version: number;
   publishedAt: string;
   previousResources?: Resource[];
+  /** The ids whose addresses earlier releases hid. */
+  protectedIds?: Iterable<string>;
 }
 
 export interface BuildResult {
   feed: Feed;
+  /** The published rows, before merging. */
   files: ParsedFile[];
   duplicates: Duplicate[];
+  withheldRows: WithheldRow[];
+  closedIds: Set<string>;
+  /** The `protectedIds` of the next build. */
+  protectedIds: Set<string>;
+  /** Faults that do not stop the build. */
+  warnings: Problem[];
 }
 
 /** Does not use the search's folding, so that tuning the search never reorders a feed. */
@@ -36,20 +52,63 @@ function sortResources(resources: Resource[]): Resource[] {
     .map(({ resource }) => resource);
 }
 
-/** Builds a feed from spreadsheets. Throws an InputError that lists every problem in them. */
-export async function buildFeed(
-  filePaths: string[],
-  { version, publishedAt, previousResources = [] }: FeedSettings,
-): Promise<BuildResult> {
-  const { files, problems: rowProblems } = await readRows(filePaths);
-  const { rows, duplicates } = removeDuplicates(files);
-  const problems = rowProblems.concat(
-    findExposedAddresses(rows, previousResources),
+function excludeRows(files: ParsedFile[], rows: ParsedRow[]): ParsedFile[] {
+  const excludedRows = new Set(rows);
+  return files.map((file) => ({
+    ...file,
+    rows: file.rows.filter((row) => !excludedRows.has(row)),
+  }));
+}
+
+/** Returns `ids` with those of `hiddenRows`, and without those that `files` mark as public. */
+function updateProtectedIds(
+  ids: Iterable<string>,
+  hiddenRows: ParsedRow[],
+  files: ParsedFile[],
+): Set<string> {
+  const publicIds = files
+    .flatMap(({ rows }) => rows.filter((row) => row.isConfidential === false))
+    .map(({ resource }) => resource.id);
+  const hiddenIds = hiddenRows.map(({ resource }) => resource.id);
+  return new Set(difference([...ids, ...hiddenIds], publicIds));
+}
+
+/** Builds a feed from `sources`. Throws an InputError that lists every problem in them. */
+export function buildFeed(
+  sources: SourceFiles,
+  {
+    version,
+    publishedAt,
+    previousResources = [],
+    protectedIds = [],
+  }: FeedSettings,
+): BuildResult {
+  const parsed = parseFiles(sources.files);
+  const closedCopies = findCopiesOfClosedRows(parsed);
+  const openFiles = excludeRows(parsed.files, closedCopies);
+
+  // This precedes merging, so that no merged record gains an address from an exposed row.
+  const idsWithoutAddress = previousResources
+    .filter(({ lat }) => lat === undefined)
+    .map(({ id }) => id);
+  const exposed = findExposedRows(
+    openFiles,
+    parsed.confidentialRows,
+    new Set([...protectedIds, ...idsWithoutAddress]),
   );
+  const problems = [
+    ...sources.problems,
+    ...parsed.problems,
+    ...exposed.problems,
+  ];
   if (problems.length > 0) {
-    throw new InputError(problems);
+    throw new InputError(sortBy(problems, ['file', 'rowNumber']));
   }
 
+  const { withheldRows } = exposed;
+  const excludedRows = withheldRows.map(({ row }) => row);
+  const files = excludeRows(openFiles, excludedRows);
+  const { rows, duplicates } = removeDuplicates(files);
   const resources = fillMissingDates(
     sortResources(rows.map(({ resource }) => resource)),
     previousResources,
@@ -60,5 +119,16 @@ export async function buildFeed(
     feed: { version, publishedAt, categories, resources },
     files,
     duplicates,
+    withheldRows,
+    closedIds: new Set([
+      ...parsed.closedIds,
+      ...closedCopies.map(({ resource }) => resource.id),
+    ]),
+    protectedIds: updateProtectedIds(
+      protectedIds,
+      [...parsed.confidentialRows, ...excludedRows],
+      files,
+    ),
+    warnings: findCorrectionWarnings(parsed, duplicates),
   };
 }

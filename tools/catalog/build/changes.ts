@@ -2,9 +2,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Resource } from '@/lib/catalog/types';
 
+/** A resource of the previous feed, and the one that its id opens now. */
+export interface ResourcePair {
+  previous: Resource;
+  current: Resource;
+}
+
 export interface Changes {
   added: Resource[];
-  changed: Resource[];
+  changed: ResourcePair[];
+  /** `previous.id` is now one of `current.aliasIds`. */
+  merged: ResourcePair[];
   removed: Resource[];
 }
 
@@ -31,19 +39,31 @@ export function fillMissingDates(
   });
 }
 
+/** Maps each id and alias id to the resource that it opens. */
+export function indexByAnyId(resources: Resource[]): Map<string, Resource> {
+  const aliasEntries = resources.flatMap((resource) =>
+    (resource.aliasIds ?? []).map((id) => [id, resource] as const),
+  );
+  return new Map([...aliasEntries, ...indexById(resources)]);
+}
+
 export function findChanges(
   resources: Resource[],
   previousResources: Resource[],
 ): Changes {
-  const currentById = indexById(resources);
+  const currentByAnyId = indexByAnyId(resources);
   const previousById = indexById(previousResources);
-  return {
-    added: resources.filter(({ id }) => !previousById.has(id)),
-    changed: resources.filter(
-      (resource) =>
-        previousById.has(resource.id) &&
-        !isDeepStrictEqual(resource, previousById.get(resource.id)),
-    ),
-    removed: previousResources.filter(({ id }) => !currentById.has(id)),
-  };
+  const added = resources.filter(({ id }) => !previousById.has(id));
+  const changes: Changes = { added, changed: [], merged: [], removed: [] };
+  for (const previous of previousResources) {
+    const current = currentByAnyId.get(previous.id);
+    if (!current) {
+      changes.removed.push(previous);
+    } else if (current.id !== previous.id) {
+      changes.merged.push({ previous, current });
+    } else if (!isDeepStrictEqual(current, previous)) {
+      changes.changed.push({ previous, current });
+    }
+  }
+  return changes;
 }

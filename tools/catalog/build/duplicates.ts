@@ -1,6 +1,5 @@
 import { createSiteIndex } from './siteIndex';
 import type { ParsedRow } from '../rows/parseRow';
-import type { ParsedFile } from '../rows/readRows';
 
 export interface Duplicate {
   skippedRow: ParsedRow;
@@ -11,7 +10,7 @@ export interface Duplicate {
  * Skips each row that repeats an earlier file's organization at the same
  * address. Rows of one file are all kept: they are that site's programs.
  */
-export function removeDuplicates(files: ParsedFile[]): {
+export function removeDuplicates(files: { rows: ParsedRow[] }[]): {
   rows: ParsedRow[];
   duplicates: Duplicate[];
 } {

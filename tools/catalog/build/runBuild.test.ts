@@ -76,11 +76,23 @@ describe('runBuild', () => {
     expect(readFileSync(getPath('list.csv'), 'utf8')).toBe(formatRows(ROWS));
   });
 
-  it('refuses to replace a later version with the default one', async () => {
-    const output = await writePreviousFeed();
+  it('continues from the version that it replaces', async () => {
+    await buildRows(ROWS);
 
-    await expect(buildRows(ROWS, { output })).rejects.toThrow(
-      'Add --previous-feed',
+    const { feed } = await buildRows(ROWS);
+
+    expect(feed.version).toBe(7);
+  });
+
+  it('refuses a version that is not above the bundled one', async () => {
+    await expect(buildRows(ROWS, { catalogVersion: 2 })).rejects.toThrow(
+      'would ignore version 2',
+    );
+  });
+
+  it('refuses a list whose rows are all closed', async () => {
+    await expect(buildRows([createRow({ status: 'closed' })])).rejects.toThrow(
+      'no empty feed',
     );
   });
 });
@@ -92,6 +104,26 @@ describe('runBuild with a previous feed', () => {
     const { feed } = await buildRows(ROWS, { previousFeed });
 
     expect(feed.version).toBe(10);
+  });
+
+  it('passes the version that it replaces if the previous feed is stale', async () => {
+    const previousFeed = await writePreviousFeed();
+    await buildRows(ROWS, { previousFeed });
+
+    const { feed } = await buildRows(ROWS, { previousFeed });
+
+    expect(feed.version).toBe(11);
+  });
+
+  it('refuses a version that phones could not get past', async () => {
+    const previousFeed = writeFile(
+      'old.json',
+      JSON.stringify(createFeed({ version: Number.MAX_SAFE_INTEGER })),
+    );
+
+    await expect(buildRows(ROWS, { previousFeed })).rejects.toThrow(
+      'no later one',
+    );
   });
 
   it('refuses a version that phones would ignore', async () => {
@@ -158,7 +190,7 @@ describe('runBuild with a previous feed', () => {
     ]);
 
     await expect(buildRows([createRow()], { previousFeed })).rejects.toThrow(
-      'previous feed has no address',
+      'An earlier feed gave no address',
     );
   });
 
@@ -179,6 +211,6 @@ describe('writeFeedFile', () => {
 
     await expect(
       writeFeedFile(getPath('feed.json'), createFeed({ resources })),
-    ).rejects.toThrow('at most 32 MB');
+    ).rejects.toThrow('at most 80 MB');
   });
 });

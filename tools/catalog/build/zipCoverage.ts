@@ -21,8 +21,10 @@ function getCellIndex({ lat, lon }: Coordinates): number {
   );
 }
 
-/** Returns the share of ZIP codes, from 0 to 1, that have a local resource within DEFAULT_RADIUS_MILES. */
-export function getZipCoverage(resources: Resource[]): number {
+/** Returns a test for whether a point has one of the local `resources` within DEFAULT_RADIUS_MILES. */
+export function createCoverageTest(
+  resources: Resource[],
+): (point: Coordinates) => boolean {
   const locationsByCellIndex = new Map<number, Coordinates[]>();
   for (const { lat, lon } of resources.filter(isLocalResource)) {
     const cellIndex = getCellIndex({ lat, lon });
@@ -31,17 +33,23 @@ export function getZipCoverage(resources: Resource[]): number {
     locationsByCellIndex.set(cellIndex, locations);
   }
 
-  const zipRecords = listZipRecords();
-  const coveredRecords = zipRecords.filter((zipRecord) => {
-    const cellIndex = getCellIndex(zipRecord);
+  return (point) => {
+    const cellIndex = getCellIndex(point);
     return CELL_INDEX_OFFSETS.some((offset) =>
       locationsByCellIndex
         .get(cellIndex + offset)
         ?.some(
           (location) =>
-            getDistanceMiles(zipRecord, location) <= DEFAULT_RADIUS_MILES,
+            getDistanceMiles(point, location) <= DEFAULT_RADIUS_MILES,
         ),
     );
-  });
-  return coveredRecords.length / zipRecords.length;
+  };
+}
+
+/** Returns the share of ZIP codes, from 0 to 1, that have a local resource within DEFAULT_RADIUS_MILES. */
+export function getZipCoverage(resources: Resource[]): number {
+  const zipRecords = listZipRecords();
+  return (
+    zipRecords.filter(createCoverageTest(resources)).length / zipRecords.length
+  );
 }

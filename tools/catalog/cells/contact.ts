@@ -5,10 +5,30 @@ import { CellError } from './cellError';
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d[.,]?\d*E\+?\d+$/i;
 
+/** A plus sign before ten digits makes the area code read as a country code. */
+const MISSING_COUNTRY_CODE_PATTERN = /^\+[2-9]\d{2}[2-9]\d{6}$/;
+
+const PREMIUM_RATE_PATTERN = /^\+?1?900\d{7}$/;
+
 const EMAIL_PATTERN = /^(?:https?:\/\/)?[^/]*@/i;
 
 const WEBSITE_PATTERN =
   /^(https?:\/\/)?((?:[\p{L}\d-]+\.)+\p{L}{2,}(?::\d+)?)([/?#]\S*)?$/iu;
+
+/** Throws a CellError for a number that would cost the caller money by mistake. */
+function assertStandardRate(text: string): void {
+  const dialString = text.replace(/\p{L}.*|[^+\d]/gu, '');
+  if (PREMIUM_RATE_PATTERN.test(dialString)) {
+    throw new CellError(
+      `"${text}" is a premium number that charges the caller, so the app does not dial it. Write another number.`,
+    );
+  }
+  if (MISSING_COUNTRY_CODE_PATTERN.test(dialString)) {
+    throw new CellError(
+      `"${text}" would call another country. For a US number, remove the + or write +1.`,
+    );
+  }
+}
 
 /** Returns an E.164 number or a short code, followed by ` ext. N` if there is an extension. */
 export function parsePhoneCell(text: string): string {
@@ -17,6 +37,7 @@ export function parsePhoneCell(text: string): string {
       `Excel shortened the phone number to ${text}. Type it again with dashes, such as 312-555-0199.`,
     );
   }
+  assertStandardRate(text);
   const phone = parsePhone(text.replace(/\(((?:ext|x)[^()]*)\)$/i, '$1'));
   if (!phone) {
     throw new CellError(
@@ -30,6 +51,7 @@ export function parsePhoneCell(text: string): string {
 
 /** Returns an E.164 number or a short code. */
 export function parseTextNumberCell(text: string): string {
+  assertStandardRate(text);
   const textNumber = parseTextNumber(text);
   if (!textNumber) {
     throw new CellError(

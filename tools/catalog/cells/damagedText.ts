@@ -1,7 +1,19 @@
+import { capitalize } from 'es-toolkit';
+
+import type { Script } from '@/lib/i18n/locales/types';
+
 import { CellError } from './cellError';
 
 const EXCEL_ERROR_PATTERN =
-  /^#(?:N\/A|NAME\?|(?:DIV\/0|NULL|NUM|REF|SPILL|VALUE)!|#+)$/;
+  /^#(?:N\/A|NAME\?|(?:DIV\/0|NULL|NUM|REF|SPILL|VALUE)!)$/;
+
+const UNDISPLAYABLE_VALUE_PATTERN = /^#{2,}$/;
+
+/** No text holds C1 controls: they are the accents or punctuation of a legacy encoding. */
+const C1_CONTROL_PATTERN = /[\u0080-\u009F]/;
+
+/** Windows-1252 shows a word of another script as a run of accented Latin letters. */
+const ACCENTED_RUN_PATTERN = /[À-ÿ]{2}/;
 
 /** A legacy encoding saves each letter that it lacks as a question mark. */
 const LOST_LETTERS_PATTERN = /\?{3}|\?{2} \?{2}|\uFFFD/;
@@ -22,6 +34,11 @@ export function assertUndamagedText(text: string): void {
       'The cell holds an Excel error, such as #N/A. Type the value itself.',
     );
   }
+  if (UNDISPLAYABLE_VALUE_PATTERN.test(text)) {
+    throw new CellError(
+      'Excel shows the cell as ####, as it does for a phone number that is formatted as a date. Set its format to Text and type the value again.',
+    );
+  }
   if (LOST_LETTERS_PATTERN.test(text)) {
     throw new CellError(
       'Letters were turned into "????" when the file was saved in a format that has no Arabic or accents. Copy the text from an earlier version, and save as .xlsx or "CSV UTF-8".',
@@ -33,4 +50,24 @@ export function assertUndamagedText(text: string): void {
       `Letters were turned into signs such as "${mojibake}" when the file was opened in the wrong encoding. Type them again if Excel shows those signs too, and save as .xlsx or "CSV UTF-8".`,
     );
   }
+  if (C1_CONTROL_PATTERN.test(text)) {
+    throw new CellError(
+      'An accent, dash or quotation mark cannot be read in the format that the file was saved in. Save it as .xlsx or "CSV UTF-8".',
+    );
+  }
+}
+
+/** Returns the `text` of a translation into a language of `script`, unless its letters were replaced. */
+export function parseTranslation(text: string, script: Script): string {
+  const hasOtherScript = /[^\P{L}\p{Script=Latin}]/u.test(text);
+  if (
+    script !== 'latin' &&
+    !hasOtherScript &&
+    ACCENTED_RUN_PATTERN.test(text)
+  ) {
+    throw new CellError(
+      `The cell holds no ${capitalize(script)} letters, because the file was saved in an old format. Save it as .xlsx or "CSV UTF-8".`,
+    );
+  }
+  return text;
 }

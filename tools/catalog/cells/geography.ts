@@ -7,11 +7,20 @@ import { createLookupKey, createVocabulary } from '../text';
 import { CellError } from './cellError';
 import { parseList } from './list';
 
-const STATES = createVocabulary(
-  [...STATE_NAME_BY_CODE].map(([code, name]) => [code, [code, name]]),
-);
+const STATES = createVocabulary([
+  ...[...STATE_NAME_BY_CODE].map(
+    ([code, name]) => [code, [code, name]] as const,
+  ),
+  ['DC', ['Washington DC']],
+]);
+
+/** The comma of "Washington, DC", which does not separate two states. */
+const CAPITAL_COMMA_PATTERN =
+  /(?<=\bwashington) ?,(?= ?(?:d\.? ?c\b|district))/i;
 
 const NATIONWIDE_KEYS = ['nationwide', 'national', 'us', 'usa', 'unitedstates'];
+
+const ZIP_LENGTH = 5;
 
 /** Excel strips up to two leading zeros, from a ZIP+4 too. */
 const ZIP_PATTERN = /^'?(\d{3,5})(?:\s?[-–]?\s?\d{4})?$/;
@@ -35,19 +44,31 @@ export function parseServiceArea(text: string): 'nationwide' | string[] {
   if (NATIONWIDE_KEYS.includes(createLookupKey(text))) {
     return 'nationwide';
   }
+  const listText = text.replace(CAPITAL_COMMA_PATTERN, ' ');
+  if (listText !== text && listText.includes(',')) {
+    throw new CellError(
+      'In a list with commas, Washington, DC could be one area or two. Write DC for the capital and WA for the state.',
+    );
+  }
   return parseList(
-    text,
+    listText,
     STATES.findValue,
     (itemText) =>
       `"${itemText}" is not a state. Leave the cell empty for a resource that people visit, or write "nationwide" or a state code, such as IL.`,
   );
 }
 
+function findZipDigits(text: string): string | undefined {
+  return ZIP_PATTERN.exec(convertDigitsToAscii(text))?.[1];
+}
+
+/** Returns true if `text` is a ZIP code only after leading zeros are added. */
+export function isShortZip(text: string): boolean {
+  return (findZipDigits(text)?.length ?? ZIP_LENGTH) < ZIP_LENGTH;
+}
+
 export function parseZipCell(text: string): ZipRecord {
-  const zip = ZIP_PATTERN.exec(convertDigitsToAscii(text))?.[1]?.padStart(
-    5,
-    '0',
-  );
+  const zip = findZipDigits(text)?.padStart(ZIP_LENGTH, '0');
   if (!zip) {
     throw new CellError(
       `"${text}" is not a ZIP code. Write five digits, such as 60601.`,
@@ -56,7 +77,7 @@ export function parseZipCell(text: string): ZipRecord {
   const zipRecord = bundledZipLookup.findByZip(zip);
   if (!zipRecord) {
     throw new CellError(
-      `ZIP code ${zip} was not found. Check it. If it is new, leave the cell empty and fill in lat and lon.`,
+      `ZIP code "${text}" was not found. Check it. If it is new, leave the cell empty and fill in lat and lon.`,
     );
   }
   return zipRecord;

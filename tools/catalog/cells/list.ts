@@ -31,3 +31,8 @@ export function parseList<Item>(
   }
   return [firstItem, ...otherItems];
 }
+
+/** An id may hold any other separator. */
+export function splitIds(text: string): string[] {
+  return text.split(/ ?; ?/).filter(Boolean);
+}

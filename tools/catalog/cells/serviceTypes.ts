@@ -34,6 +34,6 @@ export function parseServiceTypes(
     text,
     SERVICE_TYPES.findValue,
     (itemText) =>
-      `"${itemText}" is not a service type in docs/catalog.md. Did you mean "${suggestServiceType(itemText)}"?`,
+      `"${itemText}" is not a service type in docs/catalog-columns.md. Did you mean "${suggestServiceType(itemText)}"?`,
   );
 }

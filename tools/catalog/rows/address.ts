@@ -1,10 +1,17 @@
 import type { Resource } from '@/lib/catalog/types';
+import { formatCityState } from '@/lib/format/address';
 import { type Coordinates, getDistanceMiles } from '@/lib/geo/distance';
 import type { ZipRecord } from '@/lib/geo/types';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
-import { parseCoordinate, parseState, parseZipCell } from '../cells/geography';
-import { formatCount } from '../text';
+import {
+  isShortZip,
+  parseCoordinate,
+  parseState,
+  parseZipCell,
+} from '../cells/geography';
+import { parseStreet } from '../cells/street';
+import { createLookupKey, formatCount } from '../text';
 import type { RowReader } from './rowReader';
 
 const MAX_ZIP_DISTANCE_MILES = 50;
@@ -15,6 +22,8 @@ const MAX_ALASKA_ZIP_DISTANCE_MILES = 100;
 /** The address as the editor wrote it, whether or not it is published. */
 export interface Address {
   street?: string;
+  /** True if the street cell holds only a post office box. */
+  isMailbox?: boolean;
   city?: string;
   state?: string;
   zipRecord?: ZipRecord;
@@ -58,77 +67,107 @@ function isPlausibleLocation(
   );
 }
 
-function checkCoordinates(row: RowReader, address: Address): void {
-  const { coordinates, state, zipRecord } = address;
-  if (!coordinates || isPlausibleLocation(coordinates, address)) {
-    return;
-  }
+/** Returns the column and the message for implausible `coordinates`. */
+function diagnoseCoordinates(
+  coordinates: Coordinates,
+  address: Address,
+): [column: 'lat' | 'lon', message: string] {
   const { lat, lon } = coordinates;
+  const { state, zipRecord } = address;
   if (lon > 0 && isPlausibleLocation({ lat, lon: -lon }, address)) {
-    row.reportProblem('lon', `The minus sign is missing. Write ${-lon}.`);
-  } else if (lat > 0 && isPlausibleLocation({ lat: -lat, lon }, address)) {
-    row.reportProblem('lat', `The minus sign is missing. Write ${-lat}.`);
-  } else if (isPlausibleLocation({ lat: lon, lon: lat }, address)) {
-    row.reportProblem(
+    return ['lon', `The minus sign is missing. Write ${-lon}.`];
+  }
+  if (lat > 0 && isPlausibleLocation({ lat: -lat, lon }, address)) {
+    return ['lat', `The minus sign is missing. Write ${-lat}.`];
+  }
+  if (isPlausibleLocation({ lat: lon, lon: lat }, address)) {
+    return [
       'lat',
       `lat and lon are swapped. Write ${lon} in lat and ${lat} in lon.`,
-    );
-  } else if (zipRecord) {
-    const distance = formatCount(
-      Math.round(getDistanceMiles(coordinates, zipRecord)),
-      'mile',
-    );
-    row.reportProblem(
+    ];
+  }
+  if (zipRecord) {
+    const distanceMiles = Math.round(getDistanceMiles(coordinates, zipRecord));
+    return [
       'lat',
-      `The coordinates ${lat}, ${lon} are ${distance} from ZIP code ${zipRecord.zip} (${zipRecord.city}, ${zipRecord.state}). Correct them or the ZIP code, or leave lat and lon empty.`,
-    );
-  } else {
+      `The coordinates ${lat}, ${lon} are ${formatCount(distanceMiles, 'mile')} from ZIP code ${zipRecord.zip} (${formatCityState(zipRecord)}). Correct them or the ZIP code, or leave lat and lon empty.`,
+    ];
+  }
+  return [
+    'lat',
+    `The coordinates ${lat}, ${lon} seem to be outside ${state ?? 'the United States'}. Correct lat and lon, or fill in the ZIP code.`,
+  ];
+}
+
+function checkCoordinates(row: RowReader, address: Address): void {
+  const { coordinates } = address;
+  if (coordinates && !isPlausibleLocation(coordinates, address)) {
     row.reportProblem(
-      'lat',
-      `The coordinates ${lat}, ${lon} seem to be outside ${state ?? 'the United States'}. Correct lat and lon, or fill in the ZIP code.`,
+      ...diagnoseCoordinates(coordinates, address),
+      'The coordinates are far from the ZIP code or the state. Check their order and the minus sign, or leave lat and lon empty.',
     );
   }
 }
 
-/** Reads the address columns and reports those that contradict each other. */
-export function readAddress(row: RowReader): Address {
-  const street = row.readText('street');
-  const city = row.readText('city');
-  const state = row.readCell('state', parseState);
+/** Returns the row's ZIP code, unless the rest of its address contradicts it. */
+function readZip(
+  row: RowReader,
+  { city, state, coordinates }: Address,
+): ZipRecord | undefined {
   const zipRecord = row.readCell('zip', parseZipCell);
-  const coordinates = readCoordinates(row);
-
-  const isZipOutsideState = state && zipRecord && zipRecord.state !== state;
-  if (isZipOutsideState) {
+  if (!zipRecord) {
+    return undefined;
+  }
+  if (state && zipRecord.state !== state) {
     row.reportProblem(
       'zip',
-      `ZIP code ${zipRecord.zip} is in ${zipRecord.city}, ${zipRecord.state}, not in ${state}. Correct the ZIP code or the state.`,
+      `ZIP code ${zipRecord.zip} is in ${formatCityState(zipRecord)}, not in ${state}. Correct the ZIP code or the state.`,
+      'The ZIP code is in another state. Correct the ZIP code or the state.',
     );
+    return undefined;
   }
-  const address = {
-    street,
-    city,
-    state: state ?? zipRecord?.state,
-    zipRecord: isZipOutsideState ? undefined : zipRecord,
-    coordinates,
+
+  // Either Excel dropped a leading zero or the editor dropped a digit.
+  const zipText = row.getText('zip') ?? '';
+  const isUnconfirmed = !state && !coordinates && isShortZip(zipText);
+  if (
+    isUnconfirmed &&
+    city &&
+    createLookupKey(city) !== createLookupKey(zipRecord.city)
+  ) {
+    row.reportProblem(
+      'zip',
+      `"${zipText}" lacks a digit, and with a zero in front it is the ZIP code of another city. Write all five digits.`,
+    );
+    return undefined;
+  }
+  return zipRecord;
+}
+
+/** Reads the address columns and reports those that contradict each other. */
+export function readAddress(row: RowReader): Address {
+  const cellValues = {
+    ...row.readCell('street', parseStreet),
+    city: row.readText('city'),
+    state: row.readCell('state', parseState),
+    coordinates: readCoordinates(row),
   };
+  const zipRecord = readZip(row, cellValues);
+  const state = cellValues.state ?? zipRecord?.state;
+  const address = { ...cellValues, state, zipRecord };
   checkCoordinates(row, address);
   return address;
 }
 
 /** Returns the feed fields of a public address. The ZIP code supplies missing ones. */
-export function createAddressFields({
-  street,
-  city,
-  state,
-  zipRecord,
-  coordinates,
-}: Address): AddressFields {
-  const location = coordinates ?? zipRecord;
+export function createAddressFields(address: Address): AddressFields {
+  const { street, isMailbox, city, state, zipRecord, coordinates } = address;
+  const exactLocation = isMailbox ? undefined : coordinates;
+  const location = exactLocation ?? zipRecord ?? coordinates;
   return {
     lat: location?.lat,
     lon: location?.lon,
-    isLocationApproximate: coordinates ? undefined : true,
+    isLocationApproximate: exactLocation ? undefined : true,
     street,
     city: city ?? zipRecord?.city,
     state,

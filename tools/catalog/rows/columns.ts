@@ -18,8 +18,9 @@ const TRANSLATIONS = (['name', 'description'] as const).flatMap((field) =>
 /** `name_es`, `description_es` and their like, for each of the app's languages. */
 export const TRANSLATION_COLUMNS = TRANSLATIONS.map(({ column }) => column);
 
-const COLUMNS = [
+export const COLUMNS = [
   'id',
+  'alias_ids',
   'name',
   'description',
   ...TRANSLATION_COLUMNS,
@@ -42,6 +43,7 @@ const COLUMNS = [
   'sources',
   'source_date',
   'is_confidential',
+  'status',
 ] as const;
 
 export type Column = (typeof COLUMNS)[number];
@@ -79,13 +81,8 @@ const COLUMN_VOCABULARY = createVocabulary(
   COLUMNS.map((column) => [column, [column, ...(ALIASES[column] ?? [])]]),
 );
 
-/** Lookup keys of headings that may be meant to hide an address, which ignoring them would publish. */
-const SECRECY_PATTERNS = [
-  /conf[ie]d|secre[ct](?!ar)|disclos|suppress|safehouse|(?:donot|dont)(?:list|publish|share|show)/,
-  /^(?:is|keep)?(?:hidden|hide|privacy|private|protected|public|sensitive)(?:yesno|yn)?$/,
-  /(?:hidden|hide|private|protected|public|publish|sensitive|show)(?:address|location)/,
-  /(?:address|location)(?:is)?(?:hidden|private|protected|public|sensitive)/,
-];
+/** Ignoring such a heading would publish the address of a marked row that is not a shelter. */
+const SECRECY_KEY_PATTERN = /^(?:private|(?:hide|donotpublish)(?:address)?)$/;
 
 /** A heading is a misspelled column if at most this share of its letters differs. */
 const MAX_MISSPELLING_RATIO = 0.25;
@@ -107,10 +104,7 @@ export function isEditorHeader(cells: string[]): boolean {
 /** Returns the column that an unknown `heading` was probably meant to be. */
 function findIntendedColumn(heading: string): Column | undefined {
   const key = createLookupKey(heading);
-  if (/note|comment/.test(key)) {
-    return undefined;
-  }
-  if (SECRECY_PATTERNS.some((pattern) => pattern.test(key))) {
+  if (SECRECY_KEY_PATTERN.test(key)) {
     return 'is_confidential';
   }
   if (key.length < MIN_MISSPELLING_LENGTH) {
@@ -130,10 +124,13 @@ export interface HeaderMapping {
   problems: Problem[];
 }
 
-export function mapHeader({ file, header }: Table): HeaderMapping {
+export function mapHeader(
+  { file, header }: Table,
+  requiredColumns: Column[],
+): HeaderMapping {
   const columns = header.cells.map((cell) => COLUMN_VOCABULARY.findValue(cell));
   const missingColumns = new Set(
-    REQUIRED_COLUMNS.filter((column) => !columns.includes(column)),
+    requiredColumns.filter((column) => !columns.includes(column)),
   );
   const ignoredHeadings: string[] = [];
   const problems: Problem[] = [];
@@ -154,11 +151,7 @@ export function mapHeader({ file, header }: Table): HeaderMapping {
       return;
     }
     const intendedColumn = findIntendedColumn(heading);
-    if (
-      intendedColumn &&
-      (intendedColumn === 'is_confidential' ||
-        !columns.includes(intendedColumn))
-    ) {
+    if (intendedColumn && !columns.includes(intendedColumn)) {
       missingColumns.delete(intendedColumn);
       reportProblem(
         heading,

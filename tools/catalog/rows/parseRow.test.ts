@@ -76,6 +76,23 @@ describe('a spreadsheet row', () => {
       { ...NO_ADDRESS, service_area: 'il; Wisconsin' },
       { nationwide: false, serviceStates: ['IL', 'WI'] },
     ],
+    [
+      { ...NO_ADDRESS, service_area: 'Washington, DC' },
+      { serviceStates: ['DC'] },
+    ],
+    [
+      { ...NO_ADDRESS, service_area: 'MD; Washington D.C.; Washington' },
+      { serviceStates: ['MD', 'DC', 'WA'] },
+    ],
+    [
+      { street: '100 N Sample St, P.O. Box 875' },
+      { street: '100 N Sample St' },
+    ],
+    [{ street: '12 Box Elder Rd' }, { street: '12 Box Elder Rd' }],
+    [{ languages: 'ASL; Mixteco' }, { languagesSpoken: ['ase', 'mix'] }],
+    [{ name_ar: 'YMCA' }, { name: { ar: 'YMCA' } }],
+    [{ alias_ids: 'old-1; old-2' }, { aliasIds: ['old-1', 'old-2'] }],
+    [{ Status: 'Open' }, { id: 'eastside' }],
     [{ 'Name (Spanish)': 'Centro' }, { name: { es: 'Centro' } }],
     [{ state: 'Illinois' }, { state: 'IL' }],
     [
@@ -116,6 +133,19 @@ describe('a spreadsheet row', () => {
     expect(await buildResource(cells)).toMatchObject(expectedFields);
   });
 
+  it.each(['P.O. Box 875', 'PO BOX #875', 'HC 1, Box 875'])(
+    'is listed for its town with the street %s',
+    async (street) => {
+      const resource = await buildResource({ street });
+
+      expect(resource).not.toHaveProperty('street');
+      expect(resource).toMatchObject({
+        city: 'Chicago',
+        isLocationApproximate: true,
+      });
+    },
+  );
+
   it.each(['-', 'N/A'])('treats "%s" as an empty cell', async (website) => {
     expect(await buildResource({ website })).not.toHaveProperty('website');
   });
@@ -149,6 +179,12 @@ describe('a spreadsheet row', () => {
     [{ state: 'XX' }, 'state', 'two-letter code'],
     [{ zip: '10001' }, 'zip', 'is in New York, NY, not in IL'],
     [{ zip: '00000' }, 'zip', 'not found'],
+    [{ ...NO_ADDRESS, city: 'Chicago', zip: '6060' }, 'zip', 'lacks a digit'],
+    [{ service_area: 'OR, Washington, DC' }, 'service_area', 'one area or two'],
+    [{ phone: '+3125550199' }, 'phone', 'another country'],
+    [{ phone: '1-900-555-0199' }, 'phone', 'premium number'],
+    [{ street: 'PO Box 875', phone: '' }, 'phone', 'Add a phone or a website'],
+    [{ status: 'Checked' }, 'status', 'Write open or closed'],
     [{ zip: '606011' }, 'zip', 'five digits'],
     [{ lon: '87.63' }, 'lon', 'minus sign is missing. Write -87.63'],
     [{ lat: '-87.63', lon: '41.88' }, 'lat', 'swapped'],

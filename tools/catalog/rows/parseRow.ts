@@ -4,7 +4,7 @@ import {
   type ServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
-import { TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
+import { LOCALES, TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
 import {
@@ -13,16 +13,18 @@ import {
   parseWebsiteCell,
 } from '../cells/contact';
 import { parseCost } from '../cells/cost';
+import { parseTranslation } from '../cells/damagedText';
 import { parseServiceArea } from '../cells/geography';
 import { parseHours } from '../cells/hours';
 import { parseLanguages } from '../cells/languages';
+import { splitIds } from '../cells/list';
 import { parseServiceTypes } from '../cells/serviceTypes';
 import { parseSourceName } from '../cells/sources';
 import { parseTopics } from '../cells/topics';
 import { parseYesNo } from '../cells/yesNo';
+import { checkAddressLeaks } from '../confidential/addressLeaks';
 import type { SourcePosition } from '../problems';
 import { type Address, createAddressFields, readAddress } from './address';
-import { checkAddressLeaks } from './addressLeaks';
 import { REQUIRED_COLUMNS } from './columns';
 import type { RowReader } from './rowReader';
 
@@ -38,7 +40,8 @@ export interface ParsedRow {
 type LocationFields = Partial<Resource> & Pick<Resource, 'nationwide'>;
 
 /** A remark that an editor writes in place of a secret street, or beside it. */
-const WITHHELD_STREET_PATTERN = /confidential|undisclosed|withheld/i;
+const WITHHELD_STREET_PATTERN =
+  /confiden[ct]ial|undisclosed|withheld|(?:\bnot?|n['’]t|\bnever) (?:for )?(?:disclose|list|publi|share)/i;
 
 function readLocalizedText(
   row: RowReader,
@@ -48,7 +51,9 @@ function readLocalizedText(
   const translations = Object.fromEntries(
     TRANSLATED_LANGUAGES.map((language) => [
       language,
-      row.readText(`${column}_${language}`),
+      row.readCell(`${column}_${language}`, (text) =>
+        parseTranslation(text, LOCALES[language].script),
+      ),
     ]),
   );
   return en === undefined ? undefined : { en, ...translations };
@@ -104,7 +109,7 @@ function readLocalFields(row: RowReader, address: Address): LocationFields {
       'zip',
       'This row has no ZIP code. Write it in a column headed "zip". For help by phone or online, write "nationwide" or state codes in service_area instead.',
     );
-  } else if (!row.hasValue('street', 'lat', 'lon')) {
+  } else if (address.isMailbox || !row.hasValue('street', 'lat', 'lon')) {
     checkContact(row);
   }
   return { ...createAddressFields(address), nationwide: false };
@@ -160,6 +165,7 @@ export function parseRow(
   const isConfidential = readIsConfidential(row, serviceTypeIds);
 
   const details = {
+    aliasIds: row.readCell('alias_ids', splitIds),
     ...(isConfidential || row.hasValue('service_area')
       ? readServiceAreaFields(row, address)
       : readLocalFields(row, address)),

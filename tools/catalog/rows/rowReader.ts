@@ -1,5 +1,6 @@
 import { CellError } from '../cells/cellError';
 import { assertUndamagedText } from '../cells/damagedText';
+import { redactCellText } from '../confidential/redactCellText';
 import type { Problem, SourcePosition } from '../problems';
 import { formatNumber } from '../text';
 import type { Column } from './columns';
@@ -12,6 +13,15 @@ const MAX_CELL_LENGTH = 5000;
 /** What people type in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|null)$/i;
 
+/** Returns the text of a cell, or undefined if it has no value. */
+export function getCellText(
+  cells: RowCells,
+  column: Column,
+): string | undefined {
+  const text = cells[column];
+  return text && !PLACEHOLDER_PATTERN.test(text) ? text : undefined;
+}
+
 /** Parses the cells of one row and collects every problem instead of stopping at the first. */
 export class RowReader {
   readonly problems: Problem[] = [];
@@ -21,10 +31,8 @@ export class RowReader {
     private readonly cells: RowCells,
   ) {}
 
-  /** Returns the cell's text, or undefined if it has no value. */
   getText(column: Column): string | undefined {
-    const text = this.cells[column];
-    return text && !PLACEHOLDER_PATTERN.test(text) ? text : undefined;
+    return getCellText(this.cells, column);
   }
 
   /** Returns true if any of `columns` has a value, valid or not. */
@@ -64,7 +72,12 @@ export class RowReader {
     return this.readCell(column, (text) => text);
   }
 
-  reportProblem(column: Column, message: string): void {
-    this.problems.push({ ...this.position, column, message });
+  /** Pass `redactedMessage` if `message` gives part of the address other than by quoting the cell. */
+  reportProblem(
+    column: Column,
+    message: string,
+    redactedMessage = redactCellText(message, this.cells[column] ?? ''),
+  ): void {
+    this.problems.push({ ...this.position, column, message, redactedMessage });
   }
 }

@@ -7,11 +7,9 @@ const SPACING_PATTERN = /[\s\0-\x1F\x7F\p{Cs}]+/gu;
 
 /** Returns `text` trimmed and in NFC, with single spaces and no invisible characters. */
 export function cleanCell(text: string): string {
-  return (
-    text
-      .replace(INVISIBLE_PATTERN, '')
-      .replace(SPACING_PATTERN, ' ')
-      .trim()
-      .normalize('NFC')
-  );
+  return text
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(SPACING_PATTERN, ' ')
+    .trim()
+    .normalize('NFC');
 }

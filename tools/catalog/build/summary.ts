@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import type { Feed, Resource } from '@/lib/catalog/types';
 import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
 
-import { formatPosition } from '../problems';
+import { formatPosition, formatProblem } from '../problems';
 import {
   formatCount,
   formatCountLine,
@@ -29,9 +29,13 @@ function describeResource({ id, name }: Resource): string {
   return `${name.en} (${id})`;
 }
 
-export function describeInput({ files, duplicates }: BuildResult): string[] {
-  const fileLines = files.flatMap(({ filePath, rows, notices }) => [
-    `Read ${formatCount(rows.length, 'row')} from ${filePath}`,
+export function describeInput({
+  files,
+  duplicates,
+  warnings,
+}: BuildResult): string[] {
+  const fileLines = files.flatMap(({ title, rows, notices }) => [
+    `Read ${formatCount(rows.length, 'row')} from ${title}`,
     ...notices.map((notice) => `  ${notice}`),
   ]);
   const duplicateItems = duplicates.map(
@@ -43,10 +47,8 @@ export function describeInput({ files, duplicates }: BuildResult): string[] {
     .map(({ resource }) => describeResource(resource));
   return [
     ...fileLines,
-    ...formatSection(
-      'Skipped as duplicates of an earlier file',
-      duplicateItems,
-    ),
+    ...warnings.map(formatProblem),
+    ...formatSection('Merged with a row of an earlier file', duplicateItems),
     ...formatSection(
       'Confidential, published with no address',
       confidentialItems,
@@ -62,7 +64,10 @@ export function describeChanges(
     '',
     `Compared with version ${previousVersion}`,
     ...formatSection('Added', added.map(describeResource)),
-    ...formatSection('Changed', changed.map(describeResource)),
+    ...formatSection(
+      'Changed',
+      changed.map(({ current }) => describeResource(current)),
+    ),
     ...formatSection('Removed', removed.map(describeResource)),
   ];
 }

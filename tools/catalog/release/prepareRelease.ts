@@ -1,0 +1,86 @@
+import type { Feed } from '@/lib/catalog/types';
+
+import type { FeedsDirectory } from './feedsDirectory';
+import { readReleaseSources } from './readReleaseSources';
+import type { ReleaseContext, ReleaseOptions } from './types';
+import { buildFeed, type BuildResult } from '../build/buildFeed';
+import { assertFewRemovals } from '../build/removalGuard';
+import { selectVersion } from '../build/versions';
+import { formatTimestamp } from '../cells/date';
+import type { FederalListStatus } from '../import/federalFiles';
+import type { Problem } from '../problems';
+
+/** A release that is checked and not yet written. */
+export interface Release {
+  feed: Feed;
+  previousFeed: Feed | null;
+  /** The ids whose addresses stay hidden until their rows say that they are public. */
+  protectedIds: ReadonlySet<string>;
+  /** Null if `feed` repeats `republishedVersion`. */
+  build: BuildResult | null;
+  republishedVersion?: number;
+  federalStatuses: FederalListStatus[];
+  warnings: Problem[];
+}
+
+/** Replaces each resource of `feed` whose address was hidden later with its latest record, if any. */
+function hideProtectedAddresses(
+  feed: Feed,
+  latestFeed: Feed | null,
+  protectedIds: ReadonlySet<string>,
+): Feed {
+  const resources = feed.resources.flatMap((resource) =>
+    resource.lat !== undefined && protectedIds.has(resource.id)
+      ? (latestFeed?.resources.find(({ id }) => id === resource.id) ?? [])
+      : resource,
+  );
+  return { ...feed, resources };
+}
+
+/** Builds the next release, or takes an earlier one. Throws an InputError if it must not be published. */
+export async function prepareRelease(
+  directory: FeedsDirectory,
+  options: ReleaseOptions,
+  context: ReleaseContext,
+): Promise<Release> {
+  context.reportProgress('Looking for the last release');
+  const previousFeed = await directory.readLatestFeed();
+  const protectedIds = await directory.readProtectedIds();
+  const version = selectVersion(directory.feedPath, previousFeed?.version ?? 0);
+  const publishedAt = formatTimestamp(context.now);
+
+  if (options.republish !== undefined) {
+    const oldFeed = await directory.readArchivedFeed(options.republish);
+    const feed = hideProtectedAddresses(oldFeed, previousFeed, protectedIds);
+    return {
+      feed: { ...feed, version, publishedAt },
+      previousFeed,
+      protectedIds,
+      build: null,
+      republishedVersion: options.republish,
+      federalStatuses: [],
+      warnings: [],
+    };
+  }
+
+  const sources = await readReleaseSources(options, context);
+  context.reportProgress('Checking and merging the rows');
+  const previousResources = previousFeed?.resources ?? [];
+  const build = buildFeed(sources, {
+    version,
+    publishedAt,
+    previousResources,
+    protectedIds,
+  });
+  if (!options.allowRemovals) {
+    assertFewRemovals(directory.feedPath, build, previousResources);
+  }
+  return {
+    feed: build.feed,
+    previousFeed,
+    protectedIds: build.protectedIds,
+    build,
+    federalStatuses: sources.federalStatuses,
+    warnings: [...sources.warnings, ...build.warnings],
+  };
+}
