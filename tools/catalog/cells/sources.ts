@@ -10,6 +10,8 @@ const PUBLISHER_BY_SOURCE_ID = {
   hrsa: 'Health Resources and Services Administration',
   imls: 'Institute of Museum and Library Services',
   head_start: 'Office of Head Start',
+  nces: 'National Center for Education Statistics',
+  samhsa: 'Substance Abuse and Mental Health Services Administration',
   lsc: 'Legal Services Corporation',
   ian: 'Immigration Advocates Network',
   nld: 'National Literacy Directory',

@@ -1,28 +1,56 @@
 import type { Resource } from '@/lib/catalog/types';
 import { parsePhone } from '@/lib/format/phone';
+import { bundledZipLookup } from '@/lib/geo/zipTable';
 
-import type { SkipReason } from './types';
+import { createDateParser } from '../cells/date';
+import type { Problem } from '../problems';
 import type { Column } from '../rows/columns';
 import { parseRow } from '../rows/parseRow';
 import { type RowCells, RowReader } from '../rows/rowReader';
+import { createLookupKey } from '../text';
+import type { ImportedRow } from './types';
 
-/** A site is still worth listing without these. */
-const OPTIONAL_COLUMNS: Column[] = ['zip', 'phone', 'website', 'source_date'];
+/** A resource is still worth listing without these. */
+const OPTIONAL_COLUMNS: Column[] = [
+  'zip',
+  'lat',
+  'lon',
+  'phone',
+  'website',
+  'description',
+  'languages',
+  'cost',
+  'hours',
+  'source_date',
+];
+
+const parseSourceDate = createDateParser('monthFirst');
+
+interface CleanedRow {
+  /** Null if a required cell is faulty. */
+  cells: RowCells | null;
+  /** The faults of the emptied cells, or of the required cells if `cells` is null. */
+  problems: Problem[];
+}
 
 /** Returns the cells that have a shorter or more readable form than the publisher's. */
 function formatParsedCells({
+  street,
   zip,
   lat,
   lon,
+  isLocationApproximate,
   phone,
   website,
   updatedAt,
 }: Resource): RowCells {
   const { displayText, extension } = parsePhone(phone ?? '') ?? {};
   return {
+    // A confidential resource has none of these four, so no spreadsheet keeps them.
+    street,
     zip,
-    lat: String(lat),
-    lon: String(lon),
+    lat: isLocationApproximate ? undefined : lat?.toString(),
+    lon: isLocationApproximate ? undefined : lon?.toString(),
     // Excel would turn bare digits into a number.
     phone: extension ? `${displayText} ext. ${extension}` : displayText,
     website,
@@ -30,34 +58,55 @@ function formatParsedCells({
   };
 }
 
+function areCoordinatesInCity({ lat, lon, city = '' }: RowCells): boolean {
+  const nearestZip = bundledZipLookup.findNearest({
+    lat: Number(lat) || 0,
+    lon: Number(lon) || 0,
+  });
+  return (
+    nearestZip !== null &&
+    createLookupKey(nearestZip.city) === createLookupKey(city)
+  );
+}
+
+/** If the coordinates and the ZIP code disagree, the city decides which of them is wrong. */
+function omitFaultyCell(cells: RowCells, column: Column): RowCells {
+  if (column !== 'lat' && column !== 'lon') {
+    return { ...cells, [column]: '' };
+  }
+  return cells.zip && areCoordinatesInCity(cells)
+    ? { ...cells, zip: '' }
+    : { ...cells, lat: '', lon: '' };
+}
+
+function isOmittable(cells: RowCells, column: Column): boolean {
+  const isCoordinate = column === 'lat' || column === 'lon';
+  return Boolean(isCoordinate ? cells.lat || cells.lon : cells[column]);
+}
+
 /**
- * Passes `cells` through the checks of `build`, so that an imported file always
- * builds. Returns them with faulty optional cells emptied, or why they are unusable.
+ * Passes a row through the checks of `build`, so that an imported file always
+ * builds. Empties faulty optional cells one at a time until the row passes.
  */
-export function cleanRow(
-  cells: RowCells,
-  parseSourceDate: (text: string) => string,
-): RowCells | SkipReason {
-  const row = new RowReader({ file: '' }, cells);
-  if (!row.hasValue('street') || !row.hasValue('lat') || !row.hasValue('lon')) {
-    return 'no public address or coordinates';
-  }
+export function cleanRow({ position, cells }: ImportedRow): CleanedRow {
+  const row = new RowReader(position, cells);
   const parsedRow = parseRow(row, parseSourceDate);
-  if (parsedRow?.isConfidential) {
-    return 'no public address or coordinates';
-  }
   if (parsedRow) {
-    return { ...cells, ...formatParsedCells(parsedRow.resource) };
+    return {
+      cells: { ...cells, ...formatParsedCells(parsedRow.resource) },
+      problems: [],
+    };
   }
 
-  const faultyColumns = row.problems.map(({ column }) => column);
-  const optionalColumn = OPTIONAL_COLUMNS.find((column) =>
-    faultyColumns.includes(column),
-  );
-  if (optionalColumn) {
-    return cleanRow({ ...cells, [optionalColumn]: '' }, parseSourceDate);
+  for (const column of OPTIONAL_COLUMNS) {
+    const problem = row.problems.find((item) => item.column === column);
+    if (problem && isOmittable(cells, column)) {
+      const cleanedRow = cleanRow({
+        position,
+        cells: omitFaultyCell(cells, column),
+      });
+      return { ...cleanedRow, problems: [problem, ...cleanedRow.problems] };
+    }
   }
-  return faultyColumns.includes('lat') || faultyColumns.includes('lon')
-    ? 'coordinates far from the ZIP code'
-    : 'unreadable id, name or address';
+  return { cells: null, problems: row.problems };
 }

@@ -1,5 +1,4 @@
-import { foldText } from '@/lib/search/text/foldText';
-
+import { splitWords } from '../rows/nameWords';
 import type { SkipReason } from './types';
 
 /** Applies to a folded name that matches `pattern` and not `exception`. */
@@ -21,30 +20,35 @@ const TOPONYM_PATTERN = createWordPattern(
   '(?:court|fire|oregon|white) house|house springs|(?:deer|medicine|red) lodge|warehouse point',
 );
 
-/** The publishers' own site types miss many of these, so names are checked too. */
-const COMMON_RULES: NameRule[] = [
-  {
+export const SHELTER_NAME_RULE: NameRule = {
     reason: 'domestic-violence site or shelter',
     pattern: createWordPattern(
       'shelter\\w*|albergue|abused|battered|domestic|dv|violence|victims?|survivors?|ywca',
       'safe ?(?:harbor|haven|home|house|place|space)|family justice|child(?:rens)? advocacy',
     ),
-  },
-  {
+};
+
+export const JAIL_NAME_RULE: NameRule = {
     reason: 'jail or prison',
     pattern: createWordPattern(
       'jail|prison|correction(?:al|s)?|detention|inmates?|justice center',
       'juvenile|penitentiary|probation|re ?entry',
     ),
-  },
-  {
+};
+
+export const SCHOOL_NAME_RULE: NameRule = {
     reason: 'school',
     // A name that starts with "SCH" has its owner's initials.
     pattern: createWordPattern(
       '(?:high|pre)?schools?|(?<!^)schl?|elem|elementary|academy|escuela|head ?start|students?',
       'sbhc|sb health|sch based|hs|csd|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
     ),
-  },
+};
+
+/** The publishers' own site types miss many of these, so names are checked too. */
+export const COMMON_NAME_RULES: NameRule[] = [
+  SHELTER_NAME_RULE,
+  JAIL_NAME_RULE,
   {
     reason: 'administrative or storage site',
     pattern: createWordPattern(
@@ -65,13 +69,13 @@ const COMMON_RULES: NameRule[] = [
 /** Returns the reason not to list a site called `name`, or undefined if there is none. */
 export function findSkipReasonByName(
   name: string,
-  publisherRules: NameRule[],
+  rules: NameRule[],
 ): SkipReason | undefined {
-  const foldedName = foldText(name.replace(/[&/]/g, ' and ')).replace(
+  const foldedName = splitWords(name.replace(/[&/]/g, ' and ')).join(' ').replace(
     TOPONYM_PATTERN,
     '',
   );
-  return [...COMMON_RULES, ...publisherRules].find(
+  return rules.find(
     ({ pattern, exception }) =>
       pattern.test(foldedName) && !exception?.test(foldedName),
   )?.reason;

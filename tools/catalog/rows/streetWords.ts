@@ -1,4 +1,4 @@
-import { splitFoldedWords } from '@/lib/search/text/foldText';
+import { splitWords } from './nameWords';
 
 const DIRECTION_ABBREVIATIONS = {
   north: 'n',
@@ -57,9 +57,11 @@ const QUALIFIERS = new Set([
 const UNIT_PATTERN =
   /(?:[,#(]|\b(?:apt|bldg|building|fl|floor|rm|room|ste|suites?|unit)\b).*$/i;
 
+const SUITE_PATTERN = /(?:#|\b(?:rm|room|ste|suite|unit)\b)[ .#]*(\w+(?:-\w+)?)/i;
+
 /** Returns the words of `text`, with postal abbreviations in place of the full words. */
 export function splitAddressWords(text: string): string[] {
-  return splitFoldedWords(text).map(
+  return splitWords(text).map(
     (word) => ABBREVIATION_BY_WORD.get(word) ?? word,
   );
 }
@@ -75,4 +77,20 @@ export function getBuildingWords(street: string): string[] {
 /** Returns true for an abbreviated direction or street suffix, which people often omit. */
 export function isStreetQualifier(word: string): boolean {
   return QUALIFIERS.has(word);
+}
+
+/**
+ * Returns the house number and the street's name without its direction or
+ * suffix: "12 North Oak Street #4" and "12 Oak" both give "12oak".
+ * Imported ids are built from it, so its result must never change.
+ */
+export function createBuildingKey(street: string): string {
+  return getBuildingWords(street)
+    .filter((word) => !isStreetQualifier(word))
+    .join('');
+}
+
+/** Returns the number of the suite, room or unit in `street`, or undefined if it gives none. */
+export function getSuiteNumber(street: string): string | undefined {
+  return SUITE_PATTERN.exec(street)?.[1]?.replace('-', '').toLowerCase();
 }

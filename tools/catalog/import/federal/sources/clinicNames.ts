@@ -1,9 +1,12 @@
 import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
-import { foldText } from '@/lib/search/text/foldText';
 
-import { createWordPattern, type NameRule } from './siteNames';
+import { getNameWords, splitWords } from '../../../rows/nameWords';
+import { expandAbbreviations, formatName } from '../../formatCells';
+import { COMMON_NAME_RULES, createWordPattern, type NameRule, SCHOOL_NAME_RULE } from '../../siteNames';
 
 export const CLINIC_NAME_RULES: NameRule[] = [
+  ...COMMON_NAME_RULES,
+  SCHOOL_NAME_RULE,
   {
     reason: 'possible shelter or residence',
     // Many shelters are called only "… House" or "…'s Place". Losing a clinic is the smaller harm.
@@ -26,7 +29,7 @@ export const CLINIC_NAME_RULES: NameRule[] = [
     ),
   },
   {
-    reason: 'mobile or by mail',
+    reason: 'mobile, online or by mail',
     // Mobile is also a city, and Van Nuys and Van Buren are towns.
     pattern: createWordPattern(
       'mobile (?:clinic|dental|eye|health (?:clinic|services|unit)|health$|med|medical|unit|van)',
@@ -57,11 +60,58 @@ const SPECIALTIES: [ServiceTypeId, RegExp][] = [
 
 /** HRSA lists no services, so a site offers primary care unless its name gives only a specialty. */
 export function inferServiceTypes(name: string): ServiceTypeId[] {
-  const foldedName = foldText(name);
+  const foldedName = splitWords(name).join(' ');
   const specialtyIds = SPECIALTIES.filter(([, pattern]) =>
     pattern.test(foldedName),
   ).map(([id]) => id);
   return specialtyIds.length === 0 || GENERAL_CARE_PATTERN.test(foldedName)
     ? ['primary_care', ...specialtyIds]
     : specialtyIds;
+}
+
+const WORD_BY_ABBREVIATION = {
+  behav: 'Behavioral',
+  bh: 'Behavioral Health',
+  chc: 'Community Health Center',
+  cmhc: 'Community Mental Health Center',
+  comm: 'Community',
+  fhc: 'Family Health Center',
+  fqhc: 'Health Center',
+  mh: 'Mental Health',
+  mhc: 'Mental Health Center',
+};
+
+const SELF_EXPLANATORY_NAME_PATTERN =
+  /health|clinic|clínica|medic|médic|dent(?:al|ist)|care\b|salud|pediatric|wellness|practice|counseling|hospital|physicians|doctors/i;
+
+function formatNamePart(text: string): string {
+  return expandAbbreviations(formatName(text), WORD_BY_ABBREVIATION);
+}
+
+/** Returns "Organization - Site", or only one of the two if it has every word of the other. */
+export function joinClinicNames(
+  organizationName: string,
+  siteName: string,
+): string {
+  const organization = formatNamePart(organizationName);
+  const site = formatNamePart(siteName);
+  const organizationWords = getNameWords(organization);
+  const siteWords = getNameWords(site);
+  if (organizationWords.every((word) => siteWords.includes(word))) {
+    return site;
+  }
+  return siteWords.every((word) => organizationWords.includes(word))
+    ? organization
+    : `${organization} - ${site}`;
+}
+
+/** Adds the organization to a site that is listed only by its street or town, such as "Main Street". */
+export function formatClinicName(
+  siteName: string,
+  organizationName: string,
+): string {
+  const site = formatNamePart(siteName);
+  return site === '' || SELF_EXPLANATORY_NAME_PATTERN.test(site)
+    ? site
+    : joinClinicNames(organizationName, siteName);
 }

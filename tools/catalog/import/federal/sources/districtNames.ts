@@ -1,0 +1,63 @@
+import { expandAbbreviations, formatName } from '../../formatCells';
+import {
+  createWordPattern,
+  JAIL_NAME_RULE,
+  type NameRule,
+} from '../../siteNames';
+
+export const DISTRICT_NAME_RULES: NameRule[] = [
+  JAIL_NAME_RULE,
+  {
+    reason: 'mobile, online or by mail',
+    pattern: createWordPattern('cyber|online|virtual'),
+  },
+];
+
+/** States spell out the same initials differently, so these say only what all have in common. */
+const DISTRICT_INITIALS =
+  'ccsd cisd csd cud cusd esd gsd isd msd sd ufsd usd'.split(' ');
+
+const WORD_BY_ABBREVIATION = {
+  ...Object.fromEntries(
+    DISTRICT_INITIALS.map((initials) => [initials, 'School District']),
+  ),
+  chsd: 'High School District',
+  co: 'County',
+  com: 'Community',
+  comm: 'Community',
+  con: 'Consolidated',
+  cons: 'Consolidated',
+  dist: 'District',
+  hs: 'High School',
+  hsd: 'High School District',
+  pub: 'Public',
+  rsu: 'Regional School Unit',
+  sch: 'School',
+  schl: 'School',
+  schls: 'Schools',
+  schs: 'Schools',
+  twp: 'Township',
+};
+
+/** Arizona appends its own number to each name. */
+const STATE_NUMBER_PATTERN = / \(\d+\)$/;
+
+/** Many districts are listed only by their town or county, or with their state's initials for a district. */
+export function formatDistrictName(sourceName: string): string {
+  const name = expandAbbreviations(
+    formatName(
+      sourceName
+        .replace(STATE_NUMBER_PATTERN, '')
+        .replace(/\bH S\b/, 'HS')
+        .replace(/\bCorp$/, 'Corporation'),
+    ),
+    WORD_BY_ABBREVIATION,
+  );
+  if (name === '' || /\bschool(?:s|\s)/i.test(name)) {
+    return name;
+  }
+  if (/\bdistrict\b/i.test(name)) {
+    return name.replace(/\bdistrict\b/i, 'School District');
+  }
+  return /school$/i.test(name) ? `${name} District` : `${name} School District`;
+}
