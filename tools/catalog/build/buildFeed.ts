@@ -8,7 +8,7 @@ import { InputError, type Problem } from '../problems';
 import { fillMissingDates } from './changes';
 import { findCopiesOfClosedRows } from './closedSites';
 import { findCorrectionWarnings } from './correctionWarnings';
-import { type Duplicate, removeDuplicates } from './duplicates';
+import { type Duplicate, mergeDuplicates } from './duplicates';
 import { parseFiles } from '../rows/parseFiles';
 import type { ParsedRow } from '../rows/parseRow';
 import type { SourceFiles } from '../rows/readSourceFiles';
@@ -108,7 +108,7 @@ export function buildFeed(
   const { withheldRows } = exposed;
   const excludedRows = withheldRows.map(({ row }) => row);
   const files = excludeRows(openFiles, excludedRows);
-  const { rows, duplicates } = removeDuplicates(files);
+  const { rows, duplicates } = mergeDuplicates(files);
   const resources = fillMissingDates(
     sortResources(rows.map(({ resource }) => resource)),
     previousResources,

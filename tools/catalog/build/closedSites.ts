@@ -1,4 +1,4 @@
-import { removeDuplicates } from './duplicates';
+import { mergeDuplicates } from './duplicates';
 import type { ParsedFiles } from '../rows/parseFiles';
 import type { ParsedRow } from '../rows/parseRow';
 
@@ -17,7 +17,7 @@ export function findCopiesOfClosedRows({
     .filter(({ isImported }) => isImported)
     .flatMap(({ rows }) => rows)
     .filter((row) => states.has(row.address.state) && !correctedRows.has(row));
-  return removeDuplicates([{ rows: closedRows }, { rows: candidateRows }])
+  return mergeDuplicates([{ rows: closedRows }, { rows: candidateRows }])
     .duplicates.filter(({ keptRow }) => closedIds.has(keptRow.resource.id))
     .map(({ skippedRow }) => skippedRow);
 }

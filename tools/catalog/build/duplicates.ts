@@ -1,36 +1,105 @@
-import { createSiteIndex } from './siteIndex';
+import { resourceSchema } from '@/lib/catalog/resourceSchema';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
+import type { Resource } from '@/lib/catalog/types';
+
 import type { ParsedRow } from '../rows/parseRow';
+import { createSiteIndex } from './siteIndex';
 
 export interface Duplicate {
   skippedRow: ParsedRow;
   keptRow: ParsedRow;
 }
 
+function unite<Item>(left: Item[] = [], right: Item[] = []): Item[] {
+  return [...new Set([...left, ...right])];
+}
+
+/** Exact coordinates replace a ZIP centroid only if the street that they reveal is published. */
+function selectCoordinates(
+  kept: Resource,
+  other: Resource,
+): Pick<Resource, 'lat' | 'lon' | 'isLocationApproximate'> {
+  const isOtherBetter =
+    kept.isLocationApproximate && kept.street && !other.isLocationApproximate;
+  const { lat, lon, isLocationApproximate } = isOtherBetter ? other : kept;
+  return { lat, lon, isLocationApproximate };
+}
+
+/** A cost or opening hours hold only for the services of their own row. */
+function selectTerms(kept: Resource, other: Resource): Partial<Resource> {
+  const offersEveryService = kept.serviceTypeIds?.every((id) =>
+    other.serviceTypeIds?.includes(id),
+  );
+  if (!offersEveryService) {
+    return {};
+  }
+  const { costType, costNote } = kept.costType || kept.costNote ? kept : other;
+  const { hours } = kept.hours ? kept : other;
+  return { costType, costNote, hours };
+}
+
+/** Returns `kept` with the services of `other`, and with the facts that only `other` has. */
+function mergeResources(kept: Resource, other: Resource): Resource {
+  const [mainCategoryId] = kept.categoryIds;
+  return {
+    ...kept,
+    categoryIds: [
+      mainCategoryId,
+      ...unite(kept.categoryIds, other.categoryIds).slice(1),
+    ],
+    serviceTypeIds: unite(kept.serviceTypeIds, other.serviceTypeIds),
+    ...selectCoordinates(kept, other),
+    phone: kept.phone ?? other.phone,
+    website: kept.website ?? other.website,
+    languagesSpoken:
+      kept.languagesSpoken.length > 0
+        ? kept.languagesSpoken
+        : other.languagesSpoken,
+    ...selectTerms(kept, other),
+  };
+}
+
+function mergeOffice(kept: Resource, others: Resource[]): Resource {
+  const otherIds = others.flatMap(({ id, aliasIds = [] }) => [id, ...aliasIds]);
+  // The schema restores the order of the fields.
+  return resourceSchema.parse({
+    ...others.reduce(mergeResources, kept),
+    aliasIds: unite(kept.aliasIds, otherIds),
+  });
+}
+
 /**
- * Skips each row that repeats an earlier file's organization at the same
- * address. Rows of one file are all kept: they are that site's programs.
+ * Merges each row into the row of an earlier file that lists the same office.
+ * Rows of one file are all kept: they are that office's programs. So are rows
+ * with no location, the confidential ones among them.
  */
-export function removeDuplicates(files: { rows: ParsedRow[] }[]): {
+export function mergeDuplicates(files: { rows: ParsedRow[] }[]): {
   rows: ParsedRow[];
   duplicates: Duplicate[];
 } {
   const earlierSites = createSiteIndex();
   const duplicates: Duplicate[] = [];
-  const rows = files.flatMap((file) => {
+  const duplicatesByKeptRow = new Map<ParsedRow, Resource[]>();
+  for (const file of files) {
     const newRows: ParsedRow[] = [];
     for (const row of file.rows) {
-      // Skipping a confidential row would leave only the public copy of its address.
-      const keptRow = row.isConfidential
-        ? undefined
-        : earlierSites.findSameSite(row);
+      const isLocal = isLocalResource(row.resource);
+      const keptRow = isLocal ? earlierSites.findSameOffice(row) : undefined;
       if (keptRow) {
         duplicates.push({ skippedRow: row, keptRow });
+        duplicatesByKeptRow.get(keptRow)?.push(row.resource);
       } else {
+        duplicatesByKeptRow.set(row, []);
         newRows.push(row);
       }
     }
-    newRows.forEach(earlierSites.addRow);
-    return newRows;
-  });
+    newRows
+      .filter(({ resource }) => isLocalResource(resource))
+      .forEach(earlierSites.addRow);
+  }
+
+  const rows = [...duplicatesByKeptRow].map(([row, others]) =>
+    others.length === 0 ? row : { ...row, resource: mergeOffice(row.resource, others) },
+  );
   return { rows, duplicates };
 }

@@ -1,109 +1,77 @@
 import type { Resource } from '@/lib/catalog/types';
 
 import type { ParsedRow } from '../rows/parseRow';
-import {
-  getBuildingWords,
-  isStreetQualifier,
-  splitAddressWords,
-} from '../rows/streetWords';
+import { createBuildingKey } from '../rows/streetWords';
 import { createLookupKey } from '../text';
+import {
+  createOffice,
+  isSameOffice,
+  isSameOrganization,
+  type Office,
+} from './sameOffice';
 
-/** Words that one list has in an organization's name and another leaves out. */
-const OPTIONAL_NAME_WORDS = new Set([
-  'and',
-  'at',
-  'corp',
-  'inc',
-  'incorporated',
-  'llc',
-  'of',
-  'the',
-]);
+/** Far more than any real building has. It keeps the time linear if one address is filled down a column. */
+const MAX_ROWS_PER_ADDRESS = 50;
 
-/** Finds rows for the same organization at the same address, however each list spells them. */
-export interface SiteIndex {
+interface IndexEntry {
+  row: ParsedRow;
+  /** Created at the first comparison, which most rows never have. */
+  office?: Office;
+}
+
+/** Finds the row for the same office, however each list spells it. */
+interface SiteIndex {
   addRow(row: ParsedRow): void;
-  findSameSite(row: ParsedRow): ParsedRow | undefined;
+  findSameOffice(row: ParsedRow): ParsedRow | undefined;
 }
 
 /** Returns a key by ZIP code and one by city, because lists disagree on either. */
-function createAddressKeys({ address }: ParsedRow): string[] {
-  const { street, city, state, zipRecord } = address;
-  if (street === undefined) {
-    return [];
-  }
-  const building = getBuildingWords(street)
-    .filter((word) => !isStreetQualifier(word))
-    .join('');
-  return [zipRecord?.zip, city && createLookupKey(city)]
+function createAreaKeys({ zip, city, state }: Resource): string[] {
+  return [zip, city && createLookupKey(city)]
     .filter(Boolean)
-    .map((area) => `${building}|${area}|${state}`);
-}
-
-function isEitherSubset(left: string[], right: string[]): boolean {
-  const [shorter, longer] =
-    left.length < right.length ? [left, right] : [right, left];
-  return shorter.length > 0 && shorter.every((word) => longer.includes(word));
-}
-
-/** "12 Oak" is "12 N Oak St", but "12 S Oak St" is not. */
-function isSameBuilding(left: ParsedRow, right: ParsedRow): boolean {
-  return isEitherSubset(
-    getBuildingWords(left.address.street ?? ''),
-    getBuildingWords(right.address.street ?? ''),
-  );
-}
-
-function getNameWords({ name }: Resource): string[] {
-  return splitAddressWords(name.en).filter(
-    (word) => !OPTIONAL_NAME_WORDS.has(word),
-  );
-}
-
-function getWebsiteHost({ website }: Resource): string | undefined {
-  return website?.split('/')[2]?.replace(/^www\./, '');
-}
-
-function hasSameContact(left: Resource, right: Resource): boolean {
-  return (
-    (left.phone !== undefined && left.phone === right.phone) ||
-    (left.website !== undefined &&
-      getWebsiteHost(left) === getWebsiteHost(right))
-  );
-}
-
-/** A shared contact alone proves little: an English class may list its host library's phone. */
-function isSameOrganization(left: Resource, right: Resource): boolean {
-  return (
-    isEitherSubset(getNameWords(left), getNameWords(right)) ||
-    (hasSameContact(left, right) &&
-      left.categoryIds.some((id) => right.categoryIds.includes(id)))
-  );
-}
-
-function isSameSite(indexedRow: ParsedRow, row: ParsedRow): boolean {
-  return (
-    isSameBuilding(indexedRow, row) &&
-    (isSameOrganization(indexedRow.resource, row.resource) ||
-      // A shared contact is enough to lead a reader from a confidential row to its address.
-      (indexedRow.isConfidential === true &&
-        hasSameContact(indexedRow.resource, row.resource)))
-  );
+    .map((area) => `${area}|${state}|`);
 }
 
 export function createSiteIndex(): SiteIndex {
-  const rowsByAddressKey = new Map<string, ParsedRow[]>();
-  return {
-    addRow(row) {
-      for (const key of createAddressKeys(row)) {
-        const rows = rowsByAddressKey.get(key) ?? [];
-        rows.push(row);
-        rowsByAddressKey.set(key, rows);
+  // A key is an area key, followed by the building's key if the row has a street.
+  const entriesByKey = new Map<string, IndexEntry[]>();
+
+  function addRow(row: ParsedRow): void {
+    const entry = { row };
+    const buildingKey = createBuildingKey(row.resource.street ?? '');
+    for (const areaKey of createAreaKeys(row.resource)) {
+      const entries = entriesByKey.get(areaKey + buildingKey) ?? [];
+      if (entries.length < MAX_ROWS_PER_ADDRESS) {
+        entriesByKey.set(areaKey + buildingKey, [...entries, entry]);
       }
-    },
-    findSameSite: (row) =>
-      createAddressKeys(row)
-        .flatMap((key) => rowsByAddressKey.get(key) ?? [])
-        .find((indexedRow) => isSameSite(indexedRow, row)),
-  };
+    }
+  }
+
+  function findRow(
+    resource: Resource,
+    keys: string[],
+    isMatch: (left: Office, right: Office) => boolean,
+  ): ParsedRow | undefined {
+    let office: Office | undefined;
+    return keys
+      .flatMap((key) => entriesByKey.get(key) ?? [])
+      .find((entry) => {
+        office ??= createOffice(resource);
+        entry.office ??= createOffice(entry.row.resource);
+        return isMatch(entry.office, office);
+      })?.row;
+  }
+
+  function findSameOffice({ resource }: ParsedRow): ParsedRow | undefined {
+    const areaKeys = createAreaKeys(resource);
+    const buildingKey = createBuildingKey(resource.street ?? '');
+    const buildingKeys = areaKeys.map((areaKey) => areaKey + buildingKey);
+    return (
+      findRow(resource, buildingKeys, isSameOffice) ??
+      // An editor may leave a street out on purpose, and a later list must not supply it.
+      findRow(resource, areaKeys, isSameOrganization)
+    );
+  }
+
+  return { addRow, findSameOffice };
 }

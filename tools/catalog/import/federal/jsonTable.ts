@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createFileError } from '../../problems';
-import { cleanCell } from '../../spreadsheet/readTables';
+import { cleanCell } from '../../spreadsheet/cleanCell';
 import type { Table } from '../../spreadsheet/types';
 
 const recordListSchema = z.array(z.record(z.string(), z.unknown()));

@@ -1,6 +1,6 @@
 import type { StructuredTextItem } from 'unpdf';
 
-import { cleanCell } from '../../spreadsheet/readTables';
+import { cleanCell } from '../../spreadsheet/cleanCell';
 import type { Table } from '../../spreadsheet/types';
 
 export type TextItem = Pick<StructuredTextItem, 'str' | 'x' | 'y' | 'fontSize'>;
