@@ -22,7 +22,7 @@ describe('a row of a later file', () => {
       'another name, the same phone and the same category',
       { name: 'ELC', phone: '312-555-0199' },
     ],
-  ])('is skipped with %s', async (_, overrides) => {
+  ])('is merged if it has %s', async (_, overrides) => {
     const { feed, duplicates } = await buildCsv(
       [createRow()],
       [createLaterRow(overrides)],
@@ -42,12 +42,121 @@ describe('a row of a later file', () => {
         phone: '312-555-0199',
       },
     ],
+    [
+      'a department with its own name, service and phone',
+      {
+        name: 'Eastside Learning Center Legal Services',
+        service_types: 'immigration_legal_help',
+      },
+    ],
     ['another house number', { street: '102 N Sample St' }],
     ['the other end of the street', { street: '100 S Sample St' }],
   ])('is kept if it is %s', async (_, overrides) => {
     const { feed } = await buildCsv([createRow()], [createLaterRow(overrides)]);
 
     expect(feed.resources).toHaveLength(2);
+  });
+});
+
+describe('two offices of one organization', () => {
+  it.each([
+    ['another service', 'immigration_legal_help'],
+    ['the same service', 'food_pantry'],
+  ])(
+    'stay apart in their own suites with their own phones and %s',
+    async (_, serviceTypes) => {
+      const { feed } = await buildCsv(
+        [
+          createRow({
+            name: 'Catholic Charities',
+            service_types: 'food_pantry',
+            street: '100 N Sample St, Suite 100',
+          }),
+        ],
+        [
+          createLaterRow({
+            name: 'Catholic Charities Immigration Legal Services',
+            service_types: serviceTypes,
+            street: '100 N Sample St, Suite 900',
+          }),
+        ],
+      );
+
+      expect(feed.resources).toHaveLength(2);
+    },
+  );
+});
+
+describe('a merged record', () => {
+  async function mergeRows(overrides, laterOverrides) {
+    const { feed } = await buildCsv(
+      [createRow(overrides)],
+      [createLaterRow(laterOverrides)],
+    );
+    expect(feed.resources).toHaveLength(1);
+    return feed.resources[0];
+  }
+
+  it('unites the services, with the main one of the earlier row first', async () => {
+    const resource = await mergeRows(
+      {},
+      { service_types: 'job_search;english_classes' },
+    );
+
+    expect(resource).toMatchObject({
+      serviceTypeIds: ['english_classes', 'job_search'],
+      categoryIds: ['education', 'jobs'],
+    });
+  });
+
+  it('keeps every other id as an alias', async () => {
+    const resource = await mergeRows({}, { alias_ids: 'oldest' });
+
+    expect(resource.aliasIds).toEqual(['later', 'oldest']);
+  });
+
+  it("keeps the earlier row's facts", async () => {
+    const resource = await mergeRows(
+      { languages: 'es', cost: 'free' },
+      { languages: 'ar', cost: 'low_cost', lat: '41.881' },
+    );
+
+    expect(resource).toMatchObject({
+      phone: '+13125550199',
+      languagesSpoken: ['es'],
+      costType: 'free',
+      lat: 41.88,
+    });
+  });
+
+  it('takes the facts that only the later row has', async () => {
+    const resource = await mergeRows(
+      { lat: '', lon: '' },
+      { website: 'example.org', languages: 'ar', cost: 'free' },
+    );
+
+    expect(resource).toMatchObject({
+      website: 'https://example.org',
+      languagesSpoken: ['ar'],
+      costType: 'free',
+      lat: 41.88,
+    });
+  });
+
+  it("does not take another service's cost", async () => {
+    const resource = await mergeRows(
+      {},
+      { service_types: 'food_pantry', cost: 'free' },
+    );
+
+    expect(resource.costType).toBeUndefined();
+  });
+
+  it('does not reveal a street that the editor left out', async () => {
+    const resource = await mergeRows({ street: '', lat: '', lon: '' }, {});
+
+    expect(resource.street).toBeUndefined();
+    expect(resource.isLocationApproximate).toBe(true);
   });
 });
 

@@ -99,7 +99,9 @@ export function mergeDuplicates(files: { rows: ParsedRow[] }[]): {
   }
 
   const rows = [...duplicatesByKeptRow].map(([row, others]) =>
-    others.length === 0 ? row : { ...row, resource: mergeOffice(row.resource, others) },
+    others.length === 0
+      ? row
+      : { ...row, resource: mergeOffice(row.resource, others) },
   );
   return { rows, duplicates };
 }

@@ -4,8 +4,10 @@ import { getNameWords } from '../rows/nameWords';
 import { getBuildingWords, getSuiteNumber } from '../rows/streetWords';
 
 /** The facts of a resource that identify its office, in a form that ignores spelling. */
-export interface Office
-  extends Pick<Resource, 'categoryIds' | 'serviceTypeIds'> {
+export interface Office extends Pick<
+  Resource,
+  'categoryIds' | 'serviceTypeIds'
+> {
   nameWords: string[];
   /** Empty if the resource publishes no street. */
   buildingWords: string[];

@@ -1,12 +1,16 @@
 import { titleCase } from 'title-case';
 
+import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
+
+import { splitWords } from '../rows/nameWords';
+
 const SMALL_WORDS = new Set(
   'and at by de del en for in of on the to y'.split(' '),
 );
 
 /** Acronyms that look like words. A word with no vowel is taken for an acronym anyway. */
 const ACRONYM_PATTERN =
-  /^(?:[a-z]{1,4}hc|afb|aids|dba|hiv|ii|iii|iv|ne|ob|gyn|obgyn|po|se|us|usa|wic|ymca)$/i;
+  /^(?:[a-z]{1,4}hc|afb|aids|dba|hiv|x?v?i{1,3}|x?i[vx]|ne|ob|gyn|obgyn|po|se|us|usa|wic|y[mw]ca)$/i;
 
 const VOWELLESS_ABBREVIATIONS = new Set(
   `bldg blv blvd br brch cnty cntr ct ctr ctrs dr fl flr ft hgts hlth hts jct jnt jr lk ln ltd mc mr mrs
@@ -27,6 +31,20 @@ function isAcronym(word: string): boolean {
   );
 }
 
+/** Returns true if the letters of `word` are, in order, among the initials of `name`. */
+export function isInitialism(word: string, name: string): boolean {
+  const initials = splitWords(name).map(([letter]) => letter);
+  const letters = word.toLowerCase().match(/\p{L}/gu) ?? [];
+  let searchIndex = 0;
+  return (
+    letters.length > 1 &&
+    letters.every((letter) => {
+      searchIndex = initials.indexOf(letter, searchIndex) + 1;
+      return searchIndex > 0;
+    })
+  );
+}
+
 function convertToTitleCase(text: string): string {
   return (
     titleCase(text.toLowerCase().replaceAll('`', "'"), {
@@ -41,6 +59,13 @@ function convertToTitleCase(text: string): string {
       )
       .replace(/(?<![\p{L}\d'’])\p{L}+/gu, (word) =>
         isAcronym(word) ? word.toUpperCase() : word,
+      )
+      .replace(/(?<=, )[A-Z][a-z](?=$| Branch| Office)/g, (word) =>
+        STATE_NAME_BY_CODE.has(word.toUpperCase()) ? word.toUpperCase() : word,
+      )
+      .replace(/\.(?:Com|Org)\b/g, (domain) => domain.toLowerCase())
+      .replace(/(?<=\()\p{L}+(?=\))/gu, (word) =>
+        isInitialism(word, text) ? word.toUpperCase() : word,
       )
       // McAllen, O'Fallon and Suite 2B, but not 2nd.
       .replace(/(?<=\bMc|\b[DLO]')[a-z](?=[a-z])|(?<=\d)[a-z]\b/g, (letter) =>

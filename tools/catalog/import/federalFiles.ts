@@ -133,7 +133,10 @@ export async function readFederalFiles(
   // The output of "import" would repeat every id of the download beside it.
   const originsByPath = new Map<string, FederalSource | undefined>();
   for (const filePath of presentSources.length > 0 ? spreadsheetPaths : []) {
-    originsByPath.set(filePath, await findImportOrigin(filePath, presentSources));
+    originsByPath.set(
+      filePath,
+      await findImportOrigin(filePath, presentSources),
+    );
   }
   const filterPaths = (origin: FederalSource | undefined): string[] =>
     spreadsheetPaths.filter((item) => originsByPath.get(item) === origin);

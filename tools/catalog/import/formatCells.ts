@@ -19,7 +19,11 @@ const WORD_BY_ABBREVIATION: Record<string, string> = {
   hlth: 'Health',
   servs: 'Services',
   srvs: 'Services',
+  svc: 'Service',
   svcs: 'Services',
+  twnshp: 'Township',
+  twp: 'Township',
+  twsp: 'Township',
 };
 
 /** A line that addresses a person or a mailbox, or that holds no value. */
@@ -35,28 +39,41 @@ export function expandAbbreviations(
   text: string,
   wordsByAbbreviation: Record<string, string>,
 ): string {
-  return text.replace(/(?<![\p{L}\d'’(])(\p{L}+)\.?/gu, (match, word: string) =>
-    Object.hasOwn(wordsByAbbreviation, word.toLowerCase())
-      ? `${wordsByAbbreviation[word.toLowerCase()]} `
-      : match,
-  ).replace(/ (?=[ ,)/'’:]|-\S|$)/g, '');
+  return text
+    .replace(/(?<![\p{L}\d'’(])(\p{L}+)\.?/gu, (match, word: string) =>
+      Object.hasOwn(wordsByAbbreviation, word.toLowerCase())
+        ? `${wordsByAbbreviation[word.toLowerCase()]} `
+        : match,
+    )
+    .replace(/ (?=[ ,)/'’:]|-\S|$)/g, '');
 }
 
 /** Returns the name that people know: no legal form, no capitals, no clipped words. */
 export function formatName(text: string): string {
-  const name = fixCapitalization(
-    text.replace(LEGAL_NAME_PATTERN, '').replace(CORPORATE_SUFFIX_PATTERN, ''),
+  const name = text
+    .replace(LEGAL_NAME_PATTERN, '')
+    .replace(CORPORATE_SUFFIX_PATTERN, '');
+  // In "CASA, Inc." the lower-case suffix shows that the capitals are meant.
+  const isAcronym = !name.includes(' ') && text !== text.toUpperCase();
+  return (
+    expandAbbreviations(
+      isAcronym ? name : fixCapitalization(name),
+      WORD_BY_ABBREVIATION,
+    )
+      .replace(/ [-~] ?|[-~] /g, ' - ')
+      // What remains of "Legal Name (dba Name)".
+      .replace(/^([^(]*)\)/, '$1')
+      .replace(/^[\s*,-]+|[\s*,/-]+$/g, '')
   );
-  return expandAbbreviations(name, WORD_BY_ABBREVIATION)
-    .replace(/^([^(]*)\)/, '$1')
-    .replace(/^[\s*,-]+|[\s*,/-]+$/g, '');
 }
 
 /** Joins address lines into one, without mailboxes and the names of people. */
 export function formatStreet(...lines: string[]): string {
   const streetLines = lines
     .map((line) =>
-      line.replace(NON_STREET_PATTERN, '').replace(/^[\s,;/-]+|[\s,;/-]+$/g, ''),
+      line
+        .replace(NON_STREET_PATTERN, '')
+        .replace(/^[\s,;/-]+|[\s,;/-]+$/g, ''),
     )
     .filter((line) => line !== '')
     .map(fixCapitalization);

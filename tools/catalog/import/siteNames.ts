@@ -21,28 +21,28 @@ const TOPONYM_PATTERN = createWordPattern(
 );
 
 export const SHELTER_NAME_RULE: NameRule = {
-    reason: 'domestic-violence site or shelter',
-    pattern: createWordPattern(
-      'shelter\\w*|albergue|abused|battered|domestic|dv|violence|victims?|survivors?|ywca',
-      'safe ?(?:harbor|haven|home|house|place|space)|family justice|child(?:rens)? advocacy',
-    ),
+  reason: 'domestic-violence site or shelter',
+  pattern: createWordPattern(
+    'shelter\\w*|albergue|abused|battered|domestic|dv|violence|victims?|survivors?|ywca',
+    'safe ?(?:harbor|haven|home|house|place|space)|family justice|child(?:rens)? advocacy',
+  ),
 };
 
 export const JAIL_NAME_RULE: NameRule = {
-    reason: 'jail or prison',
-    pattern: createWordPattern(
-      'jail|prison|correction(?:al|s)?|detention|inmates?|justice center',
-      'juvenile|penitentiary|probation|re ?entry',
-    ),
+  reason: 'jail or prison',
+  pattern: createWordPattern(
+    'jail|prison|correction(?:al|s)?|detention|inmates?|justice center',
+    'juvenile|penitentiary|probation|re ?entry',
+  ),
 };
 
 export const SCHOOL_NAME_RULE: NameRule = {
-    reason: 'school',
-    // A name that starts with "SCH" has its owner's initials.
-    pattern: createWordPattern(
-      '(?:high|pre)?schools?|(?<!^)schl?|elem|elementary|academy|escuela|head ?start|students?',
-      'sbhc|sb health|sch based|hs|csd|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
-    ),
+  reason: 'school',
+  // A name that starts with "SCH" has its owner's initials.
+  pattern: createWordPattern(
+    '(?:high|pre)?schools?|(?<!^)schl?|elem|elementary|academy|escuela|head ?start|students?',
+    'sbhc|sb health|sch based|hs|csd|isd|usd|(?:jr|junior|senior) high|early (?:childhood|learning)',
+  ),
 };
 
 /** The publishers' own site types miss many of these, so names are checked too. */
@@ -71,10 +71,9 @@ export function findSkipReasonByName(
   name: string,
   rules: NameRule[],
 ): SkipReason | undefined {
-  const foldedName = splitWords(name.replace(/[&/]/g, ' and ')).join(' ').replace(
-    TOPONYM_PATTERN,
-    '',
-  );
+  const foldedName = splitWords(name.replace(/[&/]/g, ' and '))
+    .join(' ')
+    .replace(TOPONYM_PATTERN, '');
   return rules.find(
     ({ pattern, exception }) =>
       pattern.test(foldedName) && !exception?.test(foldedName),

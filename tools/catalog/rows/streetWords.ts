@@ -57,13 +57,12 @@ const QUALIFIERS = new Set([
 const UNIT_PATTERN =
   /(?:[,#(]|\b(?:apt|bldg|building|fl|floor|rm|room|ste|suites?|unit)\b).*$/i;
 
-const SUITE_PATTERN = /(?:#|\b(?:rm|room|ste|suite|unit)\b)[ .#]*(\w+(?:-\w+)?)/i;
+const SUITE_PATTERN =
+  /(?:#|\b(?:rm|room|ste|suite|unit)\b)[ .#]*(\w+(?:-\w+)?)/i;
 
 /** Returns the words of `text`, with postal abbreviations in place of the full words. */
 export function splitAddressWords(text: string): string[] {
-  return splitWords(text).map(
-    (word) => ABBREVIATION_BY_WORD.get(word) ?? word,
-  );
+  return splitWords(text).map((word) => ABBREVIATION_BY_WORD.get(word) ?? word);
 }
 
 /** Returns the words that identify a building: "Annex, 12 North Oak Street #4" gives 12, n, oak, st. */

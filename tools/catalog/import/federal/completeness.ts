@@ -26,7 +26,10 @@ export function createIncompleteError(
 }
 
 /** Throws an InputError if the download of `table` stopped before its end. */
-export function assertComplete({ file, rows }: Table, layout: FileLayout): void {
+export function assertComplete(
+  { file, rows }: Table,
+  layout: FileLayout,
+): void {
   const lastRow = rows.at(-1);
   const earlierRows = rows.slice(0, -1);
   if (

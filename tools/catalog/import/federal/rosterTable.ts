@@ -31,7 +31,7 @@ const REPORT_DATE_PATTERN = /(?<=^Report Last Updated on: )[\d/]+/;
 /** Heads the list of people that follows the organizations. It may wrap after its first word. */
 const REPRESENTATIVE_HEADING_PATTERN = /^Accredited(?: Representatives?)?$/i;
 
-const CITY_LINE_PATTERN = /^(.+), ([A-Z]{2}) ?(\d{5})?[\d -]*$/;
+const CITY_LINE_PATTERN = /^(.+), ([A-Z]{2}) ?(\d{4,5})?[\d -]*$/;
 
 /** The end of "Principal Office" or "Dothan Extension Office", with typing errors. */
 const LABEL_END_PATTERN = /\b(?:off\w{1,4}|exten\w+)\W*$/i;

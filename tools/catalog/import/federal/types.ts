@@ -24,8 +24,9 @@ export type SourceRecord<Heading extends string = string> = Record<
 export type CodeTable = Record<string, SkipReason | null>;
 
 /** Declares how one federal list becomes rows. `idPrefix` also names its `import` command. */
-export interface FederalSource<Heading extends string = string>
-  extends ImportOrigin {
+export interface FederalSource<
+  Heading extends string = string,
+> extends ImportOrigin {
   title: string;
   mainFile: FileLayout<Heading>;
   /** Adds columns to the record of `mainFile` that has the same number in `keyHeading`. */
@@ -39,7 +40,9 @@ export interface FederalSource<Heading extends string = string>
     record: SourceRecord<NoInfer<Heading>>,
     fileName: string,
   ): string | undefined;
-  findSkipReason?(record: SourceRecord<NoInfer<Heading>>): SkipReason | undefined;
+  findSkipReason?(
+    record: SourceRecord<NoInfer<Heading>>,
+  ): SkipReason | undefined;
   /** Returns `id` without `idPrefix`, and no `sources` or `source_date`. */
   convertRecord(record: SourceRecord<NoInfer<Heading>>): RowCells;
 }

@@ -2,7 +2,12 @@ import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
 
 import { getNameWords, splitWords } from '../../../rows/nameWords';
 import { expandAbbreviations, formatName } from '../../formatCells';
-import { COMMON_NAME_RULES, createWordPattern, type NameRule, SCHOOL_NAME_RULE } from '../../siteNames';
+import {
+  COMMON_NAME_RULES,
+  createWordPattern,
+  type NameRule,
+  SCHOOL_NAME_RULE,
+} from '../../siteNames';
 
 export const CLINIC_NAME_RULES: NameRule[] = [
   ...COMMON_NAME_RULES,
@@ -40,7 +45,8 @@ export const CLINIC_NAME_RULES: NameRule[] = [
     reason: 'pharmacy or other single service',
     // PACE centers serve only the older adults who are enrolled in them.
     pattern: createWordPattern(
-      'eye|imaging|lab|laboratory|optical|optometry|pace|pharmacy|rx|vision|wic',
+      'eye|imaging|lab|laboratory|optical|optometry|pace|pharmacy|farmacia|rx|vision|wic',
+      '(?:audi|cardi|dermat|ophthalm|pulmon|radi)ology|chiropractic|mammography|physical therapy|podiatry',
     ),
     exception: createWordPattern('and|behavioral|dental|primary'),
   },
@@ -56,6 +62,7 @@ const SPECIALTIES: [ServiceTypeId, RegExp][] = [
     'mental_health',
     createWordPattern('behavioral|mental|counseling|psychiatr(?:ic|y)'),
   ],
+  ['substance_use', createWordPattern('addictions?|recovery|substance')],
 ];
 
 /** HRSA lists no services, so a site offers primary care unless its name gives only a specialty. */
@@ -70,15 +77,21 @@ export function inferServiceTypes(name: string): ServiceTypeId[] {
 }
 
 const WORD_BY_ABBREVIATION = {
+  adol: 'Adolescent',
   behav: 'Behavioral',
   bh: 'Behavioral Health',
   chc: 'Community Health Center',
   cmhc: 'Community Mental Health Center',
   comm: 'Community',
+  csb: 'Community Services Board',
+  csl: 'Counseling',
+  fam: 'Family',
   fhc: 'Family Health Center',
   fqhc: 'Health Center',
   mh: 'Mental Health',
-  mhc: 'Mental Health Center',
+  op: 'Outpatient',
+  outpt: 'Outpatient',
+  trt: 'Treatment',
 };
 
 const SELF_EXPLANATORY_NAME_PATTERN =
@@ -88,21 +101,45 @@ function formatNamePart(text: string): string {
   return expandAbbreviations(formatName(text), WORD_BY_ABBREVIATION);
 }
 
+/** A site that is listed under its practitioner, such as "Pat Example, DDS". */
+const PRACTITIONER_PATTERN =
+  /, (?:m\.d\.|d\.o\.)$|\b(?:dds|dmd|fnp|lcsw|ph\.?d)\b/i;
+
+/** Removes the organization's first words or its initials from the start of `site`. */
+function removeOrganizationPrefix(site: string, organization: string): string {
+  const [acronym = ''] = /^[A-Z]+\b/.exec(site) ?? [];
+  if (isInitialism(acronym, organization)) {
+    return site.slice(acronym.length);
+  }
+  const organizationWords = organization.toLowerCase().split(' ');
+  const siteWords = site.split(' ');
+  const firstOwnIndex = siteWords.findIndex(
+    (word, index) => word.toLowerCase() !== organizationWords[index],
+  );
+  return firstOwnIndex < 0 ? '' : siteWords.slice(firstOwnIndex).join(' ');
+}
+
 /** Returns "Organization - Site", or only one of the two if it has every word of the other. */
 export function joinClinicNames(
   organizationName: string,
   siteName: string,
 ): string {
   const organization = formatNamePart(organizationName);
-  const site = formatNamePart(siteName);
+  const site = PRACTITIONER_PATTERN.test(siteName)
+    ? ''
+    : formatNamePart(siteName);
   const organizationWords = getNameWords(organization);
   const siteWords = getNameWords(site);
   if (organizationWords.every((word) => siteWords.includes(word))) {
     return site;
   }
-  return siteWords.every((word) => organizationWords.includes(word))
+  const branch = removeOrganizationPrefix(site, organization).replace(
+    /^(?:[\s,:@/-]|at\b|of\b)+/,
+    '',
+  );
+  return getNameWords(branch).every((word) => organizationWords.includes(word))
     ? organization
-    : `${organization} - ${site}`;
+    : `${organization} - ${branch}`;
 }
 
 /** Adds the organization to a site that is listed only by its street or town, such as "Main Street". */
@@ -111,7 +148,9 @@ export function formatClinicName(
   organizationName: string,
 ): string {
   const site = formatNamePart(siteName);
-  return site === '' || SELF_EXPLANATORY_NAME_PATTERN.test(site)
+  return site === '' ||
+    (SELF_EXPLANATORY_NAME_PATTERN.test(site) &&
+      !PRACTITIONER_PATTERN.test(site))
     ? site
     : joinClinicNames(organizationName, siteName);
 }

@@ -19,6 +19,11 @@ const UNIVERSITY_CATEGORIES = ['1', '2'];
 
 const SYSTEM_OFFICE_SECTOR = '0';
 
+const SPECIAL_SCHOOL_PATTERN = /for the deaf|school of .*nursing/i;
+
+/** A regional adult school is listed under the one program for which it reports. */
+const PROGRAM_SUFFIX_PATTERN = /-(?:Adult )?Practical Nursing Program$/;
+
 function getServiceTypes(record: SourceRecord): string {
   const affirmedHeadings = Object.keys(record).filter(
     (heading) => record[heading] === '1',
@@ -38,6 +43,7 @@ export const collegeSource = defineSource({
       'UNITID',
       'CONTROL',
       'CYACTIVE',
+      'TRIBAL',
       'SECTOR',
       'INSTCAT',
       'ADDR',
@@ -67,6 +73,7 @@ export const collegeSource = defineSource({
       3: 'for-profit or private',
       '-3': 'type or status not reported',
     },
+    TRIBAL: { 1: 'not open to everyone', 2: null },
     CYACTIVE: { 1: null, 2: 'closed', 3: 'closed' },
   },
   getEditionDate: getEditionDateFromFileName,
@@ -78,13 +85,14 @@ export const collegeSource = defineSource({
       return 'no service that the app lists';
     }
     // A university's English classes are mostly for its own foreign students.
-    return UNIVERSITY_CATEGORIES.includes(record.INSTCAT)
+    return UNIVERSITY_CATEGORIES.includes(record.INSTCAT) ||
+      SPECIAL_SCHOOL_PATTERN.test(record.INSTNM)
       ? 'not open to everyone'
       : undefined;
   },
   convertRecord: (record) => ({
     id: record.UNITID,
-    name: formatName(record.INSTNM),
+    name: formatName(record.INSTNM.replace(PROGRAM_SUFFIX_PATTERN, '')),
     service_types: getServiceTypes(record),
     street: formatStreet(record.ADDR),
     city: fixCapitalization(record.CITY),

@@ -15,7 +15,9 @@ export const DISTRICT_NAME_RULES: NameRule[] = [
 
 /** States spell out the same initials differently, so these say only what all have in common. */
 const DISTRICT_INITIALS =
-  'ccsd cisd csd cud cusd esd gsd isd msd sd ufsd usd'.split(' ');
+  'ccsd cesd cisd csd cud cusd esd gsd isd jusd msd psd sd ud ufsd usd'.split(
+    ' ',
+  );
 
 const WORD_BY_ABBREVIATION = {
   ...Object.fromEntries(
@@ -30,13 +32,14 @@ const WORD_BY_ABBREVIATION = {
   dist: 'District',
   hs: 'High School',
   hsd: 'High School District',
+  jt: 'Joint',
   pub: 'Public',
   rsu: 'Regional School Unit',
   sch: 'School',
   schl: 'School',
   schls: 'Schools',
   schs: 'Schools',
-  twp: 'Township',
+  uhs: 'Union High School',
 };
 
 /** Arizona appends its own number to each name. */

@@ -1,5 +1,10 @@
 import { fixCapitalization } from '../../capitalization';
-import { expandAbbreviations, formatName, formatStreet, selectPhone } from '../../formatCells';
+import {
+  expandAbbreviations,
+  formatName,
+  formatStreet,
+  selectPhone,
+} from '../../formatCells';
 import { createSiteKey } from '../../siteKey';
 import {
   COMMON_NAME_RULES,
@@ -11,6 +16,15 @@ import { defineSource } from '../types';
 
 const MIGRANT_PROGRAM_TYPES = ['3', '4'];
 
+/** A site this small may be a caregiver's home, listed under the caregiver's name. */
+const MAX_HOME_SLOT_COUNT = 8;
+
+const INSTITUTION_PATTERN =
+  /head ?start|\b(?:e?hs|cdc|e[cl]c)\b|cent(?:er|ro)|ctr|school|elem|academy|college|church|library|pre-?k/i;
+
+/** Marks a child care partner, sometimes with the program's own number for it. */
+const PARTNER_MARK_PATTERN = /[ -]*(?:\(partner\)|\(?\bCCP\b\)?(?: \d+)?)/gi;
+
 const NAME_RULES: NameRule[] = [
   ...COMMON_NAME_RULES,
   {
@@ -19,6 +33,10 @@ const NAME_RULES: NameRule[] = [
       'home ?based?|home visit\\w*|hb|hbo|fcc\\w?|fdc|provider',
       '(?:family|home|group) (?:child|day) ?care|(?:child|day) ?care home',
     ),
+  },
+  {
+    reason: 'not open to everyone',
+    pattern: createWordPattern('teens?|pregnant|expectant'),
   },
   {
     reason: 'administrative or storage site',
@@ -39,7 +57,10 @@ const WORD_BY_ABBREVIATION = {
 
 /** Most sites are listed only by their town or building, such as "Dupree". */
 function formatSiteName(sourceName: string, programType: string): string {
-  const name = expandAbbreviations(formatName(sourceName), WORD_BY_ABBREVIATION);
+  const name = expandAbbreviations(
+    formatName(sourceName.replace(PARTNER_MARK_PATTERN, '')),
+    WORD_BY_ABBREVIATION,
+  );
   if (name === '' || /head start/i.test(name)) {
     return name;
   }
@@ -64,6 +85,7 @@ export const headStartSource = defineSource({
       'service_location_name',
       'program_type',
       'status',
+      'funded_slots',
       'address_line_one',
       'address_line_two',
       'city',
@@ -93,10 +115,20 @@ export const headStartSource = defineSource({
       6: 'not open to everyone',
     },
   },
-  findSkipReason: (record) =>
-    findSkipReasonByName(record.service_location_name, NAME_RULES),
+  findSkipReason({ service_location_name: name, funded_slots: slotCount }) {
+    const mayBeHome =
+      Number(slotCount) <= MAX_HOME_SLOT_COUNT &&
+      !INSTITUTION_PATTERN.test(name);
+    return (
+      findSkipReasonByName(name, NAME_RULES) ??
+      (mayBeHome ? 'private home or person' : undefined)
+    );
+  },
   convertRecord(record) {
-    const street = formatStreet(record.address_line_one, record.address_line_two);
+    const street = formatStreet(
+      record.address_line_one,
+      record.address_line_two,
+    );
     return {
       // A site has a row for each program. Grant numbers and names change between editions.
       id: createSiteKey({ street, zip: record.zip }),

@@ -1,5 +1,10 @@
 import { fixCapitalization } from '../../capitalization';
-import { expandAbbreviations, formatName, formatStreet, selectPhone } from '../../formatCells';
+import {
+  expandAbbreviations,
+  formatName,
+  formatStreet,
+  selectPhone,
+} from '../../formatCells';
 import { findSkipReasonByName, SHELTER_NAME_RULE } from '../../siteNames';
 import { splitCodes, translateCodes } from '../codes';
 import { defineSource } from '../types';

@@ -1,5 +1,10 @@
 import { fixCapitalization } from '../../capitalization';
-import { expandAbbreviations, formatName, formatStreet, selectPhone } from '../../formatCells';
+import {
+  expandAbbreviations,
+  formatName,
+  formatStreet,
+  selectPhone,
+} from '../../formatCells';
 import {
   COMMON_NAME_RULES,
   createWordPattern,
@@ -32,10 +37,11 @@ const WORD_BY_ABBREVIATION = {
   co: 'County',
   comm: 'Community',
   dist: 'District',
+  ld: 'Library District',
   lib: 'Library',
   mem: 'Memorial',
+  pld: 'Public Library District',
   pub: 'Public',
-  twp: 'Township',
 };
 
 const SELF_EXPLANATORY_NAME_PATTERN = /\b(?:libr|bibl)/i;
