@@ -1,6 +1,7 @@
 import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
 
 import { getNameWords, splitWords } from '../../../rows/nameWords';
+import { isInitialism } from '../../capitalization';
 import { expandAbbreviations, formatName } from '../../formatCells';
 import {
   COMMON_NAME_RULES,
