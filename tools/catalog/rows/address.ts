@@ -13,11 +13,7 @@ import {
 import { parseStreet } from '../cells/street';
 import { createLookupKey, formatCount } from '../text';
 import type { RowReader } from './rowReader';
-
-const MAX_ZIP_DISTANCE_MILES = 50;
-
-/** Alaskan villages share the ZIP code of a town up to this far away. */
-const MAX_ALASKA_ZIP_DISTANCE_MILES = 100;
+import { getZipRadiusMiles } from '../../geography/zipRadius';
 
 /** The address as the editor wrote it, whether or not it is published. */
 export interface Address {
@@ -55,11 +51,9 @@ function isPlausibleLocation(
     return false;
   }
   if (zipRecord) {
-    const maxDistanceMiles =
-      zipRecord.state === 'AK'
-        ? MAX_ALASKA_ZIP_DISTANCE_MILES
-        : MAX_ZIP_DISTANCE_MILES;
-    return getDistanceMiles(coordinates, zipRecord) <= maxDistanceMiles;
+    return (
+      getDistanceMiles(coordinates, zipRecord) <= getZipRadiusMiles(zipRecord)
+    );
   }
   const nearestZip = bundledZipLookup.findNearest(coordinates);
   return (

@@ -189,6 +189,17 @@ describe('a spreadsheet row', () => {
     [{ lon: '87.63' }, 'lon', 'minus sign is missing. Write -87.63'],
     [{ lat: '-87.63', lon: '41.88' }, 'lat', 'swapped'],
     [{ lat: '39.8' }, 'lat', '144 miles from ZIP code 60601'],
+    [
+      {
+        city: 'Framingham',
+        state: 'MA',
+        zip: '01702',
+        lat: '42.8',
+        lon: '-71',
+      },
+      'lat',
+      'miles from ZIP code 01702',
+    ],
     [{ zip: '', lat: '0', lon: '0' }, 'lat', 'outside IL'],
     [{ lat: '418.858' }, 'lat', 'not a coordinate'],
     [{ lon: '' }, 'lon', 'both lat and lon'],
