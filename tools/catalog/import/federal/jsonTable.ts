@@ -30,5 +30,6 @@ export function parseJsonTable(file: string, bytes: Buffer): Table {
         cleanCell(String(record[heading] ?? '')),
       ),
     })),
+    problems: [],
   };
 }

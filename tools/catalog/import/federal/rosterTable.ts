@@ -125,5 +125,6 @@ export function parseRosterPages(
       rowNumber: index + 1,
       cells: ROSTER_HEADINGS.map((heading) => office[heading]),
     })),
+    problems: [],
   };
 }
