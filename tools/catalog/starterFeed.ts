@@ -10,11 +10,12 @@ import { hasSpreadsheetExtension } from './spreadsheet/readTables';
 /** A constant, so that the same spreadsheets always give the same bundle. */
 const STARTER_PUBLISHED_AT = '2026-12-01T00:00:00Z';
 
+export const CATALOG_DIRECTORY = getProjectPath('catalog');
 export const BUNDLED_FEED_PATH = getProjectPath('assets/data/catalog.json');
 
 /** Builds the bundled feed from every spreadsheet in catalog/. */
 export async function buildStarterFeed(): Promise<Feed> {
-  const filePaths = await listDirectory(getProjectPath('catalog'));
+  const filePaths = await listDirectory(CATALOG_DIRECTORY);
   const sources = await readSourceFiles(
     filePaths.filter(hasSpreadsheetExtension),
   );

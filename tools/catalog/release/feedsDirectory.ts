@@ -92,7 +92,7 @@ export class FeedsDirectory {
   /** Archives feed.json as `version`, unless a release wrote it and did so already. */
   async archiveCurrentFeed(version: number): Promise<void> {
     const archivePath = this.getArchivedFeedPath(version);
-    if (!existsSync(archivePath)) {
+    if (existsSync(this.feedPath) && !existsSync(archivePath)) {
       await replaceFile(archivePath, gzipSync(await readFile(this.feedPath)));
     }
   }

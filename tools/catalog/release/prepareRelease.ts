@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type { Feed } from '@/lib/catalog/types';
 
 import type { FeedsDirectory } from './feedsDirectory';
@@ -9,6 +11,7 @@ import { selectVersion } from '../build/versions';
 import { formatTimestamp } from '../cells/date';
 import type { FederalListStatus } from '../import/federalFiles';
 import type { Problem } from '../problems';
+import { BUNDLED_FEED_PATH, CATALOG_DIRECTORY } from '../starterFeed';
 
 /** A release that is checked and not yet written. */
 export interface Release {
@@ -23,6 +26,18 @@ export interface Release {
   warnings: Problem[];
 }
 
+/** Before the first release of the project's own catalog, phones have the bundled feed. */
+async function readPreviousFeed(
+  directory: FeedsDirectory,
+  catalogDirectory: string,
+): Promise<Feed | null> {
+  const isBundled = path.relative(CATALOG_DIRECTORY, catalogDirectory) === '';
+  return (
+    (await directory.readLatestFeed()) ??
+    (isBundled ? readFeedFile(BUNDLED_FEED_PATH) : null)
+  );
+}
+
 /** Replaces each resource of `feed` whose address was hidden later with its latest record, if any. */
 function hideProtectedAddresses(
   feed: Feed,
@@ -30,7 +45,10 @@ function hideProtectedAddresses(
   protectedIds: ReadonlySet<string>,
 ): Feed {
   const resources = feed.resources.flatMap((resource) =>
-    resource.lat !== undefined && protectedIds.has(resource.id)
+    resource.lat !== undefined &&
+    [resource.id, ...(resource.aliasIds ?? [])].some((id) =>
+      protectedIds.has(id),
+    )
       ? (latestFeed?.resources.find(({ id }) => id === resource.id) ?? [])
       : resource,
   );
@@ -44,7 +62,7 @@ export async function prepareRelease(
   context: ReleaseContext,
 ): Promise<Release> {
   context.reportProgress('Looking for the last release');
-  const previousFeed = await directory.readLatestFeed();
+  const previousFeed = await readPreviousFeed(directory, options.catalog);
   const protectedIds = await directory.readProtectedIds();
   const version = selectVersion(directory.feedPath, previousFeed?.version ?? 0);
   const publishedAt = formatTimestamp(context.now);

@@ -8,6 +8,7 @@ import {
 } from '../build/options';
 import { getProjectPath } from '../projectPaths';
 import { runCommand } from '../runCommand';
+import { CATALOG_DIRECTORY } from '../starterFeed';
 
 export function createReleaseCommand(): Command {
   return new Command('release')
@@ -15,7 +16,7 @@ export function createReleaseCommand(): Command {
     .option(
       '--catalog <folder>',
       'your spreadsheets and corrections',
-      getProjectPath('catalog'),
+      CATALOG_DIRECTORY,
     )
     .option(
       '--imports <folder>',

@@ -28,6 +28,9 @@ async function writeNextRelease(
     gzippedByteCount: gzippedFeed.length,
     now: context.now,
   };
+  if (previousFeed) {
+    await directory.archiveCurrentFeed(previousFeed.version);
+  }
   await directory.writeRelease({
     version: feed.version,
     feedText,

@@ -1,5 +1,6 @@
 import { formatCalendarDate } from '@/lib/format/date';
 
+import { FIRST_PUBLISHED_VERSION } from '../build/versions';
 import { formatTable } from '../formatTable';
 import type { FederalListStatus } from '../import/federalFiles';
 import { formatProblem } from '../problems';
@@ -35,14 +36,20 @@ function describeWarnings({ build, warnings }: ReportData): string[] {
   ];
 }
 
-function describeComparison(
-  { previousFeed, changes }: ReportData,
+function describeFirstRelease(
+  { feed }: ReportData,
   feedPath: string,
 ): string[] {
+  return feed.version === FIRST_PUBLISHED_VERSION
+    ? [
+        `This is the first release in this folder. If you have published a feed before, save that one as ${feedPath} and run this again, or phones will ignore the new one.`,
+      ]
+    : [];
+}
+
+function describeComparison({ previousFeed, changes }: ReportData): string[] {
   if (!previousFeed) {
-    return [
-      `This is the first release in this folder. If you have published a feed before, save that one as ${feedPath} and run this again, or phones will ignore the new one.`,
-    ];
+    return [];
   }
   const { added, changed, merged, removed } = changes;
   return formatTable([
@@ -65,7 +72,8 @@ export function describeRelease(
   return [
     describeFederalLists(data.federalStatuses),
     describeWarnings(data),
-    describeComparison(data, feedPath),
+    describeComparison(data),
+    describeFirstRelease(data, feedPath),
     [
       `Wrote version ${feed.version}: ${formatCount(feed.resources.length, 'resource')}, ${formatSize(gzippedByteCount)} gzipped.`,
       `Read ${reportPath}, then upload ${feedPath}.`,

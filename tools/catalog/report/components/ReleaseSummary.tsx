@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { STARTER_VERSION } from '../../build/versions';
 import { formatNumber, formatSize } from '../../text';
 import type { ReportData } from '../types';
 
@@ -31,7 +32,7 @@ export function ReleaseSummary({ data }: { data: ReportData }): ReactNode {
         No phone has this version yet. If this page looks right, upload{' '}
         <code>feed.json</code> to your host.
       </p>
-      {previousFeed && (
+      {previousFeed && previousFeed.version > STARTER_VERSION && (
         <p>
           To go back, run{' '}
           <code>{`npm run catalog -- release --republish ${previousFeed.version}`}</code>

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import type { Resource } from '@/lib/catalog/types';
 
 import type { Changes, ResourcePair } from '../../build/changes';
+import { STARTER_VERSION } from '../../build/versions';
 import { Disclosure } from '../components/Disclosure';
 import { ItemTable } from '../components/ItemTable';
 import { ResourceName, UnpublishedName } from '../components/ResourceName';
@@ -103,9 +104,13 @@ function describeBaseline({ changes, previousFeed }: ReportData): string {
   if (!previousFeed) {
     return 'This is the first release, so every resource is new.';
   }
+  const baseline =
+    previousFeed.version === STARTER_VERSION
+      ? 'the list that comes with the app'
+      : `version ${previousFeed.version}`;
   return Object.values(changes).every(({ length }) => length === 0)
-    ? `The resources are the same as in version ${previousFeed.version}.`
-    : `Compared with version ${previousFeed.version}.`;
+    ? `The resources are the same as in ${baseline}.`
+    : `Compared with ${baseline}.`;
 }
 
 export function createChangesSection(data: ReportData): ReportSection {
