@@ -2,6 +2,10 @@ import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
 import { expect } from '../support/fixtures';
 
 const LEGAL_IN_CHICAGO = { zip: CHICAGO_ZIP, path: '/nearby?categories=legal' };
+const EMERGENCY_IN_CHICAGO = {
+  zip: CHICAGO_ZIP,
+  path: '/nearby?categories=emergency',
+};
 const LEGAL_IN_VALENTINE = { ...LEGAL_IN_CHICAGO, zip: '69201' };
 
 const openMap: NonNullable<Scene['interact']> = (page, t) =>
@@ -23,6 +27,29 @@ export const NEARBY_SCENES: Scene[] = [
     options: LEGAL_IN_CHICAGO,
     interact: (page, t) => tapButton(page, t('nearby.jumpToRemote')),
     getExpectedText: (t) => t('sections.statewide'),
+  },
+  {
+    name: 'nearby-list-show-more',
+    options: { zip: CHICAGO_ZIP, path: '/nearby' },
+    interact: async (page, t) => {
+      await tapButton(page, t('nearby.jumpToRemote'));
+      await page
+        .getByRole('button', { name: t('sections.showMore') })
+        .first()
+        .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+    },
+    getExpectedText: (t) => t('sections.showMore'),
+  },
+  {
+    name: 'nearby-emergency',
+    options: EMERGENCY_IN_CHICAGO,
+    getExpectedText: (t) => t('sections.nationwide'),
+  },
+  {
+    name: 'nearby-emergency-map',
+    options: EMERGENCY_IN_CHICAGO,
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.recenter'),
   },
   {
     name: 'nearby-loading',
@@ -55,9 +82,9 @@ export const NEARBY_SCENES: Scene[] = [
     getExpectedText: (t) => t('nearby.interpreterNotice'),
   },
   {
-    name: 'nearby-language-filter-empty',
+    name: 'nearby-language-filter-unknown',
     options: { zip: '48126', path: '/nearby?categories=health&speaks=ar' },
-    getExpectedText: (t) => t('nearby.clearLanguage'),
+    getExpectedText: (t) => t('sections.languageUnknown'),
   },
   {
     name: 'nearby-map',

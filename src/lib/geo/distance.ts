@@ -3,23 +3,20 @@ export interface Coordinates {
   lon: number;
 }
 
-// On Hermes, each `Math.` lookup in a loop over the catalog has a measurable cost.
-const { asin, cos, min, round, sin, sqrt } = Math;
-
 export const EARTH_RADIUS_MILES = 3958.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine great-circle distance, unrounded. */
 export function getDistanceMiles(from: Coordinates, to: Coordinates): number {
-  const latSine = sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
-  const lonSine = sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
   const haversine =
     latSine * latSine +
-    cos(from.lat * RADIANS_PER_DEGREE) *
-      cos(to.lat * RADIANS_PER_DEGREE) *
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
       lonSine *
       lonSine;
-  return 2 * EARTH_RADIUS_MILES * asin(sqrt(min(1, haversine)));
+  return 2 * EARTH_RADIUS_MILES * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
 /** Returns the distance as the app shows, sorts and filters it: to 0.1 mile. */
@@ -27,7 +24,7 @@ export function getRoundedDistanceMiles(
   from: Coordinates,
   to: Coordinates,
 ): number {
-  return round(getDistanceMiles(from, to) * 10) / 10;
+  return Math.round(getDistanceMiles(from, to) * 10) / 10;
 }
 
 /**
