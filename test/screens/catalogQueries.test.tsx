@@ -41,7 +41,7 @@ describe('while a query is pending', () => {
   it('does not call a saved resource unlisted', async () => {
     const stallQueries = await renderWithStallableDatabase({
       path: '/saved',
-      savedItems: [{ resource: CLINIC }],
+      savedItems: [{ resource: CLINIC }, { resource: PANTRY }],
     });
     stallQueries();
 

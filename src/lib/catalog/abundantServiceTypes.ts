@@ -7,6 +7,7 @@ export const ABUNDANT_SERVICE_TYPE_IDS: readonly ServiceTypeId[] = [
   'public_library',
   'school_enrollment',
   'early_childhood',
+  'primary_care',
 ];
 
 export const MAX_COUNT_PER_ABUNDANT_TYPE = 3;

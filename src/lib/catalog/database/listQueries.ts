@@ -55,26 +55,21 @@ function listOrderTerms(query: ListQuery): Sql {
 }
 
 function selectMatches(query: ResourceQuery): Sql {
-  const matches = sql`
-    SELECT * FROM listings
-    WHERE ${matchFilter(query.filter)} AND ${matchArea(query.scope, query.context)}`;
+  const isMatch = sql`${matchFilter(query.filter)} AND ${matchArea(query.scope, query.context)}`;
   if (!limitsAbundantTypes(query)) {
-    return matches;
+    return sql`SELECT * FROM listings WHERE ${isMatch}`;
   }
 
+  // The type is tested first, because that is cheaper than the distance.
+  const selectType = (id: ServiceTypeId | null): Sql =>
+    sql`SELECT * FROM listings WHERE abundant_service_type_id IS ${id} AND ${isMatch}`;
   const nearestOfEachType = ABUNDANT_SERVICE_TYPE_IDS.map(
     (id) => sql`
       SELECT * FROM (
-        ${matches} AND abundant_service_type_id = ${id}
+        ${selectType(id)}
         ORDER BY ${listOrderTerms(query)} LIMIT ${MAX_COUNT_PER_ABUNDANT_TYPE})`,
   );
-  return join(
-    [
-      sql`${matches} AND abundant_service_type_id IS NULL`,
-      ...nearestOfEachType,
-    ],
-    ' UNION ALL ',
-  );
+  return join([selectType(null), ...nearestOfEachType], ' UNION ALL ');
 }
 
 /** Returns a subquery for the rows of `listings` that a list, its count and its map show. */

@@ -27,6 +27,8 @@ export async function groupByGridCell(
   database: Database,
   query: GridQuery,
 ): Promise<Cluster[]> {
+  const { cellDegrees } = query;
+  const columnCount = Math.ceil(360 / cellDegrees) + 1;
   const rows = await database.selectRows<CellRow>(sql`
     SELECT cells.*, (
       SELECT json_object(
@@ -40,8 +42,8 @@ export async function groupByGridCell(
         min(resource_key) AS first_key
       FROM (${selectListings(query)}) AS listing
       GROUP BY
-        floor(listing.lat / ${query.cellDegrees}),
-        floor(listing.lon / ${query.cellDegrees})
+        CAST((listing.lat + 90) / ${cellDegrees} AS INTEGER) * CAST(${columnCount} AS INTEGER)
+        + CAST((listing.lon + 180) / ${cellDegrees} AS INTEGER)
     ) AS cells
     ORDER BY resourceCount DESC, first_key`);
 
