@@ -141,7 +141,7 @@ describe('an empty radius', () => {
 
     await pressTab('Settings');
 
-    expect(getButton('Search distance, 25 miles')).toBeOnTheScreen();
+    expect(getButton('Starting distance, 25 miles')).toBeOnTheScreen();
   });
 });
 

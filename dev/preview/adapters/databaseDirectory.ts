@@ -14,6 +14,8 @@ import { openFileDirectory } from './storage';
 import { SQLITE_MODULE_PATH } from '../../endpoints';
 
 async function loadSqlite(): Promise<Sqlite3Static> {
+  // SQLite reads its options from this global. It warns that OPFS, which the preview does not use, is missing.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
   const sqliteModule = await import(/* @metro-ignore */ SQLITE_MODULE_PATH);
   return sqliteModule.default();
 }
