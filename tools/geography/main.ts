@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import {
   NATIONAL_BORDER_PATH,
-  TOWN_TABLE_PATH,
+  TOWN_TABLE_DIRECTORY,
   ZIP_TABLE_PATH,
 } from './assetPaths';
 import { generateNationalBorder } from './generateNationalBorder';
@@ -21,5 +21,9 @@ function writeAsset(filePath: string, text: string): void {
 const places = loadPopulatedPlaces();
 const zipRecords = loadZipRecords(places);
 writeAsset(ZIP_TABLE_PATH, generateZipTable(zipRecords));
-writeAsset(TOWN_TABLE_PATH, generateTownTable(listTowns(places, zipRecords)));
+for (const [fileName, text] of generateTownTable(
+  listTowns(places, zipRecords),
+)) {
+  writeAsset(path.join(TOWN_TABLE_DIRECTORY, fileName), text);
+}
 writeAsset(NATIONAL_BORDER_PATH, generateNationalBorder());

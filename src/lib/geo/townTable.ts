@@ -1,17 +1,21 @@
+import shardLoaders from '@assets/data/towns';
+
 import {
   decodeTownRow,
   FIELD_SEPARATOR,
+  getShardName,
   ROW_START,
   TOWN_PREFIX_LENGTH,
   type TownTable,
 } from './townTableFormat';
 import type { Town } from './types';
 
+const TOWN_TABLE: TownTable = shardLoaders;
+
 /** Returns the towns whose row starts with `key`, followed by `terminator`. */
 function findRows(key: string, terminator: string): Town[] {
-  // An import would evaluate the table at launch.
-  const table: TownTable = require('@assets/data/townTable.json');
-  const bucket = table[key.slice(0, TOWN_PREFIX_LENGTH)] ?? '';
+  const shard = TOWN_TABLE[getShardName(key)]?.();
+  const bucket = shard?.[key.slice(0, TOWN_PREFIX_LENGTH)] ?? '';
   const rowPrefix = ROW_START + key.slice(TOWN_PREFIX_LENGTH) + terminator;
 
   const towns: Town[] = [];
@@ -36,4 +40,11 @@ export function findTownsByKey(key: string): Town[] {
  */
 export function findTownsByKeyPrefix(keyPrefix: string): Town[] {
   return findRows(keyPrefix, '');
+}
+
+/** Returns a town or state for each name key. Decodes the whole table, which is too slow for the app. */
+export function listBundledTowns(): Town[] {
+  return Object.values(TOWN_TABLE)
+    .flatMap((loadShard) => Object.keys(loadShard?.() ?? {}))
+    .flatMap(findTownsByKeyPrefix);
 }

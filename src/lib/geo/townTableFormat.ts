@@ -10,7 +10,10 @@ import type { Town } from './types';
  * A row is `;keySuffix|name|state|zip|population|lat|lon`, followed by `|state`
  * for a whole state. A town has one row for its name and one for each alias.
  */
-export type TownTable = Partial<Record<string, string>>;
+export type TownShard = Partial<Record<string, string>>;
+
+/** Maps a shard's name to its loader. Loading all shards at once would delay the first search. */
+export type TownTable = Partial<Record<string, () => TownShard>>;
 
 export const TOWN_PREFIX_LENGTH = 3;
 export const ROW_START = ';';
@@ -32,6 +35,12 @@ export function createTownKey(name: string): string {
     .split(' ')
     .map((word) => WORD_BY_ABBREVIATION.get(word) ?? word)
     .join('');
+}
+
+/** Returns the first letter of `key` if it is Latin, or else 'other'. */
+export function getShardName(key: string): string {
+  const letter = key.charAt(0);
+  return letter >= 'a' && letter <= 'z' ? letter : 'other';
 }
 
 export function encodeTownRow(key: string, town: Town): string {
