@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { unparse } from 'papaparse';
@@ -24,6 +24,18 @@ export function createRow(overrides = {}) {
   };
 }
 
+/** Returns the cells of a valid nationwide hotline. */
+export function createHotlineRow(overrides = {}) {
+  return {
+    id: 'hotline',
+    name: 'Nightlight Hotline',
+    service_types: 'crisis_hotline',
+    service_area: 'nationwide',
+    phone: '800-555-0111',
+    ...overrides,
+  };
+}
+
 /** Returns CSV text with a column for every key of any of `rows`. */
 export function formatRows(rows, options = {}) {
   const columns = [...new Set(rows.flatMap(Object.keys))];
@@ -45,6 +57,7 @@ export function setUpWorkspace() {
   }
 
   function writeFile(fileName, content) {
+    mkdirSync(path.dirname(getPath(fileName)), { recursive: true });
     writeFileSync(getPath(fileName), content);
     return getPath(fileName);
   }
