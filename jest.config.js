@@ -17,6 +17,9 @@ const ESM_PACKAGES = [
   'p-timeout',
   'color',
   'get-port',
+  'd3-array',
+  'd3-geo',
+  'internmap',
   'sql-template-tag',
 ];
 

@@ -17,7 +17,6 @@ import {
 import { isServiceTypeId } from './serviceTypes';
 import { COST_TYPES, type Resource } from './types';
 
-/** Excludes the premium-rate area code. */
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/i;
 const ZIP_PATTERN = /^\d{5}$/;
 

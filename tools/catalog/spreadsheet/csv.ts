@@ -3,7 +3,7 @@ import { parse, unparse } from 'papaparse';
 
 import { InputError } from '../problems';
 import { cleanCell } from './cleanCell';
-import { assertCsvLimit } from './limits';
+import { assertLimit } from './limits';
 import type { HeaderPredicate, Sheet, TableRow } from './types';
 
 const MAX_HEADER_ROW_NUMBER = 100;
@@ -26,8 +26,8 @@ function assertLineLimits(file: string, text: string): void {
   let lineCount = 0;
   for (const [line] of text.matchAll(/[^\r\n]*(?:\r\n?|\n|$)/g)) {
     lineCount += 1;
-    assertCsvLimit(file, 'lines', lineCount);
-    assertCsvLimit(file, 'characters in one line', line.length);
+    assertLimit(file, 'lines', lineCount);
+    assertLimit(file, 'characters in one line', line.length);
   }
 }
 
@@ -49,8 +49,8 @@ function parseRows(file: string, text: string, delimiter: string): TableRow[] {
       if (cells.some(Boolean)) {
         rows.push({ rowNumber, cells });
         cellCount += cells.length;
-        assertCsvLimit(file, 'filled rows', rows.length);
-        assertCsvLimit(file, 'cells', cellCount);
+        assertLimit(file, 'filled rows', rows.length);
+        assertLimit(file, 'cells', cellCount);
       }
     },
   });

@@ -1,9 +1,9 @@
 import { Workbook } from 'exceljs';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
 import { createFileError, InputError } from '../problems';
 import { formatSize } from '../text';
-import { MAX_WORKBOOK_XML_BYTES } from './limits';
+import { assertLimit, MAX_WORKBOOK_XML_BYTES } from './limits';
 
 const WORKBOOK_PART_NAME = 'xl/workbook.xml';
 
@@ -27,8 +27,8 @@ const IGNORED_NODES = [
   'tableParts',
 ];
 
-/** Returns an archive of the parts that hold cells. Checks their size before it inflates them. */
-function extractCellParts(file: string, bytes: Buffer): ArrayBuffer {
+/** Checks the size of the parts before it inflates them. */
+function unzipCellParts(file: string, bytes: Buffer): Unzipped {
   let xmlByteCount = 0;
   const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
@@ -51,7 +51,28 @@ function extractCellParts(file: string, bytes: Buffer): ArrayBuffer {
       'This is a zip archive. Unzip it, and use the file inside.',
     );
   }
+  return parts;
+}
 
+function countElements(parts: Unzipped, tagName: string): number {
+  const startTag = Buffer.from(`<${tagName} `);
+  let count = 0;
+  for (const part of Object.values(parts)) {
+    const xml = Buffer.from(part);
+    let offset = xml.indexOf(startTag);
+    while (offset >= 0) {
+      count += 1;
+      offset = xml.indexOf(startTag, offset + 1);
+    }
+  }
+  return count;
+}
+
+/** Returns a workbook of only the cells of `bytes`, which exceljs can load in bounded memory. */
+function extractCellParts(file: string, bytes: Buffer): ArrayBuffer {
+  const parts = unzipCellParts(file, bytes);
+  assertLimit(file, 'workbook rows', countElements(parts, 'row'));
+  assertLimit(file, 'workbook cells', countElements(parts, 'c'));
   for (const [name, pattern] of Object.entries(MISREAD_MARKUP_BY_PART_NAME)) {
     if (parts[name]) {
       parts[name] = strToU8(strFromU8(parts[name]).replace(pattern, ''));

@@ -27,7 +27,7 @@ async function buildWorkbook(editors = {}, fileName = 'list.xlsx') {
   for (const [name, editXml] of Object.entries(editors)) {
     parts[name] = strToU8(editXml(parts[name] && strFromU8(parts[name])));
   }
-  return buildFiles(writeFile(fileName, zipSync(parts, { level: 0 })));
+  return buildFiles(writeFile(fileName, zipSync(parts, { level: 1 })));
 }
 
 describe('a workbook', () => {
@@ -192,13 +192,18 @@ describe('an unclear workbook', () => {
     );
   });
 
-  it('is refused above the size limit before it is parsed', async () => {
-    addSheet('List', createRow());
+  it.each([
+    ['64 MB unzipped', ' ', MAX_WORKBOOK_XML_BYTES],
+    ['151,000 workbook rows', '<row r="1"/>', 200_000],
+    ['850,000 workbook cells', '<c r="A1"/>', 900_000],
+  ])(
+    'is refused above %s before it is parsed',
+    async (expectedLimit, xml, count) => {
+      addSheet('List', createRow());
 
-    await expect(
-      buildWorkbook({
-        'xl/worksheets/sheet1.xml': () => ' '.repeat(MAX_WORKBOOK_XML_BYTES),
-      }),
-    ).rejects.toThrow('over the limit of 40 MB');
-  });
+      await expect(
+        buildWorkbook({ 'xl/worksheets/sheet1.xml': () => xml.repeat(count) }),
+      ).rejects.toThrow(`over the limit of ${expectedLimit}`);
+    },
+  );
 });
