@@ -9,6 +9,7 @@ import { buildFeed, type BuildResult } from '../build/buildFeed';
 import { assertFewRemovals } from '../build/removalGuard';
 import { selectVersion } from '../build/versions';
 import { formatTimestamp } from '../cells/date';
+import { readFeedFile } from '../feedFile';
 import type { FederalListStatus } from '../import/federalFiles';
 import type { Problem } from '../problems';
 import { BUNDLED_FEED_PATH, CATALOG_DIRECTORY } from '../starterFeed';
