@@ -90,7 +90,9 @@ export function TabBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
   tab: {
-    flex: 1,
+    // Each tab starts at its content's width, so that a long label takes space from short ones.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 2,
     maxWidth: 160,
@@ -100,7 +102,7 @@ const styles = StyleSheet.create({
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 60,
+    width: 56,
     height: 30,
     borderRadius: BORDER_RADIUS.pill,
     overflow: 'hidden',
