@@ -25,13 +25,11 @@ export async function launchOnDevice(path) {
 /** Launches at `path` on a phone that finished onboarding with no location. */
 export async function launchAfterOnboarding(path, language = 'en') {
   const { settingsStore } = createStores(createDeviceAdapters());
-  await settingsStore
-    .getState()
-    .updateSettings({
-      language,
-      hasChosenLanguage: true,
-      onboardingDone: true,
-    });
+  await settingsStore.getState().updateSettings({
+    language,
+    hasChosenLanguage: true,
+    onboardingDone: true,
+  });
   await launchOnDevice(path);
 }
 

@@ -1,13 +1,42 @@
 import { screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
 
 import { getTranslator } from '@/lib/i18n/i18n';
 import { LOCALES } from '@/lib/i18n/languages';
-import { getSelectedTab, getWriteFailureMessage } from '@test/screenQueries';
+import {
+  getHeading,
+  getSelectedTab,
+  getWriteFailureMessage,
+} from '@test/screenQueries';
 import { enterText, pressButton, pressRadio } from '@test/userActions';
 
 import { launchAfterOnboarding, relaunchOnDevice } from './launchOnDevice';
 import { keyValueStore } from './nativeModules/asyncStorage';
 import { operatingSystem } from './nativeModules/operatingSystem';
+
+describe('the catalog', () => {
+  function listCatalogFiles() {
+    return new Directory(Paths.document, 'catalog').list();
+  }
+
+  beforeEach(() => launchAfterOnboarding('/'));
+
+  it('is stored as one SQLite file in the document directory', () => {
+    const fileHeaders = listCatalogFiles().map((file) =>
+      file.textSync().slice(0, 15),
+    );
+
+    expect(fileHeaders).toEqual(['SQLite format 3']);
+  });
+
+  it('is rebuilt at the next launch when its file is damaged', async () => {
+    listCatalogFiles().forEach((file) => file.write('Not a database'));
+
+    await relaunchOnDevice('/resource/clinic');
+
+    expect(getHeading('Lakeside Clinic')).toBeOnTheScreen();
+  });
+});
 
 describe('a note', () => {
   beforeEach(async () => {

@@ -14,8 +14,14 @@ import {
   ShareModule,
 } from './operatingSystem';
 import { ExpoSpeech, speechEngine } from './speech';
+import { ExpoSQLite } from './sqlite';
 
-const EXPO_MODULES = { ExpoCrypto: { randomUUID }, ExpoLocation, ExpoSpeech };
+const EXPO_MODULES = {
+  ExpoCrypto: { randomUUID },
+  ExpoLocation,
+  ExpoSpeech,
+  ExpoSQLite,
+};
 
 const STATEFUL_MOCKS = [
   keyValueStore,
