@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { createFeed } from '@test/factories/resource';
 import { CLINIC, LAW_OFFICE, PANTRY } from '@test/factories/sampleCatalog';
 import { CLINIC_NOTE } from '@test/factories/savedItems';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { getServiceTypeText } from '@/lib/catalog/serviceTypes';
 import { getTranslator } from '@/lib/i18n/i18n';

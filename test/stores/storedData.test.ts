@@ -1,5 +1,3 @@
-import { createFakeDatabaseDirectory } from '@test/fakes/fakeDatabaseDirectory';
-import { readCatalogContent } from './catalogFixtures';
 import { createStores } from '@/stores/createStores';
 import { restoreSession } from '@/stores/launch';
 import {
@@ -9,8 +7,11 @@ import {
 } from '@test/createTestStores';
 import { createResource } from '@test/factories/resource';
 import { createFakeAdapters } from '@test/fakes/createFakeAdapters';
+import { createFakeDatabaseDirectory } from '@test/fakes/fakeDatabaseDirectory';
 import { createFakeKeyValueStorage } from '@test/fakes/fakeStorage';
 import storedDataV1 from '@test/fixtures/storedDataV1.json';
+
+import { readCatalogContent } from './catalogFixtures';
 
 const [storedNote] = storedDataV1.items.notes.data;
 const otherResource = createResource({ id: 'other' });

@@ -1,6 +1,6 @@
 import { useLanguage } from '@/components/ui/LanguageScope';
-import { type DistanceStyle, formatDistance } from '@/lib/format/distance';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
+import { type DistanceStyle, formatDistance } from '@/lib/format/distance';
 import { useLocationStore } from '@/stores/hooks';
 
 /** Returns the distance to `listedResource` as text, or null if it has none. */

@@ -1,5 +1,5 @@
-import { getTranslator } from '@/lib/i18n/i18n';
 import type { QueryContext } from '@/lib/catalog/queryTypes';
+import { getTranslator } from '@/lib/i18n/i18n';
 
 /** Returns "18 places within 25 miles", or the empty state's title if `localCount` is 0. */
 export function formatResultSummary(

@@ -1,5 +1,5 @@
-import type { MapRegion } from '@/lib/geo/types';
 import type { ListedResource, QueryArea } from '@/lib/catalog/queryTypes';
+import type { MapRegion } from '@/lib/geo/types';
 
 import { getRegionForRadius, UNITED_STATES_REGION } from './region';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useNearbyResources } from '@/components/hooks/useNearbyResources';
-import { useScopeSections } from '@/components/resource/useScopeSections';
 import { ResourceList } from '@/components/resource/ResourceList';
+import { useScopeSections } from '@/components/resource/useScopeSections';
 import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { NO_FILTER, type ResourceFilter } from '@/lib/catalog/queryTypes';

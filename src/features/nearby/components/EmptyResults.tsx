@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDistanceText } from '@/components/hooks/useDistanceText';
+import { HelpLineButton } from '@/components/links/HelpLineButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLanguage } from '@/components/ui/LanguageScope';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
+import { NO_FILTER } from '@/lib/catalog/queryTypes';
 import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import { NO_FILTER } from '@/lib/catalog/queryTypes';
-import type { NearbyResources } from '@/lib/catalog/nearbyResources';
-import { HelpLineButton } from '@/components/links/HelpLineButton';
 
 import type { FilterProps } from './filterProps';
 import { useWidenAction } from '../hooks/useWidenAction';

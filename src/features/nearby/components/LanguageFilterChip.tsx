@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { listSpokenLanguageOptions } from '@/components/languageOptions';
 import { Chip } from '@/components/ui/Chip';
@@ -9,7 +10,6 @@ import { Notice } from '@/components/ui/Notice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import { useCatalogQuery } from '@/components/hooks/useCatalog';
 
 import type { FilterProps } from './filterProps';
 

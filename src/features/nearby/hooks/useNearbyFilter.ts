@@ -3,11 +3,11 @@ import { useEffect, useMemo, useRef } from 'react';
 
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { isCategoryId } from '@/lib/catalog/categories';
+import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 import {
   filterServiceTypesByCategory,
   isServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
-import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/;
 

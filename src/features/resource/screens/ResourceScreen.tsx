@@ -1,4 +1,3 @@
-import { useUserDataId } from '@/features/saved/hooks/useSavedItems';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { ResourceLabel } from '@/features/saved/components/ResourceLabel';
 import { ResourceNote } from '@/features/saved/components/ResourceNote';
+import { useUserDataId } from '@/features/saved/hooks/useSavedItems';
 import { MissingResourceScreen } from '@/features/saved/screens/MissingResourceScreen';
 import { createResourceUtterances } from '@/lib/format/utterances';
 

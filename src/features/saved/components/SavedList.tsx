@@ -1,8 +1,8 @@
-import { useResourceLookup } from '@/components/hooks/useCatalog';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useResourceLookup } from '@/components/hooks/useCatalog';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { SectionList } from '@/components/ui/SectionList';
 import type { SavedResource } from '@/lib/userData/types';
 import { useCatalogStore, useSavedStore } from '@/stores/hooks';

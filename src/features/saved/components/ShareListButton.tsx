@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useResourceLookup } from '@/components/hooks/useCatalog';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDisclosure } from '@/components/ui/useDisclosure';
-import { useResourceLookup } from '@/components/hooks/useCatalog';
 import { useSavedStore } from '@/stores/hooks';
 
 /** Shares the saved resources that are still listed. Renders nothing if there are none. */

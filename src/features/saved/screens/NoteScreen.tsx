@@ -1,12 +1,12 @@
-import type { Resource } from '@/lib/catalog/types';
-import { useUserDataId } from '../hooks/useSavedItems';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useResource } from '@/components/hooks/useCatalog';
+import type { Resource } from '@/lib/catalog/types';
 
 import { MissingResourceScreen } from './MissingResourceScreen';
 import { NoteEditor } from '../components/NoteEditor';
+import { useUserDataId } from '../hooks/useSavedItems';
 
 export function NoteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
