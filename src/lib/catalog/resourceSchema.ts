@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parsePhone, parseTextNumber } from '@/lib/format/phone';
 import { parseWebsite } from '@/lib/format/website';
 import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
+import { parseSchedule } from '@/lib/schedule/notation';
 
 import { type CategoryId, isCategoryId } from './categories';
 import {
@@ -103,6 +104,10 @@ const recordSchema = z.object({
     z.string().transform((text) => parseWebsite(text) ?? undefined),
   ),
   hours: ignoreInvalid(localizedTextSchema),
+  schedule: ignoreInvalid(
+    textSchema.refine((notation) => parseSchedule(notation) !== null),
+  ),
+  timeZone: ignoreInvalid(textSchema),
   languagesSpoken: z
     .transform((list) => parseList(list, parseLanguageCode))
     .default([]),

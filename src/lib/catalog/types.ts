@@ -39,6 +39,10 @@ export interface Resource {
   /** An http or https URL. */
   website?: string;
   hours?: LocalizedText;
+  /** Opening hours in the notation that `parseSchedule` accepts. */
+  schedule?: string;
+  /** The IANA time zone of `schedule`. */
+  timeZone?: string;
   /** ISO 639 codes. An empty list means unknown. */
   languagesSpoken: string[];
   costType?: CostType;

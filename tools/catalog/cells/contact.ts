@@ -10,6 +10,31 @@ const MISSING_COUNTRY_CODE_PATTERN = /^\+[2-9]\d{2}[2-9]\d{6}$/;
 
 const PREMIUM_RATE_PATTERN = /^\+?1?900\d{7}$/;
 
+/** "1-800-555-HELP", with or without the digits of its word in parentheses. */
+const VANITY_NUMBER_PATTERN =
+  /^((?:\+?1[-. ]?)?\(?\d{3}\)?[-. ]?)((?:\d{3}[. ])?[A-Z\d-]+)(?: ?\(([\d-]+)\))?$/;
+
+/** The letters on the keys 0 to 9. */
+const KEYPAD_LETTERS = [
+  '',
+  '',
+  'ABC',
+  'DEF',
+  'GHI',
+  'JKL',
+  'MNO',
+  'PQRS',
+  'TUV',
+  'WXYZ',
+];
+
+/** A TTY or fax number after the voice number. The label comes first, so it cannot describe the voice number. */
+const OTHER_LINE_PATTERN =
+  /(?<=\d)(?: ?[(,;/] ?(?:TTY|TDD|fax)[a-z/: ]*| (?:TTY|TDD|fax): ?)[\d(][\d() .-]+$/i;
+
+const TEXT_INSTRUCTION_PATTERN =
+  /^text:? (?:["“']?([\p{L}\d]+)["”']? to )?([+(\d][\d() .-]+)$/iu;
+
 const EMAIL_PATTERN = /^(?:https?:\/\/)?[^/]*@/i;
 
 const WEBSITE_PATTERN =
@@ -30,6 +55,21 @@ function assertStandardRate(text: string): void {
   }
 }
 
+/** Replaces the letters of a vanity number with digits. Returns any other `text` unchanged. */
+function convertVanityNumber(text: string): string {
+  const [, areaCode, word = '', writtenDigits = ''] =
+    VANITY_NUMBER_PATTERN.exec(text) ?? [];
+  // Letters after the seventh character are not dialed.
+  const dialedText = word.replace(/\W/g, '').slice(0, 7);
+  const digits = dialedText.replace(/[A-Z]/g, (letter) =>
+    String(KEYPAD_LETTERS.findIndex((letters) => letters.includes(letter))),
+  );
+  const isConsistent = digits.endsWith(
+    writtenDigits.replaceAll('-', '').slice(-7),
+  );
+  return digits !== dialedText && isConsistent ? `${areaCode}${digits}` : text;
+}
+
 /** Returns an E.164 number or a short code, followed by ` ext. N` if there is an extension. */
 export function parsePhoneCell(text: string): string {
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
@@ -37,8 +77,9 @@ export function parsePhoneCell(text: string): string {
       `Excel shortened the phone number to ${text}. Type it again with dashes, such as 312-555-0199.`,
     );
   }
-  assertStandardRate(text);
-  const phone = parsePhone(text.replace(/\(((?:ext|x)[^()]*)\)$/i, '$1'));
+  const voiceText = convertVanityNumber(text.replace(OTHER_LINE_PATTERN, ''));
+  assertStandardRate(voiceText);
+  const phone = parsePhone(voiceText.replace(/\(((?:ext|x)[^()]*)\)$/i, '$1'));
   if (!phone) {
     throw new CellError(
       `"${text}" is not a phone number. Write one number in digits with its area code, such as 312-555-0199 or 312-555-0199 ext. 212.`,
@@ -59,6 +100,16 @@ export function parseTextNumberCell(text: string): string {
     );
   }
   return textNumber.dialString;
+}
+
+/** Reads "Text HOME to 741741". Returns undefined for any other wording. */
+export function parseTextInstruction(
+  text: string,
+): { textNumber: string; textKeyword?: string } | undefined {
+  const [, textKeyword, number] = TEXT_INSTRUCTION_PATTERN.exec(text) ?? [];
+  return number === undefined
+    ? undefined
+    : { textNumber: parseTextNumberCell(number), textKeyword };
 }
 
 /** Returns an http or https URL. An address with no scheme gets https. */

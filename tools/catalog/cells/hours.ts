@@ -1,82 +1,60 @@
-import type { LocalizedText } from '@/lib/i18n/localizedText';
+import type { Resource } from '@/lib/catalog/types';
+import { mapLanguages } from '@/lib/i18n/languages';
+import { serializeSchedule } from '@/lib/schedule/notation';
+import { MINUTES_PER_DAY } from '@/lib/schedule/schedule';
+import { formatSchedule } from '@/lib/schedule/scheduleText';
 
 import { CellError } from './cellError';
-import {
-  ALWAYS_OPEN_TEXT,
-  formatOpeningRules,
-  type OpeningRule,
-  type TimeOfDay,
-} from './hoursText';
-
-const DAY_CODES = ['mo', 'tu', 'we', 'th', 'fr', 'sa', 'su'];
-
-// These patterns apply to lower-case text with no spaces.
-const DAY = `(?:${DAY_CODES.join('|')})`;
-const DAY_RANGE = `${DAY}(?:-${DAY})?`;
-const TIME_RANGE = '\\d{1,2}:\\d{2}-\\d{1,2}:\\d{2}';
-const RULE_PATTERN = new RegExp(
-  `^(${DAY_RANGE}(?:,${DAY_RANGE})*)(${TIME_RANGE}(?:,${TIME_RANGE})*)$`,
-);
+import { readSchedule } from '../hours/readSchedule';
+import { findTimeZone, splitTimeZone } from '../hours/timeZones';
 
 /** What Excel makes of "24/7" or "9-5", in a workbook and in a CSV file. */
-const DATE_PATTERN = /^(?:\d{4}-\d{2}-\d{2}|\d{1,2}-[a-z]{3})$/;
+const DATE_PATTERN = /^(?:\d{4}-\d{2}-\d{2}|\d{1,2}-[a-z]{3})$/i;
 
-function parseTime(text: string): TimeOfDay {
-  const [hour = 0, minute = 0] = text.split(':').map(Number);
-  if (minute > 59 || hour * 60 + minute > 24 * 60) {
-    throw new CellError(
-      `${text} is not a time of day. Write times from 00:00 to 24:00.`,
-    );
+function assertValidTimes(text: string): void {
+  for (const [time, hour, minute] of text.matchAll(/\b(\d\d?):(\d\d)\b/g)) {
+    const minuteOfDay = Number(hour) * 60 + Number(minute);
+    if (Number(minute) > 59 || minuteOfDay > MINUTES_PER_DAY) {
+      throw new CellError(
+        `${time} is not a time of day. Write times such as 9:30 am or 17:00.`,
+      );
+    }
   }
-  return { hour, minute };
 }
 
-function parseTimeRange(text: string): OpeningRule['timeRanges'][number] {
-  const [opensText = '', closesText = ''] = text.split('-');
-  const opens = parseTime(opensText);
-  const closes = parseTime(closesText);
-  // "9:00-5:00" is on the 12-hour clock, but "19:00-07:00" runs overnight and 00:00 is midnight.
-  if (closes.hour > 0 && closes.hour < opens.hour && opens.hour <= 12) {
-    throw new CellError(
-      `${text} ends before it starts. Use the 24-hour clock, such as 09:00-17:00.`,
-    );
-  }
-  return { opens, closes };
-}
-
-function parseRule(text: string): OpeningRule {
-  const [, days = '', times = ''] = RULE_PATTERN.exec(text) ?? [];
-  return {
-    dayRanges: days
-      .split(',')
-      .map((range) => range.split('-').map((day) => DAY_CODES.indexOf(day))),
-    timeRanges: times.split(',').map(parseTimeRange),
-  };
-}
-
-/** Translates `24/7` and the form `Mo-Fr 09:00-17:00; Sa 10:00-14:00`. Other text stays in English. */
-export function parseHours(text: string): LocalizedText {
-  const compactText = text
-    .toLowerCase()
-    .replaceAll(' ', '')
-    .replace(/[–—]/g, '-');
-  if (compactText === '24/7' || compactText === '24hours') {
-    return ALWAYS_OPEN_TEXT;
-  }
-  if (DATE_PATTERN.test(compactText)) {
+/**
+ * Reads the hours of a resource at `location` into a schedule, and into text in each language.
+ * Hours that are not fully understood stay as written, with no schedule.
+ */
+export function parseHours(
+  text: string,
+  location: Partial<Resource> = {},
+): Pick<Resource, 'hours' | 'schedule' | 'timeZone'> {
+  if (DATE_PATTERN.test(text)) {
     throw new CellError(
       `Excel turned the hours into the date ${text}. Format the column as Text and type them again.`,
     );
   }
+  assertValidTimes(text);
 
-  const ruleTexts = compactText.replace(/;$/, '').split(';');
-  if (!ruleTexts.every((ruleText) => RULE_PATTERN.test(ruleText))) {
-    return { en: text };
+  const { hoursText, timeZone: writtenTimeZone } = splitTimeZone(text);
+  const schedule = readSchedule(hoursText);
+  if (!schedule) {
+    return { hours: { en: text } };
   }
-  const rules = ruleTexts.map(parseRule);
+
+  // Arizona writes "MST" all year, and does not change its clocks as Denver does.
+  const isArizonaTime =
+    writtenTimeZone === 'America/Denver' &&
+    (location.serviceStates?.join() ?? location.state) === 'AZ';
   return {
-    en: formatOpeningRules(rules, 'en'),
-    es: formatOpeningRules(rules, 'es'),
-    ar: formatOpeningRules(rules, 'ar'),
+    // The generated text would lose the zone's name.
+    hours: writtenTimeZone
+      ? { en: text }
+      : mapLanguages((language) => formatSchedule(schedule, language)),
+    schedule: serializeSchedule(schedule),
+    timeZone: isArizonaTime
+      ? 'America/Phoenix'
+      : (writtenTimeZone ?? findTimeZone(location)),
   };
 }

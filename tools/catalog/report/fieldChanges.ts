@@ -65,7 +65,11 @@ const FIELDS: Field[] = [
     keys: ['website'],
     formatValue: ({ website }) => website,
   },
-  { label: 'Hours', keys: ['hours'], formatValue: ({ hours }) => hours?.en },
+  {
+    label: 'Hours',
+    keys: ['hours', 'schedule', 'timeZone'],
+    formatValue: ({ hours }) => hours?.en,
+  },
   {
     label: 'Languages',
     keys: ['languagesSpoken'],

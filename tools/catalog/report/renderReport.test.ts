@@ -42,6 +42,17 @@ describe('the report of a release', () => {
     );
   });
 
+  it('counts the hours that stay text', async () => {
+    const report = await releaseRows(
+      createRow({ hours: 'M-F 9-4' }),
+      createHotlineRow({ hours: 'by appointment' }),
+    );
+
+    expect(getSectionText(report, 'hours-shown-as-text')).toMatch(
+      /1 of 2 rows .*Nightlight.*by appointment/,
+    );
+  });
+
   it('colors the map of only the categories that have a local resource', async () => {
     const report = await releaseRows(createRow(), createHotlineRow());
 

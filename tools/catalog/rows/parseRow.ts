@@ -7,11 +7,7 @@ import type { Resource } from '@/lib/catalog/types';
 import { LOCALES, TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
 
-import {
-  parsePhoneCell,
-  parseTextNumberCell,
-  parseWebsiteCell,
-} from '../cells/contact';
+import { parseWebsiteCell } from '../cells/contact';
 import { parseCost } from '../cells/cost';
 import { parseTranslation } from '../cells/damagedText';
 import { parseServiceArea } from '../cells/geography';
@@ -26,6 +22,7 @@ import { checkAddressLeaks } from '../confidential/addressLeaks';
 import type { SourcePosition } from '../problems';
 import { type Address, createAddressFields, readAddress } from './address';
 import { REQUIRED_COLUMNS } from './columns';
+import { readPhoneFields } from './phoneFields';
 import type { RowReader } from './rowReader';
 
 export interface ParsedRow {
@@ -163,20 +160,20 @@ export function parseRow(
   const serviceTypeIds = row.readCell('service_types', parseServiceTypes);
   const address = readAddress(row);
   const isConfidential = readIsConfidential(row, serviceTypeIds);
+  const locationFields =
+    isConfidential || row.hasValue('service_area')
+      ? readServiceAreaFields(row, address)
+      : readLocalFields(row, address);
 
   const details = {
     aliasIds: row.readCell('alias_ids', splitIds),
-    ...(isConfidential || row.hasValue('service_area')
-      ? readServiceAreaFields(row, address)
-      : readLocalFields(row, address)),
-    phone: row.readCell('phone', parsePhoneCell),
-    textNumber: row.readCell('text_number', parseTextNumberCell),
-    textKeyword: row.readText('text_keyword'),
+    ...locationFields,
+    ...readPhoneFields(row),
     topicIds: row.readCell('topics', parseTopics),
     website: row.readCell('website', parseWebsiteCell),
     languagesSpoken: row.readCell('languages', parseLanguages) ?? [],
     ...row.readCell('cost', parseCost),
-    hours: row.readCell('hours', parseHours),
+    ...row.readCell('hours', (text) => parseHours(text, locationFields)),
     sourceName: row.readCell('sources', parseSourceName),
     updatedAt: row.readCell('source_date', parseSourceDate),
   };

@@ -4,6 +4,7 @@ import { createConfidentialSection } from './confidential';
 import { createCoverageSection } from './coverage';
 import { createFederalListsSection } from './federalLists';
 import { createFilesSection } from './files';
+import { createHoursSection } from './hours';
 import { createOverdueSection } from './overdue';
 import { createWarningsSection } from './warnings';
 
@@ -17,6 +18,7 @@ export const SECTION_FACTORIES: SectionFactory[] = [
   createConfidentialSection,
   createCoverageSection,
   createOverdueSection,
+  createHoursSection,
   createFederalListsSection,
   createFilesSection,
 ];

@@ -12,6 +12,7 @@ import location from './messages/location.json';
 import nearby from './messages/nearby.json';
 import resource from './messages/resource.json';
 import saved from './messages/saved.json';
+import schedule from './messages/schedule.json';
 import search from './messages/search.json';
 import settings from './messages/settings.json';
 import serviceTypes from './serviceTypes.json';
@@ -31,6 +32,7 @@ export const texts: LocaleTexts = {
     ...nearby,
     ...resource,
     ...saved,
+    ...schedule,
     ...search,
     ...settings,
   },
