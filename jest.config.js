@@ -64,6 +64,8 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testEnvironment: 'node',
+      // The default pattern leaves out .mjs files.
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/{bench,dev,plugins,src,test,tools}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/adapters/device/'],
     },

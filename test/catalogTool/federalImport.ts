@@ -1,5 +1,5 @@
-import { runFederalImport } from '../../tools/catalog/import/federal/federalCommands';
 import { formatRows, setUpWorkspace } from './spreadsheets';
+import { runFederalImport } from '../../tools/catalog/import/federal/federalCommands';
 
 /** Returns a function that imports files of `source` and builds the result, as the editor does. */
 export function setUpFederalImport(source) {

@@ -1,3 +1,5 @@
+import { formatCount } from './text';
+
 /** Where in the editor's files something was found. */
 export interface SourcePosition {
   /** A file path, followed by the sheet name if a workbook has several. */
@@ -16,7 +18,8 @@ export interface Problem extends SourcePosition {
   redactedMessage?: string;
 }
 
-const MAX_LISTED_PROBLEM_COUNT = 500;
+/** A command stops looking beyond this, because a suggestion for each faulty cell takes time. */
+export const MAX_LISTED_PROBLEM_COUNT = 500;
 
 export function formatPosition({
   file,
@@ -36,6 +39,12 @@ export function formatPosition({
 
 export function formatProblem(problem: Problem): string {
   return `${formatPosition(problem)}: ${problem.message}`;
+}
+
+export function formatProblemCount({ length }: Problem[]): string {
+  return length > MAX_LISTED_PROBLEM_COUNT
+    ? `over ${MAX_LISTED_PROBLEM_COUNT} problems`
+    : formatCount(length, 'problem');
 }
 
 /** Stops a command before it writes a feed. The message lists the first problems, one a line. */

@@ -1,5 +1,4 @@
-import { InputError } from './problems';
-import { formatCount } from './text';
+import { formatProblemCount, InputError } from './problems';
 
 /** Prints the lines that `command` returns, or the problems of its InputError with exit code 1. */
 export async function runCommand(
@@ -12,7 +11,7 @@ export async function runCommand(
     if (!(error instanceof InputError)) {
       throw error;
     }
-    const problemCount = formatCount(error.problems.length, 'problem');
+    const problemCount = formatProblemCount(error.problems);
     console.error(`${error.message}\n\nFound ${problemCount}. ${failureNote}`);
     process.exitCode = 1;
   }

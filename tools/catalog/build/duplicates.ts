@@ -2,8 +2,8 @@ import { resourceSchema } from '@/lib/catalog/resourceSchema';
 import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 
-import type { ParsedRow } from '../rows/parseRow';
 import { createSiteIndex } from './siteIndex';
+import type { ParsedRow } from '../rows/parseRow';
 
 export interface Duplicate {
   skippedRow: ParsedRow;

@@ -194,6 +194,17 @@ describe('runBuild with a previous feed', () => {
     );
   });
 
+  it('accepts a number in the text of a hotline that never had an address', async () => {
+    const rows = [
+      createRow({ service_area: 'IL', description: 'Help with form I-589.' }),
+    ];
+    const previousFeed = await writePreviousFeed(rows);
+
+    const { feed } = await buildRows(rows, { previousFeed });
+
+    expect(feed.resources).toHaveLength(1);
+  });
+
   it('refuses a truncated previous feed', async () => {
     const previousFeed = writeFile('old.json', '{"version":9,');
 

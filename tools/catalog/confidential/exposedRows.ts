@@ -47,8 +47,11 @@ export function findExposedRows(
     if (confidentialRow) {
       return `This may be the same organization as the confidential resource in ${formatPosition(confidentialRow.position)}.`;
     }
-    const { id, aliasIds = [] } = row.resource;
-    return [id, ...aliasIds].some((anyId) => protectedIds.has(anyId))
+    const { id, aliasIds = [], lat } = row.resource;
+    const wasHidden = [id, ...aliasIds].some((anyId) =>
+      protectedIds.has(anyId),
+    );
+    return wasHidden && lat !== undefined
       ? 'An earlier feed gave no address for this resource.'
       : null;
   }

@@ -6,6 +6,8 @@ import { setUpRelease } from '@test/catalogTool/release';
 import { createHotlineRow, createRow } from '@test/catalogTool/spreadsheets';
 import { createFeed, createResource } from '@test/factories/resource';
 
+import { CATALOG_DIRECTORY } from '../starterFeed';
+
 const { getPath, listOutput, readOutput, releaseFiles } = setUpRelease();
 
 const CATALOG = {
@@ -76,6 +78,15 @@ describe('runRelease', () => {
 
     expect(feed.version).toBe(42);
     expect(listOutput().join()).toContain('feed-41.json.gz');
+  });
+
+  it("compares the first release of the project's catalog with the bundled feed", async () => {
+    const { output } = await releaseFiles(
+      {},
+      { catalog: CATALOG_DIRECTORY, allowRemovals: true },
+    );
+
+    expect(output).toContain('Compared with');
   });
 
   it('stops if a spreadsheet of the last release is missing', async () => {

@@ -3,8 +3,7 @@ import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
-import type { Problem } from '../problems';
-import { formatCount } from '../text';
+import { formatProblemCount, type Problem } from '../problems';
 import { Page } from './components/Page';
 import { ProblemTable } from './components/ProblemTable';
 import { ReleaseSummary } from './components/ReleaseSummary';
@@ -36,7 +35,7 @@ export function renderReport(data: ReportData): string {
 /** Returns the self-contained HTML page of a release that `problems` stopped. */
 export function renderProblemReport(problems: Problem[], now: Date): string {
   const section: ReportSection = {
-    title: `${formatCount(problems.length, 'problem')} to correct`,
+    title: `Found ${formatProblemCount(problems)}`,
     iconPath: mdiAlertOutline,
     attentionCount: problems.length,
     content: (

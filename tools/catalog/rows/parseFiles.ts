@@ -1,7 +1,12 @@
 import { partition } from 'es-toolkit';
 
 import { parseStatus } from '../cells/status';
-import { formatPosition, type Problem, type SourcePosition } from '../problems';
+import {
+  formatPosition,
+  MAX_LISTED_PROBLEM_COUNT,
+  type Problem,
+  type SourcePosition,
+} from '../problems';
 import {
   applyCorrection,
   indexCorrections,
@@ -82,6 +87,9 @@ export function parseFiles(sourceFiles: SourceFile[]): ParsedFiles {
 
   /** Returns the corrected row if it is open and valid. */
   function processRow(sourceRow: SourceRow): ParsedRow | null {
+    if (result.problems.length > MAX_LISTED_PROBLEM_COUNT) {
+      return null;
+    }
     const corrections = findCorrections(sourceRow);
     const { row, isClosed, problems } = parseSourceRow(
       corrections.reduce(applyCorrection, sourceRow),

@@ -152,6 +152,12 @@ describe('a faulty file', () => {
     );
   });
 
+  it('is checked no further after 500 problems', async () => {
+    const problems = await findProblems(CSV + '\n,,,,,,60601'.repeat(2000));
+
+    expect(problems.length).toBeLessThan(510);
+  });
+
   it('is refused if it does not exist', async () => {
     await expect(buildFiles(getPath('absent.csv'))).rejects.toThrow(
       'absent.csv: This file or folder does not exist',
