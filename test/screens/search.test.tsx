@@ -49,7 +49,7 @@ it.each(['i need', 'necesito un', 'بدي'])(
 );
 
 describe('results', () => {
-  it('are local, statewide, nationwide, then farther away', async () => {
+  it('are local, statewide, farther away, then nationwide', async () => {
     const { categoryIds, serviceTypeIds } = LAW_OFFICE;
     const resources = [
       DISTANT_LAW_OFFICE,
@@ -62,15 +62,14 @@ describe('results', () => {
     await renderSearch('lawyer', { resources });
 
     expect(listOutline()).toEqual([
-      '# 4 results for “lawyer”',
-      '# Near you',
+      '# 1 place within 25 miles',
       'Bridge Law Office',
       '# Serves your state',
       'Sample State Line',
-      '# Nationwide',
-      'Sample Hotline',
       '# Farther away',
       'Anchor Law Office',
+      '# Nationwide',
+      'Sample Hotline',
     ]);
   });
 
@@ -80,6 +79,30 @@ describe('results', () => {
     expect(
       screen.getByText(/The closest one is 80.0 miles away/),
     ).toBeOnTheScreen();
+  });
+
+  it('show the city of a row beyond the radius', async () => {
+    await renderSearch('lawyer');
+
+    expect(
+      screen.getByText(
+        `80.0 mi · ${DISTANT_LAW_OFFICE.city}, ${DISTANT_LAW_OFFICE.state}`,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('start with the guide that fits', async () => {
+    await renderSearch('eviction');
+
+    expect(getButton(/^What to do/)).toBeOnTheScreen();
+  });
+
+  it('offer the show card for an interpreter', async () => {
+    await renderSearch('interpreter');
+
+    await pressButton('Show a card that asks for an interpreter');
+
+    expect(getHeading('Show this card')).toBeOnTheScreen();
   });
 
   it('are alphabetical with no location', async () => {
@@ -94,7 +117,7 @@ describe('results', () => {
   it('start with an exact name at any distance', async () => {
     await renderSearch('Anchor Law Office');
 
-    expect(listOutline().slice(1, 3)).toEqual([
+    expect(listOutline().slice(0, 2)).toEqual([
       '# Best match',
       'Anchor Law Office',
     ]);
@@ -103,7 +126,7 @@ describe('results', () => {
   it('name the corrected word after a typo', async () => {
     await renderSearch('lawyre');
 
-    expect(getHeading('2 results for “lawyer”')).toBeOnTheScreen();
+    expect(screen.getByText('Results for “lawyer”')).toBeOnTheScreen();
   });
 
   it.each(['clinic', 'عيـــادة'])(
@@ -133,7 +156,7 @@ describe('results', () => {
     await pressButton('Bridge Law Office');
     await pressButton('Back');
 
-    expect(getHeading('2 results for “lawyer”')).toBeOnTheScreen();
+    expect(getHeading('1 place within 25 miles')).toBeOnTheScreen();
   });
 });
 
@@ -154,23 +177,55 @@ it.each([
     });
 
     expect(
-      getButton(getTranslator(language)('emergency.call')),
+      getHeading(getTranslator(language)('emergency.question')),
     ).toBeOnTheScreen();
     expect(listCardTitles()[0]).toBe(resolveText(hotline.name, language).text);
   },
 );
 
-describe('five digits', () => {
-  it('offer to search near that ZIP', async () => {
-    await renderSearch('48126');
+it('calls 911 before anything is typed', async () => {
+  const { externalApps } = await renderSearch('');
 
-    await pressButton('Search near 48126');
+  await pressButton('Call 911');
 
-    expect(getSelectedTab()).toHaveAccessibleName('Nearby');
-    expect(getButton('Dearborn, MI')).toBeOnTheScreen();
+  expect(externalApps.openedUrls).toEqual(['tel:911']);
+});
+
+describe('a location in the query', () => {
+  const resources = [
+    LAW_OFFICE,
+    { ...DISTANT_LAW_OFFICE, lat: 39.92, lon: -83.81, state: 'OH' },
+  ];
+
+  it('can be changed to another town of its name', async () => {
+    await renderSearch('lawyer in springfield', { resources });
+
+    await pressButton('Near Springfield, IL');
+    await dispatchEvent(
+      screen.getByRole('radio', { name: 'Springfield, OH' }),
+      'press',
+    );
+
+    expect(listCardTitles()).toEqual(['Anchor Law Office']);
   });
 
-  it('that are no ZIP say so', async () => {
+  it('can be removed', async () => {
+    await renderSearch('lawyer in springfield', { resources });
+
+    await pressButton('Do not search near Springfield, IL');
+
+    expect(listCardTitles()).toEqual(['Bridge Law Office']);
+  });
+
+  it("leaves the user's own location as it is", async () => {
+    await renderSearch('48126');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText(/Dearborn/)).not.toBeOnTheScreen();
+  });
+
+  it('that is no ZIP says so', async () => {
     await renderSearch('00000');
 
     expect(getHeading('ZIP code not found')).toBeOnTheScreen();
@@ -185,6 +240,12 @@ describe('no results', () => {
     await renderSearch(query);
 
     expect(getHeading('We found nothing for that')).toBeOnTheScreen();
+  });
+
+  it('offers 911 beside the one in the header', async () => {
+    await renderSearch('qzxqzx');
+
+    expect(screen.getAllByRole('button', { name: 'Call 911' })).toHaveLength(2);
   });
 
   it('offers 211', async () => {

@@ -1,10 +1,11 @@
-import { runSteps } from '@/lib/async/steps';
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
-import { buildSearchIndex } from '@/lib/search/searchIndex';
-import { searchResources } from '@/lib/search/searchResources';
-import { listSearchResults } from '@/lib/search/searchSections';
+import { interpretQuery } from '@/lib/search/interpretation/interpretQuery';
+import { normalizeQuery } from '@/lib/search/normalizeQuery';
+import { listSearchResults, searchCatalog } from '@/lib/search/searchCatalog';
+import { correctSpelling } from '@/lib/search/spelling/correctSpelling';
+import { createTestRepository } from '@test/factories/repository';
 import { createResource } from '@test/factories/resource';
 
 export const HOUSTON = {
@@ -25,26 +26,42 @@ export function createService(name, serviceTypeId, overrides = {}) {
   });
 }
 
-/** Returns a search function whose result also has the `resources` and `ids` in screen order. */
-export function createSearch(
-  resources,
-  {
-    language = 'en',
-    zip = '60601',
-    radiusMiles = 25,
-    categories = DEFAULT_CATEGORIES,
-  } = {},
+/** Resolves with the SearchPlan of `query`, with no catalog. */
+export async function planSearch(
+  query,
+  { language = 'en', userState = 'IL' } = {},
 ) {
-  const origin = zip === null ? null : bundledZipLookup.findByZip(zip);
-  const searchIndex = runSteps(
-    buildSearchIndex(resources, categories, { origin, radiusMiles, language }),
+  const spelledQuery = await correctSpelling(
+    normalizeQuery(query),
+    language,
+    async () => [],
   );
+  return interpretQuery(spelledQuery, {
+    userState,
+    zipLookup: bundledZipLookup,
+    categories: DEFAULT_CATEGORIES,
+  });
+}
 
-  return (query) => {
-    const result = searchResources(searchIndex, query);
-    const matches = listSearchResults(result.sections).map(
-      ({ resource }) => resource,
-    );
+/**
+ * Returns a function that searches `resources`. Its result also has the
+ * `resources` and `ids` in screen order. Its options override `defaultOptions`.
+ */
+export function createSearch(resources, defaultOptions = {}) {
+  let repository;
+
+  return async (query, options = {}) => {
+    repository ??= await createTestRepository(resources);
+    const { zip = '60601', ...context } = { ...defaultOptions, ...options };
+    const result = await searchCatalog(repository, query, {
+      origin: zip === null ? null : bundledZipLookup.findByZip(zip),
+      radiusMiles: 25,
+      language: 'en',
+      categories: DEFAULT_CATEGORIES,
+      zipLookup: bundledZipLookup,
+      ...context,
+    });
+    const matches = listSearchResults(result).map(({ resource }) => resource);
     return { ...result, resources: matches, ids: matches.map(({ id }) => id) };
   };
 }

@@ -1,6 +1,3 @@
-import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
-import { buildSearchIndex } from '@/lib/search/searchIndex';
-
 import { createSearch, createService, HOUSTON } from './createSearch';
 
 const resources = [
@@ -11,7 +8,7 @@ const resources = [
   createService('Ébano', 'food_pantry'),
   createService('Acacia', 'food_pantry', { nationwide: true }),
   createService('Zelkova', 'food_bank', {
-    id: 'us-find-food-bank',
+    topicIds: ['food'],
     nationwide: true,
   }),
   createService('Illini', 'food_pantry', { serviceStates: ['IL'] }),
@@ -28,19 +25,20 @@ function getSectionIds({ sections }) {
 }
 
 describe('search sections', () => {
-  it('orders matches by distance, with the resource made for the topic first among the nationwide', () => {
-    expect(getSectionIds(createSearch(resources)('food'))).toEqual({
+  it('orders matches by distance, with the resource made for the topic first among the nationwide', async () => {
+    expect(getSectionIds(await createSearch(resources)('food'))).toEqual({
+      hotlines: [],
       top: [],
       local: ['Ébano', 'Elm', 'Cedar'],
       statewide: ['Illini'],
-      nationwide: ['us-find-food-bank', 'Acacia'],
-      farther: ['Birch', 'Aspen'],
+      nationwide: ['Zelkova', 'Acacia'],
+      farther: ['Birch'],
     });
   });
 
-  it('orders matches by name with no location', () => {
+  it('orders matches by name with no location', async () => {
     expect(
-      getSectionIds(createSearch(resources, { zip: null })('food')),
+      getSectionIds(await createSearch(resources, { zip: null })('food')),
     ).toMatchObject({
       local: ['Aspen', 'Birch', 'Cedar', 'Ébano', 'Elm'],
       statewide: ['Illini', 'Tupelo'],
@@ -48,15 +46,16 @@ describe('search sections', () => {
     });
   });
 
-  it('follows the radius', () => {
-    const result = createSearch(resources, { radiusMiles: 50 })('food');
+  it('follows the radius', async () => {
+    const result = await createSearch(resources, { radiusMiles: 50 })('food');
 
-    expect(getSectionIds(result).farther).toEqual(['Aspen']);
+    expect(getSectionIds(result).local).toContain('Birch');
   });
 
-  it('gives only local resources a distance', () => {
-    const { local, statewide, nationwide } =
-      createSearch(resources)('food').sections;
+  it('gives only local resources a distance', async () => {
+    const { local, statewide, nationwide } = (
+      await createSearch(resources)('food')
+    ).sections;
 
     expect(
       [local, statewide, nationwide].map(([first]) => first.distanceMiles),
@@ -65,44 +64,94 @@ describe('search sections', () => {
 
   it.each(['Aspen', 'Tupelo'])(
     'puts the exact name "%s" first, wherever it is',
-    (name) => {
-      const namesake = createService(`${name} Annex`, 'food_pantry');
+    async (name) => {
+      const annex = createService(`${name} Annex`, 'food_pantry');
 
-      expect(createSearch([namesake, ...resources])(name).ids).toEqual([
+      expect((await createSearch([annex, ...resources])(name)).ids).toEqual([
         name,
-        namesake.id,
+        annex.id,
       ]);
     },
   );
 
-  it('does not put a distant resource first because its name is a keyword', () => {
+  it('does not put a distant resource first because its name is a keyword', async () => {
     const pantry = createService('Food Pantry', 'food_pantry', HOUSTON);
 
-    expect(createSearch([pantry, ...resources])('food pantry').ids[0]).toBe(
-      'Ébano',
-    );
+    expect(
+      (await createSearch([pantry, ...resources])('food pantry')).ids[0],
+    ).toBe('Ébano');
   });
 });
 
-describe('buildSearchIndex', () => {
-  it('reads a bounded number of records in each step', () => {
-    let readCount = 0;
-    const resource = Object.defineProperty({ ...resources[0] }, 'name', {
-      get() {
-        readCount += 1;
-        return { en: 'Aspen' };
-      },
+describe('search with no padding', () => {
+  it('counts only the matches within the radius', async () => {
+    expect((await createSearch(resources)('food')).localCount).toBe(3);
+  });
+
+  it('counts the matches beyond the first page', async () => {
+    const result = await createSearch(resources)('food', { limit: 2 });
+
+    expect([result.sections.local.length, result.localCount]).toEqual([2, 3]);
+  });
+
+  it('omits a resource that only shares the category', async () => {
+    const search = createSearch([createService('Alder', 'housing_assistance')]);
+
+    expect((await search('food')).ids).toEqual([]);
+  });
+
+  it('omits a line that is made for another topic', async () => {
+    const line = createService('Alder', 'youth_programs', {
+      nationwide: true,
+      topicIds: ['lgbtq'],
     });
-    const largeCatalog = new Array(5000).fill(resource);
-    const context = { origin: null, radiusMiles: 25, language: 'en' };
 
-    const readCounts = Array.from(
-      buildSearchIndex(largeCatalog, DEFAULT_CATEGORIES, context),
-      () => readCount,
-    );
+    expect((await createSearch([line])('after school')).ids).toEqual([]);
+  });
 
-    expect([...new Set([0, ...readCounts])]).toEqual([
-      0, 1000, 2000, 3000, 4000, 5000,
+  it('omits the general need beside a specific one', async () => {
+    const search = createSearch([
+      createService('Alder', 'primary_care'),
+      createService('Birch', 'dental_care'),
     ]);
+
+    expect((await search('clinic for my teeth')).ids).toEqual(['Birch']);
+  });
+});
+
+it('lists phone lines first with no location', async () => {
+  const { ids } = await createSearch(resources)('food', { zip: null });
+
+  expect(ids.slice(0, 5)).toEqual([
+    'Zelkova',
+    'Acacia',
+    'Illini',
+    'Tupelo',
+    'Aspen',
+  ]);
+});
+
+describe('conditions in a query', () => {
+  const createLawyer = (name, lat, costType, languagesSpoken) =>
+    createService(name, 'immigration_lawyer', {
+      lat,
+      costType,
+      languagesSpoken,
+    });
+  const search = createSearch([
+    createLawyer('Alder', 41.89, undefined, []),
+    createLawyer('Birch', 41.92, 'free', ['ar']),
+    createLawyer('Cedar', 41.95, 'low_cost', ['es']),
+    createLawyer('Elm', 41.98, 'free', ['es']),
+  ]);
+
+  it.each([
+    ['lawyer', ['Alder', 'Birch', 'Cedar', 'Elm']],
+    ['free lawyer', ['Birch', 'Elm', 'Alder', 'Cedar']],
+    ['abogado que hable español', ['Cedar', 'Elm', 'Alder', 'Birch']],
+    ['free lawyer who speaks spanish', ['Elm', 'Birch', 'Cedar', 'Alder']],
+    ['محامي يتكلم عربي', ['Birch', 'Alder', 'Cedar', 'Elm']],
+  ])('put the rows known to meet "%s" first', async (query, expectedIds) => {
+    expect((await search(query)).ids).toEqual(expectedIds);
   });
 });

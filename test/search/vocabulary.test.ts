@@ -1,74 +1,92 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
-import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
-import { findKeywordMatches } from '@/lib/search/parsing/keywordMatches';
-import { splitQueryWords } from '@/lib/search/parsing/queryWords';
+import { SERVICE_TYPE_IDS } from '@/lib/catalog/serviceTypes';
+import { loadBundledGuides } from '@/lib/guides/bundledGuides';
+import { LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 import { DANGER_RULES } from '@/lib/search/vocabulary/dangerRules';
-import { createLexicon, VOCABULARIES } from '@/lib/search/vocabulary/lexicon';
-import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
+import { findGuideId } from '@/lib/search/vocabulary/guideTopics';
+import { getTopic, TOPIC_IDS } from '@/lib/search/vocabulary/topics';
 
-import { createSearch } from './createSearch';
+import { planSearch } from './createSearch';
+import { compileLexicon } from '../../tools/search/compileLexicon';
+import {
+  expandAlternatives,
+  readVocabulary,
+} from '../../tools/search/vocabulary';
 
-const { resources } = loadBundledFeed();
-const lexicon = createLexicon(DEFAULT_CATEGORIES);
-const search = createSearch([]);
+/** Resolves with the `queries` whose plan does not have `isDanger`. */
+async function listMismatches(queries, language, isDanger) {
+  const plans = await Promise.all(
+    queries.map((query) => planSearch(`${query} `, { language })),
+  );
+  return queries.filter((_, index) => plans[index].isDanger !== isDanger);
+}
 
-describe.each(Object.entries(VOCABULARIES))(
-  'the "%s" vocabulary',
-  (_language, { keywords, dangerTerms }) => {
-    const entries = Object.entries(keywords).flatMap(([topicId, phrases]) =>
-      phrases.map((phrase) => ({ topicId, phrase })),
+describe.each(LANGUAGES)('the "%s" vocabulary', (language) => {
+  const vocabulary = readVocabulary(language);
+  const { keywords, concepts } = vocabulary;
+  const listKeywords = (isDanger) =>
+    TOPIC_IDS.filter(
+      (id) => (getTopic(id).isDanger ?? false) === isDanger,
+    ).flatMap((id) => keywords[id] ?? []);
+
+  it('is compiled as "npm run generate:lexicons" would compile it now', () => {
+    expect(LOCALES[language].loadLexicon()).toEqual(
+      compileLexicon(language, vocabulary),
     );
-
-    it('has only known topics', () => {
-      expect(TOPIC_IDS).toEqual(expect.arrayContaining(Object.keys(keywords)));
-    });
-
-    it('has no keyword that another keyword hides', () => {
-      const hiddenEntries = entries.filter(
-        ({ topicId, phrase }) =>
-          !findKeywordMatches(lexicon, splitQueryWords(lexicon, phrase)).some(
-            (match) => match.id === topicId,
-          ),
-      );
-
-      expect(hiddenEntries).toEqual([]);
-    });
-
-    it('signals danger for the keywords of danger, and for no other', () => {
-      const wrongEntries = entries.filter(
-        ({ topicId, phrase }) =>
-          search(phrase).isDanger !== (TOPICS[topicId].isDanger ?? false),
-      );
-
-      expect(wrongEntries).toEqual([]);
-    });
-
-    it('signals danger for each term of a rule, beside the first term of its other concepts', () => {
-      const queries = DANGER_RULES.flatMap(({ conceptIds }) =>
-        conceptIds.flatMap((conceptId) =>
-          dangerTerms[conceptId].map((term) =>
-            conceptIds
-              .map((id) => (id === conceptId ? term : dangerTerms[id][0]))
-              .join(' '),
-          ),
-        ),
-      );
-
-      expect(queries.filter((query) => !search(query).isDanger)).toEqual([]);
-    });
-  },
-);
-
-describe('TOPICS', () => {
-  it('names only nationwide resources of the bundled catalog', () => {
-    const nationwideIds = resources
-      .filter(({ nationwide }) => nationwide)
-      .map(({ id }) => id);
-
-    const topicResourceIds = Object.values(TOPICS).flatMap(
-      (topic) => topic.resourceIds ?? [],
-    );
-
-    expect(nationwideIds).toEqual(expect.arrayContaining(topicResourceIds));
   });
+
+  it('signals danger for each keyword of danger', async () => {
+    expect(await listMismatches(listKeywords(true), language, true)).toEqual(
+      [],
+    );
+  });
+
+  it('signals no danger for any other keyword', async () => {
+    expect(await listMismatches(listKeywords(false), language, false)).toEqual(
+      [],
+    );
+  });
+
+  it('signals danger for each term of a rule, beside the first term of its other concepts', async () => {
+    const queries = DANGER_RULES.flatMap(({ conceptIds }) =>
+      conceptIds.flatMap((conceptId) =>
+        concepts[conceptId].map((term) =>
+          conceptIds
+            .map((id) => (id === conceptId ? term : concepts[id][0]))
+            .join(' '),
+        ),
+      ),
+    );
+
+    expect(await listMismatches(queries, language, true)).toEqual([]);
+  });
+});
+
+it('leads to each bundled guide, and to no other', () => {
+  const guideIds = TOPIC_IDS.flatMap((id) => findGuideId([id]) ?? []);
+
+  expect(new Set(guideIds)).toEqual(
+    new Set(loadBundledGuides().map(({ id }) => id)),
+  );
+});
+
+it('has a topic for each service type', () => {
+  expect(TOPIC_IDS).toEqual(expect.arrayContaining(SERVICE_TYPE_IDS));
+});
+
+it('gives each bundled nationwide line its topics', () => {
+  const lines = loadBundledFeed().resources.filter(
+    ({ nationwide }) => nationwide,
+  );
+
+  expect(lines.filter(({ topicIds }) => topicIds === undefined)).toEqual([]);
+});
+
+it('expands each combination of the alternatives in a phrase', () => {
+  expect(expandAlternatives('{a|b} c {d|e f}')).toEqual([
+    'a c d',
+    'a c e f',
+    'b c d',
+    'b c e f',
+  ]);
 });

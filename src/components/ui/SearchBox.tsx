@@ -38,7 +38,6 @@ export function SearchBox({
     <View
       style={[styles.box, styles.fill, { backgroundColor: colors.surface }]}
     >
-      <Icon name="magnify" size={24} color="textSecondary" />
       <TextInput
         ref={inputRef}
         role="searchbox"

@@ -1,9 +1,8 @@
-/** Whitespace, controls, the soft hyphen, direction marks and zero-width characters. */
-const INVISIBLE_CHARACTER_PATTERN =
-  /[\s\u0000-\u001f\u007f-\u009f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufe00-\ufe0f]/g;
+import { removeZeroWidthCharacters } from './invisibleCharacters';
 
+/** Removes whitespace, controls and zero-width characters. */
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '');
+  return removeZeroWidthCharacters(text).replace(/[\s\p{Cc}]/gu, '');
 }
 
 /** Returns `text` in NFC and trimmed, or '' if nothing in it is visible. */

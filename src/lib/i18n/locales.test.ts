@@ -9,7 +9,8 @@ const FILE_NAMES = readdirSync(path.join(LOCALES_DIRECTORY, 'en'), {
   recursive: true,
 }).filter(
   (fileName) =>
-    fileName.endsWith('.json') && !/^(vocabulary|townNames)/.test(fileName),
+    fileName.endsWith('.json') &&
+    !/^(vocabulary|lexicon|townNames)/.test(fileName),
 );
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 

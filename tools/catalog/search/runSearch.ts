@@ -1,20 +1,17 @@
-import { runSteps } from '@/lib/async/steps';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
-import { indexCategories } from '@/lib/catalog/categories';
+import type { ListedResource } from '@/lib/catalog/queryTypes';
+import { getResourceScope } from '@/lib/catalog/resourceScope';
 import { formatCityState } from '@/lib/format/address';
-import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
+import { joinParts } from '@/lib/format/list';
 import type { ZipRecord } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
-import { getResourceScope } from '@/lib/query/resourceScope';
-import type { ListedResource } from '@/lib/query/types';
-import { buildSearchIndex } from '@/lib/search/searchIndex';
 import {
-  searchResources,
+  listSearchResults,
   type SearchResult,
-} from '@/lib/search/searchResources';
-import { listSearchResults } from '@/lib/search/searchSections';
+} from '@/lib/search/searchCatalog';
 
+import { createSearch } from '../../search/createSearch';
 import { readFeedFile } from '../feedFile';
 import { formatTable } from '../formatTable';
 import { formatCount } from '../text';
@@ -28,16 +25,20 @@ export interface SearchOptions {
   json?: boolean;
 }
 
-function listFirstResults({ sections }: SearchResult): ListedResource[] {
-  return listSearchResults(sections).slice(0, PRINTED_RESULT_COUNT);
+function listFirstResults(result: SearchResult): ListedResource[] {
+  return listSearchResults(result).slice(0, PRINTED_RESULT_COUNT);
 }
 
 function formatHeading(query: string, result: SearchResult): string {
+  const { plan, location, sections, localCount } = result;
+  const unlistedCount = localCount - sections.local.length;
   const notes = [
-    formatCount(result.resultCount, 'result'),
-    result.correctedQuery && `searched for "${result.correctedQuery}"`,
-    result.isDanger && 'the app shows 911 first',
-    result.zip && 'the app offers to search near this ZIP code',
+    formatCount(listSearchResults(result).length + unlistedCount, 'result'),
+    plan.correctedQuery && `searched for "${plan.correctedQuery}"`,
+    location && `in ${joinParts([location.city, location.state], ', ')}`,
+    plan.hasUnknownZip && 'ZIP code not found',
+    plan.isDanger && 'the app shows 911 first',
+    plan.guideId && `the app offers the guide "${plan.guideId}"`,
   ];
   return `"${query}": ${notes.filter(Boolean).join('; ')}`;
 }
@@ -56,7 +57,7 @@ function formatCells(
 }
 
 function formatResults(result: SearchResult, language: Language): string[] {
-  if (result.resultCount === 0) {
+  if (listSearchResults(result).length === 0) {
     return [];
   }
 
@@ -76,24 +77,26 @@ export async function runSearch(
     options.feed === undefined
       ? loadBundledFeed()
       : await readFeedFile(options.feed);
-  const categories = indexCategories(feed.categories);
-  const context = { origin: zip, radiusMiles: DEFAULT_RADIUS_MILES, language };
-  const searchIndex = runSteps(
-    buildSearchIndex(feed.resources, categories, context),
+  const search = await createSearch(feed, zip);
+  const entries = await Promise.all(
+    queries.map(async (query) => ({
+      query,
+      result: await search(query, language),
+    })),
   );
 
   if (options.json) {
-    const results = queries.map((query) => ({
+    const results = entries.map(({ query, result }) => ({
       query,
-      resources: listFirstResults(searchResources(searchIndex, query)).map(
-        ({ resource }) => resource,
-      ),
+      isDanger: result.plan.isDanger,
+      guideId: result.plan.guideId,
+      location: result.location,
+      resources: listFirstResults(result).map(({ resource }) => resource),
     }));
     return [JSON.stringify(results, null, 2)];
   }
 
-  return queries.flatMap((query) => {
-    const result = searchResources(searchIndex, query);
+  return entries.flatMap(({ query, result }) => {
     return [
       formatHeading(query, result),
       ...formatResults(result, language),

@@ -45,7 +45,28 @@ describe('catalog search', () => {
       city: 'Chicago',
       categoryIds: expect.arrayContaining(['legal']),
     });
-    expect(noMatch).toEqual({ query: 'qqqq', resources: [] });
+    expect(noMatch).toEqual({
+      query: 'qqqq',
+      isDanger: false,
+      guideId: null,
+      location: null,
+      resources: [],
+    });
+  });
+
+  it("prints a query's danger, guide and location as JSON", async () => {
+    const output = await runSearchCommand(
+      '--json',
+      'my husband hits me in Dallas',
+    );
+
+    expect(JSON.parse(output)).toMatchObject([
+      {
+        isDanger: true,
+        guideId: 'abuse',
+        location: { city: 'Dallas', state: 'TX', zip: null },
+      },
+    ]);
   });
 
   it('prints a table of the results in --feed', async () => {

@@ -1,23 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useOpenLink } from '@/components/links/LinkProvider';
-import { createPhoneLink } from '@/components/links/links';
+import { HelpLineButton } from '@/components/links/HelpLineButton';
 import { openNearby } from '@/components/navigation';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
+import { SPACING } from '@/lib/theme/metrics';
 
 import { CategoryRow } from './CategoryRow';
 
-const HELP_LINE_NUMBER = '211';
-
+/** No word list is complete, so a query that is not understood may be an emergency. */
 export function NoSearchResults({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
-  useAnnouncement(title);
 
   return (
     <>
@@ -26,11 +23,10 @@ export function NoSearchResults({ title }: { title: string }): ReactElement {
         title={title}
         message={t('search.noResultsMessage')}
       >
-        <Button
-          icon="phone"
-          label={t('search.callHelpLine')}
-          onPress={() => openLink(createPhoneLink(HELP_LINE_NUMBER))}
-        />
+        <View style={styles.buttons}>
+          <EmergencyCallButton />
+          <HelpLineButton variant="primary" />
+        </View>
       </EmptyState>
       <RowGroup title={t('search.categories')}>
         {CATEGORY_IDS.map((categoryId) => (
@@ -44,3 +40,12 @@ export function NoSearchResults({ title }: { title: string }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

@@ -1,75 +1,76 @@
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
-
-import { useQueryContext } from '@/components/hooks/useQueryContext';
-import { ResourceList } from '@/components/resource/ResourceList';
-import { createScopeSections } from '@/components/resource/resourceSections';
-import type { Section, SectionListHandle } from '@/components/ui/SectionList';
-import { getTranslator } from '@/lib/i18n/i18n';
-import type { ListedResource, QueryContext } from '@/lib/query/types';
-import type { SearchIndex } from '@/lib/search/searchIndex';
 import {
-  searchResources,
-  type SearchResult,
-} from '@/lib/search/searchResources';
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { CommonNeeds } from './CommonNeeds';
+import { ResourceList } from '@/components/resource/ResourceList';
+import { Button } from '@/components/ui/Button';
+import type { SectionListHandle } from '@/components/ui/SectionList';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import {
+  listSectionIds,
+  type SearchSectionId,
+} from '@/lib/search/results/searchSections';
+import {
+  listServiceTypeIds,
+  listTopicCategoryIds,
+} from '@/lib/search/vocabulary/topics';
+
+import { SearchAdvice } from './SearchAdvice';
 import { SearchSummary } from './SearchSummary';
+import type { Search } from '../hooks/useSearch';
+import { formatAnnouncement, formatSectionTitle } from '../searchText';
 
-function createSections(
-  { sections, isDanger }: SearchResult,
-  context: QueryContext,
-): Section<ListedResource>[] {
-  const t = getTranslator(context.language);
-  const { local, statewide, nationwide } = createScopeSections(
-    sections,
-    context,
-  );
-  return [
-    {
-      title: isDanger ? t('sections.hotlines') : t('sections.top'),
-      items: sections.top,
-    },
-    local,
-    statewide,
-    nationwide,
-    { title: t('sections.farther'), items: sections.farther },
-  ];
-}
-
-interface SearchResultsProps {
-  searchIndex: SearchIndex;
-  query: string;
-  onSelectSuggestion: (query: string) => void;
-}
-
-/** Memoized, so that a keystroke updates the input before the deferred query updates the list. */
-export const SearchResults = memo(function SearchResults({
-  searchIndex,
+export function SearchResults({
   query,
-  onSelectSuggestion,
-}: SearchResultsProps): ReactElement {
-  const context = useQueryContext();
+  result,
+  selectLocation,
+  loadNextPage,
+}: Search): ReactElement {
+  const { t } = useTranslation();
   const listRef = useRef<SectionListHandle>(null);
-  const result = useMemo(
-    () => searchResources(searchIndex, query),
-    [searchIndex, query],
-  );
-  const sections = useMemo(
-    () => createSections(result, context),
-    [result, context],
+  const { topicIds, filters } = result.plan;
+  // Rows lead with the service and language that the query asks for.
+  const filter = useMemo(
+    () => ({
+      categoryIds: topicIds.flatMap(listTopicCategoryIds),
+      serviceTypeIds: listServiceTypeIds(topicIds),
+      spokenLanguageCode: filters.spokenLanguageCode,
+    }),
+    [topicIds, filters],
   );
   useEffect(() => listRef.current?.scrollToTop(), [query]);
+  useAnnouncement(formatAnnouncement(result));
 
-  if (result.resultCount === 0 && result.isUnfinished) {
-    return <CommonNeeds onSelect={onSelectSuggestion} />;
-  }
+  const footers: Partial<Record<SearchSectionId, ReactNode>> = {
+    // Only a hotline and the name that the user typed come before the guide.
+    top: <SearchAdvice result={result} />,
+    local: result.localCount > result.sections.local.length && (
+      <Button
+        variant="outline"
+        label={t('sections.showMore')}
+        onPress={loadNextPage}
+      />
+    ),
+  };
+  const sections = listSectionIds(result.area).map((sectionId) => ({
+    title: formatSectionTitle(sectionId, result),
+    items: result.sections[sectionId],
+    footer: footers[sectionId],
+  }));
 
   return (
     <ResourceList
       ref={listRef}
-      header={<SearchSummary query={query} result={result} />}
+      header={
+        <SearchSummary result={result} onSelectLocation={selectLocation} />
+      }
       sections={sections}
-      filter={result.emphasis}
+      filter={filter}
     />
   );
-});
+}

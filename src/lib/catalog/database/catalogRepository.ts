@@ -1,13 +1,19 @@
-import type { Cluster } from '@/lib/map/clusters';
-import { type GridQuery, groupByGridCell } from './mapQueries';
 import type { Database } from '@/lib/database/database';
 import type { Guide } from '@/lib/guides/types';
+import type { Cluster } from '@/lib/map/clusters';
 
 import { countByCategory, listSpokenLanguageCodes } from './countQueries';
 import { listGuides } from './guideQueries';
 import { findResourcesByIds } from './idQueries';
 import { countResources, listResources, type PageQuery } from './listQueries';
-import { findByText, type TextQuery } from './textSearch';
+import { type GridQuery, groupByGridCell } from './mapQueries';
+import {
+  countMatches,
+  listMatches,
+  type MatchPageQuery,
+  type MatchQuery,
+} from './searchQueries';
+import { listSimilarWords } from './textIndex';
 import type { CategoryId } from '../categories';
 import type {
   CategoryCount,
@@ -28,7 +34,10 @@ export interface CatalogRepository {
   groupByGridCell(query: GridQuery): Promise<Cluster[]>;
   /** Maps each of `ids` to the resource that has it as its id or among its `aliasIds`. */
   findResourcesByIds(ids: readonly string[]): Promise<Map<string, Resource>>;
-  findByText(query: TextQuery): Promise<ListedResource[]>;
+  countMatches(query: MatchQuery): Promise<number>;
+  /** Lists the resources that meet `filters` first, then by distance, then by name. */
+  listMatches(query: MatchPageQuery): Promise<ListedResource[]>;
+  listSimilarWords(text: string): Promise<string[]>;
   /** Lists each code in any `languagesSpoken` once: the most frequent first, then alphabetically. */
   listSpokenLanguageCodes(): Promise<string[]>;
   /** Lists the feed's guides, or the bundled ones if it has none. */
@@ -43,7 +52,9 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     listResources: (query) => listResources(database, query),
     groupByGridCell: (query) => groupByGridCell(database, query),
     findResourcesByIds: (ids) => findResourcesByIds(database, ids),
-    findByText: (query) => findByText(database, query),
+    countMatches: (query) => countMatches(database, query),
+    listMatches: (query) => listMatches(database, query),
+    listSimilarWords: (text) => listSimilarWords(database, text),
     listSpokenLanguageCodes: () => listSpokenLanguageCodes(database),
     listGuides: () => listGuides(database),
   };

@@ -4,6 +4,7 @@ import { insertRows } from '@/lib/database/statements';
 import type { FeedSource } from './feedSource';
 import { insertResources } from './resourceRows';
 import { CATALOG_SCHEMA } from './schema';
+import { FILL_LOOKUP_TABLES } from './textIndex';
 import type { CatalogSummary, Feed } from '../types';
 import { assertDroppedCount, assertRecordCount } from '../validateFeed';
 
@@ -67,6 +68,6 @@ export async function importFeed(
     guides.map((json) => ({ json })),
   );
   await insertRows(database, 'summary', [{ json: summary }]);
-  await database.executeScript('COMMIT');
+  await database.executeScript(`${FILL_LOOKUP_TABLES} COMMIT`);
   return { droppedCount: droppedCount + source.droppedGuideCount };
 }

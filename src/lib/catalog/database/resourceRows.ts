@@ -2,7 +2,7 @@ import type { Database } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/statements';
 import { foldText } from '@/lib/search/text/foldText';
 
-import { createTextIndexRow } from './textSearch';
+import { createTextIndexRow } from './textIndex';
 import { getAbundantServiceTypeId } from '../abundantServiceTypes';
 import { getResourceScope } from '../resourceScope';
 import type { Resource } from '../types';
@@ -35,6 +35,7 @@ function createListingRow(resource: Resource, key: number): object {
     topic_ids: resource.topicIds ?? [],
     service_states: resource.serviceStates ?? [],
     language_codes: resource.languagesSpoken,
+    state: resource.state,
     cost_type: resource.costType,
     has_phone: resource.phone !== undefined,
     abundant_service_type_id: getAbundantServiceTypeId(resource),

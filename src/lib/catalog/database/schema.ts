@@ -1,4 +1,4 @@
-import { TEXT_INDEX_SCHEMA } from './textSearch';
+import { TEXT_INDEX_SCHEMA } from './textIndex';
 
 /** Raise it whenever a table changes, or what the import writes into one. */
 export const SCHEMA_VERSION = 1;
@@ -39,6 +39,7 @@ export const CATALOG_SCHEMA = `
     topic_ids TEXT NOT NULL,
     service_states TEXT NOT NULL,
     language_codes TEXT NOT NULL,
+    state TEXT,
     cost_type TEXT,
     has_phone INTEGER NOT NULL,
     abundant_service_type_id TEXT,

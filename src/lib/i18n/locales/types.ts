@@ -1,4 +1,5 @@
-import type { Vocabulary } from '@/lib/search/vocabulary/types';
+import type { Grammar } from '@/lib/search/text/grammar';
+import type { LexiconFile } from '@/lib/search/vocabulary/lexiconFile';
 
 import type englishCategoryLabels from './en/categories.json';
 import type { texts as englishTexts } from './en/texts';
@@ -21,6 +22,8 @@ export interface Locale {
   /** The BCP 47 tags of the voices that may read the language, preferred first. */
   voiceTags: string[];
   categoryLabels: typeof englishCategoryLabels;
+  grammar: Grammar;
   loadTexts: () => LocaleTexts;
-  loadVocabulary: () => Vocabulary<string, string>;
+  /** Returns the compiled form of the directory's vocabulary.json. */
+  loadLexicon: () => LexiconFile;
 }

@@ -1,13 +1,14 @@
 import { convertDigitsToAscii } from '@/lib/format/digits';
+import { removeZeroWidthCharacters } from '@/lib/format/invisibleCharacters';
 
 /** A character that folding may change: any but the base letters of English and Arabic, digits and the space. */
 const UNFOLDED_PATTERN =
   /[^a-z 0-9\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/;
 const ALL_UNFOLDED_PATTERN = new RegExp(UNFOLDED_PATTERN, 'g');
 
-/** Latin accents, Arabic vowel marks, hamza, tatweel and invisible format characters. */
+/** Latin accents, Arabic vowel marks, hamza and tatweel. */
 const MARK_PATTERN =
-  /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u00ad\u061c\u0621\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+  /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0621\u0640]/g;
 
 /** Anything but digits and the letter blocks of the world's scripts. */
 const SEPARATOR_PATTERN =
@@ -44,7 +45,7 @@ const foldedCharacterCache = new Map(
 function foldCharacter(character: string): string {
   let foldedCharacter = foldedCharacterCache.get(character);
   if (foldedCharacter === undefined) {
-    foldedCharacter = convertDigitsToAscii(character)
+    foldedCharacter = convertDigitsToAscii(removeZeroWidthCharacters(character))
       .normalize('NFKD')
       .toLowerCase()
       .replace(MARK_PATTERN, '')

@@ -1,49 +1,7 @@
+import type { ConceptRule } from './concepts';
 import type { TopicId } from './topics';
 
-/** Groups of words that mean danger only in combination. Each vocabulary lists them under `dangerTerms`. */
-export const CONCEPT_IDS = [
-  'partner',
-  'relative',
-  'pronoun',
-  'employer',
-  'victim',
-  'self',
-  'violence',
-  'mistreatment',
-  'confinement',
-  'coercion',
-  'confiscation',
-  'labor',
-  'marriage',
-  'passport',
-  'sex',
-  'touch',
-  'body',
-  'injury',
-  'wish',
-  'death',
-  'despair',
-  'life',
-  'ingestion',
-  'toxin',
-  'medicine',
-  'excess',
-  'inability',
-  'vital_sign',
-  'response',
-  'blood',
-  'fall',
-  'hazard',
-  'chest',
-  'pressure',
-] as const;
-
-export type ConceptId = (typeof CONCEPT_IDS)[number];
-
-interface DangerRule {
-  topicId: TopicId;
-  /** A query needs a term of each concept, in any order and at any distance. */
-  conceptIds: readonly ConceptId[];
+interface DangerRule extends ConceptRule {
   /** The words are often harmless, so the rule applies only if the query names no other need. */
   isWeak?: boolean;
 }
@@ -51,6 +9,7 @@ interface DangerRule {
 /** Needs that often come with danger, and so do not cancel a weak rule. */
 export const DANGER_RELATED_TOPIC_IDS: readonly TopicId[] = [
   'mental_health',
+  'substance_use',
   'emergency',
   'emergency_shelter',
   'crisis_hotline',
@@ -71,12 +30,14 @@ export const DANGER_RULES: readonly DangerRule[] = [
 
   { topicId: 'sexual_assault', conceptIds: ['coercion', 'sex'] },
   { topicId: 'sexual_assault', conceptIds: ['employer', 'sex'] },
-  { topicId: 'sexual_assault', conceptIds: ['touch', 'body'] },
+  { topicId: 'sexual_assault', conceptIds: ['landlord', 'sex'] },
+  { topicId: 'sexual_assault', conceptIds: ['touch', 'private_part'] },
 
   { topicId: 'trafficking', conceptIds: ['coercion', 'labor'], isWeak: true },
   {
     topicId: 'trafficking',
     conceptIds: ['confinement', 'labor'],
+    unless: ['officer'],
     isWeak: true,
   },
   { topicId: 'trafficking', conceptIds: ['employer', 'confinement'] },
@@ -87,18 +48,31 @@ export const DANGER_RULES: readonly DangerRule[] = [
   { topicId: 'forced_marriage', conceptIds: ['coercion', 'marriage'] },
 
   { topicId: 'domestic_violence', conceptIds: ['partner', 'violence'] },
+  { topicId: 'domestic_violence', conceptIds: ['partner', 'weapon'] },
   { topicId: 'domestic_violence', conceptIds: ['relative', 'violence'] },
   { topicId: 'domestic_violence', conceptIds: ['pronoun', 'violence'] },
-  { topicId: 'domestic_violence', conceptIds: ['partner', 'confinement'] },
+  {
+    topicId: 'domestic_violence',
+    conceptIds: ['partner', 'confinement'],
+    unless: ['officer'],
+  },
   {
     topicId: 'domestic_violence',
     conceptIds: ['partner', 'mistreatment'],
+    unless: ['officer', 'deportation'],
     isWeak: true,
   },
 
   {
     topicId: 'trafficking',
     conceptIds: ['confiscation', 'passport'],
+    unless: ['officer', 'police'],
+    isWeak: true,
+  },
+  {
+    topicId: 'trafficking',
+    conceptIds: ['confinement'],
+    unless: ['officer', 'police'],
     isWeak: true,
   },
 
@@ -106,13 +80,55 @@ export const DANGER_RULES: readonly DangerRule[] = [
   {
     topicId: 'medical_emergency',
     conceptIds: ['inability', 'response'],
-    isWeak: true,
+    unless: ['adviser', 'authority', 'landlord', 'employer', 'officer'],
   },
   { topicId: 'medical_emergency', conceptIds: ['excess', 'blood'] },
   { topicId: 'medical_emergency', conceptIds: ['fall', 'blood'] },
   { topicId: 'medical_emergency', conceptIds: ['fall', 'hazard'] },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['fall', 'inability', 'faculty'],
+  },
   { topicId: 'medical_emergency', conceptIds: ['chest', 'pressure'] },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['sudden', 'inability', 'faculty'],
+  },
+  { topicId: 'medical_emergency', conceptIds: ['sudden', 'stroke_sign'] },
+  { topicId: 'medical_emergency', conceptIds: ['face', 'stroke_sign'] },
+  { topicId: 'medical_emergency', conceptIds: ['airway', 'obstruction'] },
+  { topicId: 'medical_emergency', conceptIds: ['scald', 'heat_source'] },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['vehicle', 'collision'],
+    unless: ['adviser'],
+  },
 
+  { topicId: 'general_danger', conceptIds: ['smell', 'fumes'] },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['child', 'disappearance'],
+    unless: ['officer'],
+    isWeak: true,
+  },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['relative', 'disappearance'],
+    unless: ['officer'],
+    isWeak: true,
+  },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['stranger', 'intrusion'],
+    unless: ['officer'],
+  },
+  { topicId: 'general_danger', conceptIds: ['stranger', 'weapon'] },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['stranger', 'violence'],
+    isWeak: true,
+  },
+  { topicId: 'general_danger', conceptIds: ['weapon', 'victim'], isWeak: true },
   {
     topicId: 'general_danger',
     conceptIds: ['violence', 'victim'],

@@ -1,126 +1,88 @@
-import type { Steps } from '@/lib/async/steps';
-import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
-import {
-  getServiceTypeText,
-  SERVICE_TYPE_IDS,
-} from '@/lib/catalog/serviceTypes';
-import {
-  type Language,
-  LANGUAGES,
-  LOCALES,
-  mapLanguages,
-} from '@/lib/i18n/languages';
-import type { Script } from '@/lib/i18n/locales/types';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 
-import { CONCEPT_IDS, type ConceptId } from './dangerRules';
 import {
-  addPhrase,
-  addWords,
+  decodePhrases,
+  decodeWord,
+  FIELD_SEPARATOR,
+  getStemBucketKey,
+  type LexiconFile,
   type LexiconWord,
-  type PhraseTable,
-  type WordTables,
-} from './phraseTable';
-import { TOPIC_IDS, type TopicId } from './topics';
-import type { Vocabulary } from './types';
+  type Phrase,
+  ROW_START,
+  SOUND_MARK,
+} from './lexiconFile';
+import type { Grammar } from '../text/grammar';
 
-export const VOCABULARIES: Record<
-  Language,
-  Vocabulary<TopicId, ConceptId>
-> = mapLanguages((language) => LOCALES[language].loadVocabulary());
-
-interface LexiconTables extends WordTables {
-  keywordsByStem: PhraseTable<TopicId>;
-  dangerTermsByStem: PhraseTable<ConceptId>;
+export interface Lexicon extends LexiconFile {
+  grammar: Grammar;
 }
 
-/** The vocabularies, compiled for lookup one script at a time, as most users type only one. */
-export interface Lexicon extends LexiconTables {
-  /** Each fills the tables for its script. Running finished steps again does nothing. */
-  compileSteps: Record<Script, Steps<void>>;
+export function getLexicon(language: Language): Lexicon {
+  const { grammar, loadLexicon } = LOCALES[language];
+  return { ...loadLexicon(), grammar };
 }
 
-function addKeyword(
-  tables: LexiconTables,
-  phrase: string,
-  topicId: TopicId,
-): void {
-  const words = addWords(tables, phrase);
-  for (const word of words) {
-    word.topicIds.push(topicId);
+/** Returns the rows of `bucket` that contain `text`. */
+function findRows(bucket: string, text: string): string[] {
+  const rows: string[] = [];
+  let index = bucket.indexOf(text);
+  while (index !== -1) {
+    const endIndex = bucket.indexOf(ROW_START, index + 1);
+    rows.push(bucket.slice(bucket.lastIndexOf(ROW_START, index) + 1, endIndex));
+    index = bucket.indexOf(text, endIndex);
   }
-  addPhrase(tables.keywordsByStem, topicId, words);
-
-  if (phrase.includes('-')) {
-    addKeyword(tables, phrase.replaceAll('-', ''), topicId);
-  }
+  return rows;
 }
 
-function assignRole(
-  tables: WordTables,
-  spellings: string[],
-  role: LexiconWord['role'],
-): void {
-  for (const spelling of spellings) {
-    for (const word of addWords(tables, spelling)) {
-      word.role = role;
-    }
-  }
-}
-
-export function getScript(language: Language): Script {
-  return LOCALES[language].script;
-}
-
-function* compileScript(
-  tables: LexiconTables,
-  script: Script,
-  categories: CategoriesById,
-): Steps<void> {
-  const languages = LANGUAGES.filter(
-    (language) => getScript(language) === script,
+export function findWord(
+  { wordsByLength }: Lexicon,
+  text: string,
+): LexiconWord | null {
+  const [row] = findRows(
+    wordsByLength[text.length] ?? '',
+    ROW_START + text + FIELD_SEPARATOR,
   );
-
-  for (const language of languages) {
-    const vocabulary = VOCABULARIES[language];
-    assignRole(tables, vocabulary.fillerWords, 'filler');
-    assignRole(tables, vocabulary.negationWords, 'negation');
-    assignRole(tables, vocabulary.requestWords, 'request');
-  }
-
-  for (const language of languages) {
-    for (const topicId of TOPIC_IDS) {
-      for (const phrase of VOCABULARIES[language].keywords[topicId] ?? []) {
-        addKeyword(tables, phrase, topicId);
-      }
-      yield;
-    }
-    for (const id of CONCEPT_IDS) {
-      for (const phrase of VOCABULARIES[language].dangerTerms[id]) {
-        addPhrase(tables.dangerTermsByStem, id, addWords(tables, phrase));
-      }
-    }
-    for (const id of CATEGORY_IDS) {
-      addKeyword(tables, categories[id].label[language] ?? '', id);
-    }
-    for (const id of SERVICE_TYPE_IDS) {
-      addKeyword(tables, getServiceTypeText(id, language).label, id);
-    }
-  }
+  return row === undefined ? null : decodeWord(row);
 }
 
-/** Returns an uncompiled lexicon. The labels of `categories` and of the service types become keywords too. */
-export function createLexicon(categories: CategoriesById): Lexicon {
-  const tables: LexiconTables = {
-    words: [],
-    wordsByText: new Map(),
-    keywordsByStem: new Map(),
-    dangerTermsByStem: new Map(),
-  };
-  return {
-    ...tables,
-    compileSteps: {
-      latin: compileScript(tables, 'latin', categories),
-      arabic: compileScript(tables, 'arabic', categories),
-    },
-  };
+export function listLongerWords(
+  { wordsByLength }: Lexicon,
+  prefix: string,
+): LexiconWord[] {
+  return wordsByLength
+    .slice(prefix.length + 1)
+    .flatMap((bucket) => findRows(bucket, ROW_START + prefix))
+    .map(decodeWord);
+}
+
+/** Returns the words within two letters of the length of `text` that share its first sound or its last two letters. */
+export function listComparableWords(
+  { wordsByLength }: Lexicon,
+  text: string,
+  soundKey: string,
+): LexiconWord[] {
+  const rows = wordsByLength
+    .slice(text.length - 2, text.length + 3)
+    .flatMap((bucket) => [
+      ...findRows(bucket, SOUND_MARK + soundKey.charAt(0)),
+      ...findRows(bucket, text.slice(-2) + FIELD_SEPARATOR + SOUND_MARK),
+    ]);
+  return [...new Set(rows)].map(decodeWord);
+}
+
+/** Returns the phrases whose first required word has `stem`. */
+export function findPhrases({ stems }: Lexicon, stem: string): Phrase[] {
+  const [row = ''] = findRows(
+    stems[getStemBucketKey(stem)] ?? '',
+    ROW_START + stem + FIELD_SEPARATOR,
+  );
+  return decodePhrases(row);
+}
+
+export function hasStem({ stems }: Lexicon, stem: string): boolean {
+  return (
+    stems[getStemBucketKey(stem)]?.includes(
+      ROW_START + stem + FIELD_SEPARATOR,
+    ) ?? false
+  );
 }

@@ -1,5 +1,6 @@
 import type { Locale } from '../types';
 import categoryLabels from './categories.json';
+import { grammar } from './grammar';
 
 export const ar: Locale = {
   endonym: 'العربية',
@@ -9,6 +10,7 @@ export const ar: Locale = {
   typeface: 'readexPro',
   voiceTags: ['ar'],
   categoryLabels,
+  grammar,
   loadTexts: () => require('./texts').texts,
-  loadVocabulary: () => require('./vocabulary.json'),
+  loadLexicon: () => require('./lexicon.json'),
 };

@@ -1,5 +1,6 @@
 import type { Locale } from '../types';
 import categoryLabels from './categories.json';
+import { grammar } from './grammar';
 
 export const en: Locale = {
   endonym: 'English',
@@ -9,6 +10,7 @@ export const en: Locale = {
   typeface: 'readexPro',
   voiceTags: ['en-US', 'en'],
   categoryLabels,
+  grammar,
   loadTexts: () => require('./texts').texts,
-  loadVocabulary: () => require('./vocabulary.json'),
+  loadLexicon: () => require('./lexicon.json'),
 };

@@ -1,5 +1,6 @@
 import type { Locale } from '../types';
 import categoryLabels from './categories.json';
+import { grammar } from './grammar';
 
 export const es: Locale = {
   endonym: 'Español',
@@ -9,6 +10,7 @@ export const es: Locale = {
   typeface: 'readexPro',
   voiceTags: ['es-US', 'es-MX', 'es'],
   categoryLabels,
+  grammar,
   loadTexts: () => require('./texts').texts,
-  loadVocabulary: () => require('./vocabulary.json'),
+  loadLexicon: () => require('./lexicon.json'),
 };

@@ -1,0 +1,45 @@
+import type { Grammar } from '@/lib/search/text/grammar';
+
+export const grammar: Grammar = {
+  stemRules: [
+    // "al-", alone or after an attached conjunction or preposition.
+    [/^(?:و?[بكف]?ال|و?لل)(?:ال)?(?=..)/, ''],
+    // The sound masculine plural, then a possessive or object pronoun.
+    [/^(...+?)(?:ي?[يو]ن)?(?:ها|هم|كم|نا|ي)?$/, '$1'],
+    // The feminine ending takes the form that it has before a pronoun. Removing
+    // it would merge "library" with "office" and "surgery" with "work".
+    [/(...)ات$/, '$1ت'],
+    [/(..)ه$/, '$1ت'],
+  ],
+  inflections: {
+    prefixes: ['', 'ال', 'وال', 'بال', 'لل'],
+    rules: [
+      [/$/, 'ي'],
+      [/$/, 'ين'],
+      [/$/, 'ون'],
+      [/ت$/, 'ه'],
+      [/ت$/, 'ات'],
+    ],
+  },
+  baseFormRules: [
+    [/(...)ات$/, '$1ه'], // A feminine plural
+    [/(...)(?:ات|[هكا])$/, '$1'], // A feminine ending, pronoun or accusative
+  ],
+  // "wa-", "bi-", "li-", "'a-" and "al-".
+  attachedWordPattern: /^(?:و(?=..)|[بل](?=...)|ع(?=ال...)|ال(?=....))/,
+  conjunctionPattern: /^(?:و|او$)/,
+  verbAffixes: {
+    // A conjunction, the negation, a tense marker of any dialect, then the person.
+    prefixPattern: /^و?(?:ما?)?(?:عمب?|رح|[بهحسد])?[يتان]?$/,
+    // The subject, an object pronoun (captured if "me", "us" or "her"), then the negation.
+    suffixPattern: /^(?:ت|ا|وا?|ون|ين?)?(?:(ني|نا|ها)|هم?)?ش?$/,
+    objectSuffix: 'ني',
+  },
+  soundRules: [
+    [/ظ/g, 'ض'],
+    [/ذ/g, 'ز'],
+    [/[ثص]/g, 'س'],
+    [/ط/g, 'ت'],
+    [/[هي]$/, 'ا'],
+  ],
+};

@@ -1,0 +1,34 @@
+import type { Grammar } from '@/lib/search/text/grammar';
+
+export const grammar: Grammar = {
+  stemRules: [
+    [/(..)yes$/, '$1y'], // leyes
+    [/(..[^s])s$/, '$1'], // trabajos, but not gas
+    [/(....)e$/, '$1'], // clases and dolores
+    [/z$/, 'c'], // juez and jueces
+  ],
+  inflections: {
+    prefixes: [''],
+    rules: [
+      [/...$/, '$&s'],
+      [/....$/, '$&e'],
+      [/...$/, '$&es'],
+      [/c$/, 'z'],
+    ],
+  },
+  baseFormRules: [
+    [/(..[^s])s$/, '$1'],
+    [/(...[dlnr])es$/, '$1'], // organizaciones
+    [/(.....)as?$/, '$1o'], // abogada
+  ],
+  conjunctionPattern: /^(?:y|e|o|ni)$/,
+  soundRules: [
+    [/s?c(?=[eiy])|z/g, 's'],
+    [/g(?=[ei])/g, 'j'],
+    [/qu|c(?!h)/g, 'k'],
+    [/v/g, 'b'],
+    [/n(?=[bmp])/g, 'm'],
+    [/h/g, ''],
+    [/ll|y/g, 'i'],
+  ],
+};

@@ -1,0 +1,41 @@
+import { splitFoldedWords } from './text/foldText';
+
+export interface QueryWord {
+  /** The folded form. */
+  text: string;
+  /** The form that the user typed, with its punctuation. */
+  spelling: string;
+  /** True if the user may still be typing this word. */
+  isPrefix: boolean;
+}
+
+/** Of a longer paste, the start and the end are read. */
+const MAX_QUERY_LENGTH = 1000;
+
+/** A trailing space, end mark or hamza, or a final acronym. */
+const FINISHED_QUERY_PATTERN = /(?:[\s?!.؟ء]|\b[A-Z]{2,5})$/;
+
+function truncateQuery(text: string): string {
+  const halfLength = MAX_QUERY_LENGTH / 2;
+  return text.length > MAX_QUERY_LENGTH
+    ? `${text.slice(0, halfLength)} ${text.slice(-halfLength)}`
+    : text;
+}
+
+export function normalizeQuery(text: string): QueryWord[] {
+  const query = truncateQuery(text);
+  const words = query.split(/\s+/).flatMap((spelling) => {
+    const texts = splitFoldedWords(spelling);
+    return texts.map((text) => ({
+      text,
+      spelling: texts.length === 1 ? spelling : text,
+    }));
+  });
+
+  const isFinished = FINISHED_QUERY_PATTERN.test(query);
+  return words.map((word, index) => ({
+    ...word,
+    isPrefix:
+      index === words.length - 1 && !isFinished && !/\d/.test(word.text),
+  }));
+}

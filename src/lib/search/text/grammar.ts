@@ -1,0 +1,107 @@
+// Every function here takes one word that `foldText` produced.
+
+type RewriteRule = readonly [pattern: RegExp, replacement: string];
+
+/** One language's affixes and sounds, as patterns over folded text. */
+export interface Grammar {
+  /** Applied in order. The result is a key that a word shares with its regular inflections. */
+  stemRules: readonly RewriteRule[];
+  /** Each gives a possible base form, which counts only if the vocabulary has it. */
+  baseFormRules: readonly RewriteRule[];
+  /** Turn a stem back into the forms that a record may have: each rule's result after each prefix. */
+  inflections: { prefixes: readonly string[]; rules: readonly RewriteRule[] };
+  /** A preposition, conjunction or article that is written as a part of the next word. */
+  attachedWordPattern?: RegExp;
+  /** Matches "and" and "or", alone or attached to the next word. */
+  conjunctionPattern: RegExp;
+  /** The affixes around a verb's root. Without them, a root is any start of a word. */
+  verbAffixes?: {
+    prefixPattern: RegExp;
+    /** Its first group captures an object pronoun that names a victim. */
+    suffixPattern: RegExp;
+    /** Ends a root in the vocabulary that needs such a pronoun. */
+    objectSuffix: string;
+  };
+  /** Applied in order. Spellings that sound alike get the same result. */
+  soundRules: readonly RewriteRule[];
+}
+
+const MAX_VERB_LENGTH = 16;
+
+function applyRules(rules: readonly RewriteRule[], word: string): string {
+  let result = word;
+  for (const [pattern, replacement] of rules) {
+    result = result.replace(pattern, replacement);
+  }
+  return result;
+}
+
+export function getStem(grammar: Grammar, word: string): string {
+  return applyRules(grammar.stemRules, word);
+}
+
+export function getSoundKey(grammar: Grammar, word: string): string {
+  return applyRules(grammar.soundRules, word).replace(/(.)\1+/g, '$1');
+}
+
+/** Returns `word`, then `word` without each of the words attached to its start. */
+export function listUnprefixedForms(grammar: Grammar, word: string): string[] {
+  const pattern = grammar.attachedWordPattern;
+  return pattern?.test(word)
+    ? [word, ...listUnprefixedForms(grammar, word.replace(pattern, ''))]
+    : [word];
+}
+
+/**
+ * Returns `word`, then the words that it may be an inflection of. These affixes
+ * are also ordinary first and last letters, so the caller must check each form.
+ */
+export function listBaseForms(grammar: Grammar, word: string): string[] {
+  return listUnprefixedForms(grammar, word).flatMap((form) => [
+    form,
+    ...grammar.baseFormRules
+      .filter(([pattern]) => pattern.test(form))
+      .map(([pattern, replacement]) => form.replace(pattern, replacement)),
+  ]);
+}
+
+/** Returns `word` and the other regular forms of its stem. */
+export function listInflections(grammar: Grammar, word: string): string[] {
+  const { prefixes, rules } = grammar.inflections;
+  const stem = getStem(grammar, word);
+  const forms = [stem, ...rules.map((rule) => applyRules([rule], stem))];
+  return [
+    word,
+    ...prefixes.flatMap((prefix) => forms.map((form) => prefix + form)),
+  ];
+}
+
+/** Returns each non-empty start of `word`, the shortest first. */
+function listPrefixes(word: string): string[] {
+  return Array.from(word, (_, index) => word.slice(0, index + 1));
+}
+
+/** Returns the roots that `word` may have. */
+export function listRoots({ verbAffixes }: Grammar, word: string): string[] {
+  if (word.length > MAX_VERB_LENGTH) {
+    return [];
+  }
+  if (verbAffixes === undefined) {
+    return listPrefixes(word);
+  }
+
+  const { prefixPattern, suffixPattern, objectSuffix } = verbAffixes;
+  const unprefixedForms = ['', ...listPrefixes(word)]
+    .filter((prefix) => prefixPattern.test(prefix))
+    .map((prefix) => word.slice(prefix.length));
+
+  return unprefixedForms.flatMap((form) =>
+    listPrefixes(form).flatMap((root) => {
+      const suffix = suffixPattern.exec(form.slice(root.length));
+      if (suffix === null) {
+        return [];
+      }
+      return suffix[1] === undefined ? [root] : [root, root + objectSuffix];
+    }),
+  );
+}

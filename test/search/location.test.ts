@@ -1,0 +1,99 @@
+import {
+  createSearch,
+  createService,
+  HOUSTON,
+  planSearch,
+} from './createSearch';
+
+function formatLocation({ city, state, zip }) {
+  return zip ?? (city === null ? state : `${city}, ${state}`);
+}
+
+async function listLocations(query, options) {
+  return (await planSearch(query, options)).locations.map(formatLocation);
+}
+
+describe('the location of a query', () => {
+  it.each([
+    ['food in Dallas', 'Dallas, TX'],
+    ['lawyer 77002', '77002'],
+    ['clinic near 99515', '99515'],
+    ['60601-1234', '60601'],
+    [' ٦٠٦٠١ ', '60601'],
+    ['lawyer springfield ohio', 'Springfield, OH'],
+    ['lawyer in springfield', 'Springfield, IL'],
+    ['lawyer in Queens', 'Queens, NY'],
+    ['lawyer in DC', 'Washington, DC'],
+    ['lawyer in NYC', 'New York, NY'],
+    ['lawyer new york', 'New York, NY'],
+    ['food in Brooklyn', 'Brooklyn, NY'],
+    ['doctor in San Jose', 'San Jose, CA'],
+    ['san carlos, ca', 'San Carlos, CA'],
+    ['clinic portland me', 'Portland, ME'],
+    ['food ogallala', 'Ogallala, NE'],
+    ['dentist in Mobile', 'Mobile, AL'],
+    ['english classes college park', 'College Park, MD'],
+    ['lawyer austin', 'Austin, TX'],
+    ['jobs in wyoming', 'WY'],
+    ['I left Miami and need a doctor in Tampa', 'Tampa, FL'],
+    ['abogado en Nueva York', 'New York, NY'],
+    ['comida cerca de Filadelfia', 'Philadelphia, PA'],
+    ['محامي في ديترويت', 'Detroit, MI'],
+    ['دكتور بشيكاغو', 'Chicago, IL'],
+  ])('"%s" is %s', async (query, expectedLocation) => {
+    expect((await listLocations(query))[0]).toBe(expectedLocation);
+  });
+
+  it("is a small town of the user's state, not a typo", async () => {
+    expect((await listLocations('valentine', { userState: 'NE' }))[0]).toBe(
+      'Valentine, NE',
+    );
+  });
+
+  it.each([
+    'I need a mobile phone',
+    'reading classes',
+    'form 1040',
+    'I owe $15001 in rent',
+    'I am in pain',
+    'classes in English',
+    'my family is in Lebanon',
+    'my son Austin needs a doctor',
+    'problemas en la casa',
+    'I have a question for Ogallala about food',
+    'dent',
+  ])('is absent from "%s"', async (query) => {
+    expect(await listLocations(query)).toEqual([]);
+  });
+
+  it.each([
+    ['lawyer 00000', true],
+    ['I have a debt of 10000', false],
+  ])('in "%s" is an unknown ZIP code: %s', async (query, hasUnknownZip) => {
+    expect(await planSearch(query)).toMatchObject({ hasUnknownZip });
+  });
+});
+
+describe('search from the location of a query', () => {
+  const search = createSearch([
+    createService('Alder', 'food_pantry'),
+    createService('Birch', 'food_pantry', HOUSTON),
+    createService('Cedar', 'food_pantry', { serviceStates: ['TX'] }),
+  ]);
+
+  it("never lists the user's own area", async () => {
+    expect((await search('food in Laredo')).ids).toEqual(['Cedar']);
+  });
+
+  it('lists any help for a location alone', async () => {
+    expect((await search('77002')).ids).toEqual(['Birch']);
+  });
+
+  it('gives no distances within another state', async () => {
+    const { sections } = await search('food in Texas');
+
+    expect(sections.local).toMatchObject([
+      { resource: { id: 'Birch' }, distanceMiles: null },
+    ]);
+  });
+});

@@ -1,0 +1,64 @@
+import { groupBy, mapValues } from 'es-toolkit';
+
+import {
+  FIELD_SEPARATOR,
+  getStemBucketKey,
+  type LexiconFile,
+  type LexiconWord,
+  type Phrase,
+  ROW_START,
+  SOUND_MARK,
+} from '@/lib/search/vocabulary/lexiconFile';
+
+function encodeBucket(rows: string[][]): string {
+  const rowTexts = rows.map((fields) => fields.join(FIELD_SEPARATOR)).sort();
+  return ['', ...rowTexts, ''].join(ROW_START);
+}
+
+function listWordFields({
+  text,
+  soundKey,
+  stem,
+  spelling,
+  role,
+  useCount,
+}: LexiconWord): string[] {
+  const omitCopy = (field: string): string => (field === text ? '' : field);
+  // Punctuation around a word could be one of the separators.
+  const bareSpelling = spelling.replace(
+    /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}]+$/gu,
+    '',
+  );
+  return [
+    text,
+    SOUND_MARK + soundKey,
+    omitCopy(stem),
+    omitCopy(bareSpelling),
+    role,
+    String(useCount),
+  ];
+}
+
+function listStemFields([stem, phrases]: [string, Phrase[]]): string[] {
+  const phraseFields = phrases.map(({ kind, id, lastStem, texts }) =>
+    [kind, id, lastStem, ...texts].join(' '),
+  );
+  return [stem, ...phraseFields, ''];
+}
+
+export function encodeLexicon(
+  words: LexiconWord[],
+  phrasesByStem: Map<string, Phrase[]>,
+): LexiconFile {
+  const wordsByLength = groupBy(words, ({ text }) => text.length);
+  const maxLength = Math.max(...words.map(({ text }) => text.length));
+  return {
+    wordsByLength: Array.from({ length: maxLength + 1 }, (_, length) =>
+      encodeBucket((wordsByLength[length] ?? []).map(listWordFields)),
+    ),
+    stems: mapValues(
+      groupBy([...phrasesByStem], ([stem]) => getStemBucketKey(stem)),
+      (entries) => encodeBucket(entries.map(listStemFields)),
+    ),
+  };
+}
