@@ -75,7 +75,7 @@ function matchDangerRule(
   concepts: ConceptMatch[],
   keywords: KeywordMatch[],
 ): KeywordMatch | null {
-  const needs = keywords.filter(({ id }) => isNeed(id));
+  const needs = keywords.filter(({ id, isGuess }) => isNeed(id) && !isGuess);
   // "Kicked me out", "hit by a car" and "heart attack" are not violence.
   const phrases = keywords.filter(
     ({ id }) => isNeed(id) || id === 'medical_emergency',
@@ -122,7 +122,7 @@ export function findDangers(
     );
 
   const keywords = terms.keywords.filter(isLiteral);
-  const hasNeed = keywords.some(({ id }) => isNeed(id));
+  const hasNeed = keywords.some(({ id, isGuess }) => isNeed(id) && !isGuess);
   const dangers = keywords.filter(
     (match) =>
       getTopic(match.id).isDanger &&

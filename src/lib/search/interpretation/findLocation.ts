@@ -52,7 +52,7 @@ function endsTerm(
 /** Returns how surely the query means `name` as a location, or null if it does not. */
 function getCertainty(
   { towns, words }: TownName,
-  hasCue: boolean,
+  previousWord: SpelledWord | undefined,
   terms: QueryTerms,
   userState: string | null,
 ): LocationMatch['certainty'] | null {
@@ -77,7 +77,7 @@ function getCertainty(
   const isOrdinary = words.every(
     ({ role }) => role !== null && role !== 'name',
   );
-  if (hasCue) {
+  if (endsTerm(terms, 'location_cue', previousWord)) {
     // "In Mobile" and "in Red Oak" are towns. "In pain" and "en la casa" are not.
     const isDistinct =
       isWellKnown || (!isOneWord && !words.slice(0, 1).some(isStopWord));
@@ -97,7 +97,11 @@ function getCertainty(
   const isOtherWord = keywords.some(({ candidates }) =>
     [...candidates.values()].some(({ kind }) => kind !== 'possibleTypo'),
   );
-  if (isOtherWord || isSentence(terms.words)) {
+  if (
+    isOtherWord ||
+    isSentence(terms.words) ||
+    isStopRole(previousWord?.role ?? null)
+  ) {
     return null;
   }
   return towns.some(({ state }) => state === userState) ? 'likely' : 'possible';
@@ -188,8 +192,7 @@ function findTown(
       };
     }
 
-    const hasCue = endsTerm(terms, 'location_cue', words[index - 1]);
-    const certainty = getCertainty(name, hasCue, terms, userState);
+    const certainty = getCertainty(name, words[index - 1], terms, userState);
     return certainty === null
       ? []
       : {

@@ -163,12 +163,14 @@ function matchReading(reading: QueryReading): PhraseMatch[] {
 }
 
 /**
- * Returns every vocabulary phrase in the query. Words that a primary language
- * knows keep that meaning, so French "pain" does not match in "I have pain".
+ * Returns every vocabulary phrase in the query. In a query in a primary language,
+ * its words keep their meaning, so French "pain" does not match in "I have pain".
  */
 export function matchPhrases({ readings }: SpelledQuery): PhraseMatch[] {
   const primaryWords = readings
-    .flatMap(({ isPrimary, tokens }) => (isPrimary ? tokens : []))
+    .flatMap(({ isPrimary, tokens }) =>
+      isPrimary && readings[0]?.isPrimary ? tokens : [],
+    )
     .flatMap(({ role, word }) => (role === null ? [] : [word]));
   return readings
     .flatMap(matchReading)

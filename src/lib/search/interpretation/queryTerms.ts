@@ -34,12 +34,15 @@ export function sharesWord(
 
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
 function isPlausible(match: PhraseMatch, words: SpelledWord[]): boolean {
+  const unknownWordCount = words.filter(({ role }) => role === null).length;
   return (
     !match.isGuess ||
     [...match.candidates].every(([{ text, role }, { kind }]) =>
       kind === 'completion'
         ? role === null && text.length >= MIN_GUESSED_PREFIX_LENGTH
-        : kind !== 'possibleTypo' || !isSentence(words),
+        : kind === 'minorTypo' ||
+          (unknownWordCount === 1 &&
+            (kind === 'likelyTypo' || !isSentence(words))),
     )
   );
 }

@@ -44,7 +44,7 @@ export interface QueryReading {
 
 export interface SpelledQuery {
   words: SpelledWord[];
-  /** The primary languages come first. */
+  /** The language that knows the most words comes first; of equals, a primary one. */
   readings: QueryReading[];
 }
 
@@ -60,6 +60,12 @@ function listLanguages(words: QueryWord[], appLanguage: Language): Language[] {
   );
 }
 
+function countKnownWords({ tokens }: QueryReading): number {
+  return tokens.filter(
+    ({ role, word }) => role !== null && role !== 'name' && !word.isPrefix,
+  ).length;
+}
+
 function readQuery(
   queryWords: QueryWord[],
   appLanguage: Language,
@@ -73,32 +79,26 @@ function readQuery(
     ),
     catalogText: word.text,
   }));
-  const readings = languages.map((language) => {
+  const readings = languages.map((language): QueryReading => {
     const lexicon = getLexicon(language);
     return {
       lexicon,
       isPrimary: language === appLanguage || language === 'en',
-      tokens: words.map((word): Token => ({
+      tokens: words.map((word) => ({
         ...readWord(lexicon, word.text),
         word,
         candidates: [],
       })),
     };
   });
+
+  readings.sort(
+    (left, right) => countKnownWords(right) - countKnownWords(left),
+  );
   for (const { word, role } of readings.flatMap(({ tokens }) => tokens)) {
     word.role ??= role;
   }
   return { words, readings };
-}
-
-/** Returns the readings that know the most words, so that an English word is not corrected to a Spanish one. */
-function listLikeliestReadings(readings: QueryReading[]): QueryReading[] {
-  const knownWordCounts = readings.map(
-    ({ tokens }) =>
-      tokens.filter(({ role, word }) => role !== null && !word.isPrefix).length,
-  );
-  const maxCount = Math.max(...knownWordCounts);
-  return readings.filter((_, index) => knownWordCounts[index] === maxCount);
 }
 
 function findCatalogText(
@@ -156,7 +156,12 @@ export async function correctSpelling(
   for (const word of unknownWords) {
     word.catalogText = findCatalogText(word, await listSimilarWords(word.text));
   }
-  for (const { lexicon, tokens } of listLikeliestReadings(readings)) {
+  // A word of an English sentence is not corrected to a Spanish one.
+  const maxCount = Math.max(...readings.map(countKnownWords));
+  const likeliestReadings = readings.filter(
+    (reading) => countKnownWords(reading) === maxCount,
+  );
+  for (const { lexicon, tokens } of likeliestReadings) {
     for (const token of tokens) {
       const isUnknown = unknownWords.includes(token.word);
       token.candidates = listCandidates(lexicon, token, isUnknown);

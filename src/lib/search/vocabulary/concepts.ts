@@ -41,6 +41,16 @@ export const CONCEPT_IDS = [
   'life',
 
   // What a bystander sees
+  'warning_sign', // cold, shaking, confused
+  'limb', // arm, leg
+  'wound', // crushed, deep cut
+  'eye',
+  'pregnancy',
+  'labor_sign', // water came out, pushing
+  'body_of_water',
+  'animal',
+  'bite',
+  'abduction', // grabbed, pulled into
   'ingestion', // swallowed
   'toxin', // bleach, battery
   'medicine', // pills

@@ -22,6 +22,8 @@ export const DANGER_RULES: readonly DangerRule[] = [
   { topicId: 'self_harm', conceptIds: ['despair', 'life'], isWeak: true },
 
   { topicId: 'poisoning', conceptIds: ['ingestion', 'toxin'] },
+  { topicId: 'poisoning', conceptIds: ['eye', 'toxin'] },
+
   {
     topicId: 'poisoning',
     conceptIds: ['ingestion', 'excess', 'medicine'],
@@ -82,7 +84,30 @@ export const DANGER_RULES: readonly DangerRule[] = [
     conceptIds: ['inability', 'response'],
     unless: ['adviser', 'authority', 'landlord', 'employer', 'officer'],
   },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['warning_sign', 'warning_sign'],
+  },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['warning_sign', 'inability', 'faculty'],
+  },
+  { topicId: 'medical_emergency', conceptIds: ['warning_sign', 'sudden'] },
+  { topicId: 'medical_emergency', conceptIds: ['warning_sign', 'ingestion'] },
+  { topicId: 'medical_emergency', conceptIds: ['warning_sign', 'fall'] },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['inability', 'faculty', 'limb'],
+  },
+  { topicId: 'medical_emergency', conceptIds: ['limb', 'wound'] },
+  { topicId: 'medical_emergency', conceptIds: ['pregnancy', 'labor_sign'] },
+  {
+    topicId: 'medical_emergency',
+    conceptIds: ['victim', 'body_of_water', 'inability'],
+  },
+  { topicId: 'medical_emergency', conceptIds: ['animal', 'bite'] },
   { topicId: 'medical_emergency', conceptIds: ['excess', 'blood'] },
+
   { topicId: 'medical_emergency', conceptIds: ['fall', 'blood'] },
   { topicId: 'medical_emergency', conceptIds: ['fall', 'hazard'] },
   {
@@ -122,7 +147,24 @@ export const DANGER_RULES: readonly DangerRule[] = [
     conceptIds: ['stranger', 'intrusion'],
     unless: ['officer'],
   },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['abduction', 'child'],
+    unless: ['officer', 'authority'],
+    isWeak: true,
+  },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['coercion', 'vehicle'],
+    isWeak: true,
+  },
+  {
+    topicId: 'general_danger',
+    conceptIds: ['stranger', 'door', 'mistreatment'],
+    unless: ['officer'],
+  },
   { topicId: 'general_danger', conceptIds: ['stranger', 'weapon'] },
+
   {
     topicId: 'general_danger',
     conceptIds: ['stranger', 'violence'],
