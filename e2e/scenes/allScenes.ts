@@ -1,3 +1,4 @@
+import { GUIDE_SCENES } from './guideScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LOCATION_SCENES } from './locationScenes';
 import { NEARBY_SCENES } from './nearbyScenes';
@@ -13,6 +14,7 @@ export const ALL_SCENES: Scene[] = [
   ...HOME_SCENES,
   ...LOCATION_SCENES,
   ...NEARBY_SCENES,
+  ...GUIDE_SCENES,
   ...RESOURCE_SCENES,
   ...SEARCH_SCENES,
   ...SAVED_SCENES,

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { isCategoryId } from '@/lib/catalog/categories';
 import {
-  deleteUndefinedFields,
   ignoreInvalid,
   textSchema,
   timestampSchema,
@@ -34,11 +33,17 @@ export const guideTextSchema = z.object({
     .max(MAX_STEP_COUNT),
 });
 
-function hasMatchingSteps({ texts, stepIcons, keyStepIndex }: Guide): boolean {
-  return (
-    keyStepIndex < stepIcons.length &&
-    Object.values(texts).every(({ steps }) => steps.length === stepIcons.length)
+/** The steps of every language share one list of icons and one key step. */
+function removeMismatchedTranslations(texts: Guide['texts']): Guide['texts'] {
+  const matchingEntries = Object.entries(texts).filter(
+    ([, text]) => text?.steps.length === texts.en.steps.length,
   );
+  return { en: texts.en, ...Object.fromEntries(matchingEntries) };
+}
+
+function hasMatchingSteps({ texts, stepIcons, keyStepIndex }: Guide): boolean {
+  const stepCount = texts.en.steps.length;
+  return stepIcons.length === stepCount && keyStepIndex < stepCount;
 }
 
 /** Validates one guide. A bad translation, action or id in a list is left out of the result. */
@@ -62,7 +67,7 @@ export const guideSchema: z.ZodType<Guide> = z
         ...mapLanguages(() => ignoreInvalid(guideTextSchema)),
         en: guideTextSchema,
       })
-      .overwrite(deleteUndefinedFields),
+      .transform(removeMismatchedTranslations),
   })
   .refine(hasMatchingSteps);
 

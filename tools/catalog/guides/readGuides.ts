@@ -1,4 +1,5 @@
-import { ensureString } from 'ensure-string';
+import { detect } from 'chardet';
+import { decode } from 'iconv-lite';
 import path from 'node:path';
 
 import { MAX_GUIDE_COUNT } from '@/lib/guides/guideLimits';
@@ -26,7 +27,8 @@ export const GUIDES_DIRECTORY = path.relative(
 const MAX_GUIDE_FILE_BYTES = 100 * 1024;
 
 async function readFileText(file: string): Promise<string> {
-  return ensureString(await readInputFile(file, MAX_GUIDE_FILE_BYTES));
+  const bytes = await readInputFile(file, MAX_GUIDE_FILE_BYTES);
+  return decode(bytes, detect(bytes) ?? 'utf8');
 }
 
 /** Returns one guide with its translations, or null. Adds the problems of its files to `problems`. */
