@@ -48,7 +48,7 @@ export const GUIDE_SCENES: Scene[] = [
     name: 'guide-help-small-town',
     options: { zip: '69201', path: '/guide/school-enrollment' },
     interact: scrollToHelp,
-    getExpectedText: (t) => t('guides.noOffices'),
+    getExpectedText: (t) => t('nearby.emptyMessage'),
   },
   {
     name: 'guide-help-no-location',

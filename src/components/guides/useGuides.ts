@@ -1,10 +1,18 @@
-import { loadBundledGuides } from '@/lib/guides/bundledGuides';
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import type { Guide } from '@/lib/guides/types';
 
-export function useGuides(): Guide[] {
-  return loadBundledGuides();
+/** Returns undefined while the guides load. */
+export function useGuides(): Guide[] | undefined {
+  return useCatalogQuery(
+    ['guides'],
+    (repository) => repository.listGuides(),
+    // A card that mounts later must not push the rows below it down.
+    { gcTime: Infinity },
+  );
 }
 
-export function useGuide(guideId: string): Guide | undefined {
-  return useGuides().find(({ id }) => id === guideId);
+/** Returns null if no guide has `guideId`, and undefined while the guides load. */
+export function useGuide(guideId: string): Guide | null | undefined {
+  const guides = useGuides();
+  return guides && (guides.find(({ id }) => id === guideId) ?? null);
 }

@@ -20,6 +20,7 @@ export function useIsCatalogLoaded(): boolean {
 export function useCatalogQuery<Result>(
   queryKey: QueryKey,
   read: CatalogReader<Result>,
+  options?: { gcTime: number },
 ): Result | undefined {
   const revision = useCatalogStore((state) => state.revision);
   const readCatalog = useCatalogStore((state) => state.readCatalog);
@@ -29,6 +30,7 @@ export function useCatalogQuery<Result>(
     queryFn: () => readCatalog(read),
     enabled: useIsCatalogLoaded(),
     placeholderData: keepPreviousData,
+    ...options,
   }).data;
 }
 

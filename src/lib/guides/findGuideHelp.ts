@@ -13,7 +13,7 @@ import type { Guide } from './types';
 
 const MAX_STATE_LINE_COUNT = 2;
 const MAX_OFFICE_COUNT = 3;
-const MAX_NATIONAL_LINE_COUNT = 3;
+const MAX_NATIONAL_LINE_COUNT = 4;
 const MAX_OFFICE_DISTANCE_MILES = 200;
 const MAX_CANDIDATE_LINE_COUNT = 100;
 
@@ -73,6 +73,23 @@ async function findLines(
   return selectLines(lines, need.topicIds);
 }
 
+/** Prefers the first of `serviceTypeIds` within the radius. Looks farther only if the radius has no office. */
+async function findOffices(
+  repository: CatalogRepository,
+  serviceTypeIds: ServiceTypeId[],
+  context: QueryContext,
+): Promise<ListedResource[]> {
+  const query = {
+    scope: 'local',
+    filter: { ...NO_FILTER, need: { serviceTypeIds, topicIds: [] } },
+    limit: MAX_OFFICE_COUNT,
+  } as const;
+  const offices = await repository.listResources({ ...query, context, firstServiceTypeId: serviceTypeIds[0] });
+  return offices.length > 0
+    ? offices
+    : repository.listResources({ ...query, context: { ...context, radiusMiles: MAX_OFFICE_DISTANCE_MILES } });
+}
+
 /** Returns the resources under "Who can help". With no origin, they are all nationwide. */
 export async function findGuideHelp(
   repository: CatalogRepository,
@@ -96,15 +113,9 @@ export async function findGuideHelp(
     { serviceTypeIds, topicIds },
     context,
   );
-  const local = await repository.listResources({
-    scope: 'local',
-    context: { ...context, radiusMiles: MAX_OFFICE_DISTANCE_MILES },
-    filter: { ...NO_FILTER, need: { serviceTypeIds, topicIds: [] } },
-    limit: MAX_OFFICE_COUNT,
-  });
   return {
     statewide: stateLines.slice(0, MAX_STATE_LINE_COUNT),
-    local,
+    local: await findOffices(repository, serviceTypeIds, context),
     nationwide,
   };
 }

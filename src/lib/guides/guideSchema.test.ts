@@ -1,4 +1,8 @@
-import { ARABIC_GUIDE_TEXT, createGuide, ENGLISH_GUIDE_TEXT } from '@test/factories/guide';
+import {
+  ARABIC_GUIDE_TEXT,
+  createGuide,
+  ENGLISH_GUIDE_TEXT,
+} from '@test/factories/guide';
 
 import { MAX_GUIDE_COUNT } from './guideLimits';
 import { parseGuides } from './guideSchema';
@@ -19,20 +23,32 @@ it.each([
     'seven steps',
     {
       stepIcons: Array(7).fill('phone'),
-      texts: { en: { ...ENGLISH_GUIDE_TEXT, steps: Array(7).fill(ENGLISH_GUIDE_TEXT.steps[0]) } },
+      texts: {
+        en: {
+          ...ENGLISH_GUIDE_TEXT,
+          steps: Array(7).fill(ENGLISH_GUIDE_TEXT.steps[0]),
+        },
+      },
     },
   ],
 ])('drops a guide with %s and keeps the others', (_fault, overrides) => {
   const validGuide = createGuide({ id: 'valid' });
 
-  expect(parseGuides([createGuide(overrides), validGuide])).toEqual([validGuide]);
+  expect(parseGuides([createGuide(overrides), validGuide])).toEqual([
+    validGuide,
+  ]);
 });
 
 it.each([
   ['is malformed', 'text'],
-  ['lacks a step', { ...ARABIC_GUIDE_TEXT, steps: [ARABIC_GUIDE_TEXT.steps[0]] }],
+  [
+    'lacks a step',
+    { ...ARABIC_GUIDE_TEXT, steps: [ARABIC_GUIDE_TEXT.steps[0]] },
+  ],
 ])('keeps the English of a guide whose translation %s', (_fault, ar) => {
-  const [guide] = parseGuides([createGuide({ texts: { en: ENGLISH_GUIDE_TEXT, ar } })]);
+  const [guide] = parseGuides([
+    createGuide({ texts: { en: ENGLISH_GUIDE_TEXT, ar } }),
+  ]);
 
   expect(guide.texts).toStrictEqual({ en: ENGLISH_GUIDE_TEXT });
 });
@@ -45,11 +61,15 @@ it('keeps a guide that uses values from a later release', () => {
     categoryIds: ['travel', 'legal'],
   });
 
-  expect(parseGuides([record])).toEqual([createGuide({ groupId: 'daily_life' })]);
+  expect(parseGuides([record])).toEqual([
+    createGuide({ groupId: 'daily_life' }),
+  ]);
 });
 
 it('keeps the first of two guides with one id', () => {
-  expect(parseGuides([createGuide(), createGuide({ icon: 'truck' })])).toEqual([createGuide()]);
+  expect(parseGuides([createGuide(), createGuide({ icon: 'truck' })])).toEqual([
+    createGuide(),
+  ]);
 });
 
 it('reads at most MAX_GUIDE_COUNT guides', () => {

@@ -1,4 +1,8 @@
-import { ARABIC_GUIDE_TEXT, createGuide, ENGLISH_GUIDE_TEXT } from '@test/factories/guide';
+import {
+  ARABIC_GUIDE_TEXT,
+  createGuide,
+  ENGLISH_GUIDE_TEXT,
+} from '@test/factories/guide';
 
 import {
   formatDisplayText,
@@ -15,21 +19,27 @@ it('marks the English title of a guide with no translation', () => {
 });
 
 it('formats the key step as one paragraph', () => {
-  expect(formatKeyStep(createGuide(), 'en')).toBe('Read the letter. Keep it in a safe place.');
-});
-
-it('adds no period after a command that ends a sentence', () => {
-  expect(formatStepParagraph({ title: 'Ask: “Why?”', text: 'Then wait.' })).toBe(
-    'Ask: “Why?” Then wait.',
+  expect(formatKeyStep(createGuide(), 'en')).toBe(
+    'Read the letter. Keep it in a safe place.',
   );
 });
 
+it('adds no period after a command that ends a sentence', () => {
+  expect(
+    formatStepParagraph({ title: 'Ask: “Why?”', text: 'Then wait.' }),
+  ).toBe('Ask: “Why?” Then wait.');
+});
+
 it('keeps a dialed code left to right in Arabic text', () => {
-  expect(formatDisplayText('اطلب 2150# الآن', 'ar')).toBe('اطلب \u20662150#\u2069 الآن');
+  expect(formatDisplayText('اطلب 2150# الآن', 'ar')).toBe(
+    'اطلب \u20662150#\u2069 الآن',
+  );
 });
 
 it('keeps a phone number on one line', () => {
-  expect(formatDisplayText('Call 800-555-0100', 'en')).toBe('Call 800-\u2060555-\u20600100');
+  expect(formatDisplayText('Call 800-555-0100', 'en')).toBe(
+    'Call 800-\u2060555-\u20600100',
+  );
 });
 
 it('shares the steps, the date, the disclaimer and the sources', () => {
@@ -43,7 +53,9 @@ it('shares the steps, the date, the disclaimer and the sources', () => {
 });
 
 it('keeps a phone number left to right in shared Arabic text', () => {
-  expect(formatGuideShareText(createGuide(), 'ar')).toContain('\u2066800-555-0100\u2069');
+  expect(formatGuideShareText(createGuide(), 'ar')).toContain(
+    '\u2066800-555-0100\u2069',
+  );
 });
 
 it.each([

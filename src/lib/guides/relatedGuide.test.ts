@@ -11,8 +11,11 @@ it.each([
   [['education'], ['english_classes'], undefined],
   [['jobs', 'health'], [], undefined],
   [[], [], undefined],
-])('relates categories %j and service types %j to %s', (categoryIds, serviceTypeIds, expectedId) => {
-  const filter = { ...NO_FILTER, categoryIds, serviceTypeIds };
+])(
+  'relates categories %j and service types %j to %s',
+  (categoryIds, serviceTypeIds, expectedId) => {
+    const filter = { ...NO_FILTER, categoryIds, serviceTypeIds };
 
-  expect(findRelatedGuide(loadBundledGuides(), filter)?.id).toBe(expectedId);
-});
+    expect(findRelatedGuide(loadBundledGuides(), filter)?.id).toBe(expectedId);
+  },
+);

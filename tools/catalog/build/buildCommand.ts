@@ -35,6 +35,10 @@ export function createBuildCommand(): Command {
       '--previous-feed <file>',
       'the last published feed, to compare with (default: the output file)',
     )
+    .option(
+      '--guides <folder>',
+      'the folder of the guides (default: catalog/guides)',
+    )
     .addOption(createAllowRemovalsOption())
     .option(
       '--catalog-version <number>',

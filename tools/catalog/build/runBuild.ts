@@ -1,5 +1,8 @@
 import { formatTimestamp } from '../cells/date';
 import { readFeedFile, writeFeedFile } from '../feedFile';
+import { listGuideWarnings } from '../guides/guideWarnings';
+import { GUIDES_DIRECTORY, readGuides } from '../guides/readGuides';
+import { collectProblems, formatProblem } from '../problems';
 import { buildFeed } from './buildFeed';
 import { findChanges } from './changes';
 import { assertFewRemovals } from './removalGuard';
@@ -14,6 +17,8 @@ export interface BuildOptions {
   /** An ISO 8601 timestamp. */
   publishedAt?: string;
   allowRemovals?: boolean;
+  /** The directory of the guides. */
+  guides?: string;
 }
 
 /** Builds and writes a feed, and returns the lines of its summary. Writes nothing if it throws. */
@@ -21,7 +26,7 @@ export async function runBuild(
   filePaths: string[],
   options: BuildOptions,
 ): Promise<string[]> {
-  const { output } = options;
+  const { output, guides: guidesDirectory = GUIDES_DIRECTORY } = options;
   // The feed that is about to be replaced may have been published too.
   const replacedFeed = await readFeedFile(output).catch(() => null);
   const previousFeed =
@@ -35,7 +40,11 @@ export async function runBuild(
     options.catalogVersion,
   );
 
-  const result = buildFeed(await readSourceFiles(filePaths), {
+  const sources = await readSourceFiles(filePaths);
+  const guides =
+    (await collectProblems(readGuides(guidesDirectory), sources.problems)) ??
+    [];
+  const result = buildFeed(sources, {
     version,
     publishedAt: options.publishedAt ?? formatTimestamp(new Date()),
     previousResources,
@@ -44,10 +53,13 @@ export async function runBuild(
     assertFewRemovals(output, result, previousResources);
   }
 
-  const feedText = await writeFeedFile(output, result.feed);
+  const feedText = await writeFeedFile(output, { ...result.feed, guides });
   const changes = findChanges(result.feed.resources, previousResources);
   return [
     ...describeInput(result),
+    ...listGuideWarnings(guides, guidesDirectory, new Date()).map(
+      formatProblem,
+    ),
     ...(previousFeed ? describeChanges(changes, previousFeed.version) : []),
     ...describeOutput(output, result.feed, feedText),
   ];

@@ -24,7 +24,9 @@ const MOJIBAKE_PATTERN =
 
 /** Returns true if `text` was saved or opened in the wrong encoding. */
 export function hasDamagedLetters(text: string): boolean {
-  return LOST_LETTERS_PATTERN.test(text) || MOJIBAKE_PATTERN.test(text);
+  return [LOST_LETTERS_PATTERN, MOJIBAKE_PATTERN, C1_CONTROL_PATTERN].some(
+    (pattern) => pattern.test(text),
+  );
 }
 
 /** Throws a CellError if a spreadsheet program damaged `text`. */

@@ -1,13 +1,9 @@
-import path from 'node:path';
-
 import { writeOutputFile } from '../files';
+import { getProjectPath } from '../projectPaths';
 import { formatCount } from '../text';
 import { GUIDES_DIRECTORY, readGuides } from './readGuides';
 
-const BUNDLED_GUIDES_PATH = path.join(
-  GUIDES_DIRECTORY,
-  '../../assets/data/guides.json',
-);
+const BUNDLED_GUIDES_PATH = getProjectPath('assets/data/guides.json');
 
 /** Writes the guides that ship in the app, and returns a line for the command's output. */
 export async function bundleGuides(): Promise<string> {

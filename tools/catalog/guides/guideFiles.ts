@@ -1,14 +1,13 @@
-import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { GUIDE_ID_PATTERN } from '@/lib/guides/guideLimits';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
 
-import { createFileError, InputError, type Problem } from '../problems';
+import { listDirectory } from '../files';
+import { InputError, type Problem } from '../problems';
 
-/** Hidden files, editors' backups, and what Windows adds to a directory. */
-const IGNORED_NAME_PATTERN =
-  /^[.~]|(?:~|\.bak)$|^(?:desktop\.ini|thumbs\.db)$/i;
+/** Editors' backups, and what Windows adds to a directory. */
+const IGNORED_PATH_PATTERN = /(?:~|\.bak|desktop\.ini|thumbs\.db)$/i;
 
 /** Notepad doubles the extension when Windows hides the first one. */
 const EXTENSION_PATTERN = /(?:\.txt)+$/i;
@@ -20,13 +19,8 @@ export interface GuideFile {
 }
 
 async function listEntries(directory: string): Promise<string[]> {
-  const names = await readdir(directory).catch(() => {
-    throw createFileError(
-      directory,
-      'This folder cannot be read. Check its name.',
-    );
-  });
-  return names.filter((name) => !IGNORED_NAME_PATTERN.test(name)).sort();
+  const paths = await listDirectory(directory);
+  return paths.filter((entryPath) => !IGNORED_PATH_PATTERN.test(entryPath));
 }
 
 function findNameProblem(
@@ -54,8 +48,8 @@ export async function listGuideFiles(
   const guideFiles: GuideFile[] = [];
   const problems: Problem[] = [];
 
-  for (const directoryName of await listEntries(guidesDirectory)) {
-    const directory = path.join(guidesDirectory, directoryName);
+  for (const directory of await listEntries(guidesDirectory)) {
+    const directoryName = path.basename(directory);
     const language = LANGUAGES.find(
       (code) => code === directoryName.toLowerCase(),
     );
@@ -67,8 +61,8 @@ export async function listGuideFiles(
       continue;
     }
 
-    for (const fileName of await listEntries(directory)) {
-      const file = path.join(directory, fileName);
+    for (const file of await listEntries(directory)) {
+      const fileName = path.basename(file);
       const guideId = fileName.replace(EXTENSION_PATTERN, '').toLowerCase();
       const message = findNameProblem({ file, guideId, language }, guideFiles);
       if (message === null) {

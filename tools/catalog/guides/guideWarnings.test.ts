@@ -22,13 +22,23 @@ it('has no warning for a recent guide in every language', () => {
 });
 
 it('warns once of an old guide', () => {
-  expect(listWarnings('2027-06-01')).toEqual([createWarning('en', 'over 180 days old')]);
+  expect(listWarnings('2027-06-01')).toEqual([
+    createWarning('en', 'over 180 days old'),
+  ]);
 });
 
 it.each([
-  ['older than the English', { ...ENGLISH_GUIDE_TEXT, updatedAt: '2026-10-01T00:00:00Z' }],
-  ['in the future', { ...ENGLISH_GUIDE_TEXT, updatedAt: '2062-11-01T00:00:00Z' }],
+  [
+    'older than the English',
+    { ...ENGLISH_GUIDE_TEXT, updatedAt: '2026-10-01T00:00:00Z' },
+  ],
+  [
+    'in the future',
+    { ...ENGLISH_GUIDE_TEXT, updatedAt: '2062-11-01T00:00:00Z' },
+  ],
   ['missing', undefined],
 ])('warns of a translation that is %s', (messagePart, es) => {
-  expect(listWarnings('2026-12-01', { es })).toEqual([createWarning('es', messagePart)]);
+  expect(listWarnings('2026-12-01', { es })).toEqual([
+    createWarning('es', messagePart),
+  ]);
 });

@@ -1,14 +1,22 @@
 import { isAfter } from 'date-fns';
 import path from 'node:path';
 
-import { isGuideTextOld, isTranslationOutdated, MAX_GUIDE_AGE_DAYS } from '@/lib/guides/guideText';
+import {
+  isGuideTextOld,
+  isTranslationOutdated,
+  MAX_GUIDE_AGE_DAYS,
+} from '@/lib/guides/guideText';
 import type { Guide } from '@/lib/guides/types';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
 
 import { formatTimestamp } from '../cells/date';
 import type { Problem } from '../problems';
 
-function findWarning(guide: Guide, language: Language, now: Date): string | null {
+function findWarning(
+  guide: Guide,
+  language: Language,
+  now: Date,
+): string | null {
   const text = guide.texts[language];
   if (text === undefined) {
     return 'This translation is missing, so users get the guide in English.';
@@ -26,7 +34,11 @@ function findWarning(guide: Guide, language: Language, now: Date): string | null
 }
 
 /** Lists the guide files that are old, behind their English, misdated or missing. */
-export function listGuideWarnings(guides: readonly Guide[], guidesDirectory: string, now: Date): Problem[] {
+export function listGuideWarnings(
+  guides: readonly Guide[],
+  guidesDirectory: string,
+  now: Date,
+): Problem[] {
   return guides.flatMap((guide) =>
     LANGUAGES.flatMap((language) => {
       const message = findWarning(guide, language, now);

@@ -41,7 +41,11 @@ Text: Llame hoy.
 const { getPath, writeFile } = setUpWorkspace();
 
 function readFiles(overrides = {}) {
-  const files = { 'en/sample.txt': ENGLISH_FILE, 'es/sample.txt': SPANISH_FILE, ...overrides };
+  const files = {
+    'en/sample.txt': ENGLISH_FILE,
+    'es/sample.txt': SPANISH_FILE,
+    ...overrides,
+  };
   for (const [fileName, content] of Object.entries(files)) {
     mkdirSync(getPath(path.dirname(fileName)), { recursive: true });
     writeFile(fileName, content);
@@ -109,19 +113,27 @@ it('reads Arabic that was saved as ANSI on an Arabic computer', async () => {
     ...steps.map((step) => `Step: ${step.title}\nText: ${step.text}`),
   ];
 
-  const [guide] = await readFiles({ 'ar/sample.txt': encode(lines.join('\n'), 'windows-1256') });
+  const [guide] = await readFiles({
+    'ar/sample.txt': encode(lines.join('\n'), 'windows-1256'),
+  });
 
   expect(guide.texts.ar).toEqual(ARABIC_GUIDE_TEXT);
 });
 
 it('accepts a translation that keeps the other lines of the English file', async () => {
-  const [guide] = await readFiles({ 'es/sample.txt': ENGLISH_FILE.replace('Sample guide', 'Guía') });
+  const [guide] = await readFiles({
+    'es/sample.txt': ENGLISH_FILE.replace('Sample guide', 'Guía'),
+  });
 
   expect(guide.texts.es.title).toBe('Guía');
 });
 
 it('ignores hidden files and backups', async () => {
-  const guides = await readFiles({ '.DS_Store': 'x', 'en/Thumbs.db': 'x', 'en/sample.txt~': 'x' });
+  const guides = await readFiles({
+    '.DS_Store': 'x',
+    'en/Thumbs.db': 'x',
+    'en/sample.txt~': 'x',
+  });
 
   expect(guides).toHaveLength(1);
 });
@@ -156,17 +168,35 @@ it.each([
   ['Call today.', 'a'.repeat(401), 14, 'the limit is 400'],
   ['Call today.', '???? ?????', 14, 'choose the encoding "UTF-8"'],
   [/Source.*/, '', 1, '"Source:" lines, and this one has 0'],
-  ['Source', `${'Step: A\nText: B\nIcon: car\n'.repeat(5)}Source`, 29, 'this one has 7'],
-])('names the line when %j becomes a fault (%#)', async (original, replacement, lineNumber, messagePart) => {
-  const problems = await listProblems({ 'en/sample.txt': ENGLISH_FILE.replace(original, replacement) });
+  [
+    'Source',
+    `${'Step: A\nText: B\nIcon: car\n'.repeat(5)}Source`,
+    29,
+    'this one has 7',
+  ],
+])(
+  'names the line when %j becomes a fault (%#)',
+  async (original, replacement, lineNumber, messagePart) => {
+    const problems = await listProblems({
+      'en/sample.txt': ENGLISH_FILE.replace(original, replacement),
+    });
 
-  expect(problems).toEqual([
-    { file: getPath('en/sample.txt'), lineNumber, message: expect.stringContaining(messagePart) },
-  ]);
-});
+    expect(problems).toEqual([
+      {
+        file: getPath('en/sample.txt'),
+        lineNumber,
+        message: expect.stringContaining(messagePart),
+      },
+    ]);
+  },
+);
 
 it.each([
-  ['es/sample.txt', '1 here and 2 in the English', SPANISH_FILE.replace(/Step: Diga[^]*/, '')],
+  [
+    'es/sample.txt',
+    '1 here and 2 in the English',
+    SPANISH_FILE.replace(/Step: Diga[^]*/, ''),
+  ],
   ['es/ejemplo.txt', 'No English guide has this file name', SPANISH_FILE],
   ['en/sample.docx', 'plain text file', 'x'],
   ['en/sample - Copy.txt', 'spare copy', ENGLISH_FILE],
@@ -179,9 +209,9 @@ it.each([
 });
 
 it('refuses a directory that is not a language', async () => {
-  expect(await listProblems({ 'spanish/sample.txt': SPANISH_FILE })).toMatchObject([
-    { file: getPath('spanish') },
-  ]);
+  expect(
+    await listProblems({ 'spanish/sample.txt': SPANISH_FILE }),
+  ).toMatchObject([{ file: getPath('spanish') }]);
 });
 
 it('matches the bundled guides; if not, run "npm run catalog:bundle"', async () => {

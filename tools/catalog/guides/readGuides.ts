@@ -12,6 +12,7 @@ import {
   InputError,
   type Problem,
 } from '../problems';
+import { getProjectPath } from '../projectPaths';
 import { type GuideFile, listGuideFiles } from './guideFiles';
 import {
   type OrderedGuide,
@@ -19,10 +20,7 @@ import {
   parseTranslationFile,
 } from './parseGuideFile';
 
-export const GUIDES_DIRECTORY = path.relative(
-  '.',
-  path.join(__dirname, '../../../catalog/guides'),
-);
+export const GUIDES_DIRECTORY = getProjectPath('catalog/guides');
 
 const MAX_GUIDE_FILE_BYTES = 100 * 1024;
 

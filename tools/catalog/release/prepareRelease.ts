@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Feed } from '@/lib/catalog/types';
@@ -10,8 +11,10 @@ import { assertFewRemovals } from '../build/removalGuard';
 import { selectVersion } from '../build/versions';
 import { formatTimestamp } from '../cells/date';
 import { readFeedFile } from '../feedFile';
+import { listGuideWarnings } from '../guides/guideWarnings';
+import { readGuides } from '../guides/readGuides';
 import type { FederalListStatus } from '../import/federalFiles';
-import type { Problem } from '../problems';
+import { collectProblems, type Problem } from '../problems';
 import { BUNDLED_FEED_PATH, CATALOG_DIRECTORY } from '../starterFeed';
 
 /** A release that is checked and not yet written. */
@@ -83,6 +86,10 @@ export async function prepareRelease(
   }
 
   const sources = await readReleaseSources(options, context);
+  const guidesDirectory = path.join(options.catalog, 'guides');
+  const guides = existsSync(guidesDirectory)
+    ? await collectProblems(readGuides(guidesDirectory), sources.problems)
+    : null;
   context.reportProgress('Checking and merging the rows');
   const previousResources = previousFeed?.resources ?? [];
   const build = buildFeed(sources, {
@@ -95,11 +102,15 @@ export async function prepareRelease(
     assertFewRemovals(directory.feedPath, build, previousResources);
   }
   return {
-    feed: build.feed,
+    feed: { ...build.feed, guides: guides ?? undefined },
     previousFeed,
     protectedIds: build.protectedIds,
     build,
     federalStatuses: sources.federalStatuses,
-    warnings: [...sources.warnings, ...build.warnings],
+    warnings: [
+      ...sources.warnings,
+      ...build.warnings,
+      ...listGuideWarnings(guides ?? [], guidesDirectory, context.now),
+    ],
   };
 }

@@ -10,7 +10,7 @@ import { HeaderButton } from '@/components/ui/HeaderButton';
 import { Screen } from '@/components/ui/Screen';
 import { NO_FILTER, type ResourceFilter } from '@/lib/catalog/queryTypes';
 
-import { EmergencyGuide } from '../components/EmergencyGuide';
+import { EmergencyAdvice } from '../components/EmergencyAdvice';
 
 const EMERGENCY_FILTER: ResourceFilter = {
   ...NO_FILTER,
@@ -33,7 +33,7 @@ export function EmergencyScreen(): ReactElement {
         />
       </BackHeader>
       <ResourceList
-        header={<EmergencyGuide />}
+        header={<EmergencyAdvice />}
         sections={[nationwide, statewide, local, closest]}
         filter={EMERGENCY_FILTER}
       />

@@ -20,6 +20,7 @@ import type { Guide } from '@/lib/guides/types';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { createGuideSpeechItems } from '../guideSpeech';
+import { GuideHelpList } from './GuideHelpList';
 import { GuideSources } from './GuideSources';
 import { GuideSteps } from './GuideSteps';
 import { GuideTitle } from './GuideTitle';
@@ -76,6 +77,7 @@ export function GuideDetail({
         {isGuideTextOld(text, new Date()) && (
           <Notice icon="calendar-alert" message={t('guides.old')} />
         )}
+        <GuideHelpList guide={guide} />
         <GuideSources text={text} sources={guide.sources} />
       </ScrollContent>
     </>

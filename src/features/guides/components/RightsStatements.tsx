@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { LanguageScope } from '@/components/ui/LanguageScope';
 import { Text } from '@/components/ui/Text';
-import { useContentLayout } from '@/components/ui/useContentLayout';
 import { RIGHTS_CARD_COLORS } from '@/lib/theme/guideColors';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -14,8 +13,6 @@ export function RightsStatements({
 }: {
   statements: string[];
 }): ReactElement {
-  const { isShort } = useContentLayout();
-
   return (
     <LanguageScope language="en">
       <Card style={styles.card}>
@@ -24,11 +21,7 @@ export function RightsStatements({
           {statements.map((statement, index) => (
             <Fragment key={statement}>
               {index > 0 && <View style={styles.divider} />}
-              <Text
-                size={isShort ? 'headline' : 'display'}
-                weight="semibold"
-                style={styles.text}
-              >
+              <Text size="headline" weight="semibold" style={styles.text}>
                 {statement}
               </Text>
             </Fragment>
@@ -42,7 +35,7 @@ export function RightsStatements({
 const styles = StyleSheet.create({
   card: { backgroundColor: RIGHTS_CARD_COLORS.background },
   band: { height: 10, backgroundColor: RIGHTS_CARD_COLORS.band },
-  statements: { gap: SPACING.md, padding: SPACING.lg },
+  statements: { gap: SPACING.lg, padding: SPACING.xl },
   divider: { height: 1, backgroundColor: RIGHTS_CARD_COLORS.divider },
   text: { color: RIGHTS_CARD_COLORS.text },
 });

@@ -13,11 +13,11 @@ import { GUIDE_COLORS } from '@/lib/theme/guideColors';
 export function UrgentGuides(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const guides = useGuides().filter(({ groupId }) => groupId === 'urgent');
+  const guides = useGuides()?.filter(({ groupId }) => groupId === 'urgent');
 
   return (
     <RowGroup title={t('guides.whatToDo')}>
-      {guides.map((guide) => (
+      {guides?.map((guide) => (
         <Row
           key={guide.id}
           icon={resolveGuideIcon(guide.icon)}

@@ -16,7 +16,7 @@ export function GuideScreen(): ReactElement {
   const guide = useGuide(id);
   const [showsEnglish, setShowsEnglish] = useState(false);
   if (!guide) {
-    return <MissingGuideScreen />;
+    return <MissingGuideScreen isLoading={guide === undefined} />;
   }
 
   const language = showsEnglish ? 'en' : appLanguage;

@@ -6,6 +6,7 @@ import { useSpeech } from '@/components/hooks/useSpeech';
 import { SpeakItemsButton } from '@/components/SpeakButton';
 import { Header, HeaderTitle } from '@/components/ui/Header';
 import { useLanguage } from '@/components/ui/LanguageScope';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SpeechHighlight } from '@/components/ui/SpeechHighlight';
@@ -33,21 +34,25 @@ export function GuidesScreen(): ReactElement {
           size="pill"
           label={t('speech.listen')}
           speech={speech}
-          items={createGuideListSpeechItems(guides, language)}
+          items={createGuideListSpeechItems(guides ?? [], language)}
         />
       </Header>
       <ScrollContent>
         <SpeechHighlight isActive={speech.activeItemId === RIGHTS_CARD_ITEM_ID}>
           <RightsCardLink />
         </SpeechHighlight>
-        {GUIDE_GROUP_IDS.map((groupId) => (
-          <GuideGroup
-            key={groupId}
-            title={t(`guides.groups.${groupId}`)}
-            guides={guides.filter((guide) => guide.groupId === groupId)}
-            spokenGuideId={speech.activeItemId}
-          />
-        ))}
+        {guides === undefined ? (
+          <LoadingState />
+        ) : (
+          GUIDE_GROUP_IDS.map((groupId) => (
+            <GuideGroup
+              key={groupId}
+              title={t(`guides.groups.${groupId}`)}
+              guides={guides.filter((guide) => guide.groupId === groupId)}
+              spokenGuideId={speech.activeItemId}
+            />
+          ))
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RelatedGuideCard } from '@/components/guides/RelatedGuideCard';
 import { ResourceList } from '@/components/resource/ResourceList';
 import { useScopeSections } from '@/components/resource/useScopeSections';
 import { Notice } from '@/components/ui/Notice';
@@ -65,9 +66,12 @@ function EmergencyLayout({
     <ResourceList
       ref={listRef}
       header={
-        <View style={styles.emergencyCard}>
-          <EmergencyCard />
-        </View>
+        <>
+          <View style={styles.emergencyCard}>
+            <EmergencyCard />
+          </View>
+          <RelatedGuideCard filter={results.filter} />
+        </>
       }
       sections={[
         nationwide,
@@ -103,6 +107,7 @@ function StandardLayout({
           style={styles.notice}
         />
       )}
+      <RelatedGuideCard filter={results.filter} />
       {localCount > 0 ? (
         <ResultSummary summary={summary}>
           {remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
