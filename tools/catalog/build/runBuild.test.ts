@@ -195,9 +195,7 @@ describe('runBuild with a previous feed', () => {
   });
 
   it('accepts a number in the text of a hotline that never had an address', async () => {
-    const rows = [
-      createRow({ service_area: 'IL', description: 'Help with form I-589.' }),
-    ];
+    const rows = [createRow({ service_area: 'IL', name: '312 Legal Aid' })];
     const previousFeed = await writePreviousFeed(rows);
 
     const { feed } = await buildRows(rows, { previousFeed });

@@ -88,6 +88,7 @@ describe('a confidential row', () => {
     { name: '24 Hour Street Outreach' },
     { name: '24/7 Hotline St. Louis' },
     { id: 'r-100' },
+    { description: 'Help with form I-360.' },
     { description: 'Since 1978. In danger, call 911. Press 2 for Spanish.' },
     { description: 'Text START to 88788, or call 1-800-799-SAFE (7233).' },
     { description: 'For ages 13 to 24.', hours: '9 AM to 5 PM', cost: '$125' },

@@ -12,8 +12,10 @@ const OTHER_NUMBER_PATTERNS = [
   // A phone number, in digits or with a word.
   /(?:\+?1[ .-]?)?\(?\b\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}\b(?: ?(?:x|ext\.?) ?\d+)?/g,
   /\b1-8\d\d-[\dA-Z-]{7,}(?: \(\d{4}\))?/g,
-  // "START to 88788".
-  /\b[A-Z]{3,}\W? \p{L}{1,3} \d{5,6}\b/gu,
+  // An SMS short code, as in "START to 88788".
+  /\b[A-Z]{3,}\W? \p{L}{1,3} \d{5}\b|\b\d{6}\b/gu,
+  // An immigration form.
+  /\b[GIN]-\d{1,3}[A-Z]?\b/g,
   // A price or a percentage.
   /\$ ?\d[\d,.]*|\d+ ?%/g,
   // A time, a range of hours or ages, or "24/7".
