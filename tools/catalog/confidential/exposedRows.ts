@@ -45,7 +45,7 @@ export function findExposedRows(
     const confidentialRow = findConfidentialRow(row);
     // Saying what the two rows share could tell a reader the address.
     if (confidentialRow) {
-      return `This may be the same organization as the confidential resource in ${formatPosition(confidentialRow.position)}.`;
+      return `This may be the same organization as "${confidentialRow.resource.name.en}", which is confidential (${formatPosition(confidentialRow.position)}).`;
     }
     const { id, aliasIds = [], lat } = row.resource;
     const wasHidden = [id, ...aliasIds].some((anyId) =>

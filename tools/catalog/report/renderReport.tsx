@@ -1,7 +1,8 @@
 import { mdiAlertOutline } from '@mdi/js';
-import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
+
+import { formatDateTime } from '@/lib/format/date';
 
 import { formatProblemCount, type Problem } from '../problems';
 import { Page } from './components/Page';
@@ -16,7 +17,7 @@ function renderDocument(page: ReactNode): string {
 }
 
 function formatSubtitle(now: Date): string {
-  return `Candil resource list · ${format(now, 'PPP, p')}`;
+  return `Candil resource list · ${formatDateTime(now.toISOString(), 'en')}`;
 }
 
 /** Returns the self-contained HTML page of a release. */

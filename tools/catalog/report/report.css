@@ -79,8 +79,13 @@ a {
   color: var(--primary);
 }
 
+del {
+  margin-right: 0.5em;
+}
+
 code {
-  padding: 0.125rem 0.375rem;
+  display: inline-block;
+  padding: 0 0.375rem;
   border-radius: 0.375rem;
   background: var(--surface-muted);
   color: var(--text);
@@ -243,6 +248,7 @@ figure {
 }
 
 figcaption {
+  margin-bottom: 0.5rem;
   display: flex;
   justify-content: space-between;
   gap: 1rem;

@@ -1,6 +1,4 @@
-/** Soft hyphens, zero-width spaces and direction marks, which text pasted from the web carries. */
-const INVISIBLE_PATTERN =
-  /[\u00AD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+import { removeFormatCharacters } from '@/lib/format/invisibleCharacters';
 
 /** Excludes the C1 controls, which `assertUndamagedText` reports. */
 const SPACING_PATTERN = /[\s\0-\x1F\x7F\p{Cs}]+/gu;
@@ -13,8 +11,7 @@ export function cleanCell(text: string): string {
   if (!IRREGULAR_TEXT_PATTERN.test(text)) {
     return text.trim();
   }
-  return text
-    .replace(INVISIBLE_PATTERN, '')
+  return removeFormatCharacters(text)
     .replace(SPACING_PATTERN, ' ')
     .trim()
     .normalize('NFC');

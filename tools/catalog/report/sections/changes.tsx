@@ -26,7 +26,8 @@ function FieldChanges({ pair }: { pair: ResourcePair }): ReactNode {
   return listFieldChanges(pair).map(({ label, oldText, newText }) => (
     <div key={label}>
       <span className="muted">{label}: </span>
-      {oldText && <del>{oldText}</del>} <bdi>{newText ?? 'changed'}</bdi>
+      {oldText && <del>{oldText}</del>}
+      <bdi>{newText ?? 'changed'}</bdi>
     </div>
   ));
 }

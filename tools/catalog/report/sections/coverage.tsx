@@ -1,5 +1,5 @@
 import { mdiMapOutline } from '@mdi/js';
-import { countBy } from 'es-toolkit';
+import { groupBy, meanBy, sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import type { Category } from '@/lib/catalog/categories';
@@ -24,6 +24,9 @@ import type { ReportData, ReportSection } from '../types';
 
 const LISTED_STATE_COUNT = 3;
 
+/** The small territories would fill every list of the least covered. */
+const MIN_RANKED_ZIP_COUNT = 50;
+
 interface CoverageMapProps {
   category: Category;
   resources: Resource[];
@@ -31,15 +34,21 @@ interface CoverageMapProps {
   dots: Dot<ZipRecord>[];
 }
 
-/** Names the states that have the most of `uncoveredZips`. */
-function describeGaps(uncoveredZips: ZipRecord[]): string {
-  const stateNames = Object.entries(
-    countBy(uncoveredZips, ({ state }) => state),
-  )
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
+/** Names the states in which the smallest share of ZIP codes is among `coveredZips`. */
+function describeGaps(
+  zipRecords: ZipRecord[],
+  coveredZips: Set<ZipRecord>,
+): string {
+  const states = Object.entries(groupBy(zipRecords, ({ state }) => state))
+    .filter(([, zips]) => zips.length >= MIN_RANKED_ZIP_COUNT)
+    .map(([state, zips]) => ({
+      name: getStateName(state),
+      share: meanBy(zips, (zip) => Number(coveredZips.has(zip))),
+    }));
+  const names = sortBy(states, ['share'])
     .slice(0, LISTED_STATE_COUNT)
-    .map(([state]) => getStateName(state));
-  return `Most gaps: ${stateNames.join(', ') || 'none'}`;
+    .map(({ name }) => name);
+  return `Least covered: ${names.join(', ')}`;
 }
 
 function DotLayer({ dots }: { dots: Dot<ZipRecord>[] }): ReactNode {
@@ -85,9 +94,7 @@ function CoverageMap({
         </g>
         <use href="#state-borders" />
       </svg>
-      <small>
-        {describeGaps(zipRecords.filter((zip) => !coveredZips.has(zip)))}
-      </small>
+      <small>{describeGaps(zipRecords, coveredZips)}</small>
     </figure>
   );
 }

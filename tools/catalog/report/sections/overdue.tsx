@@ -2,6 +2,7 @@ import { mdiPhoneCheckOutline } from '@mdi/js';
 import { addMonths, formatDistanceStrict } from 'date-fns';
 import type { ReactNode } from 'react';
 
+import type { Resource } from '@/lib/catalog/types';
 import { formatCalendarDate } from '@/lib/format/date';
 
 import type { ParsedRow } from '../../rows/parseRow';
@@ -14,6 +15,9 @@ import type { ReportData, ReportSection } from '../types';
 const CHECK_INTERVAL_MONTHS = 12;
 const EMERGENCY_CHECK_INTERVAL_MONTHS = 6;
 const MAX_LISTED_ROW_COUNT = 15;
+
+/** Listed if no row is overdue. */
+const UPCOMING_ROW_COUNT = 3;
 
 interface ScheduledCheck {
   row: ParsedRow;
@@ -40,6 +44,15 @@ function listChecks({ build, feed }: ReportData): ScheduledCheck[] {
     .sort((left, right) => left.dueDate.getTime() - right.dueDate.getTime());
 }
 
+function Contact({ resource }: { resource: Resource }): ReactNode {
+  const websiteLink = resource.website && (
+    <a href={resource.website} rel="noreferrer">
+      Website
+    </a>
+  );
+  return formatResourcePhone(resource) || websiteLink;
+}
+
 function DueStatus({ dueDate, now }: { dueDate: Date; now: Date }): ReactNode {
   const duration = formatDistanceStrict(dueDate, now);
   return dueDate < now ? (
@@ -54,10 +67,11 @@ export function createOverdueSection(data: ReportData): ReportSection | null {
   if (checks.length === 0) {
     return null;
   }
+  const overdueChecks = checks.filter(({ dueDate }) => dueDate < data.now);
   return {
     title: 'Overdue for a check',
     iconPath: mdiPhoneCheckOutline,
-    attentionCount: checks.filter(({ dueDate }) => dueDate < data.now).length,
+    attentionCount: overdueChecks.length,
     content: (
       <>
         <p>
@@ -65,15 +79,15 @@ export function createOverdueSection(data: ReportData): ReportSection | null {
           <code>source_date</code>.
         </p>
         <ItemTable
-          items={checks}
+          items={
+            overdueChecks.length > 0
+              ? overdueChecks
+              : checks.slice(0, UPCOMING_ROW_COUNT)
+          }
           maxRowCount={MAX_LISTED_ROW_COUNT}
           columns={[
             ['Resource', ({ row }) => <ResourceName resource={row.resource} />],
-            [
-              'Contact',
-              ({ row }) =>
-                formatResourcePhone(row.resource) || row.resource.website,
-            ],
+            ['Contact', ({ row }) => <Contact resource={row.resource} />],
             [
               'Status',
               ({ checkedAt, dueDate }) => (
