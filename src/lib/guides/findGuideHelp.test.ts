@@ -9,7 +9,10 @@ import {
 import { findGuideHelp } from './findGuideHelp';
 
 const CHICAGO = { lat: 41.88, lon: -87.63, state: 'IL' };
-const GUIDE = createGuide({ serviceTypeIds: ['immigration_lawyer', 'civil_legal_aid'], topicIds: ['court_date', 'bond'] });
+const GUIDE = createGuide({
+  serviceTypeIds: ['immigration_lawyer', 'civil_legal_aid'],
+  topicIds: ['court_date', 'bond'],
+});
 const LAWYER = { serviceTypeIds: ['immigration_lawyer'] };
 
 async function findHelpIds(resources, origin = CHICAGO) {

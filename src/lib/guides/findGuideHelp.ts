@@ -84,10 +84,17 @@ async function findOffices(
     filter: { ...NO_FILTER, need: { serviceTypeIds, topicIds: [] } },
     limit: MAX_OFFICE_COUNT,
   } as const;
-  const offices = await repository.listResources({ ...query, context, firstServiceTypeId: serviceTypeIds[0] });
+  const offices = await repository.listResources({
+    ...query,
+    context,
+    firstServiceTypeId: serviceTypeIds[0],
+  });
   return offices.length > 0
     ? offices
-    : repository.listResources({ ...query, context: { ...context, radiusMiles: MAX_OFFICE_DISTANCE_MILES } });
+    : repository.listResources({
+        ...query,
+        context: { ...context, radiusMiles: MAX_OFFICE_DISTANCE_MILES },
+      });
 }
 
 /** Returns the resources under "Who can help". With no origin, they are all nationwide. */

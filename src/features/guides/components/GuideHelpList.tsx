@@ -43,7 +43,12 @@ export function GuideHelpList({
   }
 
   const filter = createRowFilter(guide);
-  const hasHelpInArea = help.statewide.length > 0 || help.local.some(({ distanceMiles }) => distanceMiles !== null && distanceMiles <= context.radiusMiles);
+  const hasHelpInArea =
+    help.statewide.length > 0 ||
+    help.local.some(
+      ({ distanceMiles }) =>
+        distanceMiles !== null && distanceMiles <= context.radiusMiles,
+    );
   return (
     <View>
       <SectionTitle title={t('guides.whoCanHelp')} />
