@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { createBuildCommand } from './build/buildCommand';
+import { createCoverageCommand } from './coverage/coverageCommand';
 import { createImportCommand } from './import/importCommand';
 import { createReleaseCommand } from './release/releaseCommand';
 import { createSearchCommand } from './search/searchCommand';
@@ -13,4 +14,5 @@ void new Command('npm run catalog --')
   .addCommand(createBuildCommand())
   .addCommand(createImportCommand())
   .addCommand(createSearchCommand())
+  .addCommand(createCoverageCommand())
   .parseAsync();
