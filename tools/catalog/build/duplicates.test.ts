@@ -17,6 +17,7 @@ describe('a row of a later file', () => {
       'another spelling of the street',
       { street: '100 North Sample Street, Suite 4' },
     ],
+    ['a misspelled street', { street: '100 N Samples St' }],
     ['another ZIP code of the city', { zip: '60602' }],
     [
       'another name, the same phone and the same category',

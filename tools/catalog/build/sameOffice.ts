@@ -1,7 +1,13 @@
+import { distance } from 'fastest-levenshtein';
+
 import type { Resource } from '@/lib/catalog/types';
 
 import { getNameWords } from '../rows/nameWords';
-import { getBuildingWords, getSuiteNumber } from '../rows/streetWords';
+import {
+  createBuildingKey,
+  getStreetDirection,
+  getSuiteNumber,
+} from '../rows/streetWords';
 
 /** The facts of a resource that identify its office, in a form that ignores spelling. */
 export interface Office extends Pick<
@@ -10,7 +16,8 @@ export interface Office extends Pick<
 > {
   nameWords: string[];
   /** Empty if the resource publishes no street. */
-  buildingWords: string[];
+  buildingKey: string;
+  direction: string | undefined;
   suiteNumber: string | undefined;
   /** Without its extension. */
   phone: string | undefined;
@@ -18,6 +25,9 @@ export interface Office extends Pick<
 }
 
 const MIN_SHARED_NAME_WORD_COUNT = 2;
+
+/** The share of a building key's characters that a misspelling may change. */
+const MAX_MISSPELLING_RATIO = 0.2;
 
 export function createOffice({
   name,
@@ -29,7 +39,8 @@ export function createOffice({
 }: Resource): Office {
   return {
     nameWords: getNameWords(name.en),
-    buildingWords: getBuildingWords(street),
+    buildingKey: createBuildingKey(street),
+    direction: getStreetDirection(street),
     suiteNumber: getSuiteNumber(street),
     phone: phone?.split(' ')[0],
     websiteHost: website?.split('/')[2]?.replace(/^www\./, ''),
@@ -60,7 +71,7 @@ function areKnownDifferent(left?: string, right?: string): boolean {
  * Returns true if two of name, contact and service agree. One alone proves
  * little: an English class may list the phone of the library that hosts it.
  */
-export function isSameOrganization(left: Office, right: Office): boolean {
+function isSameOrganization(left: Office, right: Office): boolean {
   const hasSameContact =
     areKnownEqual(left.phone, right.phone) ||
     areKnownEqual(left.websiteHost, right.websiteHost);
@@ -82,14 +93,31 @@ export function isSameOrganization(left: Office, right: Office): boolean {
   );
 }
 
-/** "12 Oak" is the building "12 N Oak St", but "12 S Oak St" is not. */
-export function isSameOffice(left: Office, right: Office): boolean {
-  const hasOwnSuiteAndPhone =
-    areKnownDifferent(left.suiteNumber, right.suiteNumber) &&
-    !areKnownEqual(left.phone, right.phone);
+/** "12 Oak" and "12 N Oaks St" are the building "12 N Oak St", but "12 S Oak St" is not. */
+function isSameBuilding(left: Office, right: Office): boolean {
+  const maxEditCount = left.buildingKey.length * MAX_MISSPELLING_RATIO;
   return (
-    !hasOwnSuiteAndPhone &&
-    isEitherSubset(left.buildingWords, right.buildingWords) &&
+    !areKnownDifferent(left.direction, right.direction) &&
+    distance(left.buildingKey, right.buildingKey) <= maxEditCount
+  );
+}
+
+/** Compares two offices that have the same house number and area. */
+export function isSameOffice(left: Office, right: Office): boolean {
+  const isSameAddress =
+    isSameBuilding(left, right) &&
+    !areKnownDifferent(left.suiteNumber, right.suiteNumber);
+  return (
+    (isSameAddress || areKnownEqual(left.phone, right.phone)) &&
+    isSameOrganization(left, right)
+  );
+}
+
+/** Compares two offices in one area, of which `left` has no street. */
+export function isSameOfficeInArea(left: Office, right: Office): boolean {
+  return (
+    (isEitherSubset(left.nameWords, right.nameWords) ||
+      areKnownEqual(left.phone, right.phone)) &&
     isSameOrganization(left, right)
   );
 }

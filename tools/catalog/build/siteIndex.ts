@@ -1,16 +1,16 @@
 import type { Resource } from '@/lib/catalog/types';
 
 import type { ParsedRow } from '../rows/parseRow';
-import { createBuildingKey } from '../rows/streetWords';
+import { createBuildingKey, getBuildingWords } from '../rows/streetWords';
 import { createLookupKey } from '../text';
 import {
   createOffice,
   isSameOffice,
-  isSameOrganization,
+  isSameOfficeInArea,
   type Office,
 } from './sameOffice';
 
-/** Far more than any real building has. It keeps the time linear if one address is filled down a column. */
+/** Far more than share a house number in any city. It keeps the time linear if one address is filled down a column. */
 const MAX_ROWS_PER_ADDRESS = 50;
 
 interface IndexEntry {
@@ -32,17 +32,23 @@ function createAreaKeys({ zip, city, state }: Resource): string[] {
     .map((area) => `${area}|${state}|`);
 }
 
+/** Returns the house number, or the whole building key if there is none, because lists misspell streets. */
+function createHouseKey({ street = '' }: Resource): string {
+  const [houseNumber] = /^\d+/.exec(getBuildingWords(street)[0] ?? '') ?? [];
+  return houseNumber ?? createBuildingKey(street);
+}
+
 export function createSiteIndex(): SiteIndex {
-  // A key is an area key, followed by the building's key if the row has a street.
+  // A key is an area key, followed by a house key if the row has a street.
   const entriesByKey = new Map<string, IndexEntry[]>();
 
   function addRow(row: ParsedRow): void {
     const entry = { row };
-    const buildingKey = createBuildingKey(row.resource.street ?? '');
+    const houseKey = createHouseKey(row.resource);
     for (const areaKey of createAreaKeys(row.resource)) {
-      const entries = entriesByKey.get(areaKey + buildingKey) ?? [];
+      const entries = entriesByKey.get(areaKey + houseKey) ?? [];
       if (entries.length < MAX_ROWS_PER_ADDRESS) {
-        entriesByKey.set(areaKey + buildingKey, [...entries, entry]);
+        entriesByKey.set(areaKey + houseKey, [...entries, entry]);
       }
     }
   }
@@ -64,12 +70,12 @@ export function createSiteIndex(): SiteIndex {
 
   function findSameOffice({ resource }: ParsedRow): ParsedRow | undefined {
     const areaKeys = createAreaKeys(resource);
-    const buildingKey = createBuildingKey(resource.street ?? '');
-    const buildingKeys = areaKeys.map((areaKey) => areaKey + buildingKey);
+    const houseKey = createHouseKey(resource);
+    const houseKeys = areaKeys.map((areaKey) => areaKey + houseKey);
     return (
-      findRow(resource, buildingKeys, isSameOffice) ??
+      findRow(resource, houseKeys, isSameOffice) ??
       // An editor may leave a street out on purpose, and a later list must not supply it.
-      findRow(resource, areaKeys, isSameOrganization)
+      findRow(resource, areaKeys, isSameOfficeInArea)
     );
   }
 

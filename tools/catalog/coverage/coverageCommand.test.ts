@@ -16,7 +16,9 @@ async function measureCoverage(populationText) {
 
 describe('runCoverage', () => {
   it('weights each ZIP code by each group of residents', async () => {
-    const table = await measureCoverage('zip,all,newcomers\n60602,300,10\n1001,100,90');
+    const table = await measureCoverage(
+      'zip,all,newcomers\n60602,300,10\n1001,100,90',
+    );
 
     expect(table).toMatch(/Education.* 75\.0% .* 10\.0%/);
   });
@@ -26,10 +28,14 @@ describe('runCoverage', () => {
   });
 
   it('counts the residents of an unknown ZIP code as not covered', async () => {
-    expect(await measureCoverage('zip,all\n60602,1\n00000,1')).toMatch(/Education.* 50\.0%/);
+    expect(await measureCoverage('zip,all\n60602,1\n00000,1')).toMatch(
+      /Education.* 50\.0%/,
+    );
   });
 
   it('names a cell that is not a number of residents', async () => {
-    await expect(measureCoverage('zip,all\n60602,-999')).rejects.toThrow('row 2, column all');
+    await expect(measureCoverage('zip,all\n60602,-999')).rejects.toThrow(
+      'row 2, column all',
+    );
   });
 });

@@ -22,7 +22,9 @@ function formatCoveredShares(
   { groupNames, areas }: Population,
 ): string[] {
   const isCovered = createCoverageTest(resources);
-  const coveredAreas = areas.filter(({ zipRecord }) => zipRecord && isCovered(zipRecord));
+  const coveredAreas = areas.filter(
+    ({ zipRecord }) => zipRecord && isCovered(zipRecord),
+  );
   return groupNames.map((_, groupIndex) => {
     const countResidents = (items: Population['areas']): number =>
       sumBy(items, ({ residentCounts }) => residentCounts[groupIndex] ?? 0);
@@ -36,19 +38,35 @@ export async function runCoverage(options: CoverageOptions): Promise<string[]> {
   const population = await readPopulationFile(options.population);
   const { categories, resources } = await readFeedFile(options.feed);
   const rows = categories.map(({ id, label }) => {
-    const categoryResources = resources.filter(({ categoryIds }) => categoryIds.includes(id));
-    return [label.en, formatNumber(categoryResources.length), ...formatCoveredShares(categoryResources, population)];
+    const categoryResources = resources.filter(({ categoryIds }) =>
+      categoryIds.includes(id),
+    );
+    return [
+      label.en,
+      formatNumber(categoryResources.length),
+      ...formatCoveredShares(categoryResources, population),
+    ];
   });
   return [
     `Residents with a resource within ${DEFAULT_RADIUS_MILES} miles of the center of their ZIP code`,
-    ...formatTable([['Category', 'Resources', ...population.groupNames], ...rows]),
+    ...formatTable([
+      ['Category', 'Resources', ...population.groupNames],
+      ...rows,
+    ]),
   ];
 }
 
 export function createCoverageCommand(): Command {
   return new Command('coverage')
-    .description('show the share of residents who have help nearby, by category')
+    .description(
+      'show the share of residents who have help nearby, by category',
+    )
     .requiredOption('--feed <file>', 'the feed to measure')
-    .requiredOption('--population <file>', 'a spreadsheet of ZIP codes, with a column for each group of residents')
-    .action((options: CoverageOptions) => runCommand(() => runCoverage(options)));
+    .requiredOption(
+      '--population <file>',
+      'a spreadsheet of ZIP codes, with a column for each group of residents',
+    )
+    .action((options: CoverageOptions) =>
+      runCommand(() => runCoverage(options)),
+    );
 }

@@ -18,10 +18,15 @@ export interface Population {
 }
 
 /** Reads a spreadsheet whose first column holds ZIP codes and whose other columns count residents. */
-export async function readPopulationFile(filePath: string): Promise<Population> {
-  const { tables: [table] } = await readTables(
+export async function readPopulationFile(
+  filePath: string,
+): Promise<Population> {
+  const {
+    tables: [table],
+  } = await readTables(
     filePath,
-    ([firstCell = '', secondCell]) => ZIP_HEADING_PATTERN.test(firstCell) && Boolean(secondCell),
+    ([firstCell = '', secondCell]) =>
+      ZIP_HEADING_PATTERN.test(firstCell) && Boolean(secondCell),
   );
   if (!table || table.rows.length === 0) {
     throw createFileError(

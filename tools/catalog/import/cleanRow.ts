@@ -1,5 +1,4 @@
 import type { Resource } from '@/lib/catalog/types';
-import { parsePhone } from '@/lib/format/phone';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
 import { createDateParser } from '../cells/date';
@@ -44,7 +43,6 @@ function formatParsedCells({
   website,
   updatedAt,
 }: Resource): RowCells {
-  const { displayText, extension } = parsePhone(phone ?? '') ?? {};
   return {
     // A confidential resource has none of these four, so no spreadsheet keeps them.
     street,
@@ -52,7 +50,7 @@ function formatParsedCells({
     lat: isLocationApproximate ? undefined : lat?.toString(),
     lon: isLocationApproximate ? undefined : lon?.toString(),
     // Excel would turn bare digits into a number.
-    phone: extension ? `${displayText} ext. ${extension}` : displayText,
+    phone: phone?.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-'),
     website,
     source_date: updatedAt?.slice(0, 10),
   };

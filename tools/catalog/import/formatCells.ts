@@ -1,5 +1,4 @@
-import { parsePhone } from '@/lib/format/phone';
-
+import { parseStreet } from '../cells/street';
 import { fixCapitalization } from './capitalization';
 
 /** The legal name that precedes the name that an organization goes by. */
@@ -17,22 +16,24 @@ const WORD_BY_ABBREVIATION: Record<string, string> = {
   dept: 'Department',
   elem: 'Elementary',
   hlth: 'Health',
+  serv: 'Services',
   servs: 'Services',
   srvs: 'Services',
   svc: 'Service',
   svcs: 'Services',
+  svs: 'Services',
   twnshp: 'Township',
   twp: 'Township',
   twsp: 'Township',
 };
 
-/** A line that addresses a person or a mailbox, or that holds no value. */
+/** Text that addresses a person, or that holds no value. */
 const NON_STREET_PATTERN =
-  /\b(?:attn|attention|c\/o)\b[^,\d]*|\(?\b(?:p\.? ?o\.? ?|post office )(?:box|drawer|b\b)\.? ?#?\w*\)?|^(?:box \w+|n\/?a|none|\W*)$/gi;
+  /[ ,]*\b(?:attn|attention|c\/o)\b[^,\d]*,? ?|^(?:n\/?a|none|\W*)$|,$/gi;
 
 /** Ten digits, then an extension that may have no label. */
 const PHONE_PATTERN =
-  /^\D*1?\D*([2-9]\d\d)\D*(\d{3})\D*(\d{4})(?:\D*(\d{1,6}))?\D*$/;
+  /^\D*(?:1\D*)?([2-9]\d\d)\D*([2-9]\d\d)\D*(\d{4})(?:\D*(\d{1,6}))?\D*$/;
 
 /** Replaces each word of `text` that is a key of `wordsByAbbreviation`, in any case. */
 export function expandAbbreviations(
@@ -60,7 +61,7 @@ export function formatName(text: string): string {
       isAcronym ? name : fixCapitalization(name),
       WORD_BY_ABBREVIATION,
     )
-      .replace(/ [-~] ?|[-~] /g, ' - ')
+      .replace(/ [-~] ?|[-~] | ?_ ?/g, ' - ')
       // What remains of "Legal Name (dba Name)".
       .replace(/^([^(]*)\)/, '$1')
       .replace(/^[\s*,-]+|[\s*,/-]+$/g, '')
@@ -70,23 +71,23 @@ export function formatName(text: string): string {
 /** Joins address lines into one, without mailboxes and the names of people. */
 export function formatStreet(...lines: string[]): string {
   const streetLines = lines
-    .map((line) =>
-      line
-        .replace(NON_STREET_PATTERN, '')
-        .replace(/^[\s,;/-]+|[\s,;/-]+$/g, ''),
+    .map(
+      (line) => parseStreet(line.replace(NON_STREET_PATTERN, '')).street ?? '',
     )
     .filter((line) => line !== '')
     .map(fixCapitalization);
   return [...new Set(streetLines)].join(', ');
 }
 
-/** Returns the first of `candidates` that is a phone number, or '' if none is. */
+/** Returns the first of `candidates` that has the form of a US phone number, or '' if none has. */
 export function selectPhone(...candidates: string[]): string {
-  const phones = candidates.map((text) => {
-    const [, areaCode, exchange, line, extension] =
-      PHONE_PATTERN.exec(text) ?? [];
-    const number = `${areaCode}-${exchange}-${line}`;
-    return Number(extension) > 0 ? `${number} ext. ${extension}` : number;
-  });
-  return phones.find((phone) => parsePhone(phone)) ?? '';
+  const match = candidates
+    .map((text) => PHONE_PATTERN.exec(text))
+    .find(Boolean);
+  if (!match) {
+    return '';
+  }
+  const [, areaCode, exchange, line, extension] = match;
+  const number = `${areaCode}-${exchange}-${line}`;
+  return Number(extension) > 0 ? `${number} ext. ${extension}` : number;
 }

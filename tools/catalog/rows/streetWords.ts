@@ -17,6 +17,8 @@ const SUFFIX_ABBREVIATIONS = {
   circle: 'cir',
   court: 'ct',
   drive: 'dr',
+  expressway: 'expy',
+  freeway: 'fwy',
   highway: 'hwy',
   lane: 'ln',
   parkway: 'pkwy',
@@ -26,6 +28,8 @@ const SUFFIX_ABBREVIATIONS = {
   square: 'sq',
   street: 'st',
   terrace: 'ter',
+  trail: 'trl',
+  turnpike: 'tpke',
 };
 
 const ORDINAL_ABBREVIATIONS = {
@@ -46,11 +50,16 @@ const ABBREVIATION_BY_WORD = new Map(
     ...DIRECTION_ABBREVIATIONS,
     ...SUFFIX_ABBREVIATIONS,
     ...ORDINAL_ABBREVIATIONS,
+    fort: 'ft',
+    mount: 'mt',
+    saint: 'st',
   }),
 );
 
+const DIRECTIONS = Object.values(DIRECTION_ABBREVIATIONS);
+
 const QUALIFIERS = new Set([
-  ...Object.values(DIRECTION_ABBREVIATIONS),
+  ...DIRECTIONS,
   ...Object.values(SUFFIX_ABBREVIATIONS),
 ]);
 
@@ -62,7 +71,9 @@ const SUITE_PATTERN =
 
 /** Returns the words of `text`, with postal abbreviations in place of the full words. */
 export function splitAddressWords(text: string): string[] {
-  return splitWords(text).map((word) => ABBREVIATION_BY_WORD.get(word) ?? word);
+  return splitWords(text.replace(/\b([NS])\. ?([EW])\b/gi, '$1$2')).map(
+    (word) => ABBREVIATION_BY_WORD.get(word) ?? word,
+  );
 }
 
 /** Returns the words that identify a building: "Annex, 12 North Oak Street #4" gives 12, n, oak, st. */
@@ -87,6 +98,11 @@ export function createBuildingKey(street: string): string {
   return getBuildingWords(street)
     .filter((word) => !isStreetQualifier(word))
     .join('');
+}
+
+/** Returns the abbreviated compass direction in `street`, or undefined if it gives none. */
+export function getStreetDirection(street: string): string | undefined {
+  return getBuildingWords(street).find((word) => DIRECTIONS.includes(word));
 }
 
 /** Returns the number of the suite, room or unit in `street`, or undefined if it gives none. */

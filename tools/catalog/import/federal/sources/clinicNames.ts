@@ -49,7 +49,9 @@ export const CLINIC_NAME_RULES: NameRule[] = [
       'eye|imaging|lab|laboratory|optical|optometry|pace|pharmacy|farmacia|rx|vision|wic',
       '(?:audi|cardi|dermat|ophthalm|pulmon|radi)ology|chiropractic|mammography|physical therapy|podiatry',
     ),
-    exception: createWordPattern('and|behavioral|dental|primary'),
+    exception: createWordPattern(
+      'and|(?:behavioral|dental|primary)(?!.* pharmacy$)',
+    ),
   },
 ];
 
@@ -106,6 +108,9 @@ function formatNamePart(text: string): string {
 const PRACTITIONER_PATTERN =
   /, (?:m\.d\.|d\.o\.)$|\b(?:dds|dmd|fnp|lcsw|ph\.?d)\b/i;
 
+/** One long name that continues from the first cell into the second. */
+const WRAPPED_NAME_PATTERN = / (?:and|at|for|of|the)\n|\n(?:and|at|for|of) /;
+
 /** Removes the organization's first words or its initials from the start of `site`. */
 function removeOrganizationPrefix(site: string, organization: string): string {
   const [acronym = ''] = /^[A-Z]+\b/.exec(site) ?? [];
@@ -126,6 +131,9 @@ export function joinClinicNames(
   siteName: string,
 ): string {
   const organization = formatNamePart(organizationName);
+  if (WRAPPED_NAME_PATTERN.test(`${organizationName}\n${siteName}`)) {
+    return formatNamePart(`${organizationName} ${siteName}`);
+  }
   const site = PRACTITIONER_PATTERN.test(siteName)
     ? ''
     : formatNamePart(siteName);

@@ -119,6 +119,12 @@ describe('importing the roster of recognized organizations', () => {
     expect(JSON.stringify(resources)).not.toMatch(/Sample St|Chicago|60601/);
   });
 
+  it('refuses a PDF that cannot be read to its end', async () => {
+    extractTextItems.mockRejectedValue(new Error('Invalid PDF structure.'));
+
+    await expect(importFiles('%PDF-1.7')).rejects.toThrow('cut short');
+  });
+
   it('stops at the list of representatives', async () => {
     const { resources } = await importPages(
       createOfficePage(),

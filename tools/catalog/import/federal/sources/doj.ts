@@ -7,7 +7,7 @@ import { defineSource } from '../types';
 
 const VICTIM_SERVICE_PATTERN = createWordPattern(
   SHELTER_NAME_RULE.pattern.source,
-  'abuse|crisis|rape|sexual|trafficking|trauma|transitional living|womens center|for women',
+  'abuse|crisis|rape|sexual|trafficking|trauma|transitional living|womens center|oasis for women',
   // Programs for victims of domestic violence whose names do not say so.
   'casa myrna|daya|enlace comunitario|harborcov|human options|maitri|my sisters place|rainbow services',
   'saathi|safe (?:horizon|passage)|sanctuary for families|sojourner|tapestri',

@@ -24,6 +24,10 @@ const NAME_RULES: NameRule[] = [
   ...COMMON_NAME_RULES,
   SCHOOL_NAME_RULE,
   {
+    reason: 'no service that the app lists',
+    pattern: createWordPattern('county law library'),
+  },
+  {
     reason: 'mobile, online or by mail',
     pattern: createWordPattern(
       'book ?mobile|by mail|mobile library|kiosk|lockers?',

@@ -3,7 +3,9 @@ import { formatStreet, selectPhone } from '../../formatCells';
 import { createSiteKey } from '../../siteKey';
 import {
   COMMON_NAME_RULES,
+  createWordPattern,
   findSkipReasonByName,
+  type NameRule,
   SCHOOL_NAME_RULE,
 } from '../../siteNames';
 import type { SkipReason } from '../../types';
@@ -36,7 +38,17 @@ const LANGUAGE_BY_CODE = {
   F92: 'vi',
 };
 
-const NAME_RULES = [...COMMON_NAME_RULES, SCHOOL_NAME_RULE];
+const NAME_RULES: NameRule[] = [
+  ...COMMON_NAME_RULES,
+  SCHOOL_NAME_RULE,
+  {
+    reason: 'not open to everyone',
+    // These programs take clients only by referral.
+    pattern: createWordPattern(
+      'act|assertive community|day treatment|forensic',
+    ),
+  },
+];
 
 /** The workbook's second sheet defines the codes. */
 function findSkipReasonByCodes(codes: string[]): SkipReason | undefined {
