@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import { resourceSchema } from '@/lib/catalog/resourceSchema';
 import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
@@ -8,10 +10,6 @@ import type { ParsedRow } from '../rows/parseRow';
 export interface Duplicate {
   skippedRow: ParsedRow;
   keptRow: ParsedRow;
-}
-
-function unite<Item>(left: Item[] = [], right: Item[] = []): Item[] {
-  return [...new Set([...left, ...right])];
 }
 
 /** Exact coordinates replace a ZIP centroid only if the street that they reveal is published. */
@@ -45,9 +43,12 @@ function mergeResources(kept: Resource, other: Resource): Resource {
     ...kept,
     categoryIds: [
       mainCategoryId,
-      ...unite(kept.categoryIds, other.categoryIds).slice(1),
+      ...union(kept.categoryIds, other.categoryIds).slice(1),
     ],
-    serviceTypeIds: unite(kept.serviceTypeIds, other.serviceTypeIds),
+    serviceTypeIds: union(
+      kept.serviceTypeIds ?? [],
+      other.serviceTypeIds ?? [],
+    ),
     ...selectCoordinates(kept, other),
     phone: kept.phone ?? other.phone,
     website: kept.website ?? other.website,
@@ -64,7 +65,7 @@ function mergeOffice(kept: Resource, others: Resource[]): Resource {
   // The schema restores the order of the fields.
   return resourceSchema.parse({
     ...others.reduce(mergeResources, kept),
-    aliasIds: unite(kept.aliasIds, otherIds),
+    aliasIds: union(kept.aliasIds ?? [], otherIds),
   });
 }
 

@@ -21,6 +21,8 @@ describe('formatStreet', () => {
     [['12 Oak St, P.O. Box 7'], '12 Oak St'],
     [['PO BOX 7 12 OAK ST'], '12 Oak St'],
     [['Attn: Pat Example', '12 Oak St'], '12 Oak St'],
+    [['12 Oak St', 'Pat Example'], '12 Oak St'],
+    [['Oak Street', 'Suite A'], 'Oak Street, Suite A'],
     [['12 Box Elder Rd'], '12 Box Elder Rd'],
     [['- - -', 'N/A'], ''],
   ])('formats %j as "%s"', (lines, expectedStreet) => {

@@ -1,21 +1,29 @@
+import { uniq } from 'es-toolkit';
+
 import { parseStreet } from '../cells/street';
+import { isStreetQualifier, splitAddressWords } from '../rows/streetWords';
 import { fixCapitalization } from './capitalization';
 
 /** The legal name that precedes the name that an organization goes by. */
 const LEGAL_NAME_PATTERN = /^.*\b(?:d\/b\/a|d\.b\.a|dba)\b[\s.:,-]*(?=\S.{4})/i;
+
+const FORMER_NAME_PATTERN = /[ ,(]+(?:f\/?k\/?a|formerly)\b.*/i;
 
 const CORPORATE_SUFFIX_PATTERN =
   /,? ?\b(?:inc|incorporated|llc|ltd|corp(?=\.?$))\b\.?(?:,(?= [-(]))?/gi;
 
 const WORD_BY_ABBREVIATION: Record<string, string> = {
   assn: 'Association',
+  assoc: 'Association',
   cntr: 'Center',
   cnty: 'County',
   ctr: 'Center',
   ctrs: 'Centers',
   dept: 'Department',
+  dist: 'District',
   elem: 'Elementary',
   hlth: 'Health',
+  hosp: 'Hospital',
   serv: 'Services',
   servs: 'Services',
   srvs: 'Services',
@@ -30,6 +38,10 @@ const WORD_BY_ABBREVIATION: Record<string, string> = {
 /** Text that addresses a person, or that holds no value. */
 const NON_STREET_PATTERN =
   /[ ,]*\b(?:attn|attention|c\/o)\b[^,\d]*,? ?|^(?:n\/?a|none|\W*)$|,$/gi;
+
+/** A number, or a word for a part of a building or of a town in Puerto Rico. */
+const ADDRESS_PART_PATTERN =
+  /\d|^(?:one|two|three)\b|\b(?:apt|bldg|building|floor|level|room|ste|suites?|unit|barrio|bo|calle|sector|urb)\b/i;
 
 /** Ten digits, then an extension that may have no label. */
 const PHONE_PATTERN =
@@ -53,6 +65,7 @@ export function expandAbbreviations(
 export function formatName(text: string): string {
   const name = text
     .replace(LEGAL_NAME_PATTERN, '')
+    .replace(FORMER_NAME_PATTERN, '')
     .replace(CORPORATE_SUFFIX_PATTERN, '');
   // In "CASA, Inc." the lower-case suffix shows that the capitals are meant.
   const isAcronym = !name.includes(' ') && text !== text.toUpperCase();
@@ -76,7 +89,15 @@ export function formatStreet(...lines: string[]): string {
     )
     .filter((line) => line !== '')
     .map(fixCapitalization);
-  return [...new Set(streetLines)].join(', ');
+  // Beside a real address, a line with no number or street word is often a person's name.
+  const addressLines = streetLines.filter(
+    (line) =>
+      ADDRESS_PART_PATTERN.test(line) ||
+      splitAddressWords(line).slice(-1).some(isStreetQualifier),
+  );
+  return uniq(
+    addressLines.length > 0 ? addressLines : streetLines.slice(0, 1),
+  ).join(', ');
 }
 
 /** Returns the first of `candidates` that has the form of a US phone number, or '' if none has. */

@@ -19,7 +19,7 @@ export const CLINIC_NAME_RULES: NameRule[] = [
     pattern: createWordPattern(
       'house|hotel|inn|lodge|motel|\\w+s place|amparo|hogar|refuge|sanctuary|safe center',
       'crisis|homeless|housing|homes|home for|residence|residential|respite|transitional',
-      'drop in center|hch|navigation center',
+      'detox\\w*|drop in center|hch|navigation center|sobering|star of hope',
       'wom[ae]ns? (?:center|lunch|resource)|center for women',
       'salvation army|(?:at .+|city|door|faith|gospel|midnight|rescue|union) mission|mission center|ministr(?:ies|y)$',
     ),

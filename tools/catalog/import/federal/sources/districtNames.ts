@@ -29,7 +29,6 @@ const WORD_BY_ABBREVIATION = {
   comm: 'Community',
   con: 'Consolidated',
   cons: 'Consolidated',
-  dist: 'District',
   hs: 'High School',
   hsd: 'High School District',
   jt: 'Joint',
@@ -42,15 +41,20 @@ const WORD_BY_ABBREVIATION = {
   uhs: 'Union High School',
 };
 
-/** Arizona appends its own number to each name. */
-const STATE_NUMBER_PATTERN = / \(\d+\)$/;
+/** Arizona appends its own number to each name, and Colorado a list of counties that is cut off. */
+const STATE_SUFFIX_PATTERN =
+  / \(\d+\)$| (?:in|of) the (?:count(?:y|ies)\b.*|c\w{0,6}$|city of$)/i;
+
+/** A name that has a number but no town. */
+const NUMBERED_NAME_PATTERN =
+  /^(?:School District (?:No\b|\d)|Regional School Unit)/;
 
 /** Many districts are listed only by their town or county, or with their state's initials for a district. */
-export function formatDistrictName(sourceName: string): string {
+function spellOutName(sourceName: string): string {
   const name = expandAbbreviations(
     formatName(
       sourceName
-        .replace(STATE_NUMBER_PATTERN, '')
+        .replace(STATE_SUFFIX_PATTERN, '')
         .replace(/\bH S\b/, 'HS')
         .replace(/\bCorp$/, 'Corporation'),
     ),
@@ -63,4 +67,9 @@ export function formatDistrictName(sourceName: string): string {
     return name.replace(/\bdistrict\b/i, 'School District');
   }
   return /school$/i.test(name) ? `${name} District` : `${name} School District`;
+}
+
+export function formatDistrictName(sourceName: string, city: string): string {
+  const name = spellOutName(sourceName);
+  return NUMBERED_NAME_PATTERN.test(name) ? `${name} - ${city}` : name;
 }

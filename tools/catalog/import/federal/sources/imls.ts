@@ -25,7 +25,9 @@ const NAME_RULES: NameRule[] = [
   SCHOOL_NAME_RULE,
   {
     reason: 'no service that the app lists',
-    pattern: createWordPattern('county law library'),
+    pattern: createWordPattern(
+      'county law library|(?:genealogy|history) library',
+    ),
   },
   {
     reason: 'mobile, online or by mail',
@@ -40,7 +42,6 @@ const WORD_BY_ABBREVIATION = {
   brch: 'Branch',
   co: 'County',
   comm: 'Community',
-  dist: 'District',
   ld: 'Library District',
   lib: 'Library',
   mem: 'Memorial',

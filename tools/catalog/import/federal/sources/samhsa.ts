@@ -42,6 +42,10 @@ const NAME_RULES: NameRule[] = [
   ...COMMON_NAME_RULES,
   SCHOOL_NAME_RULE,
   {
+    reason: 'possible shelter or residence',
+    pattern: createWordPattern('detox\\w*|housing|residence|residential'),
+  },
+  {
     reason: 'not open to everyone',
     // These programs take clients only by referral.
     pattern: createWordPattern(

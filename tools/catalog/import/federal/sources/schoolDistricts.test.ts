@@ -66,6 +66,11 @@ describe('importing school districts', () => {
     ['Sample County', 'Sample County School District'],
     ['Sampleton CUSD 9', 'Sampleton School District 9'],
     ['Sample Unified District (4403)', 'Sample Unified School District'],
+    [
+      'Sample School District No. 2 in the county of El Paso a',
+      'Sample School District No. 2',
+    ],
+    ['RSU 99', 'Regional School Unit 99 - Chicago'],
     ['Sampleton Public Schools', 'Sampleton Public Schools'],
   ])('lists "%s" as "%s"', async (name, expectedName) => {
     const { resources } = await importFiles(

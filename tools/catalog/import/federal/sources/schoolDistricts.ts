@@ -75,12 +75,13 @@ export const schoolDistrictSource = defineSource({
     // The geocodes can be years older than the directory, and the office may have moved.
     const isGeocodeCurrent =
       createBuildingKey(record.STREET) === createBuildingKey(record.LSTREET1);
+    const city = fixCapitalization(record.LCITY);
     return {
       id: record.LEAID && record.LEAID.padStart(7, '0'),
-      name: formatDistrictName(record.LEA_NAME),
+      name: formatDistrictName(record.LEA_NAME, city),
       service_types: 'school_enrollment',
       street: formatStreet(record.LSTREET1, record.LSTREET2),
-      city: fixCapitalization(record.LCITY),
+      city,
       state: record.LSTATE,
       zip: record.LZIP,
       lat: isGeocodeCurrent ? record.LAT : '',
