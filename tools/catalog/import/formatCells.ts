@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 
+import { fixCapitalization } from './capitalization';
 import { parseStreet } from '../cells/street';
 import { isStreetQualifier, splitAddressWords } from '../rows/streetWords';
-import { fixCapitalization } from './capitalization';
 
 /** The legal name that precedes the name that an organization goes by. */
 const LEGAL_NAME_PATTERN = /^.*\b(?:d\/b\/a|d\.b\.a|dba)\b[\s.:,-]*(?=\S.{4})/i;

@@ -1,5 +1,5 @@
-import { splitWords } from '../rows/nameWords';
 import type { SkipReason } from './types';
+import { splitWords } from '../rows/nameWords';
 
 /** Applies to a folded name that matches `pattern` and not `exception`. */
 export interface NameRule {

@@ -1,3 +1,4 @@
+import type { FileLayout } from './types';
 import {
   createFileError,
   InputError,
@@ -5,7 +6,6 @@ import {
 } from '../../problems';
 import type { Table } from '../../spreadsheet/types';
 import { formatCount, formatNumber } from '../../text';
-import type { FileLayout } from './types';
 
 /** A complete edition has at least this share of the typical row count. */
 const MIN_ROW_SHARE = 0.8;

@@ -4,9 +4,13 @@ import { createFileError } from '../../problems';
 import { cleanCell } from '../../spreadsheet/cleanCell';
 import type { Table } from '../../spreadsheet/types';
 
-const recordListSchema = z.array(z.record(z.string(), z.unknown()));
+const cellSchema = z
+  .union([z.string(), z.number().transform(String)])
+  .catch('');
 
-function parseRecords(file: string, bytes: Buffer): Record<string, unknown>[] {
+const recordListSchema = z.array(z.record(z.string(), cellSchema));
+
+function parseRecords(file: string, bytes: Buffer): Record<string, string>[] {
   try {
     return recordListSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch {
@@ -26,9 +30,7 @@ export function parseJsonTable(file: string, bytes: Buffer): Table {
     header: { rowNumber: 0, cells: headings },
     rows: records.map((record, index) => ({
       rowNumber: index + 1,
-      cells: headings.map((heading) =>
-        cleanCell(String(record[heading] ?? '')),
-      ),
+      cells: headings.map((heading) => cleanCell(record[heading] ?? '')),
     })),
     problems: [],
   };

@@ -1,13 +1,13 @@
-import { readInputFile } from '../../files';
-import { createFileError, InputError } from '../../problems';
-import { readTables } from '../../spreadsheet/readTables';
-import type { Table } from '../../spreadsheet/types';
-import { BYTES_PER_MEGABYTE } from '../../text';
 import { assertComplete, createIncompleteError } from './completeness';
 import { FEDERAL_SOURCES, getLayouts } from './federalSources';
 import { parseJsonTable } from './jsonTable';
 import { parseRosterPdf } from './rosterPdf';
 import type { FederalFile, FileLayout } from './types';
+import { readInputFile } from '../../files';
+import { createFileError, InputError } from '../../problems';
+import { readTables } from '../../spreadsheet/readTables';
+import type { Table } from '../../spreadsheet/types';
+import { BYTES_PER_MEGABYTE } from '../../text';
 
 const MAX_FILE_BYTES = 64 * BYTES_PER_MEGABYTE;
 

@@ -1,8 +1,8 @@
 import { extractTextItems, getDocumentProxy } from 'unpdf';
 
+import { parseRosterPages, type TextItem } from './rosterTable';
 import { createFileError } from '../../problems';
 import type { Table } from '../../spreadsheet/types';
-import { parseRosterPages, type TextItem } from './rosterTable';
 
 async function extractPages(bytes: Buffer): Promise<TextItem[][]> {
   const document = await getDocumentProxy(new Uint8Array(bytes), {
