@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { getButton } from '@test/screenQueries';
 import { applyDeviceEvent, pressButton } from '@test/userActions';
@@ -55,6 +56,19 @@ describe('after a denial', () => {
     await pressButton('Open phone settings');
 
     expect(operatingSystem.settingsOpenCount).toBe(1);
+  });
+
+  it('prompts again after the user asks for that in the system settings', async () => {
+    await pressButton('Open phone settings');
+    // Android reports "Ask every time" as denied.
+    locationService.permissionStatus = Platform.select({
+      ios: 'undetermined',
+      android: 'denied',
+    });
+
+    await pressButton('Use my location');
+
+    expect(locationService.promptCount).toBe(2);
   });
 
   it('uses a grant made in the system settings', async () => {
