@@ -21,6 +21,9 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // expo-secure-store brings androidx.biometric, which declares these two.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
@@ -170,6 +173,11 @@ export default function createExpoConfig(): ExpoConfig {
           motionUsagePermission:
             englishPermissionTexts.NSMotionUsageDescription,
         },
+      ],
+      // The plugin's own backup rules would replace those of withDataExtractionRules.
+      [
+        'expo-secure-store',
+        { configureAndroidBackup: false, faceIDPermission: false },
       ],
       [
         'expo-splash-screen',

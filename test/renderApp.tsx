@@ -51,10 +51,12 @@ export async function createSeededAdapters({
   zip = '60601',
   savedItems = [],
   notes = [],
+  pin = null,
   ...adapterOptions
 } = {}) {
   const adapters = createAppAdapters(adapterOptions);
-  const { settingsStore, locationStore, savedStore } = createStores(adapters);
+  const { settingsStore, locationStore, lockStore, savedStore } =
+    createStores(adapters);
   const { saveResource, setLabel, saveNote } = savedStore.getState();
 
   await settingsStore.getState().updateSettings({
@@ -74,6 +76,9 @@ export async function createSeededAdapters({
   }
   for (const { resource, text } of notes) {
     await saveNote(resource, text);
+  }
+  if (pin !== null) {
+    await lockStore.getState().enableLock(pin);
   }
   return adapters;
 }

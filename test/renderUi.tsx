@@ -6,7 +6,10 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { LanguageScope } from '@/components/ui/LanguageScope';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { SnackbarProvider } from '@/components/ui/SnackbarProvider';
+import {
+  FloatingSnackbar,
+  SnackbarProvider,
+} from '@/components/ui/SnackbarProvider';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -18,6 +21,7 @@ function UiProviders({ children }) {
         <LanguageScope language="en">
           <SnackbarProvider>
             <OverlayHost>{children}</OverlayHost>
+            <FloatingSnackbar />
           </SnackbarProvider>
         </LanguageScope>
       </ThemeProvider>

@@ -3,6 +3,7 @@ import { HOME_SCENES } from './homeScenes';
 import { LOCATION_SCENES } from './locationScenes';
 import { NEARBY_SCENES } from './nearbyScenes';
 import { ONBOARDING_SCENES } from './onboardingScenes';
+import { PRIVACY_SCENES } from './privacyScenes';
 import { RESOURCE_SCENES } from './resourceScenes';
 import { SAVED_SCENES } from './savedScenes';
 import type { Scene } from './scene';
@@ -19,4 +20,5 @@ export const ALL_SCENES: Scene[] = [
   ...SEARCH_SCENES,
   ...SAVED_SCENES,
   ...SETTINGS_SCENES,
+  ...PRIVACY_SCENES,
 ];

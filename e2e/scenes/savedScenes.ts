@@ -105,6 +105,27 @@ export const SAVED_SCENES: Scene[] = [
     getExpectedText: (t) => t('note.delete'),
   },
   {
+    name: 'note-arabic-digits',
+    options: AT_NOTE_EDITOR,
+    interact: async (page) => {
+      await page.getByRole('textbox').clear();
+      await page
+        .getByRole('textbox')
+        .pressSequentially('رقم الطبيب 773-254-1400');
+    },
+    getExpectedText: () => '23 / 1000',
+  },
+  {
+    name: 'note-draft',
+    options: AT_NOTE_EDITOR,
+    interact: async (page) => {
+      await page.getByRole('textbox').fill('Wednesday at 9.');
+      await page.goto('/resource/il-chicago-nijc');
+      await page.getByText('Wednesday at 9.').scrollIntoViewIfNeeded();
+    },
+    getExpectedText: (t) => t('saved.draftTitle', { title: t('note.title') }),
+  },
+  {
     name: 'note-too-long',
     options: AT_NOTE_EDITOR,
     interact: async (page, t) => {

@@ -4,6 +4,7 @@ import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 import type { Language } from '@/lib/i18n/languages';
 import type { LocalizedText } from '@/lib/i18n/localizedText';
+import { NO_PIN_FAILURES } from '@/lib/privacy/pin';
 import { formatZipName } from '@/lib/userData/currentLocation';
 import { createSavedLocation } from '@/lib/userData/savedLocations';
 import { serializeStoredValue } from '@/lib/userData/storedFormat';
@@ -19,6 +20,7 @@ import {
   createSettingsFormat,
   LOCATIONS_FORMAT,
   NOTES_FORMAT,
+  PIN_LOCK_FORMAT,
   SAVED_RESOURCES_FORMAT,
 } from '@/lib/userData/userDataFormats';
 
@@ -44,6 +46,8 @@ export interface UserDataSeed {
   inactiveLocations?: LocationSeed[];
   savedResources?: (ResourceReference & { label?: string })[];
   notes?: (ResourceReference & { text: string })[];
+  /** Turns the lock on. */
+  pin?: string;
 }
 
 /** Returns the storage keys and values that the app would have written. */
@@ -56,6 +60,7 @@ export function serializeUserData({
   inactiveLocations = [],
   savedResources = [],
   notes = [],
+  pin,
 }: UserDataSeed): Record<string, string> {
   const now = new Date().toISOString();
   const settingsFormat = createSettingsFormat(language);
@@ -95,6 +100,10 @@ export function serializeUserData({
     [LOCATIONS_FORMAT.key]: serializeStoredValue(storedLocations),
     [SAVED_RESOURCES_FORMAT.key]: serializeStoredValue(storedResources),
     [NOTES_FORMAT.key]: serializeStoredValue(storedNotes),
+    ...(pin !== undefined && {
+      pin,
+      [PIN_LOCK_FORMAT.key]: serializeStoredValue(NO_PIN_FAILURES),
+    }),
   };
 }
 

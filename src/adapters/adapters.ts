@@ -16,6 +16,7 @@ import type { Localization } from './localization';
 import type { LocationProvider } from './locationProvider';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
+import type { SecureStorage } from './secureStorage';
 import type { SpeechSynthesizer } from './speechSynthesizer';
 
 /** Every device capability that the app uses. An entry point supplies them. */
@@ -31,6 +32,7 @@ export interface Adapters {
   localization: Localization;
   locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
+  secureStorage: SecureStorage;
   speechSynthesizer: SpeechSynthesizer;
   zipLookup: ZipLookup;
   createUuid: () => string;
@@ -39,5 +41,7 @@ export interface Adapters {
   loadBundledFeed: () => Feed;
   /** Applies the appearance setting to system dialogs and other native views. */
   setNativeAppearance: (appearance: Appearance) => void;
+  /** Hides the app's content from the system's app switcher, or shows it again. */
+  setScreenProtection: (isProtected: boolean) => Promise<void>;
   MapView: ComponentType<MapViewProps>;
 }

@@ -17,6 +17,8 @@ type ErrorCode =
   | 'location_failed'
   | 'render_error'
   | 'restart_failed'
+  | 'screen_protection_failed'
+  | 'secure_storage_failed'
   | 'storage_read_failed'
   | 'storage_write_failed';
 

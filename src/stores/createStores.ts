@@ -7,6 +7,7 @@ import { type CatalogState, createCatalogStore } from './catalogStore';
 import { type CrashLog, createCrashLog } from './crashLog';
 import type { LocationState } from './locationState';
 import { createLocationStore } from './locationStore';
+import { createLockStore, type LockState } from './lockStore';
 import { createUserData, type UserData } from './persistence/userData';
 import { restartWithResumeState } from './restartApp';
 import { createSavedStore, type SavedState } from './savedStore';
@@ -18,6 +19,7 @@ export interface Stores {
   catalogStore: StoreApi<CatalogState>;
   savedStore: StoreApi<SavedState>;
   locationStore: StoreApi<LocationState>;
+  lockStore: StoreApi<LockState>;
   sessionStore: StoreApi<SessionState>;
   crashLog: CrashLog;
   /** Restarts the app, which continues at `resumePath` with the same location. Never rejects. */
@@ -28,9 +30,9 @@ export interface Stores {
   consumeResumeState: () => ResumeState | null;
   /**
    * Deletes saved items, notes, drafts, locations, the resume state, backups,
-   * the spoken language and the crash log. Keeps the other settings, the catalog
-   * and a permission denial. Attempts every deletion, and resolves with false if
-   * any failed.
+   * the spoken language and the crash log. Keeps the other settings, the catalog,
+   * the PIN lock and a permission denial. Attempts every deletion, and resolves
+   * with false if any failed.
    */
   clearUserData: () => Promise<boolean>;
   getLastWriteFailure: UserData['getLastWriteFailure'];
@@ -49,6 +51,7 @@ export function createStores(adapters: Adapters): Stores {
   const catalogStore = createCatalogStore(dependencies, settingsStore);
   const locationStore = createLocationStore(dependencies, settingsStore);
   const savedStore = createSavedStore(dependencies);
+  const lockStore = createLockStore(dependencies);
   const sessionStore = createSessionStore();
 
   function isSyncRunning(): boolean {
@@ -58,8 +61,11 @@ export function createStores(adapters: Adapters): Stores {
   function restartApp(resumePath: ResumePath): Promise<void> {
     return restartWithResumeState(
       dependencies,
-      locationStore.getState(),
-      sessionStore.getState(),
+      {
+        ...locationStore.getState(),
+        ...lockStore.getState(),
+        ...sessionStore.getState(),
+      },
       resumePath,
     );
   }
@@ -69,6 +75,7 @@ export function createStores(adapters: Adapters): Stores {
     catalogStore,
     savedStore,
     locationStore,
+    lockStore,
     sessionStore,
     crashLog,
     restartApp,

@@ -6,6 +6,7 @@ import { useRequiredContext } from '@/adapters/useRequiredContext';
 import type { CatalogState } from './catalogStore';
 import type { Stores } from './createStores';
 import type { LocationState } from './locationState';
+import type { LockState } from './lockStore';
 import type { SavedState } from './savedStore';
 import type { SessionState } from './sessionStore';
 import type { SettingsState } from './settingsStore';
@@ -41,6 +42,12 @@ export function useLocationStore<Selected>(
   selector: (state: LocationState) => Selected,
 ): Selected {
   return useStore(useStores().locationStore, selector);
+}
+
+export function useLockStore<Selected>(
+  selector: (state: LockState) => Selected,
+): Selected {
+  return useStore(useStores().lockStore, selector);
 }
 
 export function useSessionStore<Selected>(

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 
+import { lockAtLaunch, subscribeToBackgroundTimeout } from './autoLock';
 import type { Stores } from './createStores';
 
 /** Loads the user's data and restores the last location. Sets `isUserDataLoaded` before any GPS fix. */
@@ -7,6 +8,13 @@ export async function restoreSession(stores: Stores): Promise<void> {
   const isReadable = await stores.loadUserData();
   const resumeState = stores.consumeResumeState();
   stores.settingsStore.getState().applyLayoutDirection();
+  await lockAtLaunch(stores, resumeState);
+  if (
+    isReadable &&
+    !stores.settingsStore.getState().settings.hasChosenLanguage
+  ) {
+    stores.lockStore.getState().deleteUnusedPin();
+  }
 
   const { refreshPermission, restoreLastChoice } =
     stores.locationStore.getState();
@@ -24,7 +32,7 @@ export async function restoreSession(stores: Stores): Promise<void> {
 /** Forwards uncaught errors, network changes, lifecycle changes and the installed voices. Returns the unsubscribe function. */
 export function subscribeToDevice(
   { appLifecycle, errorMonitor, networkMonitor, speechSynthesizer }: Adapters,
-  { catalogStore, crashLog, locationStore, sessionStore }: Stores,
+  { catalogStore, crashLog, locationStore, lockStore, sessionStore }: Stores,
 ): () => void {
   async function refreshVoiceLanguages(): Promise<void> {
     const voiceLanguages = await speechSynthesizer
@@ -39,6 +47,8 @@ export function subscribeToDevice(
     networkMonitor.subscribe((isOffline) =>
       sessionStore.setState({ isOffline }),
     ),
+    // Subscribed first, so that the app is locked before it counts as active.
+    subscribeToBackgroundTimeout(appLifecycle, { lockStore, sessionStore }),
     appLifecycle.subscribe((appStatus) => {
       sessionStore.setState({ appStatus });
       if (appStatus === 'active') {

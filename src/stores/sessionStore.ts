@@ -16,6 +16,10 @@ export interface SessionState {
   nearbyParams: RouteParams;
   isOffline: boolean;
   appStatus: AppStatus;
+  /** Increases at each return after over a minute in the background. */
+  backgroundTimeoutCount: number;
+  /** The number of components in view that the app switcher must not show. */
+  privateContentCount: number;
   /** The languages that the phone can read aloud, or null if that is unknown. */
   voiceLanguages: readonly Language[] | null;
 }
@@ -28,6 +32,8 @@ export function createSessionStore(): StoreApi<SessionState> {
     nearbyParams: {},
     isOffline: false,
     appStatus: 'active',
+    backgroundTimeoutCount: 0,
+    privateContentCount: 0,
     voiceLanguages: null,
   }));
 }

@@ -92,3 +92,14 @@ export const SAMPLE_RESOURCES = [
   HOUSING_OFFICE,
   PANTRY,
 ];
+
+/** Not in SAMPLE_RESOURCES. */
+export const ABUSE_HOTLINE = createNationwideResource({
+  id: 'abuse-hotline',
+  name: { en: 'Harbor Hotline' },
+  serviceTypeIds: ['domestic_violence'],
+  phone: '+18005550133',
+  textNumber: '55501',
+  textKeyword: 'START',
+  website: 'https://hotline.example/',
+});

@@ -76,6 +76,7 @@ export function createFakeExternalApps() {
 
   const externalApps = {
     openedUrls: [],
+    composedMessages: [],
     sharedTexts: [],
     systemSettingsOpenCount: 0,
     isFailing: false,
@@ -88,6 +89,10 @@ export function createFakeExternalApps() {
         throw new Error(`No app accepts ${url}`);
       }
       externalApps.openedUrls.push(url);
+    },
+    async composeSms(number, message) {
+      throwIfFailing();
+      externalApps.composedMessages.push({ number, message });
     },
     async openSystemSettings() {
       throwIfFailing();

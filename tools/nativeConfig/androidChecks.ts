@@ -16,6 +16,12 @@ const EXPECTED_PERMISSIONS = [
   'android.permission.INTERNET',
 ];
 
+/** Declared by Maven dependencies, whose manifests are not in node_modules: androidx.biometric. */
+const MAVEN_PERMISSIONS = [
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+];
+
 function readLibraryManifests(): Promise<AndroidManifest[]> {
   const lockfile: { packages: object } = JSON.parse(
     readFileSync('package-lock.json', 'utf8'),
@@ -35,7 +41,10 @@ function getMergedPermissions(manifests: AndroidManifest[]): string[] {
   const permissions = manifests.flatMap(
     ({ manifest }) => manifest['uses-permission'] ?? [],
   );
-  const names = new Set(permissions.map(({ $ }) => $['android:name']));
+  const names = new Set([
+    ...MAVEN_PERMISSIONS,
+    ...permissions.map(({ $ }) => $['android:name']),
+  ]);
   for (const { $ } of permissions) {
     if ($['tools:node'] === 'remove') {
       names.delete($['android:name']);

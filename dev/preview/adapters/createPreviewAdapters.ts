@@ -53,6 +53,8 @@ export async function createPreviewAdapters(): Promise<Adapters> {
     },
     locationProvider,
     networkMonitor,
+    // A browser has no keychain.
+    secureStorage: keyValueStorage,
     speechSynthesizer: createPreviewSpeechSynthesizer(),
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
@@ -62,6 +64,8 @@ export async function createPreviewAdapters(): Promise<Adapters> {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? '' : appearance;
     },
+    // A browser has no app switcher.
+    setScreenProtection: () => Promise.resolve(),
     MapView: PreviewMapView,
   };
 }

@@ -8,11 +8,16 @@ const NOTICE_DURATION_MS = 4000;
 export const externalApps: ExternalApps = {
   openUrl: async (url) =>
     showNotice(url.startsWith('tel:') ? 'dial' : 'open', url),
+  composeSms: async (number, message) =>
+    showNotice('text', `${number}\n${message}`),
   openSystemSettings: async () => showNotice('open', 'System settings'),
   shareText: async (text) => showNotice('share', text),
 };
 
-function showNotice(action: 'dial' | 'open' | 'share', content: string): void {
+function showNotice(
+  action: 'dial' | 'open' | 'share' | 'text',
+  content: string,
+): void {
   if (!readPreviewSettings().canOpenLinks) {
     throw new Error('The preview setting canOpenLinks is false');
   }

@@ -18,6 +18,8 @@ import { locationProvider } from './locationProvider';
 import { MapView } from './map/MapView';
 import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
+import { setScreenProtection } from './screenProtection';
+import { secureStorage } from './secureStorage';
 import { createSpeechSynthesizer } from './speechSynthesizer';
 
 export function createDeviceAdapters(): Adapters {
@@ -39,12 +41,14 @@ export function createDeviceAdapters(): Adapters {
     localization,
     locationProvider,
     networkMonitor,
+    secureStorage,
     speechSynthesizer: createSpeechSynthesizer(),
     zipLookup: bundledZipLookup,
     createUuid: randomUUID,
     getBundledFeedChecksum,
     loadBundledFeed,
     setNativeAppearance,
+    setScreenProtection,
     MapView,
   };
 }

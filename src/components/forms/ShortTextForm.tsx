@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { usePrivateContent } from '@/components/privacy/usePrivateContent';
 import { Button } from '@/components/ui/Button';
 import { useSheetCloseGuard } from '@/components/ui/Sheet';
 import { normalizeUserText } from '@/lib/format/userText';
@@ -46,6 +47,7 @@ export function ShortTextForm({
   const hasUnsavedText = normalizeUserText(text) !== initialText;
   useSheetCloseGuard(hasUnsavedText);
   useDraftSync(draft, text, hasUnsavedText);
+  usePrivateContent(true);
 
   return (
     <>

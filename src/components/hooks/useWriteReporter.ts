@@ -58,6 +58,7 @@ export function useDeletionReporter(): (deletion: Deletion) => void {
   return ({ write, message, undo }) =>
     reportWrite(write, {
       message,
+      isPrivate: true,
       action: { label: t('common.undo'), onPress: () => reportWrite(undo()) },
     });
 }

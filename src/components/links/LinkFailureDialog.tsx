@@ -1,61 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import type { IconName } from '@/components/ui/Icon';
-import { useLanguage } from '@/components/ui/LanguageScope';
-import { Text } from '@/components/ui/Text';
-import { isolateLeftToRight } from '@/lib/i18n/bidi';
-import { SPACING } from '@/lib/theme/metrics';
 
-const LINK_ICONS = {
-  phone: 'phone-outline',
-  website: 'web',
-  directions: 'map-marker-outline',
-  email: 'email-outline',
-} satisfies Record<string, IconName>;
-
-export type LinkKind = keyof typeof LINK_ICONS;
+import { type Link, LINK_ICONS } from './links';
+import { LinkTarget } from './LinkTarget';
 
 interface LinkFailureDialogProps {
-  kind: LinkKind;
-  displayText: string;
+  link: Link;
   onClose: () => void;
 }
 
 export function LinkFailureDialog({
-  kind,
-  displayText,
+  link,
   onClose,
 }: LinkFailureDialogProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
 
   return (
     <Dialog
-      icon={LINK_ICONS[kind]}
-      title={t(`linkFailure.${kind}.title`)}
-      message={t(`linkFailure.${kind}.message`)}
+      icon={LINK_ICONS[link.kind]}
+      title={t(`linkFailure.${link.kind}.title`)}
+      message={t(`linkFailure.${link.kind}.message`)}
       onClose={onClose}
-      detail={
-        <Text
-          selectable
-          size={kind === 'phone' ? 'display' : 'large'}
-          weight="semibold"
-          isCentered
-          style={styles.displayText}
-        >
-          {isolateLeftToRight(displayText, language)}
-        </Text>
-      }
+      detail={<LinkTarget link={link} />}
     >
       <Button label={t('common.done')} onPress={onClose} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  displayText: { marginBottom: SPACING.md },
-});

@@ -1,20 +1,63 @@
 import { Platform } from 'react-native';
 
-import type { Link } from '@/components/links/LinkProvider';
-import { createPhoneLink, createWebsiteLink } from '@/components/links/links';
+import {
+  createPhoneLink,
+  createSmsLink,
+  createWebsiteLink,
+  type Link,
+} from '@/components/links/links';
 import type { Resource } from '@/lib/catalog/types';
 import { formatAddress } from '@/lib/format/address';
 import { createDirectionsUrls } from '@/lib/format/directionsUrls';
-import { formatPhone, getResourcePhone } from '@/lib/format/resourceFields';
+import {
+  formatPhone,
+  getResourcePhone,
+  getResourceTextNumber,
+} from '@/lib/format/resourceFields';
+import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
 import { isLocalResource } from '@/lib/query/resourceScope';
 
-export function getCallLink(resource: Resource): Link | null {
-  const phone = getResourcePhone(resource);
-  return phone && createPhoneLink(phone.dialString, formatPhone(phone, 'en'));
+/** Every link to a resource passes through this, so that no screen can omit the warning. */
+function addHistoryWarning(
+  resource: Resource,
+  link: Link | null,
+  alternativeLink: Link | null = null,
+): Link | null {
+  return link && hasSensitiveSubject(resource)
+    ? {
+        ...link,
+        historyWarning: { serviceName: resource.name, alternativeLink },
+      }
+    : link;
 }
 
-export function getWebsiteLink({ website }: Resource): Link | null {
-  return website ? createWebsiteLink(website) : null;
+function createPhoneLinks(resource: Resource): {
+  callLink: Link | null;
+  smsLink: Link | null;
+} {
+  const phone = getResourcePhone(resource);
+  const textNumber = getResourceTextNumber(resource);
+  return {
+    callLink:
+      phone && createPhoneLink(phone.dialString, formatPhone(phone, 'en')),
+    smsLink: textNumber && createSmsLink(textNumber, resource.textKeyword),
+  };
+}
+
+export function getCallLink(resource: Resource): Link | null {
+  const { callLink, smsLink } = createPhoneLinks(resource);
+  return addHistoryWarning(resource, callLink, smsLink);
+}
+
+export function getSmsLink(resource: Resource): Link | null {
+  const { callLink, smsLink } = createPhoneLinks(resource);
+  return addHistoryWarning(resource, smsLink, callLink);
+}
+
+export function getWebsiteLink(resource: Resource): Link | null {
+  return resource.website
+    ? addHistoryWarning(resource, createWebsiteLink(resource.website))
+    : null;
 }
 
 /** Returns null if `resource` is statewide, nationwide, or listed only for its town. */
@@ -24,10 +67,10 @@ export function getDirectionsLink(resource: Resource): Link | null {
     return null;
   }
 
-  return {
+  return addHistoryWarning(resource, {
     kind: 'directions',
     urls: createDirectionsUrls(resource, Platform.OS),
     displayText:
       formatAddress(resource, '\n') || `${resource.lat}, ${resource.lon}`,
-  };
+  });
 }

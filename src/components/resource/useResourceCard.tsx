@@ -1,10 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDistanceText } from '@/components/hooks/useDistanceText';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
-import { useOpenLink } from '@/components/links/LinkProvider';
 import { openResource } from '@/components/navigation';
-import type { IconButtonProps } from '@/components/ui/IconButton';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import type { ListCardProps } from '@/components/ui/ListCard';
 import { getDisplayCategoryId } from '@/lib/catalog/displayCategory';
@@ -20,7 +16,7 @@ import { useCatalogStore } from '@/stores/hooks';
 
 import { CategoryIcon } from './CategoryIcon';
 import { listResourceBadges } from './resourceBadges';
-import { getCallLink, getWebsiteLink } from './resourceLinks';
+import { useContactButtons } from './useContactButtons';
 
 /** Returns the states or the city of a resource that has no distance to show. */
 function formatArea(resource: Resource, language: Language): string | null {
@@ -28,31 +24,6 @@ function formatArea(resource: Resource, language: Language): string | null {
   return resource.nationwide || area === ''
     ? null
     : isolateLeftToRight(area, language);
-}
-
-/** Returns the Call button, or the Website button for a resource with no phone. */
-function useContactButtons(
-  resource: Resource,
-  name: string,
-): IconButtonProps[] {
-  const { t } = useTranslation();
-  const openLink = useOpenLink();
-  const callLink = getCallLink(resource);
-  const link = callLink ?? getWebsiteLink(resource);
-  if (link === null) {
-    return [];
-  }
-
-  return [
-    {
-      icon: callLink ? 'phone' : 'web',
-      accessibilityLabel: callLink
-        ? t('resource.callName', { name })
-        : t('resource.websiteName', { name }),
-      acceptsEveryTap: link.isUrgent,
-      onPress: () => void openLink(link),
-    },
-  ];
 }
 
 /** Returns a resource's card. `filter` selects the icon, services and language to emphasize. */

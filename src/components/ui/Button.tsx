@@ -28,6 +28,7 @@ const VARIANT_COLORS = {
   dangerOutline: { fill: 'surface', content: 'danger', border: 'border' },
   dangerText: { fill: 'transparent', content: 'danger' },
   header: { fill: 'headerControl', content: 'onFill' },
+  headerText: { fill: 'transparent', content: 'onFill' },
 } satisfies Record<string, ButtonColors>;
 
 interface ButtonProps extends PressProps {

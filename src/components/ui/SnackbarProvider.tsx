@@ -22,6 +22,8 @@ const SCREEN_READER_DURATION_MS = 60_000;
 export interface SnackbarContent {
   message: string;
   action?: MessageAction;
+  /** True if the app switcher must not show `message`. */
+  isPrivate?: boolean;
 }
 
 interface SnackbarState {
@@ -71,6 +73,30 @@ export function useHideSnackbar(): () => void {
   return useSnackbarStore().getState().hideSnackbar;
 }
 
+export function useIsSnackbarPrivate(): boolean {
+  return useStore(
+    useSnackbarStore(),
+    (state) => state.content?.isPrivate ?? false,
+  );
+}
+
+/** The snackbar over the screens, while no sheet or dialog is open. */
+export function FloatingSnackbar(): ReactElement | null {
+  const { content, overlayCount, hideSnackbar } = useStore(useSnackbarStore());
+  if (content === null || overlayCount > 0) {
+    return null;
+  }
+
+  return (
+    <Snackbar
+      key={content.id}
+      {...content}
+      placement="floating"
+      onClose={hideSnackbar}
+    />
+  );
+}
+
 /**
  * Replaces the floating snackbar, which would cover an overlay's controls. It
  * shows only a message that arrives while the overlay is open.
@@ -99,7 +125,7 @@ export function SnackbarProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [store] = useState(createSnackbarStore);
-  const { content, overlayCount, hideSnackbar } = useStore(store);
+  const { content, hideSnackbar } = useStore(store);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   useEffect(() => {
@@ -115,17 +141,5 @@ export function SnackbarProvider({
     return () => clearTimeout(timeoutId);
   }, [content, hideSnackbar, isScreenReaderEnabled]);
 
-  return (
-    <SnackbarContext value={store}>
-      {children}
-      {content && overlayCount === 0 && (
-        <Snackbar
-          key={content.id}
-          {...content}
-          placement="floating"
-          onClose={hideSnackbar}
-        />
-      )}
-    </SnackbarContext>
-  );
+  return <SnackbarContext value={store}>{children}</SnackbarContext>;
 }

@@ -9,7 +9,7 @@ import { isLocalResource } from '@/lib/query/resourceScope';
 
 import { formatAddress } from './address';
 import { formatList, joinParts } from './list';
-import { parsePhone, type Phone } from './phone';
+import { parsePhone, parseTextNumber, type Phone } from './phone';
 import { markEnglishFallback } from './resourceText';
 
 /** In display order. Each is also the key of its label under `resource`. */
@@ -17,6 +17,7 @@ const FIELD_NAMES = [
   'address',
   'serviceArea',
   'phone',
+  'textLine',
   'website',
   'hours',
   'languages',
@@ -35,6 +36,10 @@ export function getResourcePhone(resource: Resource): Phone | null {
   return resource.phone ? parsePhone(resource.phone) : null;
 }
 
+export function getResourceTextNumber(resource: Resource): Phone | null {
+  return resource.textNumber ? parseTextNumber(resource.textNumber) : null;
+}
+
 /** Returns "(312) 555-0199 ext. 212". */
 export function formatPhone(phone: Phone, language: Language): string {
   const t = getTranslator(language);
@@ -46,6 +51,18 @@ export function formatPhone(phone: Phone, language: Language): string {
     ],
     ' ',
   );
+}
+
+/** Returns "Send START to 88788", the number alone, or an empty string. */
+function formatTextLine(resource: Resource, language: Language): string {
+  const number = isolateLeftToRight(
+    getResourceTextNumber(resource)?.displayText ?? '',
+    language,
+  );
+  const keyword = isolateLeftToRight(resource.textKeyword ?? '', language);
+  return number && keyword
+    ? getTranslator(language)('links.sendKeyword', { keyword, number })
+    : number;
 }
 
 /** Returns the names of the states that `resource` serves, or an empty string. */
@@ -86,6 +103,7 @@ function formatFieldValues(
       ? t('sections.nationwide')
       : isolateLeftToRight(formatServiceStates(resource), language),
     phone: phone ? formatPhone(phone, language) : '',
+    textLine: formatTextLine(resource, language),
     website: isolateLeftToRight(formatWebsite(resource.website), language),
     hours: formatOptionalText(resource.hours, language),
     languages: formatList(languageNames, language),

@@ -65,6 +65,9 @@ function getSpokenValue(
   if (field.name === 'phone' && phone) {
     return { text: formatSpokenPhone(phone, language), language };
   }
+  if (field.name === 'textLine') {
+    return { text: field.value.replace(/\d+/g, separateDigits), language };
+  }
   if (field.name === 'hours' && resource.hours) {
     return resolveText(resource.hours, language);
   }

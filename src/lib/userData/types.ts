@@ -38,6 +38,8 @@ export interface ResumeState {
   town?: Origin & { name: string | null };
   radiusMiles: RadiusMiles;
   nearbyParams: RouteParams;
+  /** The time of the restart, or null if the app was locked then. */
+  unlockedTimeMs: number | null;
 }
 
 export interface SavedResource {

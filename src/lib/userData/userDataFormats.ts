@@ -8,6 +8,7 @@ import {
 } from '@/lib/catalog/fieldSchemas';
 import { DEFAULT_RADIUS_MILES, RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
+import { NO_PIN_FAILURES, type PinFailures } from '@/lib/privacy/pin';
 
 import type { ReadField, StoredFormat } from './storedFormat';
 import {
@@ -85,6 +86,12 @@ const resumeStateSchema: z.ZodType<ResumeState> = z.object({
     .optional(),
   radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
   nearbyParams: objectSchema.default({}),
+  unlockedTimeMs: z.number().nullable().default(null),
+});
+
+const pinFailuresSchema: z.ZodType<PinFailures> = z.object({
+  failureCount: z.int().nonnegative(),
+  lastFailureTimeMs: z.number(),
 });
 
 function readItems<Item>(
@@ -170,6 +177,14 @@ export const PERMISSION_ANSWER_FORMAT: StoredFormat<PermissionAnswer> = {
   defaultValue: null,
   readData: (data, readField) =>
     readField(z.enum(['granted', 'denied']).nullable(), data, null),
+};
+
+/** Null while the PIN lock is off. */
+export const PIN_LOCK_FORMAT: StoredFormat<PinFailures | null> = {
+  key: 'pinLock',
+  defaultValue: null,
+  readData: (data, readField) =>
+    readField(pinFailuresSchema.nullable(), data, NO_PIN_FAILURES),
 };
 
 export const RESUME_STATE_FORMAT: StoredFormat<ResumeState | null> = {

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/adapters/adapters';
 import { getDefaultLanguage } from '@/lib/i18n/languages';
+import type { PinFailures } from '@/lib/privacy/pin';
 import type {
   Draft,
   Note,
@@ -16,6 +17,7 @@ import {
   NOTE_DRAFTS_FORMAT,
   NOTES_FORMAT,
   PERMISSION_ANSWER_FORMAT,
+  PIN_LOCK_FORMAT,
   RESUME_STATE_FORMAT,
   SAVED_RESOURCES_FORMAT,
 } from '@/lib/userData/userDataFormats';
@@ -34,6 +36,7 @@ export interface UserData {
   noteDrafts: StoredValue<Draft[]>;
   locations: StoredValue<StoredLocations>;
   permissionAnswer: StoredValue<PermissionAnswer>;
+  pinLock: StoredValue<PinFailures | null>;
   resumeState: StoredValue<ResumeState | null>;
   /** Resolves with the number of values that are not fully readable. */
   loadValues: () => Promise<number>;
@@ -61,6 +64,7 @@ export function createUserData(
     noteDrafts: createStoredValue(NOTE_DRAFTS_FORMAT, dependencies),
     locations: createStoredValue(LOCATIONS_FORMAT, dependencies),
     permissionAnswer: createStoredValue(PERMISSION_ANSWER_FORMAT, dependencies),
+    pinLock: createStoredValue(PIN_LOCK_FORMAT, dependencies),
     resumeState: createStoredValue(RESUME_STATE_FORMAT, dependencies),
   };
 

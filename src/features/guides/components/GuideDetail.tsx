@@ -17,6 +17,7 @@ import {
   resolveGuideText,
 } from '@/lib/guides/guideText';
 import type { Guide } from '@/lib/guides/types';
+import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { createGuideSpeechItems } from '../guideSpeech';
@@ -42,7 +43,7 @@ export function GuideDetail({
 
   return (
     <>
-      <BackHeader>
+      <BackHeader isSensitive={hasSensitiveSubject(guide)}>
         <View style={styles.headerButtons}>
           <ShareGuideButton guide={guide} />
           <SpeakItemsButton

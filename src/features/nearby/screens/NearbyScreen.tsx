@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSensitiveContent } from '@/components/privacy/useSensitiveContent';
 import { NoticeBar } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
 
 import { FilterBar } from '../components/FilterBar';
 import { NearbyHeader } from '../components/NearbyHeader';
@@ -15,6 +17,7 @@ export function NearbyScreen(): ReactElement {
   const [filter, setFilter] = useNearbyFilter();
   const { viewMode, mapProblem, selectViewMode, tryMap, handleMapFailure } =
     useViewMode();
+  useSensitiveContent(hasSensitiveSubject(filter));
 
   return (
     <Screen>

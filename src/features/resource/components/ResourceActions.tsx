@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Link, useOpenLink } from '@/components/links/LinkProvider';
+import { useOpenLink } from '@/components/links/LinkProvider';
+import { type Link, LINK_ICONS } from '@/components/links/links';
 import { openResource } from '@/components/navigation';
 import {
   getCallLink,
   getDirectionsLink,
+  getSmsLink,
   getWebsiteLink,
 } from '@/components/resource/resourceLinks';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import { Button } from '@/components/ui/Button';
 import { Grid } from '@/components/ui/Grid';
-import type { IconName } from '@/components/ui/Icon';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import type { Resource } from '@/lib/catalog/types';
@@ -24,25 +25,19 @@ import { SaveTile } from './SaveTile';
 const MAIN_BUTTON_COUNT = 2;
 
 interface LinkAction {
-  name: 'call' | 'directions' | 'website';
-  icon: IconName;
+  name: 'call' | 'directions' | 'sendText' | 'website';
   link: Link;
 }
 
 /** Returns the actions that `resource` has the data for, most useful first. */
 function listLinkActions(resource: Resource): LinkAction[] {
   const actions = [
-    { name: 'call', icon: 'phone', link: getCallLink(resource) },
-    {
-      name: 'directions',
-      icon: 'directions',
-      link: getDirectionsLink(resource),
-    },
-    { name: 'website', icon: 'web', link: getWebsiteLink(resource) },
+    { name: 'call', link: getCallLink(resource) },
+    { name: 'directions', link: getDirectionsLink(resource) },
+    { name: 'sendText', link: getSmsLink(resource) },
+    { name: 'website', link: getWebsiteLink(resource) },
   ] as const;
-  return actions.flatMap(({ name, icon, link }) =>
-    link ? [{ name, icon, link }] : [],
-  );
+  return actions.flatMap(({ name, link }) => (link ? [{ name, link }] : []));
 }
 
 export function ResourceActions({
@@ -63,11 +58,11 @@ export function ResourceActions({
       <Grid columnCount={isStacked ? 1 : 2}>
         {linkActions
           .slice(0, MAIN_BUTTON_COUNT)
-          .map(({ name, icon, link }, index) => (
+          .map(({ name, link }, index) => (
             <Button
               key={name}
               variant={index === 0 ? 'primary' : 'outline'}
-              icon={icon}
+              icon={LINK_ICONS[link.kind]}
               label={t(`resource.${name}`)}
               acceptsEveryTap={link.isUrgent}
               onPress={() => openLink(link)}
@@ -77,10 +72,10 @@ export function ResourceActions({
       </Grid>
       <Grid columnCount={tilesFitOneRow ? 4 : 2}>
         <SaveTile resource={resource} />
-        {tileActions.map(({ name, icon, link }) => (
+        {tileActions.map(({ name, link }) => (
           <ActionTile
             key={name}
-            icon={icon}
+            icon={LINK_ICONS[link.kind]}
             label={t(`resource.${name}`)}
             onPress={() => openLink(link)}
           />

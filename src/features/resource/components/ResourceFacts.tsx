@@ -18,6 +18,7 @@ const FIELD_ICONS: Record<ResourceFieldName, IconName> = {
   address: 'map-marker-outline',
   serviceArea: 'map-outline',
   phone: 'phone-outline',
+  textLine: 'message-text-outline',
   website: 'web',
   hours: 'clock-outline',
   languages: 'translate',

@@ -13,6 +13,7 @@ import { ResourceNote } from '@/features/saved/components/ResourceNote';
 import { useUserDataId } from '@/features/saved/hooks/useSavedItems';
 import { MissingResourceScreen } from '@/features/saved/screens/MissingResourceScreen';
 import { createResourceUtterances } from '@/lib/format/utterances';
+import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
 
 import { ReportProblemButton } from '../components/ReportProblemButton';
 import { ResourceActions } from '../components/ResourceActions';
@@ -33,7 +34,7 @@ export function ResourceScreen(): ReactElement {
 
   return (
     <Screen>
-      <BackHeader>
+      <BackHeader isSensitive={hasSensitiveSubject(resource)}>
         <SpeakButton
           variant="header"
           size="pill"

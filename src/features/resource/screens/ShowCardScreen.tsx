@@ -9,6 +9,7 @@ import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { listSpokenLanguageOptions } from '@/components/languageOptions';
+import { useSensitiveContent } from '@/components/privacy/useSensitiveContent';
 import { SpeakButton } from '@/components/SpeakButton';
 import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
@@ -23,6 +24,7 @@ import {
   formatCardMeaning,
 } from '@/lib/format/showCardText';
 import { NAMED_LANGUAGE_CODES } from '@/lib/i18n/languageNames';
+import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
 import { useSettingsStore } from '@/stores/hooks';
 
 import { EnglishCard } from '../components/EnglishCard';
@@ -40,6 +42,7 @@ export function ShowCardScreen(): ReactElement {
     () => listSpokenLanguageOptions(NAMED_LANGUAGE_CODES, language, language),
     [language],
   );
+  useSensitiveContent(hasSensitiveSubject(resource ?? {}));
 
   return (
     <Screen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePrivateContent } from '@/components/privacy/usePrivateContent';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLanguage } from '@/components/ui/LanguageScope';
@@ -37,6 +38,7 @@ export function PrivateTextCard({
   const text = draftText ?? storedText;
   const heading =
     draftText === undefined ? title : t('saved.draftTitle', { title });
+  usePrivateContent(text !== '');
 
   if (text === '') {
     return (

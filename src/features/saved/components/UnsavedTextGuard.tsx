@@ -21,7 +21,14 @@ export function UnsavedTextGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
+    // A reset hides a sensitive screen, so it cannot wait. The draft keeps the text.
+    if (action.type === 'RESET') {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   return (
     blockedAction && (

@@ -2,17 +2,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBrowsingReset } from '@/components/privacy/useBrowsingReset';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useSnackbar } from '@/components/ui/SnackbarProvider';
 import { useDisclosure } from '@/components/ui/useDisclosure';
-import { useBrowsingReset } from '@/features/privacy/hooks/useBrowsingReset';
-import { useStores } from '@/stores/hooks';
+import { useLockStore, useStores } from '@/stores/hooks';
 
 export function PrivacyGroup(): ReactElement {
   const { t } = useTranslation();
   const { clearUserData } = useStores();
+  const isLockEnabled = useLockStore((state) => state.isLockEnabled);
   const showSnackbar = useSnackbar();
   const resetBrowsing = useBrowsingReset();
   const dialog = useDisclosure();
@@ -29,6 +30,13 @@ export function PrivacyGroup(): ReactElement {
   return (
     <>
       <RowGroup title={t('settings.privacy')}>
+        <Row
+          icon="lock-outline"
+          label={t('lock.title')}
+          value={isLockEnabled ? t('lock.on') : t('lock.off')}
+          hasChevron
+          onPress={() => router.navigate('/pin')}
+        />
         <Row
           icon="information-outline"
           label={t('about.title')}

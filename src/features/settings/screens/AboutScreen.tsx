@@ -93,6 +93,12 @@ export function AboutScreen(): ReactElement {
             onPress={() => router.navigate('/crash-log')}
           />
         </RowGroup>
+        <RowGroup title={t('privacy.title')}>
+          <Row icon="eye-off-outline" label={t('privacy.appSwitcher')} />
+          <Row icon="exit-run" label={t('privacy.quickExit')} />
+          <Row icon="lock-outline" label={t('privacy.pin')} />
+          <Row icon="eye-outline" label={t('privacy.limits')} />
+        </RowGroup>
         <RowGroup title={t('about.credits')}>
           <Row icon="alert-outline" label={t('about.dataQuality')} />
           {CREDITS.map(({ captionKey, icon, sources }) => (

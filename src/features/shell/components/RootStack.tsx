@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/ui/ThemeProvider';
+import { ScreenGuard } from '@/features/privacy/components/ScreenGuard';
 import { useSettingsStore } from '@/stores/hooks';
 
 /** The guards lead through onboarding, and keep a deep link from skipping it. */
@@ -23,6 +24,9 @@ export function RootStack(): ReactElement {
         animation: isMotionReduced ? 'none' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard route={route}>{children}</ScreenGuard>
+      )}
     >
       <Stack.Protected guard={!onboardingDone && !hasChosenLanguage}>
         <Stack.Screen name="language" />
@@ -31,7 +35,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="location-setup" />
       </Stack.Protected>
       <Stack.Protected guard={onboardingDone}>
-        <Stack.Screen name="(tabs)" />
+        {/* No transition keeps a screen in view after "Leave now". */}
+        <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
         <Stack.Screen name="search" />
         <Stack.Screen name="emergency" />
         <Stack.Screen name="resource/[id]" />
@@ -39,6 +44,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="show-card" />
         <Stack.Screen name="guide/[id]" />
         <Stack.Screen name="rights-card" />
+        <Stack.Screen name="pin" />
         <Stack.Screen name="about" />
         <Stack.Screen name="crash-log" />
         <Stack.Screen name="[...unknownPath]" />

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { useStores } from '@/stores/hooks';
+import { ScreenGuard } from '@/features/privacy/components/ScreenGuard';
+import { useLockStore, useStores } from '@/stores/hooks';
 
 import { TabBar, TABS } from '../components/TabBar';
 
 export function TabsLayout(): ReactElement {
   const { sessionStore } = useStores();
+  const isLocked = useLockStore((state) => state.isLocked);
   const [resumedNearbyParams] = useState(sessionStore.getState().nearbyParams);
 
   // Returns to the tab where a change of language restarted the app.
@@ -31,7 +33,10 @@ export function TabsLayout(): ReactElement {
           sessionStore.setState({ nearbyParams: { ...nearbyRoute?.params } });
         },
       }}
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard route={route}>{children}</ScreenGuard>
+      )}
+      tabBar={(tabBarProps) => !isLocked && <TabBar {...tabBarProps} />}
     >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen

@@ -10,6 +10,7 @@ import home from './messages/home.json';
 import links from './messages/links.json';
 import location from './messages/location.json';
 import nearby from './messages/nearby.json';
+import privacy from './messages/privacy.json';
 import resource from './messages/resource.json';
 import saved from './messages/saved.json';
 import schedule from './messages/schedule.json';
@@ -30,6 +31,7 @@ export const texts: LocaleTexts = {
     ...links,
     ...location,
     ...nearby,
+    ...privacy,
     ...resource,
     ...saved,
     ...schedule,

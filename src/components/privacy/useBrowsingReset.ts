@@ -1,5 +1,6 @@
 import { useNavigationContainerRef } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
+import { Keyboard } from 'react-native';
 
 import { useHideSnackbar } from '@/components/ui/SnackbarProvider';
 import { useStores } from '@/stores/hooks';
@@ -16,6 +17,7 @@ export function useBrowsingReset(): ResetBrowsing {
   const { sessionStore } = useStores();
 
   return (tabName) => {
+    Keyboard.dismiss();
     hideSnackbar();
     sessionStore.setState({ nearbyParams: {} });
     navigation.dispatch(

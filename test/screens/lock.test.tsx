@@ -1,0 +1,271 @@
+import { screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { CLINIC_NOTE, SAVED_CLINIC } from '@test/factories/savedItems';
+import {
+  enterPin,
+  PIN,
+  queryRenderedTexts,
+  returnFromBackground,
+} from '@test/privacyActions';
+import {
+  createSeededAdapters,
+  launchApp,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
+import { getButton, getHeading, listCardTitles } from '@test/screenQueries';
+import {
+  advanceTime,
+  applyDeviceEvent,
+  doubleTap,
+  enterText,
+  navigateBack,
+  pressButton,
+  pressCheckbox,
+  pressRadio,
+} from '@test/userActions';
+
+const USER_DATA = {
+  pin: PIN,
+  savedItems: [SAVED_CLINIC],
+  notes: [CLINIC_NOTE],
+};
+const PRIVATE_TEXT_PATTERN = /clinic|Tuesday|Chicago/i;
+
+function renderLockedApp(path) {
+  return renderApp({ path, ...USER_DATA });
+}
+
+async function renderUnlockedApp(path) {
+  const adapters = await renderLockedApp(path);
+  await enterPin(PIN);
+  return adapters;
+}
+
+function getLockHeading() {
+  return getHeading('Enter your PIN');
+}
+
+describe('while locked', () => {
+  it.each(['/saved', '/resource/clinic', '/show-card?id=clinic'])(
+    'renders nothing private for a launch at %s',
+    async (path) => {
+      await renderLockedApp(path);
+
+      expect(getLockHeading()).toBeOnTheScreen();
+      expect(queryRenderedTexts(PRIVATE_TEXT_PATTERN)).toHaveLength(0);
+    },
+  );
+
+  it('opens a link only after the PIN', async () => {
+    await renderLockedApp();
+    await applyDeviceEvent(() => router.navigate('/resource/clinic'));
+    expect(getLockHeading()).toBeOnTheScreen();
+
+    await enterPin(PIN);
+
+    expect(getHeading('Lakeside Clinic')).toBeOnTheScreen();
+  });
+
+  it('calls 911', async () => {
+    const { externalApps } = await renderLockedApp();
+
+    await pressButton('Call 911');
+
+    expect(externalApps.openedUrls).toEqual(['tel:911']);
+  });
+
+  it.each([
+    ['My rights', /remain silent/],
+    ['Interpreter', /^I speak/],
+  ])(
+    'shows the card of "%s" and returns to the lock',
+    async (buttonName, expectedText) => {
+      await renderApp({ ...USER_DATA, settings: { spokenLanguageCode: 'so' } });
+
+      await pressButton(buttonName);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      await navigateBack();
+
+      expect(getLockHeading()).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('the keypad', () => {
+  it('accepts every fast tap', async () => {
+    await renderLockedApp('/saved');
+
+    await doubleTap(getButton('2'), () => getButton('5'));
+    await doubleTap(getButton('8'), () => getButton('0'));
+
+    expect(listCardTitles()).toEqual(['Family clinic']);
+  });
+
+  it('deletes a mistyped digit', async () => {
+    await renderLockedApp('/saved');
+
+    await enterPin('259');
+    await pressButton('Delete the last number');
+    await enterPin('80');
+
+    expect(listCardTitles()).toEqual(['Family clinic']);
+  });
+
+  it('reports a wrong PIN', async () => {
+    await renderLockedApp();
+
+    await enterPin('0000');
+
+    expect(screen.getByText(/^Wrong PIN/)).toBeOnTheScreen();
+  });
+
+  it('is disabled for 30 seconds after five wrong PINs', async () => {
+    await renderLockedApp();
+
+    await enterPin('0000'.repeat(5));
+    expect(screen.getByText('0:30')).toBeOnTheScreen();
+    expect(getButton('2')).toBeDisabled();
+    await advanceTime(31_000);
+
+    expect(getButton('2')).toBeEnabled();
+  });
+});
+
+describe('after a minute away', () => {
+  it.each([
+    ['sheet', () => pressButton('My label')],
+    ['snackbar', () => pressCheckbox('Saved')],
+  ])('removes an open %s', async (_description, showOverlay) => {
+    const adapters = await renderUnlockedApp('/resource/clinic');
+    await showOverlay();
+
+    await returnFromBackground(adapters, 61_000);
+
+    expect(getLockHeading()).toBeOnTheScreen();
+    expect(queryRenderedTexts(PRIVATE_TEXT_PATTERN)).toHaveLength(0);
+  });
+
+  it('continues an unsaved note after the PIN', async () => {
+    const adapters = await renderUnlockedApp('/note/clinic');
+    await enterText('Note', 'Friday at 9');
+
+    await returnFromBackground(adapters, 61_000);
+    await enterPin(PIN);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
+  });
+
+  it('continues with the same tab and filter after the PIN', async () => {
+    const adapters = await renderUnlockedApp('/nearby');
+    await pressCheckbox('Healthcare');
+
+    await returnFromBackground(adapters, 61_000);
+    await enterPin(PIN);
+
+    expect(listCardTitles()).toEqual(['Lakeside Clinic']);
+  });
+});
+
+describe('"I forgot my PIN"', () => {
+  it('erases nothing if canceled', async () => {
+    const { keyValueStorage } = await renderLockedApp();
+
+    await pressButton('I forgot my PIN');
+    await pressButton('Cancel');
+
+    expect(keyValueStorage.getStoredText()).toContain('Tuesday');
+  });
+
+  it('clears the data and opens Home once confirmed', async () => {
+    const { keyValueStorage } = await renderLockedApp('/resource/clinic');
+
+    await pressButton('I forgot my PIN');
+    await pressButton('Yes, clear everything');
+
+    expect(keyValueStorage.getStoredText()).not.toMatch(PRIVATE_TEXT_PATTERN);
+    expect(getButton(/^Healthcare/)).toBeOnTheScreen();
+  });
+
+  it('stays locked if a note cannot be deleted', async () => {
+    const { keyValueStorage } = await renderLockedApp();
+    keyValueStorage.shouldFail = (_methodName, key) => key === 'notes';
+
+    await pressButton('I forgot my PIN');
+    await pressButton('Yes, clear everything');
+
+    expect(
+      screen.getByText(/^We could not clear everything/),
+    ).toBeOnTheScreen();
+    expect(getLockHeading()).toBeOnTheScreen();
+  });
+});
+
+describe('Settings', () => {
+  async function renderPinSetup() {
+    const adapters = await renderApp({ path: '/settings' });
+    await pressButton('Lock with a PIN, Off');
+    return adapters;
+  }
+
+  it('turns the lock on with a PIN entered twice', async () => {
+    await renderPinSetup();
+
+    await enterPin(PIN);
+    await enterPin(PIN);
+
+    expect(getButton('Lock with a PIN, On')).toBeOnTheScreen();
+  });
+
+  it('starts again if the two PINs differ', async () => {
+    await renderPinSetup();
+
+    await enterPin(PIN);
+    await enterPin('2581');
+
+    expect(
+      screen.getByText(/^The numbers were not the same/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that the lock is off if the PIN cannot be stored', async () => {
+    const { secureStorage } = await renderPinSetup();
+    secureStorage.isDiskFull = true;
+
+    await enterPin(PIN);
+    await enterPin(PIN);
+
+    expect(screen.getByText(/the lock is still off/)).toBeOnTheScreen();
+  });
+
+  it('turns the lock off with the current PIN', async () => {
+    await renderUnlockedApp('/settings');
+
+    await pressButton('Lock with a PIN, On');
+    await enterPin(PIN);
+
+    expect(getButton('Lock with a PIN, Off')).toBeOnTheScreen();
+  });
+
+  it('does not ask again after the restart for Arabic', async () => {
+    const adapters = await renderUnlockedApp('/settings');
+
+    await pressButton('Language, English');
+    await pressRadio('العربية');
+    await restartApp(adapters);
+
+    expect(getHeading('الإعدادات')).toBeOnTheScreen();
+  });
+});
+
+it('explains an unreadable PIN and opens the saved items', async () => {
+  const adapters = await createSeededAdapters(USER_DATA);
+  adapters.secureStorage.shouldFail = () => true;
+  await launchApp(adapters, '/saved');
+  expect(getHeading('The PIN lock is not working')).toBeOnTheScreen();
+
+  await pressButton('Continue');
+
+  expect(listCardTitles()).toEqual(['Family clinic']);
+});
