@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -121,6 +122,32 @@ describe('"Leave now"', () => {
     expect(queryButton('Leave now')).toBeNull();
   });
 });
+
+it.each([
+  ['"Leave now"', '/resource/shelter', ['Leave now']],
+  ['"Clear my data"', '/settings', ['Clear my data', 'Yes, clear everything']],
+])(
+  '%s removes search text from the query cache',
+  async (_description, path, buttonNames) => {
+    const mountClient = jest.spyOn(QueryClient.prototype, 'mount');
+    await renderApp();
+    const queryCache = mountClient.mock.contexts.at(-1).getQueryCache();
+    const getCachedKeys = () =>
+      queryCache
+        .getAll()
+        .map(({ queryHash }) => queryHash)
+        .join();
+    await searchFor('harbor');
+    await applyDeviceEvent(() => router.push(path));
+    expect(getCachedKeys()).toContain('harbor');
+
+    for (const buttonName of buttonNames) {
+      await pressButton(buttonName);
+    }
+
+    expect(getCachedKeys()).not.toContain('harbor');
+  },
+);
 
 describe('a return from the background', () => {
   it.each([

@@ -13,19 +13,28 @@ import {
   operatingSystem,
   ShareModule,
 } from './operatingSystem';
+import { appWindow, ExpoScreenCapture } from './screenCapture';
+import { ExpoSecureStore, keychain } from './secureStore';
+import { ExpoSMS, messagingApp } from './sms';
 import { ExpoSpeech, speechEngine } from './speech';
 import { ExpoSQLite } from './sqlite';
 
 const EXPO_MODULES = {
   ExpoCrypto: { randomUUID },
   ExpoLocation,
+  ExpoScreenCapture,
+  ExpoSecureStore,
+  ExpoSMS,
   ExpoSpeech,
   ExpoSQLite,
 };
 
 const STATEFUL_MOCKS = [
+  appWindow,
+  keychain,
   keyValueStore,
   locationService,
+  messagingApp,
   operatingSystem,
   speechEngine,
 ];
