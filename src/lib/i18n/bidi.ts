@@ -17,8 +17,7 @@ const NUMBER_PATTERN = /\(?\+?\p{Nd}+(?:[ ()./\p{Pd}]{1,3}\p{Nd}+)*/gu;
 /** A number with one group of digits, which reads the same in both directions. */
 const SINGLE_GROUP_PATTERN = /^\(?\p{Nd}+$/u;
 
-/** Unlike Western digits, these turn a separator right to left even after a mark. */
-const ARABIC_INDIC_GROUP_END_PATTERN = /[\u0660-\u0669](?=\P{Nd})/gu;
+const ARABIC_INDIC_DIGIT_PATTERN = /[\u0660-\u0669]/;
 
 /** The start of a line in which a left-to-right mark precedes an Arabic first letter. */
 const MARKED_ARABIC_LINE_PATTERN =
@@ -54,13 +53,18 @@ function canRunRightToLeft(
 }
 
 function markNumber(number: string): string {
-  return SINGLE_GROUP_PATTERN.test(number)
-    ? number
-    : LEFT_TO_RIGHT_MARK +
-        number.replace(
-          ARABIC_INDIC_GROUP_END_PATTERN,
-          `$&${LEFT_TO_RIGHT_MARK}`,
-        );
+  if (SINGLE_GROUP_PATTERN.test(number)) {
+    return number;
+  }
+
+  // Unlike Western digits, these turn an adjacent sign right to left even after a mark.
+  const markedNumber = ARABIC_INDIC_DIGIT_PATTERN.test(number)
+    ? number.replace(
+        /\P{Nd}+/gu,
+        `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`,
+      )
+    : number;
+  return LEFT_TO_RIGHT_MARK + markedNumber;
 }
 
 /**

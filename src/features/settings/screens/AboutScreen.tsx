@@ -23,7 +23,14 @@ const CREDITS = [
   {
     captionKey: 'about.listingCredit',
     icon: 'database-outline',
-    sources: 'SUCCURRO (CC BY-NC 4.0)\nPolar Star Project (CC BY 4.0)',
+    sources:
+      'SUCCURRO (CC BY-NC 4.0)\nPolar Star Project (CC BY 4.0)\nOhioMom.org (CC BY 4.0)\n313 Help (CC BY 4.0)',
+  },
+  {
+    captionKey: 'about.governmentCredit',
+    icon: 'bank-outline',
+    sources:
+      'Department of Justice\nDepartment of Housing and Urban Development\nHealth Resources and Services Administration\nInstitute of Museum and Library Services\nNational Center for Education Statistics\nOffice of Head Start\nSubstance Abuse and Mental Health Services Administration\nCareerOneStop (Department of Labor ETA, Minnesota DEED)\nLIHEAP Clearinghouse',
   },
   {
     captionKey: 'about.zipCredit',
