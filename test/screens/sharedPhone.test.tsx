@@ -87,7 +87,8 @@ describe('"Leave now"', () => {
   it.each(['/resource/shelter', '/guide/abuse'])(
     'goes from %s to Home with no way back',
     async (path) => {
-      await renderApp({ path });
+      await renderApp();
+      await applyDeviceEvent(() => router.navigate(path));
 
       await pressButton('Leave now');
 

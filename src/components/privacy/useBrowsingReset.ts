@@ -1,5 +1,4 @@
 import { useNavigationContainerRef } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
 import { Keyboard } from 'react-native';
 
 import { useHideSnackbar } from '@/components/ui/SnackbarProvider';
@@ -20,10 +19,16 @@ export function useBrowsingReset(): ResetBrowsing {
     Keyboard.dismiss();
     hideSnackbar();
     sessionStore.setState({ nearbyParams: {} });
-    navigation.dispatch(
-      CommonActions.reset({
+
+    // With a partial state, the unmounting tab navigator writes the previous routes back.
+    const stackState = navigation.getRootState().routes[0]?.state;
+    navigation.dispatch({
+      type: 'RESET',
+      payload: {
+        ...stackState,
+        index: 0,
         routes: [{ name: '(tabs)', state: { routes: [{ name: tabName }] } }],
-      }),
-    );
+      },
+    });
   };
 }
