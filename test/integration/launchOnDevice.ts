@@ -6,7 +6,7 @@ import { Paths } from 'expo-file-system';
 import { createDeviceAdapters } from '@/adapters/device/createDeviceAdapters';
 import { createStores } from '@/stores/createStores';
 import { createFeed } from '@test/factories/resource';
-import { SAMPLE_RESOURCES } from '@test/factories/sampleCatalog';
+import { ABUSE_HOTLINE, SAMPLE_RESOURCES } from '@test/factories/sampleCatalog';
 import { launchApp } from '@test/renderApp';
 
 beforeEach(() => {
@@ -18,7 +18,8 @@ beforeEach(() => {
 
 /** Launches the real routes on the real device adapters, with the sample catalog bundled. */
 export async function launchOnDevice(path) {
-  const loadBundledFeed = () => createFeed({ resources: SAMPLE_RESOURCES });
+  const loadBundledFeed = () =>
+    createFeed({ resources: [...SAMPLE_RESOURCES, ABUSE_HOTLINE] });
   await launchApp({ ...createDeviceAdapters(), loadBundledFeed }, path);
 }
 
