@@ -6,6 +6,7 @@ import {
   createWebsiteLink,
   type Link,
 } from '@/components/links/links';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { formatAddress } from '@/lib/format/address';
 import { createDirectionsUrls } from '@/lib/format/directionsUrls';
@@ -15,7 +16,6 @@ import {
   getResourceTextNumber,
 } from '@/lib/format/resourceFields';
 import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
-import { isLocalResource } from '@/lib/query/resourceScope';
 
 /** Every link to a resource passes through this, so that no screen can omit the warning. */
 function addHistoryWarning(

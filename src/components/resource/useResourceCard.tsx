@@ -4,6 +4,7 @@ import { openResource } from '@/components/navigation';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import type { ListCardProps } from '@/components/ui/ListCard';
 import { getDisplayCategoryId } from '@/lib/catalog/displayCategory';
+import type { ListedResource, ResourceFilter } from '@/lib/catalog/queryTypes';
 import type { Resource } from '@/lib/catalog/types';
 import { formatCityState } from '@/lib/format/address';
 import { formatServiceStates } from '@/lib/format/resourceFields';
@@ -11,7 +12,6 @@ import { formatName } from '@/lib/format/resourceText';
 import { formatServiceSummary } from '@/lib/format/serviceSummary';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import type { Language } from '@/lib/i18n/languages';
-import type { ListedResource, ResourceFilter } from '@/lib/query/types';
 import { useCatalogStore } from '@/stores/hooks';
 
 import { CategoryIcon } from './CategoryIcon';

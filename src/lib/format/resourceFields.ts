@@ -1,3 +1,4 @@
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { getStateName } from '@/lib/geo/states';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
@@ -5,7 +6,6 @@ import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
 import type { Language } from '@/lib/i18n/languages';
 import { type LocalizedText, resolveText } from '@/lib/i18n/localizedText';
-import { isLocalResource } from '@/lib/query/resourceScope';
 
 import { formatAddress } from './address';
 import { formatList, joinParts } from './list';
