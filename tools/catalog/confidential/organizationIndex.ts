@@ -15,7 +15,8 @@ const GENERIC_WORDS = new Set(
     area city community county government national regional state
     abuse assault crisis domestic emergency help helpline hotline line sexual
     shelter victim victims violence
-    aid clinic families family food health immigration legal pantry
+    aid clinic food health immigration legal pantry
+    children childrens families family women womens
   `),
 );
 

@@ -37,7 +37,11 @@ export function createFilesSection({
                 </>
               ),
             ],
-            ['Notes', ({ notices }) => notices.join(' ')],
+            [
+              'Notes',
+              ({ notices }) =>
+                notices.map((text) => <small key={text}>{text}</small>),
+            ],
           ]}
         />
         <Disclosure
