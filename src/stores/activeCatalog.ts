@@ -68,17 +68,15 @@ export function createActiveCatalog(
 
   async function loadNewestCatalog(): Promise<void> {
     const catalog = await sources.openNewestCatalog();
-    const jsonVersions = files
-      .listVersions('json')
-      .filter((version) => version > catalog.meta.version);
-    if (jsonVersions.length === 0) {
+    const migrations = sources.listMigrations(catalog.meta.version);
+    if (migrations.length === 0) {
       return activateCatalog(catalog);
     }
 
-    // Importing a large JSON catalog takes long, so the older one serves meanwhile.
+    // Importing a large catalog takes long, so the older one serves meanwhile.
     await activateCatalog(catalog, true);
-    for (const version of jsonVersions) {
-      const importedCatalog = await sources.importJsonCatalog(version);
+    for (const runMigration of migrations) {
+      const importedCatalog = await runMigration();
       if (importedCatalog !== null) {
         return activateCatalog(importedCatalog);
       }

@@ -3,12 +3,14 @@ import { z } from 'zod';
 import type { Adapters } from '@/adapters/adapters';
 import { MEMORY_DATABASE_NAME } from '@/adapters/databaseDirectory';
 import {
+  createDatabaseSource,
   createFeedSource,
   type FeedSource,
   type StagedFeedSource,
   stageFeedSource,
 } from '@/lib/catalog/database/feedSource';
 import { importFeed } from '@/lib/catalog/database/importFeed';
+import { SCHEMA_ID } from '@/lib/catalog/database/schema';
 import { timestampSchema } from '@/lib/catalog/fieldSchemas';
 
 import type { CrashLog } from './crashLog';
@@ -27,11 +29,14 @@ const jsonCatalogSchema = z.object({
 
 type ReportProgress = (fraction: number) => void;
 
+/** Resolves with null if its file cannot be used. Never rejects. */
+type Migration = () => Promise<OpenCatalog | null>;
+
 interface CatalogSources {
   /** Opens the newest stored database, or else imports the bundled feed. */
   openNewestCatalog: () => Promise<OpenCatalog>;
-  /** Imports `catalog-<version>.json`. Resolves with null if the file cannot be used. Never rejects. */
-  importJsonCatalog: (version: number) => Promise<OpenCatalog | null>;
+  /** Lists an import for each file in an earlier format whose version is above `currentVersion`. */
+  listMigrations: (currentVersion: number) => Migration[];
   /** Resolves with null unless the feed's version is above `currentVersion`. Rejects if it is malformed. */
   importDownload: (
     chunks: Uint8Array[],
@@ -82,6 +87,56 @@ export function createCatalogSources(
     }
   }
 
+  async function importJsonCatalog(
+    version: number,
+  ): Promise<OpenCatalog | null> {
+    const fileName = getFileName(version, 'json');
+    let text: string | null = null;
+    try {
+      text = await catalogDirectory.readText(fileName);
+      return await readStagedFeed([text], (source) => {
+        const { downloadedAt } = jsonCatalogSchema.parse(source.rawEnvelope);
+        return files.writeCatalogOrUseMemory(
+          version,
+          createImport(source, downloadedAt),
+        );
+      });
+    } catch (error) {
+      crashLog.recordError('catalog_load_failed', error);
+      // A failed read may succeed at the next launch, but invalid text stays invalid.
+      if (text !== null) {
+        files.discardFile(fileName);
+      }
+      return null;
+    }
+  }
+
+  async function importOutdatedDatabase(
+    version: number,
+  ): Promise<OpenCatalog | null> {
+    const outdatedCatalog = await files.openCatalog(
+      getFileName(version, 'old'),
+    );
+    if (outdatedCatalog === null) {
+      return null;
+    }
+
+    const { database, meta } = outdatedCatalog;
+    try {
+      const source = await createDatabaseSource(database, outdatedCatalog);
+      const catalog = await files.writeCatalogOrUseMemory(
+        version,
+        createImport(source, meta.downloadedAt),
+      );
+      await files.closeDatabase(database);
+      return catalog;
+    } catch (error) {
+      crashLog.recordError('catalog_load_failed', error);
+      await files.discardCatalog(outdatedCatalog);
+      return null;
+    }
+  }
+
   /** The checksum spares each launch from loading the bundled feed, until an app update changes it. */
   function isReplacedByBundledFeed(catalog: OpenCatalog): boolean {
     const { version, downloadedAt } = catalog.meta;
@@ -94,10 +149,15 @@ export function createCatalogSources(
   return {
     openNewestCatalog: async () => {
       for (const version of files.listVersions('db')) {
-        const catalog = await files.openCatalog(version);
-        if (catalog !== null && isReplacedByBundledFeed(catalog)) {
+        const catalog = await files.openCatalog(getFileName(version, 'db'));
+        if (catalog === null) {
+          continue;
+        }
+        if (isReplacedByBundledFeed(catalog)) {
           await files.discardCatalog(catalog);
-        } else if (catalog !== null) {
+        } else if (catalog.schemaId !== SCHEMA_ID) {
+          await files.markOutdated(catalog);
+        } else {
           return catalog;
         }
       }
@@ -109,26 +169,18 @@ export function createCatalogSources(
       );
     },
 
-    importJsonCatalog: async (version) => {
-      const fileName = getFileName(version, 'json');
-      let text: string | null = null;
-      try {
-        text = await catalogDirectory.readText(fileName);
-        return await readStagedFeed([text], (source) => {
-          const { downloadedAt } = jsonCatalogSchema.parse(source.rawEnvelope);
-          return files.writeCatalogOrUseMemory(
-            version,
-            createImport(source, downloadedAt),
-          );
-        });
-      } catch (error) {
-        crashLog.recordError('catalog_load_failed', error);
-        // A failed read may succeed at the next launch, but invalid text stays invalid.
-        if (text !== null) {
-          files.discardFile(fileName);
-        }
-        return null;
-      }
+    listMigrations: (currentVersion) => {
+      const isNewer = (version: number): boolean => version > currentVersion;
+      return [
+        ...files
+          .listVersions('old')
+          .filter(isNewer)
+          .map((version) => () => importOutdatedDatabase(version)),
+        ...files
+          .listVersions('json')
+          .filter(isNewer)
+          .map((version) => () => importJsonCatalog(version)),
+      ];
     },
 
     importDownload: (chunks, currentVersion, onProgress) =>

@@ -28,7 +28,7 @@ export interface CatalogState {
   categories: CategoriesById;
   /** Changes whenever another database takes over, which can have the same version. */
   revision: number;
-  /** True while an older catalog stands in for a stored JSON catalog that is being imported. */
+  /** True while an older catalog stands in for one that is being imported from an earlier format. */
   isMigrating: boolean;
   /** Null unless an update is running. */
   syncProgress: SyncProgress | null;

@@ -1,5 +1,8 @@
+import Sqlite from 'better-sqlite3';
+
 import {
   createCatalogAdapters,
+  createUpdatedAdapters,
   createVersionedFeed,
   getExpectedContent,
   loadCatalogStore,
@@ -114,4 +117,39 @@ it('imports a JSON catalog at the launch after a failed read', async () => {
   const catalogStore = await loadCatalogStore(adapters);
 
   expect(await readCatalogContent(catalogStore)).toEqual(getExpectedContent(7));
+});
+
+describe('a downloaded database with an earlier schema', () => {
+  async function createOutdatedAdapters() {
+    const adapters = await createUpdatedAdapters();
+    const { files } = adapters.catalogDirectory;
+    const connection = new Sqlite(files.get('catalog-6.db')).exec(`
+      UPDATE summary SET json = json_set(json, '$.schemaId', '0,en');
+      DROP TABLE listings;`);
+    files.set('catalog-6.db', connection.serialize());
+    return adapters;
+  }
+
+  it('is imported again from its own records', async () => {
+    const adapters = await createOutdatedAdapters();
+
+    const catalogStore = await loadCatalogStore(adapters);
+
+    expect(await readCatalogContent(catalogStore)).toEqual(
+      getExpectedContent(6),
+    );
+    expect(adapters.catalogDirectory.listFileNames()).toEqual(['catalog-6.db']);
+  });
+
+  it('is listed at each launch on a full disk', async () => {
+    const adapters = await createOutdatedAdapters();
+    adapters.catalogDirectory.isDiskFull = true;
+    await loadCatalogStore(adapters);
+
+    const catalogStore = await loadCatalogStore(adapters);
+
+    expect(await readCatalogContent(catalogStore)).toEqual(
+      getExpectedContent(6),
+    );
+  });
 });

@@ -5,7 +5,7 @@ import {
   SectionList,
   type SectionListHandle,
 } from '@/components/ui/SectionList';
-import type { ListedResource, ResourceFilter } from '@/lib/query/types';
+import type { ListedResource, ResourceFilter } from '@/lib/catalog/queryTypes';
 
 import { ResourceRow } from './ResourceRow';
 

@@ -1,11 +1,11 @@
 import type { BadgeProps } from '@/components/ui/Badge';
+import { getResourceScope } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { markEnglishFallback } from '@/lib/format/resourceText';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
 import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
-import { getResourceScope } from '@/lib/query/resourceScope';
 
 /** Marks the user's language. English speakers, who are often helpers, see the app's other languages. */
 function listLanguageBadges(

@@ -1,6 +1,6 @@
 import type { Section } from '@/components/ui/SectionList';
+import type { ListedResource, QueryContext } from '@/lib/catalog/queryTypes';
 import { getTranslator } from '@/lib/i18n/i18n';
-import type { ListedResource, QueryContext } from '@/lib/query/types';
 
 type Scope = 'local' | 'statewide' | 'nationwide';
 

@@ -75,6 +75,7 @@ export interface CatalogMeta {
 
 /** What a catalog database says about itself. */
 export interface CatalogSummary {
+  schemaId: string;
   meta: CatalogMeta;
   categories: Category[];
   /** Identifies the bundled feed of the app that ran the import. */

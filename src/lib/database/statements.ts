@@ -28,6 +28,15 @@ export async function selectRow<Row>(
   return row;
 }
 
+/** Resolves with the parsed `json` column of each row of `query`. */
+export async function selectJson<Value>(
+  database: Database,
+  query: Sql,
+): Promise<Value[]> {
+  const rows = await database.selectRows<{ json: string }>(query);
+  return rows.map(({ json }) => JSON.parse(json));
+}
+
 /**
  * Inserts `rows`, whose keys are column names. Stores an array or object as JSON
  * and undefined as NULL. The rows are bound as one JSON parameter, because on a

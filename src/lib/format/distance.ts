@@ -1,6 +1,6 @@
+import type { ListedResource } from '@/lib/catalog/queryTypes';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/languages';
-import type { ListedResource } from '@/lib/query/types';
 
 export type DistanceStyle = 'short' | 'long';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
+import { createListedResource } from '@/lib/catalog/listedResource';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import { LANGUAGES } from '@/lib/i18n/languages';
-import { createListedResource } from '@/lib/query/listedResource';
-import { isLocalResource } from '@/lib/query/resourceScope';
 import { acceptedResourceArbitrary } from '@test/factories/arbitraries';
 
 import { createDirectionsUrls } from './directionsUrls';

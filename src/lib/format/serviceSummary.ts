@@ -1,4 +1,5 @@
 import type { CategoriesById } from '@/lib/catalog/categories';
+import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 import {
   filterServiceTypesByCategory,
   getServiceTypeText,
@@ -8,7 +9,6 @@ import type { Resource } from '@/lib/catalog/types';
 import { moveToFront } from '@/lib/collections/lists';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import type { Language } from '@/lib/i18n/languages';
-import type { ResourceFilter } from '@/lib/query/types';
 
 import { joinParts } from './list';
 import { formatName } from './resourceText';

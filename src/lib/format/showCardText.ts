@@ -1,9 +1,9 @@
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
 import type { Language } from '@/lib/i18n/languages';
 import type { TaggedText } from '@/lib/i18n/localizedText';
-import { isLocalResource } from '@/lib/query/resourceScope';
 
 import { joinParts } from './list';
 import { getResourcePhone } from './resourceFields';

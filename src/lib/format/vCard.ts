@@ -1,7 +1,7 @@
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import type { Language } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
-import { isLocalResource } from '@/lib/query/resourceScope';
 
 import { joinParts } from './list';
 import { getResourcePhone } from './resourceFields';

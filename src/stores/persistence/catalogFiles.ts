@@ -11,8 +11,10 @@ import { listFileNumbers } from './fileNumbers';
 
 const TEMPORARY_FILE_NAME = 'catalog.tmp';
 
-/** Catalog file format 1 is JSON. It is read only to be imported. */
-type FileExtension = 'db' | 'json';
+/** `old` is a database with an earlier schema, and `json` is catalog file format 1. Both are only imported. */
+const FILE_EXTENSIONS = ['db', 'old', 'json'] as const;
+
+type FileExtension = (typeof FILE_EXTENSIONS)[number];
 
 export interface OpenCatalog extends CatalogSummary {
   database: Database;
@@ -26,7 +28,7 @@ export interface CatalogFiles {
   /** Lists the stored versions, highest first. Never throws. */
   listVersions: (extension: FileExtension) => number[];
   /** Resolves with null if the file cannot be used. Never rejects. */
-  openCatalog: (version: number) => Promise<OpenCatalog | null>;
+  openCatalog: (fileName: string) => Promise<OpenCatalog | null>;
   /** Stores a catalog atomically. `version` must not be that of the catalog in use. */
   writeCatalog: (version: number, fill: FillDatabase) => Promise<OpenCatalog>;
   /** Like `writeCatalog`, but after a failure, such as a full disk, fills a database in memory. */
@@ -38,6 +40,8 @@ export interface CatalogFiles {
   closeDatabase: (database: Database) => Promise<void>;
   /** Closes `catalog` and deletes its file. Never rejects. */
   discardCatalog: (catalog: OpenCatalog) => Promise<void>;
+  /** Closes `catalog` and gives its file the extension `old`. Never rejects. */
+  markOutdated: (catalog: OpenCatalog) => Promise<void>;
   /** Never throws. */
   discardFile: (fileName: string) => void;
   /** Deletes the files that the stored database of `version` replaces. Never throws. */
@@ -127,8 +131,8 @@ export function createCatalogFiles(
     closeDatabase,
     discardFile,
 
-    openCatalog: (version) =>
-      openFile(getFileName(version, 'db')).catch((error: unknown) => {
+    openCatalog: (fileName) =>
+      openFile(fileName).catch((error: unknown) => {
         crashLog.recordError('catalog_load_failed', error);
         return null;
       }),
@@ -146,14 +150,24 @@ export function createCatalogFiles(
       }
     },
 
+    markOutdated: async ({ database, meta: { version } }) => {
+      await closeDatabase(database);
+      await directory
+        .moveFile(getFileName(version, 'db'), getFileName(version, 'old'))
+        .catch((error: unknown) =>
+          crashLog.recordError('catalog_load_failed', error),
+        );
+    },
+
     deleteObsoleteFiles: (currentVersion) => {
       discardFile(TEMPORARY_FILE_NAME);
-      listVersions('db')
-        .filter((version) => version < currentVersion)
-        .forEach((version) => discardFile(getFileName(version, 'db')));
-      listVersions('json')
-        .filter((version) => version <= currentVersion)
-        .forEach((version) => discardFile(getFileName(version, 'json')));
+      for (const extension of FILE_EXTENSIONS) {
+        listVersions(extension)
+          .filter((version) => version <= currentVersion)
+          .map((version) => getFileName(version, extension))
+          .filter((fileName) => fileName !== getFileName(currentVersion, 'db'))
+          .forEach(discardFile);
+      }
     },
   };
 }

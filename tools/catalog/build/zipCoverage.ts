@@ -1,8 +1,8 @@
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { type Coordinates, getDistanceMiles } from '@/lib/geo/distance';
 import { DEFAULT_RADIUS_MILES } from '@/lib/geo/radius';
 import { listZipRecords } from '@/lib/geo/zipTable';
-import { isLocalResource } from '@/lib/query/resourceScope';
 
 // A cell spans over DEFAULT_RADIUS_MILES each way, even in northern Alaska.
 const CELL_HEIGHT_DEGREES = 0.4;

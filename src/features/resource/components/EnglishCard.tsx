@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { LanguageScope } from '@/components/ui/LanguageScope';
 import { Text } from '@/components/ui/Text';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { formatAddress } from '@/lib/format/address';
 import { joinParts } from '@/lib/format/list';
@@ -13,7 +14,6 @@ import {
   formatCardPurpose,
   formatCardRequest,
 } from '@/lib/format/showCardText';
-import { isLocalResource } from '@/lib/query/resourceScope';
 import { SPACING } from '@/lib/theme/metrics';
 
 function formatContactLines(resource: Resource): string {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Text } from '@/components/ui/Text';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
 import { getDescription, markEnglishFallback } from '@/lib/format/resourceText';
-import { isLocalResource } from '@/lib/query/resourceScope';
 import { SPACING } from '@/lib/theme/metrics';
 
 export function ResourceDescription({

@@ -8,12 +8,12 @@ import { useCategoryDisplay } from '@/components/resource/useCategoryDisplay';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
+import { createListedResource } from '@/lib/catalog/listedResource';
 import type { Resource } from '@/lib/catalog/types';
 import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
 import { formatName } from '@/lib/format/resourceText';
 import { resolveText } from '@/lib/i18n/localizedText';
-import { createListedResource } from '@/lib/query/listedResource';
 import { SPACING } from '@/lib/theme/metrics';
 
 /** Continues the header's gradient, and scrolls away so that a long name leaves room for content. */

@@ -7,10 +7,10 @@ import { useResourceCard } from '@/components/resource/useResourceCard';
 import type { IconButtonProps } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { createListedResource } from '@/lib/catalog/listedResource';
 import { NO_FILTER } from '@/lib/catalog/queryTypes';
 import type { Resource } from '@/lib/catalog/types';
 import { isolateUserText } from '@/lib/i18n/bidi';
-import { createListedResource } from '@/lib/query/listedResource';
 import type { SavedResource } from '@/lib/userData/types';
 
 import { useSavedDeletion } from '../hooks/useSavedDeletion';

@@ -1,12 +1,17 @@
 import sql from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
-import { selectRow } from '@/lib/database/statements';
+import { selectJson, selectRow } from '@/lib/database/statements';
 import { parseGuides } from '@/lib/guides/guideSchema';
+import type { Guide } from '@/lib/guides/types';
 
 import { parseFeedEnvelope } from '../feedEnvelope';
-import type { Feed, Resource } from '../types';
+import type { CatalogSummary, Feed, Resource } from '../types';
 import { acceptRecords } from '../validateFeed';
+
+// With no JIT, one batch holds the JavaScript thread for about one frame.
+const BATCH_SIZE = 100;
+const VALIDATION_BATCH_SIZE = 25;
 
 /** A feed whose records are read a few at a time. */
 export interface FeedSource {
@@ -15,6 +20,8 @@ export interface FeedSource {
   recordCount: number;
   /** The invalid and repeated guides that `envelope` leaves out. */
   droppedGuideCount: number;
+  /** The number of records to read at a time. */
+  batchSize: number;
   /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read the ranges in order. */
   readResources(startIndex: number, endIndex: number): Promise<Resource[]>;
 }
@@ -29,9 +36,35 @@ export function createFeedSource({ resources, ...envelope }: Feed): FeedSource {
   return {
     envelope,
     recordCount: resources.length,
+    batchSize: BATCH_SIZE,
     droppedGuideCount: 0,
     readResources: async (startIndex, endIndex) =>
       resources.slice(startIndex, endIndex),
+  };
+}
+
+/** Reads back the feed in a `database` that `importFeed` filled, whatever its schema id. */
+export async function createDatabaseSource(
+  database: Database,
+  { meta: { version, publishedAt, resourceCount }, categories }: CatalogSummary,
+): Promise<FeedSource> {
+  const guides = await selectJson<Guide>(
+    database,
+    sql`SELECT json FROM guides ORDER BY rowid`,
+  );
+  return {
+    envelope: { version, publishedAt, categories, guides },
+    recordCount: resourceCount,
+    batchSize: BATCH_SIZE,
+    droppedGuideCount: 0,
+    readResources: (startIndex, endIndex) =>
+      selectJson(
+        database,
+        sql`
+          SELECT json FROM resources
+          WHERE resource_key > ${startIndex} AND resource_key <= ${endIndex}
+          ORDER BY resource_key`,
+      ),
   };
 }
 
@@ -88,6 +121,7 @@ export async function stageFeedSource(
     rawEnvelope,
     envelope: { ...envelope, guides },
     recordCount,
+    batchSize: VALIDATION_BATCH_SIZE,
     droppedGuideCount: guideRecords.length - guides.length,
     async readResources(startIndex, endIndex) {
       // Deferred, because most downloads are not newer and are never read.
@@ -97,14 +131,14 @@ export async function stageFeedSource(
         acceptedIds.clear();
       }
 
-      const rows = await stagingDatabase.selectRows<{ json: string }>(sql`
+      const records = await selectJson(
+        stagingDatabase,
+        sql`
         SELECT json FROM records
         WHERE record_index >= ${startIndex} AND record_index < ${endIndex}
-        ORDER BY record_index`);
-      return acceptRecords(
-        rows.map(({ json }) => JSON.parse(json)),
-        acceptedIds,
+        ORDER BY record_index`,
       );
+      return acceptRecords(records, acceptedIds);
     },
   };
 }

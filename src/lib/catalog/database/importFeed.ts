@@ -3,13 +3,10 @@ import { insertRows } from '@/lib/database/statements';
 
 import type { FeedSource } from './feedSource';
 import { insertResources } from './resourceRows';
-import { CATALOG_SCHEMA } from './schema';
+import { CATALOG_SCHEMA, SCHEMA_ID } from './schema';
 import { FILL_LOOKUP_TABLES } from './textIndex';
 import type { CatalogSummary, Feed } from '../types';
 import { assertDroppedCount, assertRecordCount } from '../validateFeed';
-
-/** Validating one batch holds the JavaScript thread for about one frame with no JIT. */
-const RECORDS_PER_BATCH = 50;
 
 export interface ImportOptions {
   /** Null if the source is the bundled feed. */
@@ -31,7 +28,7 @@ export async function importFeed(
   source: FeedSource,
   { downloadedAt, bundledFeedChecksum, bundledFeed, onProgress }: ImportOptions,
 ): Promise<{ droppedCount: number }> {
-  const { envelope, recordCount } = source;
+  const { envelope, recordCount, batchSize } = source;
   assertRecordCount(recordCount);
   const bundledTopicIds = new Map(
     bundledFeed.resources.map(({ id, topicIds }) => [id, topicIds]),
@@ -42,9 +39,9 @@ export async function importFeed(
     `PRAGMA journal_mode = MEMORY; BEGIN; ${CATALOG_SCHEMA}`,
   );
   let resourceCount = 0;
-  for (let index = 0; index < recordCount; index += RECORDS_PER_BATCH) {
+  for (let index = 0; index < recordCount; index += batchSize) {
     onProgress?.(index / recordCount);
-    const batch = await source.readResources(index, index + RECORDS_PER_BATCH);
+    const batch = await source.readResources(index, index + batchSize);
     const resources = batch.map((resource) => ({
       topicIds: bundledTopicIds.get(resource.id),
       ...resource,
@@ -58,6 +55,7 @@ export async function importFeed(
 
   const { version, publishedAt, categories, guides = [] } = envelope;
   const summary: CatalogSummary = {
+    schemaId: SCHEMA_ID,
     meta: { version, publishedAt, downloadedAt, resourceCount },
     categories,
     bundledFeedChecksum,

@@ -3,14 +3,13 @@ import sql from 'sql-template-tag';
 import type { Database } from '@/lib/database/database';
 import { selectRow } from '@/lib/database/statements';
 
-import { SCHEMA_VERSION } from './schema';
 import type { CatalogSummary } from '../types';
 
-/** Rejects unless `database` holds a finished import with the current schema. */
+/** Rejects unless `database` holds a finished import. */
 export async function readSummary(database: Database): Promise<CatalogSummary> {
   const { json } = await selectRow<{ json: string }>(
     database,
-    sql`SELECT json FROM summary, pragma_user_version WHERE user_version = ${SCHEMA_VERSION}`,
+    sql`SELECT json FROM summary`,
   );
   return JSON.parse(json);
 }

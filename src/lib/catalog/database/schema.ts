@@ -1,11 +1,15 @@
+import { LANGUAGES } from '@/lib/i18n/languages';
+
 import { TEXT_INDEX_SCHEMA } from './textIndex';
 
 /** Raise it whenever a table changes, or what the import writes into one. */
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
+/** A database with another id is imported again. The text index has columns for each language. */
+export const SCHEMA_ID = [SCHEMA_VERSION, ...LANGUAGES].join();
+
+// `createDatabaseSource` reads `summary`, `resources` and `guides` in every older schema too.
 export const CATALOG_SCHEMA = `
-  PRAGMA user_version = ${SCHEMA_VERSION};
-
   -- One row: a CatalogSummary.
   CREATE TABLE summary (json TEXT NOT NULL);
 
@@ -49,5 +53,7 @@ export const CATALOG_SCHEMA = `
   ) WITHOUT ROWID;
 
   CREATE UNIQUE INDEX listings_by_key ON listings (resource_key);
+  -- For Home's counts with no location.
+  CREATE INDEX listings_by_category ON listings (scope, category_ids);
 
   ${TEXT_INDEX_SCHEMA}`;
