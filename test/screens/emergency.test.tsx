@@ -18,7 +18,7 @@ import {
 } from '@test/screenQueries';
 import { pressButton } from '@test/userActions';
 
-it('opens from the banner with 911, what to say, then hotlines first', async () => {
+it('opens from the banner with 911, what to say, the urgent guides, then hotlines first', async () => {
   const localShelter = createResourceAtDistance(2, {
     categoryIds: ['emergency'],
   });
@@ -31,6 +31,7 @@ it('opens from the banner with 911, what to say, then hotlines first', async () 
     '# Emergency',
     '# Is someone in danger now?',
     '# What to say',
+    '# What to do',
     '# Nationwide',
     'Sample Hotline',
     '# Serves your state',

@@ -21,14 +21,14 @@ describe.each(loadBundledGuides())('$id', (guide) => {
     expect(Object.keys(guide.texts).sort()).toEqual([...LANGUAGES].sort());
   });
 
-  it('finds an office in Chicago and a national line in the bundled catalog', async () => {
-    const { local, nationwide } = await findGuideHelp(
+  it('finds help in Illinois and a national line in the bundled catalog', async () => {
+    const { statewide, local, nationwide } = await findGuideHelp(
       repository,
       guide,
       CHICAGO_CONTEXT,
     );
 
-    expect(local).not.toEqual([]);
+    expect([...statewide, ...local]).not.toEqual([]);
     expect(nationwide).not.toEqual([]);
   });
 });

@@ -1,18 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { CardMeaning } from '@/components/CardMeaning';
 import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { SpeakButton } from '@/components/SpeakButton';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
 import { listRightsStatements } from '@/lib/guides/rightsCardText';
 
 import { RightsStatements } from './RightsStatements';
@@ -35,16 +33,9 @@ export function RightsCard(): ReactElement {
     <>
       <ScrollContent>
         <RightsStatements statements={statements} />
-        {language !== 'en' && (
-          <Card isPadded style={styles.meaning}>
-            <Text size="small" color="textSecondary">
-              {t('showCard.meaning')}
-            </Text>
-            <Text>
-              {listRightsStatements(shownLanguageCode, language).join(' ')}
-            </Text>
-          </Card>
-        )}
+        <CardMeaning
+          text={listRightsStatements(shownLanguageCode, language).join(' ')}
+        />
         <Hint icon="hand-back-left" text={t('rightsCard.phoneAdvice')} />
         {spokenLanguageCode !== 'en' && (
           <Button
@@ -71,7 +62,3 @@ export function RightsCard(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  meaning: { gap: 0 },
-});

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
+import { CardMeaning } from '@/components/CardMeaning';
 import { useResource } from '@/components/hooks/useCatalog';
 import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
@@ -11,14 +11,12 @@ import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { listSpokenLanguageOptions } from '@/components/languageOptions';
 import { useSensitiveContent } from '@/components/privacy/useSensitiveContent';
 import { SpeakButton } from '@/components/SpeakButton';
-import { Card } from '@/components/ui/Card';
 import { Footer } from '@/components/ui/Footer';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
 import {
   createCardUtterance,
   formatCardMeaning,
@@ -52,16 +50,9 @@ export function ShowCardScreen(): ReactElement {
           spokenLanguageCode={spokenLanguageCode}
           resource={resource}
         />
-        {language !== 'en' && (
-          <Card isPadded style={styles.meaning}>
-            <Text size="small" color="textSecondary">
-              {t('showCard.meaning')}
-            </Text>
-            <Text>
-              {formatCardMeaning(spokenLanguageCode, resource, language)}
-            </Text>
-          </Card>
-        )}
+        <CardMeaning
+          text={formatCardMeaning(spokenLanguageCode, resource, language)}
+        />
         <RowGroup>
           <OptionRow
             icon="translate"
@@ -86,7 +77,3 @@ export function ShowCardScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  meaning: { gap: 0 },
-});
