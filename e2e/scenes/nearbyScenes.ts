@@ -103,11 +103,15 @@ export const NEARBY_SCENES: Scene[] = [
     options: { ...LEGAL_IN_CHICAGO, zip: '02114' },
     interact: async (page, t) => {
       await openMap(page, t);
-      // Three resources share the centroid of this ZIP code, at the center of the map.
-      const map = page.locator('.map');
-      await map.hover();
-      await page.mouse.wheel(0, -2500);
-      await map.getByRole('button', { name: /^3 / }).first().click();
+      // Each tap zooms in, until the pin holds only one address.
+      await expect(async () => {
+        await page
+          .locator('.map')
+          .getByRole('button', { name: /^([3-9]|\d\d) / })
+          .first()
+          .click({ timeout: 1000 });
+        await page.getByRole('dialog').waitFor({ timeout: 3000 });
+      }).toPass();
     },
     getExpectedText: (t) => t('nearby.resourceCount', { count: 3 }),
   },
