@@ -18,6 +18,12 @@ export const GUIDE_SCENES: Scene[] = [
     getExpectedText: (t) => t('guides.groups.urgent'),
   },
   {
+    name: 'guides-listening',
+    options: { path: '/guides', previewSettings: { voice: 'available' } },
+    interact: (page, t) => tapButton(page, t('speech.listen')),
+    getExpectedText: (t) => t('speech.volumeHint'),
+  },
+  {
     name: 'guides-loading',
     options: { path: '/guides', previewSettings: { canLoadCatalog: false } },
     getExpectedText: (t) => t('common.loading'),

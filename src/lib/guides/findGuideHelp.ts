@@ -23,7 +23,7 @@ const GOVERNMENT_SERVICE_TYPE_IDS: ServiceTypeId[] = [
   'consular_services',
 ];
 
-export type GuideHelp = Record<ResourceScope, ListedResource[]>;
+type GuideHelp = Record<ResourceScope, ListedResource[]>;
 
 function isGovernmentLine({ resource }: ListedResource): boolean {
   return GOVERNMENT_SERVICE_TYPE_IDS.some((id) =>

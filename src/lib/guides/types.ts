@@ -6,12 +6,12 @@ import type { GuideColor } from '@/lib/theme/guideColors';
 /** The sections of the Guides tab, in order. The Emergency screen lists `urgent`. */
 export const GUIDE_GROUP_IDS = ['urgent', 'case', 'daily_life'] as const;
 
-export type GuideGroupId = (typeof GUIDE_GROUP_IDS)[number];
+type GuideGroupId = (typeof GUIDE_GROUP_IDS)[number];
 
 /** The buttons that a guide can have above its steps. */
 export const GUIDE_ACTIONS = ['rights_card', 'call_911'] as const;
 
-export type GuideAction = (typeof GUIDE_ACTIONS)[number];
+type GuideAction = (typeof GUIDE_ACTIONS)[number];
 
 export interface GuideStep {
   /** A short command. */

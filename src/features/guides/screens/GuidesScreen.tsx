@@ -29,13 +29,15 @@ export function GuidesScreen(): ReactElement {
     <Screen>
       <Header>
         <HeaderTitle title={t('guides.title')} />
-        <SpeakItemsButton
-          variant="header"
-          size="pill"
-          label={t('speech.listen')}
-          speech={speech}
-          items={createGuideListSpeechItems(guides ?? [], language)}
-        />
+        {guides && (
+          <SpeakItemsButton
+            variant="header"
+            size="pill"
+            label={t('speech.listen')}
+            speech={speech}
+            items={createGuideListSpeechItems(guides, language)}
+          />
+        )}
       </Header>
       <ScrollContent>
         <SpeechHighlight isActive={speech.activeItemId === RIGHTS_CARD_ITEM_ID}>
