@@ -15,6 +15,7 @@ const OPTIONAL_COLUMNS: Column[] = [
   'lat',
   'lon',
   'phone',
+  'text_number',
   'website',
   'description',
   'languages',

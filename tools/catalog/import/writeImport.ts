@@ -35,6 +35,7 @@ const OUTPUT_COLUMNS: Column[] = [
 const EXTRA_OUTPUT_COLUMNS: Column[] = [
   'description',
   'service_area',
+  'text_number',
   'languages',
   'hours',
   'is_confidential',
