@@ -37,7 +37,7 @@ export async function planSearch(
     async () => [],
   );
   return interpretQuery(spelledQuery, {
-    userState,
+    origin: { state: userState },
     zipLookup: bundledZipLookup,
     categories: DEFAULT_CATEGORIES,
   });

@@ -24,6 +24,8 @@ describe('the location of a query', () => {
     ['lawyer in springfield', 'Springfield, IL'],
     ['lawyer in Queens', 'Queens, NY'],
     ['lawyer in DC', 'Washington, DC'],
+    ['clinic in LA', 'Los Angeles, CA'],
+    ['dentist in omaha', 'Omaha, NE'],
     ['lawyer in NYC', 'New York, NY'],
     ['lawyer new york', 'New York, NY'],
     ['food in Brooklyn', 'Brooklyn, NY'],

@@ -1,10 +1,13 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { CATEGORY_IDS } from '@/lib/catalog/categories';
 import { SERVICE_TYPE_IDS } from '@/lib/catalog/serviceTypes';
 import { loadBundledGuides } from '@/lib/guides/bundledGuides';
 import { LANGUAGES, LOCALES } from '@/lib/i18n/languages';
-import { DANGER_RULES } from '@/lib/search/vocabulary/dangerRules';
-import { findGuideId } from '@/lib/search/vocabulary/guideTopics';
-import { getTopic, TOPIC_IDS } from '@/lib/search/vocabulary/topics';
+import conceptTable from '@/lib/search/tables/concepts.json';
+import dangerRules from '@/lib/search/tables/dangerRules.json';
+import guideTopics from '@/lib/search/tables/guideTopics.json';
+import needRules from '@/lib/search/tables/needRules.json';
+import { TOPIC_IDS, TOPICS } from '@/lib/search/vocabulary/topics';
 
 import { planSearch } from './createSearch';
 import { compileLexicon } from '../../tools/search/compileLexicon';
@@ -26,7 +29,7 @@ describe.each(LANGUAGES)('the "%s" vocabulary', (language) => {
   const { keywords, concepts } = vocabulary;
   const listKeywords = (isDanger) =>
     TOPIC_IDS.filter(
-      (id) => (getTopic(id).isDanger ?? false) === isDanger,
+      (id) => (TOPICS[id].isDanger ?? false) === isDanger,
     ).flatMap((id) => keywords[id] ?? []);
 
   it('is compiled as "npm run generate:lexicons" would compile it now', () => {
@@ -48,7 +51,7 @@ describe.each(LANGUAGES)('the "%s" vocabulary', (language) => {
   });
 
   it('signals danger for each term of a rule, beside the first term of its other concepts', async () => {
-    const queries = DANGER_RULES.flatMap(({ conceptIds }) =>
+    const queries = dangerRules.flatMap(({ conceptIds }) =>
       conceptIds.flatMap((conceptId) =>
         concepts[conceptId].map((term) =>
           conceptIds
@@ -63,10 +66,23 @@ describe.each(LANGUAGES)('the "%s" vocabulary', (language) => {
 });
 
 it('leads to each bundled guide, and to no other', () => {
-  const guideIds = TOPIC_IDS.flatMap((id) => findGuideId([id]) ?? []);
+  const guideIds = guideTopics.map(({ guideId }) => guideId);
 
   expect(new Set(guideIds)).toEqual(
     new Set(loadBundledGuides().map(({ id }) => id)),
+  );
+});
+
+it.each([
+  ['serviceTypeIds', Object.values(TOPICS), SERVICE_TYPE_IDS],
+  ['categoryIds', Object.values(TOPICS), CATEGORY_IDS],
+  ['topicIds', guideTopics, TOPIC_IDS],
+  ['topicId', [...dangerRules, ...needRules], TOPIC_IDS],
+  ['conceptIds', [...dangerRules, ...needRules], Object.keys(conceptTable)],
+  ['unless', [...dangerRules, ...needRules], Object.keys(conceptTable)],
+])('has only known ids in each "%s" of the tables', (field, rows, knownIds) => {
+  expect(knownIds).toEqual(
+    expect.arrayContaining(rows.flatMap((row) => row[field] ?? [])),
   );
 });
 

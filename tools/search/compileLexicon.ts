@@ -1,47 +1,91 @@
+import { isEqual } from 'es-toolkit';
+
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
 import {
   getServiceTypeText,
-  isServiceTypeId,
+  SERVICE_TYPE_IDS,
 } from '@/lib/catalog/serviceTypes';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
 import { getSoundKey, getStem, listBaseForms } from '@/lib/search/text/grammar';
 import {
-  type LexiconFile,
+  isStopWord,
+  type Lexicon,
   type LexiconWord,
-  listRequiredWords,
   type Phrase,
-  type PhraseKind,
-  ROOT_MARK,
   type WordRole,
-} from '@/lib/search/vocabulary/lexiconFile';
-import { TOPIC_IDS } from '@/lib/search/vocabulary/topics';
+} from '@/lib/search/vocabulary/lexicon';
+import {
+  TOPIC_IDS,
+  type TopicId,
+  TOPICS,
+} from '@/lib/search/vocabulary/topics';
 
 import { encodeLexicon } from './encodeLexicon';
 import { listLargeTownNames } from './largeTowns';
 import type { Vocabulary } from './vocabulary';
 
-type PhrasesById = [id: string, phrases: string[]][];
+type Entry = [kind: Phrase['kind'], id: string, phrases: string[]];
 
-/** Returns the vocabulary's keywords, and the labels of the categories and service types. */
-function listKeywords(language: Language, vocabulary: Vocabulary): PhrasesById {
-  const labels: PhrasesById = [];
-  for (const id of CATEGORY_IDS) {
-    labels.push([id, [LOCALES[language].categoryLabels[id]]]);
+function createKeywordEntry(topicId: TopicId, phrases: string[] = []): Entry {
+  const { isDanger, isContext } = TOPICS[topicId];
+  return [
+    isDanger ? 'danger' : isContext ? 'context' : 'need',
+    topicId,
+    phrases,
+  ];
+}
+
+/** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages. */
+function listEntries(
+  language: Language,
+  { keywords, concepts }: Vocabulary,
+): Entry[] {
+  const { grammar, categoryLabels, loadTexts } = LOCALES[language];
+  return [
+    ...TOPIC_IDS.map((id) => createKeywordEntry(id, keywords[id])),
+    ...CATEGORY_IDS.map((id) => createKeywordEntry(id, [categoryLabels[id]])),
+    ...SERVICE_TYPE_IDS.map((id) =>
+      createKeywordEntry(id, [getServiceTypeText(id, language).label]),
+    ),
+    ...Object.entries(concepts).map(([id, terms]): Entry => [
+      'concept',
+      id,
+      terms,
+    ]),
+    ...Object.entries(loadTexts().languageNames).map(([code, name]): Entry => [
+      'language',
+      code,
+      [name, ...listBaseForms(grammar, foldText(name))],
+    ]),
+  ];
+}
+
+/** Returns the words of a phrase that a query must have. */
+function listRequiredWords(
+  words: LexiconWord[],
+  kind: Phrase['kind'],
+): LexiconWord[] {
+  // Around a single content word the stop words carry the meaning: "want to die".
+  if (words.filter((word) => !isStopWord(word)).length <= 1) {
+    return words;
   }
-  for (const id of TOPIC_IDS) {
-    if (isServiceTypeId(id)) {
-      labels.push([id, [getServiceTypeText(id, language).label]]);
-    }
-  }
-  return [...Object.entries(vocabulary.keywords), ...labels];
+  // So does a concept's first word: "hace 4 años" is a past time, and "4 años" an age.
+  const requiredIndexes =
+    kind === 'concept' ? [0, words.length - 1] : [words.length - 1];
+  return words.filter(
+    (word, index) =>
+      !isStopWord(word) ||
+      word.role === 'negation' ||
+      requiredIndexes.includes(index),
+  );
 }
 
 export function compileLexicon(
   language: Language,
   vocabulary: Vocabulary,
-): LexiconFile {
-  const { grammar, loadTexts } = LOCALES[language];
+): Lexicon {
+  const { grammar } = LOCALES[language];
   const wordsByText = new Map<string, LexiconWord>();
   const phrasesByStem = new Map<string, Phrase[]>();
 
@@ -50,7 +94,7 @@ export function compileLexicon(
     spelling: string,
     role: WordRole,
   ): LexiconWord {
-    const stem = text.endsWith(ROOT_MARK) ? text : getStem(grammar, text);
+    const stem = text.endsWith('*') ? text : getStem(grammar, text);
     const soundKey = getSoundKey(grammar, text);
     const word = wordsByText.get(text) ?? {
       text,
@@ -68,63 +112,44 @@ export function compileLexicon(
   /** Returns the words of `phrase`. A word keeps the role that it was first added with. */
   function addWords(phrase: string, role: WordRole): LexiconWord[] {
     return phrase.split(' ').flatMap((spelling) => {
-      const mark = spelling.endsWith(ROOT_MARK) ? ROOT_MARK : '';
+      const rootMark = spelling.endsWith('*') ? '*' : '';
       const texts = splitFoldedWords(spelling);
       return texts.map((text) =>
-        addWord(text + mark, texts.length === 1 ? spelling : text, role),
+        addWord(text + rootMark, texts.length === 1 ? spelling : text, role),
       );
     });
   }
 
-  function addPhrase(
-    kind: PhraseKind,
-    id: string,
-    phrase: string,
-    role: WordRole,
-  ): void {
-    const words = addWords(phrase, role);
-    const texts = words.map((word) => word.text);
-    const isSame = (other: Phrase): boolean =>
-      other.kind === kind &&
-      other.id === id &&
-      other.texts.join() === texts.join();
-    const phrases = phrasesByStem.get(listRequiredWords(words)[0]?.stem ?? '');
-    if (phrases !== undefined && !phrases.some(isSame)) {
-      phrases.push({ kind, id, lastStem: words.at(-1)?.stem ?? '', texts });
+  function addPhrase(kind: Phrase['kind'], id: string, text: string): void {
+    const words = listRequiredWords(
+      addWords(text, id === 'person_name' ? 'name' : 'content'),
+      kind,
+    );
+    const phrase = {
+      kind,
+      id,
+      lastStem: words.at(-1)?.stem ?? '',
+      texts: words.map((word) => word.text),
+    };
+    const phrases = phrasesByStem.get(words[0]?.stem ?? '');
+    if (phrases?.every((other) => other.id !== id || !isEqual(other, phrase))) {
+      phrases.push(phrase);
       for (const word of words) {
-        word.useCount += Number(kind === 'topic');
+        word.useCount += Number(kind !== 'concept' && kind !== 'language');
       }
     }
-    if (phrase.includes('-')) {
-      addPhrase(kind, id, phrase.replaceAll('-', ''), role);
+    if (text.includes('-')) {
+      addPhrase(kind, id, text.replaceAll('-', ''));
     }
   }
 
-  function addPhrases(
-    kind: PhraseKind,
-    phrasesById: PhrasesById,
-    role: WordRole = 'content',
-  ): void {
-    for (const [id, phrases] of phrasesById) {
-      phrases.forEach((phrase) => addPhrase(kind, id, phrase, role));
-    }
-  }
-
-  const { person_name: personNames, ...concepts } = vocabulary.concepts;
   addWords(vocabulary.requestWords.join(' '), 'request');
   addWords(vocabulary.negationWords.join(' '), 'negation');
   addWords(vocabulary.stopWords.join(' '), 'stop');
-  addPhrases('topic', listKeywords(language, vocabulary));
-  addPhrases('concept', Object.entries(concepts));
-  addPhrases(
-    'language',
-    Object.entries(loadTexts().languageNames).map(([code, name]) => [
-      code,
-      [name, ...listBaseForms(grammar, foldText(name))],
-    ]),
-  );
-  addWords(vocabulary.ordinaryWords.join(' '), 'ordinary');
-  addPhrases('concept', [['person_name', personNames]], 'name');
+  addWords(vocabulary.ordinaryWords.join(' '), 'content');
+  for (const [kind, id, phrases] of listEntries(language, vocabulary)) {
+    phrases.forEach((phrase) => addPhrase(kind, id, phrase));
+  }
   addWords(listLargeTownNames(language).join(' '), 'name');
 
   return encodeLexicon([...wordsByText.values()], phrasesByStem);

@@ -1,18 +1,14 @@
 import { groupBy, mapValues } from 'es-toolkit';
 
-import {
-  FIELD_SEPARATOR,
-  getStemBucketKey,
-  type LexiconFile,
-  type LexiconWord,
-  type Phrase,
-  ROW_START,
-  SOUND_MARK,
-} from '@/lib/search/vocabulary/lexiconFile';
+import type {
+  Lexicon,
+  LexiconWord,
+  Phrase,
+} from '@/lib/search/vocabulary/lexicon';
 
 function encodeBucket(rows: string[][]): string {
-  const rowTexts = rows.map((fields) => fields.join(FIELD_SEPARATOR)).sort();
-  return ['', ...rowTexts, ''].join(ROW_START);
+  const rowTexts = rows.map((fields) => fields.join('|')).sort();
+  return ['', ...rowTexts, ''].join(';');
 }
 
 function listWordFields({
@@ -31,7 +27,7 @@ function listWordFields({
   );
   return [
     text,
-    SOUND_MARK + soundKey,
+    `~${soundKey}`,
     omitCopy(stem),
     omitCopy(bareSpelling),
     role,
@@ -49,7 +45,7 @@ function listStemFields([stem, phrases]: [string, Phrase[]]): string[] {
 export function encodeLexicon(
   words: LexiconWord[],
   phrasesByStem: Map<string, Phrase[]>,
-): LexiconFile {
+): Lexicon {
   const wordsByLength = groupBy(words, ({ text }) => text.length);
   const maxLength = Math.max(...words.map(({ text }) => text.length));
   return {
@@ -57,7 +53,7 @@ export function encodeLexicon(
       encodeBucket((wordsByLength[length] ?? []).map(listWordFields)),
     ),
     stems: mapValues(
-      groupBy([...phrasesByStem], ([stem]) => getStemBucketKey(stem)),
+      groupBy([...phrasesByStem], ([stem]) => stem.slice(0, 2)),
       (entries) => encodeBucket(entries.map(listStemFields)),
     ),
   };

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import type { Language } from '@/lib/i18n/languages';
-import { CONCEPT_IDS } from '@/lib/search/vocabulary/concepts';
+import concepts from '@/lib/search/tables/concepts.json';
 import { TOPIC_IDS } from '@/lib/search/vocabulary/topics';
 
 /** Returns each phrase that `pattern` stands for: "{a|b} c" gives "a c" and "b c". */
@@ -36,7 +36,7 @@ const vocabularySchema = z.strictObject({
   negationWords: phrasesSchema,
   ordinaryWords: phrasesSchema,
   keywords: z.partialRecord(z.enum(TOPIC_IDS), phrasesSchema),
-  concepts: z.record(z.enum(CONCEPT_IDS), phrasesSchema),
+  concepts: z.record(z.enum(Object.keys(concepts)), phrasesSchema),
 });
 
 /** One language's search words in natural spelling. docs/search.md describes each field. */

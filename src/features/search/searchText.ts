@@ -4,7 +4,7 @@ import { getStateName } from '@/lib/geo/states';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/languages';
-import type { SearchLocation } from '@/lib/search/interpretation/findLocation';
+import type { SearchLocation } from '@/lib/search/searchPlan';
 import {
   listSectionIds,
   type SearchSectionId,

@@ -1,8 +1,15 @@
 import type { SearchFilters } from '@/lib/catalog/database/searchQueries';
 import type { TextWord } from '@/lib/catalog/database/textIndex';
+import type { Coordinates } from '@/lib/geo/distance';
 
-import type { SearchLocation } from './interpretation/findLocation';
 import type { TopicId } from './vocabulary/topics';
+
+export interface SearchLocation extends Coordinates {
+  /** Null for a whole state. */
+  city: string | null;
+  state: string;
+  zip: string | null;
+}
 
 /** The words to look for in the records' own text. */
 export interface TextPlan {
@@ -38,4 +45,17 @@ export interface SearchPlan {
   correctedQuery: string | null;
   /** True if the query names nothing yet, so that no results is no failure. */
   isUnfinished: boolean;
+}
+
+/** Returns the plan that reads every word of the query as a part of a name. */
+export function createNamePlan(plan: SearchPlan): SearchPlan {
+  return {
+    ...plan,
+    isDanger: false,
+    topicIds: [],
+    guideId: null,
+    locations: [],
+    correctedQuery: null,
+    text: { ...plan.text, contentWords: plan.text.allWords },
+  };
 }

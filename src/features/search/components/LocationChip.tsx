@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDisclosure } from '@/components/ui/useDisclosure';
-import type { SearchLocation } from '@/lib/search/interpretation/findLocation';
+import type { SearchLocation } from '@/lib/search/searchPlan';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { formatLocationName } from '../searchText';

@@ -16,8 +16,8 @@ import {
   type SearchSectionId,
 } from '@/lib/search/results/searchSections';
 import {
+  listCategoryIds,
   listServiceTypeIds,
-  listTopicCategoryIds,
 } from '@/lib/search/vocabulary/topics';
 
 import { SearchAdvice } from './SearchAdvice';
@@ -37,8 +37,8 @@ export function SearchResults({
   // Rows lead with the service and language that the query asks for.
   const filter = useMemo(
     () => ({
-      categoryIds: topicIds.flatMap(listTopicCategoryIds),
-      serviceTypeIds: listServiceTypeIds(topicIds),
+      categoryIds: topicIds.flatMap(listCategoryIds),
+      serviceTypeIds: topicIds.flatMap(listServiceTypeIds),
       spokenLanguageCode: filters.spokenLanguageCode,
     }),
     [topicIds, filters],

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import type { SearchLocation } from '@/lib/search/interpretation/findLocation';
+import type { SearchLocation } from '@/lib/search/searchPlan';
 import {
-  type LocationChoice,
   SEARCH_PAGE_SIZE,
   searchCatalog,
   type SearchResult,
@@ -19,6 +18,23 @@ export interface Search {
   /** Null searches from the user's own location. */
   selectLocation: (location: SearchLocation | null) => void;
   loadNextPage: () => void;
+}
+
+/** The user's answer to the location chip. It holds while the query names `namedLocation`. */
+interface LocationChoice {
+  namedLocation: SearchLocation;
+  selectedLocation: SearchLocation | null;
+}
+
+function applyChoice(
+  [location]: SearchLocation[],
+  choice?: LocationChoice,
+): SearchLocation | null {
+  const isChosen =
+    choice !== undefined &&
+    choice.namedLocation.lat === location?.lat &&
+    choice.namedLocation.lon === location.lon;
+  return isChosen ? choice.selectedLocation : (location ?? null);
 }
 
 /** Returns undefined until the first result arrives. Each result stays until the next. */
@@ -38,7 +54,7 @@ export function useSearch(query: string): Search | undefined {
         ...context,
         zipLookup,
         categories,
-        locationChoice,
+        selectLocation: (locations) => applyChoice(locations, locationChoice),
         limit,
       }),
     }),

@@ -7,12 +7,7 @@ import { listGuides } from './guideQueries';
 import { findResourcesByIds } from './idQueries';
 import { countResources, listResources, type PageQuery } from './listQueries';
 import { type GridQuery, groupByGridCell } from './mapQueries';
-import {
-  countMatches,
-  listMatches,
-  type MatchPageQuery,
-  type MatchQuery,
-} from './searchQueries';
+import { countMatches, listMatches, type MatchQuery } from './searchQueries';
 import { listSimilarWords } from './textIndex';
 import type { CategoryId } from '../categories';
 import type {
@@ -36,7 +31,7 @@ export interface CatalogRepository {
   findResourcesByIds(ids: readonly string[]): Promise<Map<string, Resource>>;
   countMatches(query: MatchQuery): Promise<number>;
   /** Lists the resources that meet `filters` first, then by distance, then by name. */
-  listMatches(query: MatchPageQuery): Promise<ListedResource[]>;
+  listMatches(query: MatchQuery): Promise<ListedResource[]>;
   listSimilarWords(text: string): Promise<string[]>;
   /** Lists each code in any `languagesSpoken` once: the most frequent first, then alphabetically. */
   listSpokenLanguageCodes(): Promise<string[]>;

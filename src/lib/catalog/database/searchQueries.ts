@@ -1,10 +1,11 @@
+import { compact } from 'es-toolkit/array';
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
 import { matchAll, matchAny, selectRow } from '@/lib/database/statements';
 
 import { computeDistanceMiles, matchArea, matchListColumn } from './conditions';
-import { matchText, type TextCondition, type TextWord } from './textIndex';
+import { matchText, type TextWord } from './textIndex';
 import type { CategoryId } from '../categories';
 import { createListedResource } from '../listedResource';
 import type { ListedResource, Need, QueryContext } from '../queryTypes';
@@ -16,21 +17,11 @@ export interface SearchFilters {
   spokenLanguageCode: string | null;
 }
 
-export interface SearchNeed extends Need {
+interface SearchNeed extends Need {
   /** The categories that are asked for as a whole. */
   categoryIds: readonly CategoryId[];
   /** A resource of a service type's category also meets the need if its text has these. */
   words: TextWord[];
-}
-
-/** A resource must meet each field that is present. */
-export interface SearchCriteria {
-  need?: SearchNeed;
-  text?: TextCondition;
-  /** Folded text that a name equals. */
-  wholeName?: string;
-  /** Folded text that a name contains. */
-  namePart?: string;
 }
 
 export interface SearchArea extends QueryContext {
@@ -38,14 +29,19 @@ export interface SearchArea extends QueryContext {
   stateCode: string | null;
 }
 
+/** A resource must meet each field that is present. */
 export interface MatchQuery {
-  criteria: SearchCriteria;
   area: SearchArea;
   /** `local` is in the area, `remote` serves it by phone or online, and `anywhere` has no limit. */
   range: 'local' | 'remote' | 'anywhere';
-}
-
-export interface MatchPageQuery extends MatchQuery {
+  need?: SearchNeed;
+  /** Words of the name, description or city. */
+  words?: TextWord[];
+  nameWords?: TextWord[];
+  /** These three are folded text. */
+  wholeName?: string;
+  namePart?: string;
+  acronym?: string;
   filters?: SearchFilters;
   limit: number;
 }
@@ -59,7 +55,7 @@ function matchNeed(need: SearchNeed, { language }: SearchArea): Sql {
     matchListColumn('service_type_ids', serviceTypeIds),
     matchListColumn('category_ids', categoryIds),
     sql`(${matchListColumn('category_ids', [...relatedCategoryIds])} AND (
-      service_type_ids = '[]' OR ${matchText({ field: 'any', words }, language)}))`,
+      service_type_ids = '[]' OR ${matchText('any', words, language)}))`,
   ]);
   // A line that lists topics is made for those alone.
   return sql`(${matchListColumn('topic_ids', topicIds)} OR (
@@ -68,40 +64,34 @@ function matchNeed(need: SearchNeed, { language }: SearchArea): Sql {
 
 function matchRange({ area, range }: MatchQuery): Sql {
   const { stateCode } = area;
-  switch (range) {
-    case 'local':
-      return stateCode === null
-        ? matchArea('local', area)
-        : sql`(scope = 'local' AND state = ${stateCode})`;
-    case 'remote':
-      return sql`scope IN ('nationwide', 'statewide') AND (scope = 'nationwide' OR ${
-        stateCode === null
-          ? matchArea('statewide', area)
-          : matchListColumn('service_states', [stateCode])
-      })`;
-    case 'anywhere':
-      return sql`TRUE`;
+  if (range === 'local') {
+    return stateCode === null
+      ? matchArea('local', area)
+      : sql`scope = 'local' AND state = ${stateCode}`;
   }
+  const servesState =
+    stateCode === null
+      ? matchArea('statewide', area)
+      : matchListColumn('service_states', [stateCode]);
+  return range === 'remote'
+    ? sql`scope IN ('nationwide', 'statewide') AND (scope = 'nationwide' OR ${servesState})`
+    : sql`TRUE`;
 }
 
 function matchQuery(query: MatchQuery): Sql {
-  const { need, text, wholeName, namePart } = query.criteria;
-  const conditions = [matchRange(query)];
-  if (need !== undefined) {
-    conditions.push(matchNeed(need, query.area));
-  }
-  if (text !== undefined) {
-    conditions.push(matchText(text, query.area.language));
-  }
-  if (wholeName !== undefined) {
-    conditions.push(
+  const { area, need, words, nameWords, wholeName, namePart, acronym } = query;
+  const acronymWord = { text: acronym ?? '', forms: [], isPrefix: false };
+  const conditions = [
+    matchRange(query),
+    need && matchNeed(need, area),
+    words && matchText('any', words, area.language),
+    nameWords && matchText('name', nameWords, area.language),
+    acronym && matchText('acronyms', [acronymWord], area.language),
+    wholeName !== undefined &&
       sql`resource_key IN (SELECT resource_key FROM names WHERE name = ${wholeName})`,
-    );
-  }
-  if (namePart !== undefined) {
-    conditions.push(sql`instr(sort_names, ${namePart}) > 0`);
-  }
-  return matchAll(conditions);
+    namePart && sql`instr(sort_names, ${namePart}) > 0`,
+  ];
+  return matchAll(compact(conditions));
 }
 
 export async function countMatches(
@@ -120,23 +110,13 @@ export async function listMatches(
   query: MatchPageQuery,
 ): Promise<ListedResource[]> {
   const { area, filters, limit } = query;
-  const metFilterCount = join(
-    [
-      filters?.isFree ? sql`(cost_type IS 'free')` : sql`FALSE`,
-      matchListColumn(
-        'language_codes',
-        filters?.spokenLanguageCode ? [filters.spokenLanguageCode] : [],
-      ),
-    ],
-    ' + ',
-  );
+  const isFree = filters?.isFree ? sql`(cost_type IS 'free')` : sql`FALSE`;
+  const languageCodes = compact([filters?.spokenLanguageCode]);
   const orderTerms = join([
-    sql`${metFilterCount} DESC`,
+    sql`${isFree} + ${matchListColumn('language_codes', languageCodes)} DESC`,
     // Nationwide lines, then local resources, then statewide lines.
     sql`scope = 'statewide', scope = 'local'`,
-    ...(area.origin === null
-      ? []
-      : [sql`iif(scope = 'local', ${computeDistanceMiles(area.origin)}, 0)`]),
+    sql`iif(scope = 'local', ${area.origin ? computeDistanceMiles(area.origin) : 0}, 0)`,
     sql`coalesce(sort_names ->> ${area.language}, sort_names ->> 'en')`,
   ]);
   // The join follows the limit, so that only the records of the page are read.

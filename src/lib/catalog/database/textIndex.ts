@@ -7,17 +7,10 @@ import { foldText } from '@/lib/search/text/foldText';
 
 import type { Resource } from '../types';
 
-function listColumns(
-  field: 'name' | 'description',
-  languages: readonly Language[],
-): string[] {
-  return languages.map((language) => `${field}_${language}`);
-}
-
 // The text is folded before it is indexed, so the tokenizer only splits at spaces.
 export const TEXT_INDEX_SCHEMA = `
   CREATE VIRTUAL TABLE text_index USING fts5(
-    ${listColumns('name', LANGUAGES).join()}, ${listColumns('description', LANGUAGES).join()},
+    ${LANGUAGES.map((code) => `name_${code}, description_${code}`).join()},
     city, acronyms, content = '', tokenize = 'ascii', detail = column, columnsize = 0
   );
   CREATE VIRTUAL TABLE text_index_terms USING fts5vocab(text_index, row);
@@ -44,24 +37,18 @@ export function createTextIndexRow(resource: Resource, key: number): object {
   return row;
 }
 
-/** A record has the word if it has one of `forms`, or a word that begins with one of `prefixes`. */
+/** A record has the word if it has `text`, one of `forms` or, if `isPrefix`, a word that begins with `text`. */
 export interface TextWord {
   text: string;
   forms: string[];
-  prefixes: string[];
-}
-
-export interface TextCondition {
-  field: 'name' | 'acronyms' | 'any';
-  /** A record needs all of them, in any order. */
-  words: TextWord[];
+  isPrefix: boolean;
 }
 
 /** A shorter prefix begins too many words to narrow a search, and is slow. */
 const MIN_PREFIX_LENGTH = 3;
 
-export function isSearchable({ text, prefixes }: TextWord): boolean {
-  return prefixes.length === 0 || text.length >= MIN_PREFIX_LENGTH;
+export function isSearchable({ text, isPrefix }: TextWord): boolean {
+  return !isPrefix || text.length >= MIN_PREFIX_LENGTH;
 }
 
 /** Returns `text` as an FTS5 string, in which no character is syntax. */
@@ -69,35 +56,26 @@ function quoteText(text: string): string {
   return `"${text.replaceAll('"', '""')}"`;
 }
 
-/** True for the records whose text, in `language` or in English, meets the condition. */
+/** True for the records that have all `words` in `field`, in `language` or in English. */
 export function matchText(
-  { field, words }: TextCondition,
+  field: 'name' | 'acronyms' | 'any',
+  words: TextWord[],
   language: Language,
 ): Sql {
   const wordQueries = words
     .filter(isSearchable)
-    .map(({ forms, prefixes }) =>
-      [
-        ...forms.map(quoteText),
-        ...prefixes.map((prefix) => `${quoteText(prefix)}*`),
-      ].join(' OR '),
+    .map(({ text, forms, isPrefix }) =>
+      [quoteText(text) + (isPrefix ? '*' : ''), ...forms.map(quoteText)].join(
+        ' OR ',
+      ),
     );
-  if (wordQueries.length === 0) {
-    return sql`FALSE`;
-  }
-
-  const nameColumns = listColumns('name', [language, 'en']);
-  const columns = {
-    name: nameColumns,
-    acronyms: ['acronyms'],
-    any: [
-      ...nameColumns,
-      ...listColumns('description', [language, 'en']),
-      'city',
-    ],
-  }[field];
-  const textQuery = `{${columns.join(' ')}}: ((${wordQueries.join(') AND (')}))`;
-  return sql`resource_key IN (SELECT rowid FROM text_index(${textQuery}))`;
+  const name = `name_${language} name_en`;
+  const any = `${name} description_${language} description_en city`;
+  const columns = { name, any, acronyms: 'acronyms' }[field];
+  const textQuery = `{${columns}}: ((${wordQueries.join(') AND (')}))`;
+  return wordQueries.length === 0
+    ? sql`FALSE`
+    : sql`resource_key IN (SELECT rowid FROM text_index(${textQuery}))`;
 }
 
 const MAX_SIMILAR_WORD_COUNT = 100;

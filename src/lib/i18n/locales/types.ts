@@ -1,5 +1,5 @@
 import type { Grammar } from '@/lib/search/text/grammar';
-import type { LexiconFile } from '@/lib/search/vocabulary/lexiconFile';
+import type { Lexicon } from '@/lib/search/vocabulary/lexicon';
 
 import type englishCategoryLabels from './en/categories.json';
 import type { texts as englishTexts } from './en/texts';
@@ -25,5 +25,5 @@ export interface Locale {
   grammar: Grammar;
   loadTexts: () => LocaleTexts;
   /** Returns the compiled form of the directory's vocabulary.json. */
-  loadLexicon: () => LexiconFile;
+  loadLexicon: () => Lexicon;
 }

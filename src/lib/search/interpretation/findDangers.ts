@@ -1,134 +1,139 @@
-import type { PhraseMatch } from './matchPhrases';
+import { isSubset } from 'es-toolkit/array';
+
+import { isGuess, type Match } from './matchPhrases';
 import {
-  type ConceptMatch,
-  hasConcept,
-  type KeywordMatch,
+  findConcept,
+  hasConjunction,
+  type Keyword,
   matchRule,
-  type QueryTerms,
+  MIN_PREFIX_LENGTH,
   sharesWord,
+  type Terms,
 } from './queryTerms';
 import { COMMON_WORD_USE_COUNT } from '../spelling/candidates';
-import type { SpelledQuery, Token } from '../spelling/correctSpelling';
-import {
-  DANGER_RELATED_TOPIC_IDS,
-  DANGER_RULES,
-} from '../vocabulary/dangerRules';
-import { getTopic, isNeed } from '../vocabulary/topics';
+import type { Word } from '../spelling/correctSpelling';
+import dangerRules from '../tables/dangerRules.json';
+import { findWord } from '../vocabulary/lexicon';
+import { TOPICS } from '../vocabulary/topics';
 
-/** "Er" and "sui" begin too many words to mean danger. */
-const MIN_UNFINISHED_KEYWORD_LENGTH = 3;
-const MIN_COMPLETED_PREFIX_LENGTH = 4;
-
-/** A shorter word is often one letter from a word of danger: "tire". */
-const MIN_MISSPELLED_LENGTH = 5;
+/** How long a word must be for each repair to make it a word of danger: "tire" is not "fire". */
+const MIN_LENGTH_BY_KIND = {
+  completion: 4,
+  minorTypo: 3,
+  likelyTypo: 5,
+  possibleTypo: Infinity,
+};
 
 /** Returns false if `match` needs a word to be another than it most likely is. */
-function hasLikelySpelling(match: PhraseMatch, tokens: Token[]): boolean {
-  return [...match.candidates].every(([word, candidate]) => {
-    const rivals =
-      tokens.find(({ candidates }) => candidates.includes(candidate))
-        ?.candidates ?? [];
-    if (candidate.kind !== 'completion') {
-      // "Traff" is on the way to "traffic", so it is no typo.
-      const isLikeliest = rivals[0]?.kind === candidate.kind;
-      const isDistinct =
-        candidate.kind === 'minorTypo' ||
-        (candidate.kind === 'likelyTypo' &&
-          word.text.length >= MIN_MISSPELLED_LENGTH);
-      return !match.isGuess || (isLikeliest && isDistinct);
+function hasLikelySpelling(match: Match): boolean {
+  return match.repairs.every(({ token: { word, candidates }, candidate }) => {
+    if (candidate.kind !== 'completion' && !isGuess(match)) {
+      return true;
     }
-    const shortestLength = Math.min(
-      ...rivals.flatMap(({ kind, word }) =>
-        kind === 'completion' ? word.text.length : [],
-      ),
+    // "Traff" is on the way to "traffic" before it is on the way to "trafficking".
+    const hasLikelierRival = candidates.some(
+      ({ kind, text }) =>
+        kind === 'completion' && text.length < candidate.text.length,
     );
-    return (
-      word.role === null &&
-      word.text.length >= MIN_COMPLETED_PREFIX_LENGTH &&
-      candidate.word.text.length === shortestLength
-    );
+    const isLikeliest =
+      !hasLikelierRival && candidates[0]?.kind === candidate.kind;
+    const isLong = word.text.length >= MIN_LENGTH_BY_KIND[candidate.kind];
+    return word.role === null && isLong && isLikeliest;
   });
 }
 
-/** Returns true if `match` is one unfinished word that more likely begins another: "اطفا" of "اطفال". */
-function beginsOtherWord(
-  { words, isGuess }: PhraseMatch,
-  tokens: Token[],
-): boolean {
-  const [word] = words;
-  if (words.length > 1 || isGuess || !word?.isPrefix) {
-    return false;
-  }
+/** Returns true if `match` is one unfinished word that more likely begins another: "er", or "اطفا" of "اطفال". */
+function beginsOtherWord({ words, reading, repairs }: Match): boolean {
+  const [{ text = '', isPrefix = false } = {}] = words;
+  const useCount = findWord(reading.lexicon, text)?.useCount ?? 0;
+  const otherUseCount = reading.tokens.at(-1)?.candidates[0]?.useCount ?? 0;
+  const isRarer = useCount + COMMON_WORD_USE_COUNT <= otherUseCount;
   return (
-    word.text.length < MIN_UNFINISHED_KEYWORD_LENGTH ||
-    tokens.some(
-      ({ word: tokenWord, entry, candidates: [completion] }) =>
-        tokenWord === word &&
-        completion !== undefined &&
-        completion.word.useCount >=
-          (entry?.useCount ?? 0) + COMMON_WORD_USE_COUNT,
-    )
+    isPrefix && !repairs[0] && (text.length < MIN_PREFIX_LENGTH || isRarer)
   );
 }
 
-function matchDangerRule(
-  concepts: ConceptMatch[],
-  keywords: KeywordMatch[],
-): KeywordMatch | null {
-  const needs = keywords.filter(({ id, isGuess }) => isNeed(id) && !isGuess);
+/** Returns the first rule of danger that `terms` satisfy. */
+function matchDangerRule({ keywords, concepts }: Terms): Keyword[] {
   // "Kicked me out", "hit by a car" and "heart attack" are not violence.
   const phrases = keywords.filter(
-    ({ id }) => isNeed(id) || id === 'medical_emergency',
+    ({ kind, id }) => kind === 'need' || id === 'medical_emergency',
   );
-  const terms = concepts.filter(
-    (term) =>
-      !phrases.some(
-        ({ words }) =>
-          words.length > term.words.length &&
-          term.words.every((word) => words.includes(word)),
-      ),
+  const isInPhrase = (term: Match): boolean =>
+    phrases.some(
+      ({ words }) =>
+        words.length > term.words.length && isSubset(words, term.words),
+    );
+  const usableConcepts = concepts.filter((term) => !isInPhrase(term));
+  const needs = keywords.filter(
+    (match) =>
+      match.kind === 'need' &&
+      !TOPICS[match.id].accompaniesDanger &&
+      !isGuess(match),
   );
 
-  for (const rule of DANGER_RULES) {
-    const match = hasConcept(concepts, rule.unless ?? [])
-      ? null
-      : matchRule(rule, terms);
-    const hasOtherNeed = needs.some(
-      (need) =>
-        !DANGER_RELATED_TOPIC_IDS.includes(need.id) &&
-        !sharesWord(need, match?.words ?? []),
-    );
-    if (match !== null && !(rule.isWeak && hasOtherNeed)) {
-      return match;
+  for (const rule of dangerRules) {
+    const match = matchRule(rule, concepts, usableConcepts);
+    if (
+      match &&
+      (!rule.isWeak || needs.every((need) => sharesWord(need, match.words)))
+    ) {
+      return [match];
     }
   }
-  return null;
+  return [];
 }
 
-/** Returns the keywords of danger in the query, and the first of DANGER_RULES that it satisfies. */
-export function findDangers(
-  { readings }: SpelledQuery,
-  terms: QueryTerms,
-): KeywordMatch[] {
-  const tokens = readings.flatMap((reading) => reading.tokens);
-  const idiomWords = terms.concepts
-    .filter(({ id, candidates }) => id === 'idiom' && candidates.size === 0)
-    .flatMap(({ contentWords }) => contentWords);
-  const isLiteral = (match: PhraseMatch): boolean =>
-    hasLikelySpelling(match, tokens) &&
-    !(
-      sharesWord(match, idiomWords) &&
-      match.contentWords.every((word) => idiomWords.includes(word))
-    );
-
-  const keywords = terms.keywords.filter(isLiteral);
-  const hasNeed = keywords.some(({ id, isGuess }) => isNeed(id) && !isGuess);
-  const dangers = keywords.filter(
-    (match) =>
-      getTopic(match.id).isDanger &&
-      !(getTopic(match.id).isContext && hasNeed) &&
-      !beginsOtherWord(match, tokens),
+/** `hasNeed` makes the context words of danger figurative: "danger of eviction". */
+export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
+  const idiomWords = findConcept(terms, 'idiom').flatMap(
+    ({ contentWords }) => contentWords,
   );
-  const ruleMatch = matchDangerRule(terms.concepts.filter(isLiteral), keywords);
-  return ruleMatch === null ? dangers : [...dangers, ruleMatch];
+  const isLiteral = (match: Match): boolean =>
+    hasLikelySpelling(match) &&
+    !(
+      sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords)
+    );
+  const keywords = terms.keywords.filter(isLiteral);
+  const concepts = terms.concepts.filter(isLiteral);
+
+  return keywords
+    .filter((match) => match.kind === 'danger' && !beginsOtherWord(match))
+    .filter(({ id }) => !(TOPICS[id].isContext && hasNeed))
+    .concat(matchDangerRule({ ...terms, keywords, concepts }));
+}
+
+/** Returns the words of the clauses that `match` is in. */
+function listClauseWords(match: Match, terms: Terms): Word[] {
+  const clauses: Word[][] = [[]];
+  for (const [index, word] of terms.words.entries()) {
+    const previousText = terms.words[index - 1]?.spelling ?? '';
+    if (hasConjunction(terms, word) || /[,.;!?،؟]$/.test(previousText)) {
+      clauses.push([]);
+    }
+    clauses.at(-1)?.push(word);
+  }
+  return clauses.filter((clause) => sharesWord(match, clause)).flat();
+}
+
+/** Returns false if the clause of `danger` has a past time ("years ago"), or a purpose beside it ("firefighter training"). */
+export function isUrgent(danger: Keyword, terms: Terms): boolean {
+  // A wish to die is urgent whenever its cause happened.
+  if (danger.id === 'self_harm' || findConcept(terms, 'present').length > 0) {
+    return true;
+  }
+  const clauseWords = listClauseWords(danger, terms);
+  const adjacentWords = clauseWords
+    .filter(({ role }) => role !== 'stop')
+    .filter(
+      (word, index, words) =>
+        !danger.words.includes(word) &&
+        sharesWord(danger, words.slice(Math.max(0, index - 1), index + 2)),
+    );
+  return (
+    !findConcept(terms, 'past').some((term) => sharesWord(term, clauseWords)) &&
+    !findConcept(terms, 'purpose').some((term) =>
+      sharesWord(term, adjacentWords),
+    )
+  );
 }

@@ -1,159 +1,121 @@
-import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
-import type { ZipLookup } from '@/lib/geo/types';
+import { compact, isSubset, uniq } from 'es-toolkit/array';
 
-import { findDangers } from './findDangers';
-import { findLocation } from './findLocation';
-import { isUrgent } from './isUrgent';
+import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
+import type { Origin, ZipLookup } from '@/lib/geo/types';
+
+import { findDangers, isUrgent } from './findDangers';
+import { findTown, findZip } from './findLocation';
+import { isGuess, type Match } from './matchPhrases';
 import { planText } from './planText';
 import {
-  findQueryTerms,
-  type KeywordMatch,
-  type QueryTerms,
+  findConcept,
+  findTerms,
+  listWords,
+  MIN_PREFIX_LENGTH,
+  type Terms,
 } from './queryTerms';
-import { selectNeeds } from './selectNeeds';
+import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
 import type { SearchPlan } from '../searchPlan';
-import type { SpelledQuery, SpelledWord } from '../spelling/correctSpelling';
+import type { SpelledQuery, Word } from '../spelling/correctSpelling';
+import guideTopics from '../tables/guideTopics.json';
 import { foldText } from '../text/foldText';
-import { findGuideId } from '../vocabulary/guideTopics';
-import { isStopRole } from '../vocabulary/lexiconFile';
-import {
-  compareTopicIds,
-  getTopic,
-  isNeed,
-  type TopicId,
-} from '../vocabulary/topics';
+import { isStopWord } from '../vocabulary/lexicon';
+import { type TopicId, TOPICS } from '../vocabulary/topics';
 
 export interface InterpretationContext {
-  /** Chooses among the towns of one name. */
-  userState: string | null;
+  /** Its state chooses among the towns of one name. */
+  origin: Origin | null;
   zipLookup: ZipLookup;
   /** The feed's labels are keywords too. */
   categories: CategoriesById;
 }
 
-const MIN_LABEL_PREFIX_LENGTH = 5;
-
 /** Returns `terms` without the phrases that consist of `words`. */
-function removeTerms(terms: QueryTerms, words: SpelledWord[]): QueryTerms {
-  const isKept = (match: { words: SpelledWord[] }): boolean =>
-    !match.words.every((word) => words.includes(word));
-  return {
-    words: terms.words,
-    keywords: terms.keywords.filter(isKept),
-    concepts: terms.concepts.filter(isKept),
-    languages: terms.languages.filter(isKept),
-  };
+function removeTerms(terms: Terms, words: Word[]): Terms {
+  const isKept = (match: Match): boolean => !isSubset(words, match.words);
+  const keywords = terms.keywords.filter(isKept);
+  return { ...terms, keywords, concepts: terms.concepts.filter(isKept) };
 }
 
-function findCategoryIds(
-  words: SpelledWord[],
-  categories: CategoriesById,
-): TopicId[] {
+function matchLabels(words: Word[], categories: CategoriesById): TopicId[] {
   const text = words.map((word) => word.text).join(' ');
-  return CATEGORY_IDS.filter(
-    (id) =>
-      text.length >= MIN_LABEL_PREFIX_LENGTH &&
-      Object.values(categories[id].label).some((label) =>
-        foldText(label).startsWith(text),
-      ),
+  const isLabel = (label: string): boolean =>
+    text.length > label.length / 2 && foldText(label).startsWith(text);
+  return CATEGORY_IDS.filter((id) =>
+    Object.values(categories[id].label).some(isLabel),
   );
+}
+
+function findGuideId(topicIds: TopicId[]): string | null {
+  const entry = guideTopics.find((guide) =>
+    topicIds.some((id) => guide.topicIds.includes(id)),
+  );
+  return entry?.guideId ?? null;
 }
 
 /** Returns the query with the typos of `matches` corrected, or null if they have none. */
-function getCorrectedQuery(
-  words: SpelledWord[],
-  matches: KeywordMatch[],
-): string | null {
-  const corrections = new Map(
-    matches
-      .flatMap(({ candidates }) => [...candidates])
-      .filter(([, { kind }]) => kind !== 'completion'),
-  );
-  return corrections.size === 0
-    ? null
-    : words
-        .map((word) => (corrections.get(word)?.word ?? word).spelling)
-        .join(' ');
+function getCorrectedQuery(words: Word[], matches: Match[]): string | null {
+  const corrections = matches
+    .flatMap(({ repairs }) => repairs)
+    .filter(({ candidate }) => candidate.kind !== 'completion');
+  const getSpelling = (word: Word): string =>
+    (corrections.find(({ token }) => token.word === word)?.candidate ?? word)
+      .spelling;
+  return corrections.length > 0 ? words.map(getSpelling).join(' ') : null;
 }
 
 export function interpretQuery(
   query: SpelledQuery,
-  context: InterpretationContext,
+  { origin, zipLookup, categories }: InterpretationContext,
 ): SearchPlan {
   const { words } = query;
-  const allTerms = findQueryTerms(query);
-  const location = findLocation(query, allTerms, context);
+  const allTerms = findTerms(query);
+  const location =
+    findZip(allTerms, zipLookup) ?? findTown(allTerms, origin?.state ?? null);
   // "College Park" and "in Socorro" ask for neither a college nor rescue.
   const terms = removeTerms(allTerms, location?.words ?? []);
 
-  const dangers = findDangers(query, terms).sort((left, right) =>
-    compareTopicIds(left.id, right.id),
-  );
+  const dangers = findDangers(terms, selectNeeds(terms).length > 0);
   const isDanger = dangers.some((danger) => isUrgent(danger, terms));
-  const needTerms = removeTerms(
-    terms,
-    dangers.flatMap((match) => match.words),
-  );
-  const needs = selectNeeds(needTerms).filter(
-    ({ id, isGuess }) => !isDanger || (isNeed(id) && !isGuess),
-  );
-  const matches = [...dangers, ...needs];
-  const topicIds = [...new Set(matches.map(({ id }) => id))];
-  const typedKeywords = needTerms.keywords.filter(({ isGuess }) => !isGuess);
+  const needTerms = removeTerms(terms, listWords(dangers));
+  const needs = selectNeeds(needTerms);
+  const guesses = isDanger || needs.length > 0 ? [] : guessNeed(needTerms);
+  const matches = [...sortByTopic(dangers), ...needs, ...guesses];
+  const topicIds = uniq(matches.map(({ id }) => id));
 
-  const freeTerm = terms.concepts.find(
-    ({ id, isGuess }) => id === 'free' && !isGuess,
+  const [free] = findConcept(terms, 'free');
+  const language = terms.concepts.find(
+    (match) =>
+      match.kind === 'language' && match.id !== 'en' && !isGuess(match),
   );
-  const language = terms.languages.find(
-    ({ id, isGuess }) => id !== 'en' && !isGuess,
-  );
-  const speechTerm = terms.concepts.find(({ id }) => id === 'speech');
-  // Beside no need, a language is a part of a name: "Somali community".
-  const isLanguageFilter = needs.some(({ id }) => !getTopic(id).isContext);
-  const usedMatches = [
-    location,
-    freeTerm,
-    ...(language && isLanguageFilter ? [language, speechTerm] : []),
+  // Beside no need, a language is a part of a name: "Somali center".
+  const speech =
+    language && needs.length > 0
+      ? [language, ...findConcept(terms, 'speech')]
+      : [];
+  const usedWords = listWords(compact([location, free, ...speech]));
+  const keywords = [
+    ...matches,
+    ...needTerms.keywords.filter((match) => !isGuess(match)),
   ];
+  const isMeaningful = (word: Word): boolean =>
+    !isStopWord(word) &&
+    !(word.isPrefix && word.text.length < MIN_PREFIX_LENGTH);
 
   return {
     isDanger,
-    topicIds:
-      topicIds.length > 0
-        ? topicIds
-        : findCategoryIds(words, context.categories),
-    isNeedCertain: matches.some(
-      ({ id, isGuess }) => !isGuess && !getTopic(id).isContext,
+    topicIds: topicIds.length > 0 ? topicIds : matchLabels(words, categories),
+    isNeedCertain: dangers.length + needs.length > 0,
+    guideId: findGuideId(
+      topicIds.filter((id) => !isDanger || !TOPICS[id].isGeneral),
     ),
-    guideId:
-      findGuideId(
-        isDanger ? topicIds.filter((id) => !getTopic(id).isGeneral) : topicIds,
-      ) ??
-      findGuideId(
-        typedKeywords
-          .map(({ id }) => id)
-          .filter((id) => isNeed(id) && !getTopic(id).isGeneral),
-      ),
     locations: location?.locations ?? [],
-    isLocationCertain: location?.certainty !== 'possible',
+    isLocationCertain: location?.isCertain ?? true,
     hasUnknownZip: location?.locations.length === 0,
-    filters: {
-      isFree: freeTerm !== undefined,
-      spokenLanguageCode: language?.id ?? null,
-    },
-    text: planText(
-      query,
-      [...matches, ...typedKeywords],
-      usedMatches.flatMap((match) => match?.words ?? []),
-    ),
+    filters: { isFree: !!free, spokenLanguageCode: language?.id ?? null },
+    text: planText({ ...terms, keywords }, usedWords),
     correctedQuery: getCorrectedQuery(words, matches),
     isUnfinished:
-      words.length > 0 &&
-      matches.length === 0 &&
-      location === null &&
-      words.every(
-        ({ role, isPrefix, text }) =>
-          isStopRole(role) || (isPrefix && text.length <= 2),
-      ),
+      words.length > 0 && !words.some(isMeaningful) && !matches[0] && !location,
   };
 }

@@ -1,127 +1,127 @@
-import { matchPhrases, type PhraseMatch } from './matchPhrases';
-import type { SpelledQuery, SpelledWord } from '../spelling/correctSpelling';
-import type { ConceptId, ConceptRule } from '../vocabulary/concepts';
-import { isStopRole, type PhraseKind } from '../vocabulary/lexiconFile';
+import { isSubset } from 'es-toolkit/array';
+
+import { isGuess, type Match, matchPhrases } from './matchPhrases';
+import type { SpelledQuery, Word } from '../spelling/correctSpelling';
+import { isStopWord } from '../vocabulary/lexicon';
 import type { TopicId } from '../vocabulary/topics';
 
-export type KeywordMatch = PhraseMatch<TopicId>;
+export type Keyword = Match<TopicId>;
 
-export type ConceptMatch = PhraseMatch<ConceptId>;
-
-/** The vocabulary phrases that a query has. */
-export interface QueryTerms {
-  words: SpelledWord[];
-  keywords: KeywordMatch[];
-  concepts: ConceptMatch[];
-  /** Each `id` is a language code. */
-  languages: PhraseMatch[];
+/** A query and its vocabulary phrases. */
+export interface Terms extends SpelledQuery {
+  keywords: Keyword[];
+  /** The terms of concepts, and the names of languages. */
+  concepts: Match[];
 }
 
 /** A shorter start of a word can complete a phrase, but names nothing by itself. */
-const MIN_GUESSED_PREFIX_LENGTH = 3;
+export const MIN_PREFIX_LENGTH = 3;
 
 /** A sentence has incidental words, whereas every word of a list of terms is deliberate. */
-export function isSentence(words: readonly SpelledWord[]): boolean {
-  return words.filter(({ role }) => isStopRole(role)).length >= 2;
+export function isSentence(words: Word[]): boolean {
+  return words.filter(isStopWord).length >= 2;
 }
 
-export function sharesWord(
-  match: PhraseMatch,
-  words: readonly SpelledWord[],
-): boolean {
+export function hasConjunction({ readings }: Terms, { text }: Word): boolean {
+  return readings.some(({ grammar }) => grammar.conjunctionPattern.test(text));
+}
+
+export function sharesWord(match: Match, words: Word[]): boolean {
   return match.words.some((word) => words.includes(word));
 }
 
+export function listWords(matches: { words: Word[] }[]): Word[] {
+  return matches.flatMap(({ words }) => words);
+}
+
+/** Returns the terms of `conceptId` that the query has as typed. */
+export function findConcept({ concepts }: Terms, conceptId: string): Match[] {
+  return concepts.filter(({ id, repairs }) => id === conceptId && !repairs[0]);
+}
+
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
-function isPlausible(match: PhraseMatch, words: SpelledWord[]): boolean {
-  const unknownWordCount = words.filter(({ role }) => role === null).length;
-  return (
-    !match.isGuess ||
-    [...match.candidates].every(([{ text, role }, { kind }]) =>
-      kind === 'completion'
-        ? role === null && text.length >= MIN_GUESSED_PREFIX_LENGTH
-        : kind === 'minorTypo' ||
-          (unknownWordCount === 1 &&
-            (kind === 'likelyTypo' || !isSentence(words))),
-    )
-  );
+function isPlausibleGuess({ repairs }: Match, words: Word[]): boolean {
+  const hasOneUnknownWord = words.filter(({ role }) => !role).length === 1;
+  return repairs.every(({ token: { word }, candidate }) => {
+    const isPlausibleByKind = {
+      completion: word.role === null && word.text.length >= MIN_PREFIX_LENGTH,
+      minorTypo: true,
+      likelyTypo: hasOneUnknownWord,
+      possibleTypo: hasOneUnknownWord && !isSentence(words),
+    };
+    return isPlausibleByKind[candidate.kind];
+  });
 }
 
-function isSupersededBy(match: KeywordMatch, other: KeywordMatch): boolean {
-  const { contentWords, words } = match;
-  const isCovered = (contentWords.length > 0 ? contentWords : words).every(
-    (word) => other.words.includes(word),
-  );
-  return (
-    isCovered &&
-    !other.isGuess &&
-    (match.isGuess ||
-      (other.contentWords.length - contentWords.length ||
-        match.candidates.size - other.candidates.size ||
-        other.words.length - words.length ||
-        other.exactness - match.exactness) > 0)
-  );
-}
-
-function filterByKind<Id extends string>(
-  matches: PhraseMatch[],
-  kind: PhraseKind,
-): PhraseMatch<Id>[] {
-  // The lexicon compiler checks each id against its kind.
-  return matches.filter(
-    (match): match is PhraseMatch<Id> => match.kind === kind,
-  );
+function isSupersededBy(match: Match, other: Match): boolean {
+  const advantage =
+    Number(isGuess(match)) ||
+    other.contentWords.length - match.contentWords.length ||
+    match.repairs.length - other.repairs.length ||
+    other.words.length - match.words.length ||
+    other.exactness - match.exactness;
+  const isCovered =
+    sharesWord(match, other.words) && isSubset(other.words, match.contentWords);
+  return advantage > 0 && isCovered && !isGuess(other);
 }
 
 /** Returns the phrases of `query`, except the keywords inside a longer or more exact one. */
-export function findQueryTerms(query: SpelledQuery): QueryTerms {
-  const matches = matchPhrases(query).filter((match) =>
-    isPlausible(match, query.words),
-  );
-  const keywords = filterByKind<TopicId>(matches, 'topic');
-  return {
-    words: query.words,
-    keywords: keywords.filter(
-      (match) => !keywords.some((other) => isSupersededBy(match, other)),
-    ),
-    concepts: filterByKind<ConceptId>(matches, 'concept'),
-    languages: filterByKind(matches, 'language'),
-  };
-}
-
-export function hasConcept(
-  concepts: readonly ConceptMatch[],
-  conceptIds: readonly ConceptId[],
-): boolean {
-  return concepts.some(({ id }) => conceptIds.includes(id));
-}
-
-/** Returns the terms of `concepts` that satisfy `rule`, joined as the match of a keyword; otherwise null. */
-export function matchRule(
-  { topicId, conceptIds }: ConceptRule,
-  concepts: readonly ConceptMatch[],
-): KeywordMatch | null {
-  const terms: ConceptMatch[] = [];
-  for (const conceptId of conceptIds) {
-    const term = concepts.find(
+export function findTerms({ words, readings }: SpelledQuery): Terms {
+  // Words that a primary language knows keep that meaning, so French "pain" is not in "I have pain".
+  const primaryWords = readings
+    .filter(({ isPrimary }) => isPrimary && readings[0]?.isPrimary)
+    .flatMap(({ tokens }) => tokens.filter(({ role }) => role !== null))
+    .map(({ word }) => word);
+  const matches = readings
+    .flatMap(matchPhrases)
+    .filter(
       (match) =>
-        match.id === conceptId &&
-        !terms.some(({ words }) => sharesWord(match, words)),
+        match.reading.isPrimary || !isSubset(primaryWords, match.words),
+    )
+    .filter((match) => !isGuess(match) || isPlausibleGuess(match, words));
+  const concepts = matches.filter(
+    ({ kind }) => kind === 'concept' || kind === 'language',
+  );
+  const keywords = matches
+    .filter((match): match is Keyword => !concepts.includes(match))
+    .filter(
+      (match, _, all) => !all.some((other) => isSupersededBy(match, other)),
     );
-    if (term === undefined) {
+  return { words, readings, keywords, concepts };
+}
+
+interface Rule {
+  topicId: string;
+  /** A query needs a term of each concept, in any order and at any distance. */
+  conceptIds: string[];
+  /** A term of any of these cancels the rule. */
+  unless?: string[];
+}
+
+/** Returns the `usableConcepts` that satisfy `rule`, joined as one keyword; otherwise null. */
+export function matchRule(
+  rule: Rule,
+  concepts: Match[],
+  usableConcepts = concepts,
+): Keyword | null {
+  const parts: Match[] = [];
+  for (const conceptId of rule.conceptIds) {
+    const part = usableConcepts.find(
+      (match) => match.id === conceptId && !sharesWord(match, listWords(parts)),
+    );
+    if (part === undefined) {
       return null;
     }
-    terms.push(term);
+    parts.push(part);
   }
-
+  if (!parts[0] || concepts.some(({ id }) => rule.unless?.includes(id))) {
+    return null;
+  }
   return {
-    kind: 'topic',
-    id: topicId,
-    words: terms.flatMap(({ words }) => words),
-    contentWords: terms.flatMap(({ contentWords }) => contentWords),
-    candidates: new Map(terms.flatMap(({ candidates }) => [...candidates])),
-    isGuess: false,
-    exactness: 0,
-    isPrimary: true,
+    ...parts[0],
+    id: rule.topicId as TopicId,
+    words: listWords(parts),
+    contentWords: parts.flatMap(({ contentWords }) => contentWords),
+    repairs: parts.flatMap(({ repairs }) => repairs),
   };
 }

@@ -1,164 +1,96 @@
-import type { CategoryId } from '@/lib/catalog/categories';
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
+import { isGuess } from './matchPhrases';
 import {
-  hasConcept,
-  type KeywordMatch,
+  hasConjunction,
+  type Keyword,
+  listWords,
   matchRule,
-  type QueryTerms,
   sharesWord,
+  type Terms,
 } from './queryTerms';
-import { compareCandidates } from '../spelling/candidates';
-import type { SpelledWord } from '../spelling/correctSpelling';
-import { isStopRole } from '../vocabulary/lexiconFile';
-import { NEED_RULES } from '../vocabulary/needRules';
-import {
-  compareTopicIds,
-  getTopic,
-  isNeed,
-  listTopicCategoryIds,
-} from '../vocabulary/topics';
+import { sortCandidates } from '../spelling/candidates';
+import needRules from '../tables/needRules.json';
+import { isStopWord } from '../vocabulary/lexicon';
+import { listCategoryIds, TOPIC_IDS, TOPICS } from '../vocabulary/topics';
 
 /** What "need" or "busco" adds to the keyword that follows it, in words. */
 const REQUEST_WEIGHT = 2.5;
 
-function getCategoryId({ id }: KeywordMatch): CategoryId | undefined {
-  return listTopicCategoryIds(id)[0];
+export function sortByTopic(keywords: Keyword[]): Keyword[] {
+  return sortBy(keywords, [({ id }) => TOPIC_IDS.indexOf(id)]);
 }
 
-/** Returns the words before `match`, the nearest first. */
-function listPrecedingWords(
-  match: KeywordMatch,
-  words: SpelledWord[],
-): SpelledWord[] {
-  const startIndex = words.findIndex((word) => match.words.includes(word));
-  return words.slice(0, startIndex).reverse();
+function getCategoryId({ id }: Keyword): string {
+  return listCategoryIds(id)[0] ?? '';
 }
 
-function getWeight(match: KeywordMatch, words: SpelledWord[]): number {
-  const previousWord = listPrecedingWords(match, words).find(
-    ({ role }) => role === 'request' || !isStopRole(role),
-  );
-  const isRequested = [previousWord, ...match.words].some(
-    (word) => word?.role === 'request',
-  );
-  return match.contentWords.length + (isRequested ? REQUEST_WEIGHT : 0);
+function getWeight(needs: Keyword[], { words }: Terms): number {
+  const needWords = uniq(needs.flatMap(({ contentWords }) => contentWords));
+  const isRequested = words
+    .filter((word) => word.role === 'request' || !isStopWord(word))
+    .some(
+      (word, index, all) =>
+        needWords.includes(word) && all[index - 1]?.role === 'request',
+    );
+  return needWords.length + (isRequested ? REQUEST_WEIGHT : 0);
 }
 
 /** Returns true if a conjunction alone joins two of `needs`, as in "food and English classes". */
-function isList(needs: KeywordMatch[], words: SpelledWord[]): boolean {
-  const needWords = needs.flatMap((need) => need.words);
-  const isNeedWord = (word?: SpelledWord): boolean =>
-    word !== undefined && needWords.includes(word);
-  return words.some(
+function isList(needs: Keyword[], terms: Terms): boolean {
+  const isNeed = terms.words.map((word) => listWords(needs).includes(word));
+  return terms.words.some(
     (word, index) =>
-      word.hasConjunction &&
-      isNeedWord(words[index - 1]) &&
-      (isNeedWord(word) || isNeedWord(words[index + 1])),
+      isNeed[index - 1] &&
+      (isNeed[index] || isNeed[index + 1]) &&
+      hasConjunction(terms, word),
   );
 }
 
-/** Keeps the category with the most weight, so that "my stomach hurts after eating" is not about food. */
-function selectMainCategory(
-  needs: KeywordMatch[],
-  words: SpelledWord[],
-): KeywordMatch[] {
-  const weightByCategory = new Map<CategoryId | undefined, number>();
-  for (const categoryId of new Set(needs.map(getCategoryId))) {
-    // A keyword that several topics or languages list counts once.
-    const weightByFirstWord = new Map(
-      needs
-        .filter((need) => getCategoryId(need) === categoryId)
-        .map((need) => [need.words[0], getWeight(need, words)]),
-    );
-    const weights = [...weightByFirstWord.values()];
-    weightByCategory.set(
-      categoryId,
-      weights.reduce((sum, weight) => sum + weight),
-    );
-  }
-
-  const maxWeight = Math.max(...weightByCategory.values());
-  return needs.filter(
-    (need) => weightByCategory.get(getCategoryId(need)) === maxWeight,
-  );
+/** Keeps the category with the most weight, and in it the specific needs: "clinic for my teeth" asks for a dentist. */
+function selectMainNeeds(needs: Keyword[], terms: Terms): Keyword[] {
+  const groups = Object.values(groupBy(needs, getCategoryId));
+  const weights = groups.map((group) => getWeight(group, terms));
+  return groups
+    .filter((_, index) => weights[index] === Math.max(...weights))
+    .flatMap((group) => {
+      const specificNeeds = group.filter(({ id }) => !TOPICS[id].isGeneral);
+      return specificNeeds.length > 0 ? specificNeeds : group;
+    });
 }
 
-/** Drops the general needs beside a specific one of their category: "clinic for my teeth" asks for a dentist. */
-function removeGeneralNeeds(needs: KeywordMatch[]): KeywordMatch[] {
-  const specificCategoryIds = needs
-    .filter(({ id }) => !getTopic(id).isGeneral)
-    .map(getCategoryId);
-  return needs.filter(
-    (need) =>
-      !getTopic(need.id).isGeneral ||
-      !specificCategoryIds.includes(getCategoryId(need)),
+/** Returns the situation that the query describes, then the needs that it names. */
+export function selectNeeds(terms: Terms): Keyword[] {
+  const all = terms.keywords.filter(
+    (match) => match.kind === 'need' && !isGuess(match),
   );
-}
+  const primary = all.filter(({ reading }) => reading.isPrimary);
+  const named = primary.length > 0 ? primary : all;
+  const needs = isList(named, terms) ? named : selectMainNeeds(named, terms);
 
-/** Returns the keywords of the likeliest candidate among `guesses`. */
-function selectLikeliestGuess(guesses: KeywordMatch[]): KeywordMatch[] {
-  const [likeliest] = guesses
-    .flatMap(({ candidates }) => [...candidates.values()])
-    .sort(compareCandidates);
-  return guesses.filter(({ candidates }) =>
-    [...candidates.values()].some((candidate) => candidate === likeliest),
+  const concepts = terms.concepts.filter(({ repairs }) =>
+    repairs.every(({ candidate }) => candidate.kind !== 'completion'),
   );
-}
-
-/** Returns the first of NEED_RULES that the query satisfies. */
-function matchNeedRule({ concepts }: QueryTerms): KeywordMatch | undefined {
-  const terms = concepts.filter(({ candidates }) =>
-    [...candidates.values()].every(
-      ({ kind }) => kind === 'minorTypo' || kind === 'likelyTypo',
-    ),
+  const [situation] = needRules.flatMap(
+    (rule) => matchRule(rule, concepts) ?? [],
   );
-  return NEED_RULES.filter(({ unless = [] }) => !hasConcept(terms, unless))
-    .flatMap((rule) => matchRule(rule, terms) ?? [])
-    .at(0);
-}
-
-function selectKeywords(terms: QueryTerms): KeywordMatch[] {
-  const needs = terms.keywords.filter(
-    ({ id, isGuess }) => isNeed(id) && !isGuess,
-  );
-  const primaryNeeds = needs.filter(({ isPrimary }) => isPrimary);
-  const ownNeeds = primaryNeeds.length > 0 ? primaryNeeds : needs;
-  return isList(ownNeeds, terms.words)
-    ? ownNeeds
-    : removeGeneralNeeds(selectMainCategory(ownNeeds, terms.words));
-}
-
-/**
- * Returns what the query asks for: its situation and main needs; if it has
- * none, one completed or corrected need; if it has none, one context topic.
- */
-export function selectNeeds(terms: QueryTerms): KeywordMatch[] {
-  const situation = matchNeedRule(terms);
-  const needs = selectKeywords(terms);
-  if (situation !== undefined) {
-    const isPartOfSituation = (need: KeywordMatch): boolean =>
-      sharesWord(need, situation.contentWords) &&
-      getCategoryId(need) !== getCategoryId(situation);
-    return [situation, ...needs.filter((need) => !isPartOfSituation(need))];
-  }
-  if (needs.length > 0) {
+  if (situation === undefined) {
     return needs;
   }
+  // In "my landlord took me to court", the court is no immigration court.
+  const isSeparate = (need: Keyword): boolean =>
+    !sharesWord(need, situation.contentWords) ||
+    getCategoryId(need) === getCategoryId(situation);
+  return [situation, ...needs.filter(isSeparate)];
+}
 
-  const guesses = selectLikeliestGuess(
-    terms.keywords.filter(
-      ({ id, isGuess }) => isGuess && !getTopic(id).isDanger,
-    ),
+/** For a query with no need, returns the likeliest completed or corrected need, or else one context topic. */
+export function guessNeed({ keywords }: Terms): Keyword[] {
+  const harmless = keywords.filter(({ kind }) => kind !== 'danger');
+  const repairs = harmless.filter(isGuess).flatMap((match) => match.repairs);
+  const [likeliest] = sortCandidates(repairs.map(({ candidate }) => candidate));
+  const options = harmless.filter(
+    (match) => !isGuess(match) || match.repairs[0]?.candidate === likeliest,
   );
-  const guessedNeeds = guesses.filter(({ id }) => isNeed(id));
-  if (guessedNeeds.length > 0) {
-    return guessedNeeds;
-  }
-
-  const contexts = terms.keywords.filter(
-    ({ id, isGuess }) => !isGuess && !getTopic(id).isDanger,
-  );
-  return [...contexts, ...guesses]
-    .sort((left, right) => compareTopicIds(left.id, right.id))
-    .slice(0, 1);
+  return sortByTopic(options).slice(0, 1);
 }

@@ -1,90 +1,67 @@
+import { uniq } from 'es-toolkit/array';
+
 import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
 import { findTowns } from '@/lib/geo/townSearch';
 import type { Town } from '@/lib/geo/types';
 
-import type { SpelledQuery, SpelledWord } from '../spelling/correctSpelling';
+import type { SpelledQuery, Word } from '../spelling/correctSpelling';
 import { listUnprefixedForms } from '../text/grammar';
-import { isStopRole } from '../vocabulary/lexiconFile';
-
-const MAX_NAME_WORD_COUNT = 4;
 
 export interface TownName {
   /** The towns and states that `words` name, the largest first. */
   towns: Town[];
-  words: SpelledWord[];
+  words: Word[];
 }
 
-/** Returns the ways to read `word` in a name: as typed, without an attached preposition, or corrected. */
-export function listSpellings(
-  { readings }: SpelledQuery,
-  word: SpelledWord,
-): string[] {
-  const spellings = readings.flatMap(({ lexicon, tokens }) => {
-    const [candidate] =
-      tokens.find((token) => token.word === word)?.candidates ?? [];
-    const isTownTypo =
-      candidate?.word.role === 'name' &&
+/** Returns the ways to read a word in a name: as typed, without an attached preposition, or corrected. */
+function listSpellings({ readings }: SpelledQuery, index: number): string[] {
+  const spellings = readings.flatMap(({ grammar, tokens }) => {
+    const { word, candidates: [candidate] = [] } = tokens[index] ?? {};
+    const isTypo =
+      candidate?.role === 'name' &&
       (candidate.kind === 'minorTypo' || candidate.kind === 'likelyTypo');
-    return [
-      ...listUnprefixedForms(lexicon.grammar, word.text),
-      ...(isTownTypo ? [candidate.word.text] : []),
-    ];
+    const forms = word ? listUnprefixedForms(grammar, word.text) : [];
+    return isTypo ? [...forms, candidate.text] : forms;
   });
-  return [...new Set(spellings)];
+  return uniq(spellings);
 }
 
-/** Returns the names that begin at `startIndex`, the longest first. */
-export function listTownNames(
-  words: SpelledWord[],
-  spellings: string[][],
-  startIndex: number,
-): TownName[] {
-  const matches = [];
-  let names = [''];
-  for (const [offset, wordSpellings] of spellings
-    .slice(startIndex, startIndex + MAX_NAME_WORD_COUNT)
-    .entries()) {
-    names = names.flatMap((name) =>
-      wordSpellings.map((text) => `${name} ${text}`),
-    );
-    const townLists = names.map(findTowns);
+/** Returns the names of up to four words that begin at `index`, the longest first. */
+export function listTownNames(query: SpelledQuery, index: number): TownName[] {
+  const townNames: TownName[] = [];
+  let texts = [''];
+  for (const wordCount of [1, 2, 3, 4]) {
+    const spellings = listSpellings(query, index + wordCount - 1);
+    texts = texts.flatMap((text) => spellings.map((word) => `${text} ${word}`));
+    const lists = texts.map(findTowns).filter(({ length }) => length > 0);
     // "Huston" is a post office with no population, and a typo for Houston.
-    const towns =
-      townLists.find(([largest]) => largest?.population) ??
-      townLists.find(({ length }) => length > 0);
-    if (towns !== undefined) {
-      matches.unshift({
-        towns,
-        words: words.slice(startIndex, startIndex + offset + 1),
-      });
-    }
+    const towns = lists.find(([largest]) => largest?.population) ?? lists[0];
+    const words = query.words.slice(index, index + wordCount);
+    townNames.unshift(...(towns ? [{ towns, words }] : []));
   }
-  return matches;
+  return townNames;
 }
 
-/** Matches the name or code of a state at `index`. */
-export function matchState(
-  words: SpelledWord[],
-  spellings: string[][],
+/** Returns `name` narrowed by the state name or code at `index`, or null if no such state has that town. */
+export function addState(
+  name: TownName,
+  query: SpelledQuery,
   index: number,
-): { code: string; words: SpelledWord[] } | null {
-  const word = words[index];
-  if (word === undefined) {
-    return null;
-  }
-
-  const code = word.text.toUpperCase();
+): TownName | null {
+  const [lastWord, word] = query.words.slice(index - 1);
+  const code = word?.text.toUpperCase() ?? '';
   // "In", "me" and "la" are also words.
-  const isWrittenAsCode =
-    !isStopRole(word.role) ||
-    words[index - 1]?.spelling.endsWith(',') ||
-    (index === words.length - 1 &&
-      (word.spelling === code || words[index - 1]?.role !== 'content'));
-  if (STATE_NAME_BY_CODE.has(code) && isWrittenAsCode) {
-    return { code, words: [word] };
-  }
+  const isCode =
+    STATE_NAME_BY_CODE.has(code) &&
+    (word?.role !== 'stop' ||
+      lastWord?.spelling.endsWith(',') ||
+      (word === query.words.at(-1) && lastWord?.role !== 'content'));
+  const [stateName] = isCode ? [] : listTownNames(query, index);
+  const state = isCode
+    ? code
+    : stateName?.towns.find(({ kind }) => kind === 'state')?.state;
 
-  const [name] = listTownNames(words, spellings, index);
-  const state = name?.towns.find(({ kind }) => kind === 'state');
-  return name && state ? { code: state.state, words: name.words } : null;
+  const towns = name.towns.filter((town) => town.state === state);
+  const words = name.words.concat(stateName?.words ?? word ?? []);
+  return towns.length > 0 ? { towns, words } : null;
 }

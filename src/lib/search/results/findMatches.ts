@@ -1,13 +1,12 @@
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import type {
+  MatchQuery,
   SearchArea,
-  SearchCriteria,
-  SearchNeed,
 } from '@/lib/catalog/database/searchQueries';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
 
 import type { SearchPlan } from '../searchPlan';
-import { getTopic, listServiceTypeIds } from '../vocabulary/topics';
+import { listServiceTypeIds, TOPICS } from '../vocabulary/topics';
 
 /** Nobody travels farther for a need. A name is found at any distance. */
 const MAX_DISTANCE_MILES = 100;
@@ -20,70 +19,32 @@ export interface Matches {
   localCount: number;
   /** Statewide and nationwide resources. */
   remote: ListedResource[];
-  /** Empty if the area has a full page of its own. */
-  farther: ListedResource[];
-}
-
-function createNeed({ topicIds, text }: SearchPlan): SearchNeed {
-  return {
-    topicIds,
-    serviceTypeIds: listServiceTypeIds(topicIds),
-    categoryIds: topicIds.flatMap((id) => getTopic(id).categoryIds ?? []),
-    words: text.contentWords,
-  };
+  /** The nearest matches of a wider area. Empty if `local` is a full page. */
+  wider: ListedResource[];
 }
 
 /** Returns the ways to answer `plan`, the most specific first. */
-function listCriteria(
-  plan: SearchPlan,
-  hasLocation: boolean,
-): SearchCriteria[] {
-  const { topicIds, isDanger } = plan;
-  const { allWords, contentWords, nameWords } = plan.text;
-  const need = createNeed(plan);
-  const byText: SearchCriteria = {
-    text: { field: 'any', words: contentWords },
-  };
+function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
+  const { topicIds } = plan;
+  const { allWords, contentWords: words, nameWords } = plan.text;
+  const serviceTypeIds = topicIds.flatMap(listServiceTypeIds);
+  const categoryIds = topicIds.flatMap((id) => TOPICS[id].categoryIds ?? []);
+  const need = { topicIds, serviceTypeIds, categoryIds, words };
 
-  if (isDanger) {
+  if (plan.isDanger) {
     return [{ need }];
   }
   if (topicIds.length === 0) {
     // A location alone asks for any help there.
-    return hasLocation && contentWords.length === 0
-      ? [{}, { text: { field: 'any', words: allWords } }]
-      : [byText];
+    const isLocation = plan.locations.length > 0 && words.length === 0;
+    return isLocation ? [{}, { words: allWords }] : [{ words }];
   }
   if (nameWords.length === 0) {
-    return [{ need }, byText];
+    return [{ need }, { words }];
   }
   return plan.isNeedCertain
-    ? [{ need, text: { field: 'name', words: nameWords } }, { need }, byText]
-    : [byText, { need }];
-}
-
-async function listFartherMatches(
-  repository: CatalogRepository,
-  criteria: SearchCriteria,
-  area: SearchArea,
-  nearerItems: ListedResource[],
-): Promise<ListedResource[]> {
-  const isName = criteria.text !== undefined && criteria.need === undefined;
-  const items = await repository.listMatches({
-    criteria,
-    area: { ...area, radiusMiles: MAX_DISTANCE_MILES },
-    range: isName ? 'anywhere' : 'local',
-    limit: nearerItems.length + MAX_FARTHER_COUNT,
-  });
-  return removeItems(items, nearerItems).slice(0, MAX_FARTHER_COUNT);
-}
-
-export function removeItems(
-  items: ListedResource[],
-  removedItems: ListedResource[],
-): ListedResource[] {
-  const removedIds = new Set(removedItems.map(({ resource }) => resource.id));
-  return items.filter(({ resource }) => !removedIds.has(resource.id));
+    ? [{ need, nameWords }, { need }, { words }]
+    : [{ words }, { need }];
 }
 
 /** Resolves with the matches of the first way to answer `plan` that has any. */
@@ -93,47 +54,37 @@ export async function findMatches(
   area: SearchArea,
   limit: number,
 ): Promise<Matches> {
-  const { filters } = plan;
+  const { listMatches, countMatches } = repository;
   const hasRadius = area.origin !== null && area.stateCode === null;
 
-  for (const criteria of listCriteria(plan, plan.locations.length > 0)) {
-    const local = await repository.listMatches({
-      criteria,
-      area,
-      range: 'local',
-      filters,
-      limit,
-    });
+  for (const criteria of listCriteria(plan)) {
+    const query: MatchQuery = { ...criteria, area, range: 'local', limit };
+    const local = await listMatches({ ...query, filters: plan.filters });
     // A word of a distant or nationwide name must not hide the help nearby.
-    if (local.length === 0 && criteria.need && criteria.text) {
+    if (local.length === 0 && criteria.nameWords) {
       continue;
     }
 
     const isPageFull = local.length === limit;
-    const localCount = isPageFull
-      ? await repository.countMatches({ criteria, area, range: 'local' })
-      : local.length;
+    const localCount = isPageFull ? await countMatches(query) : local.length;
     const remote =
-      (criteria.need ?? criteria.text)
-        ? await repository.listMatches({
-            criteria,
-            area,
+      (criteria.need ?? criteria.words)
+        ? await listMatches({
+            ...query,
             range: 'remote',
-            filters,
             limit: MAX_REMOTE_COUNT,
           })
         : [];
-    const farther =
-      hasRadius && !isPageFull
-        ? await listFartherMatches(repository, criteria, area, [
-            ...local,
-            ...remote,
-          ])
-        : [];
-
-    if (localCount + remote.length + farther.length > 0) {
-      return { local, localCount, remote, farther };
+    const widerQuery: MatchQuery = {
+      ...criteria,
+      area: { ...area, radiusMiles: MAX_DISTANCE_MILES },
+      range: criteria.words ? 'anywhere' : 'local',
+      limit: local.length + MAX_FARTHER_COUNT,
+    };
+    const wider = hasRadius && !isPageFull ? await listMatches(widerQuery) : [];
+    if (localCount + remote.length + wider.length > 0) {
+      return { local, localCount, remote, wider };
     }
   }
-  return { local: [], localCount: 0, remote: [], farther: [] };
+  return { local: [], localCount: 0, remote: [], wider: [] };
 }

@@ -1,80 +1,131 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type { SearchArea } from '@/lib/catalog/database/searchQueries';
+import type {
+  MatchQuery,
+  SearchArea,
+} from '@/lib/catalog/database/searchQueries';
 import { isSearchable } from '@/lib/catalog/database/textIndex';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
-import { servesOrigin } from '@/lib/catalog/resourceScope';
 
 import type { SearchPlan } from '../searchPlan';
-import { getTopic } from '../vocabulary/topics';
+import { listCapitalizedWords } from '../text/acronyms';
+import { TOPICS } from '../vocabulary/topics';
 
 const MAX_NAME_COUNT = 10;
+const MAX_ACRONYM_MATCH_COUNT = 100;
 
-/** The resources that a query names. */
-export interface NameMatches {
+/** A phrase in this many names is an organization with several offices. */
+const MIN_OFFICE_COUNT = 3;
+
+interface NameMatches {
   items: ListedResource[];
-  /** What the query is of each name. */
-  kind: 'whole' | 'phrase' | 'acronym';
+  /** True if the query means these names alone, and no danger, need or town. */
+  isOnlyMeaning: boolean;
 }
 
-function isNearby(
-  { resource, distanceMiles }: ListedResource,
-  area: SearchArea,
-): boolean {
-  return distanceMiles === null
-    ? servesOrigin(resource, area.origin)
-    : distanceMiles <= area.radiusMiles;
+/** Returns the offices of the largest organization that `acronym` stands for. */
+function selectOffices(
+  items: ListedResource[],
+  acronym: string,
+): ListedResource[] {
+  const organizations = Object.values(
+    groupBy(items, ({ resource }) => {
+      const words = listCapitalizedWords(resource.name.en);
+      return words.includes(acronym.toUpperCase())
+        ? acronym
+        : words.slice(0, acronym.length).join(' ');
+    }),
+  );
+  const maxCount = Math.max(...organizations.map(({ length }) => length));
+  return organizations.filter(({ length }) => length === maxCount).flat();
 }
 
-/** Returns where to look for names that have the query as a part, or null if it is no part of a name. */
-function getPhraseRange({
-  text,
-  topicIds,
-  isNeedCertain,
-  isLocationCertain,
-}: SearchPlan): 'local' | 'anywhere' | null {
-  const wordCount = text.allWords.filter(isSearchable).length;
-  if (text.isKeyword) {
-    return null;
+function checkWholeNames(
+  items: ListedResource[],
+  plan: SearchPlan,
+): NameMatches {
+  const { allWords, nameWords, isKeyword } = plan.text;
+  const outranksPlan = plan.isDanger
+    ? !items.some(({ resource }) => resource.categoryIds.includes('emergency'))
+    : !plan.isNeedCertain || nameWords.length + plan.locations.length > 0;
+  const isTown =
+    allWords.length === 1 &&
+    plan.locations.length > 0 &&
+    plan.isLocationCertain;
+  return { items, isOnlyMeaning: outranksPlan && !isKeyword && !isTown };
+}
+
+function checkPartialNames(
+  items: ListedResource[],
+  plan: SearchPlan,
+): NameMatches {
+  const {
+    locations: [location],
+    text,
+    topicIds,
+    isNeedCertain,
+  } = plan;
+  if (location !== undefined) {
+    const isInTown = items.some(
+      ({ resource }) => resource.city === location.city,
+    );
+    return { items: isInTown ? [] : items, isOnlyMeaning: !isInTown };
   }
-  if (
-    !isLocationCertain ||
-    (wordCount > 1 && (text.nameWords.length > 0 || !isNeedCertain))
-  ) {
-    return 'anywhere';
-  }
-  return wordCount > 2 || topicIds.some((id) => getTopic(id).isProperNoun)
-    ? 'local'
-    : null;
+  // "Somali" also asks for the community centers whose names do not say so.
+  const isOnlyMeaning = isNeedCertain
+    ? text.nameWords.length > 0 && items.length >= MIN_OFFICE_COUNT
+    : text.allWords.length > 1 || topicIds.length === 0;
+  return { items, isOnlyMeaning };
 }
 
-/** Resolves with the resources whose name is the query or, failing that, has its words in order. */
+/** Resolves with the resources whose name is the query, has it as an acronym, or has its words in order. */
 export async function findNames(
   repository: CatalogRepository,
   plan: SearchPlan,
   area: SearchArea,
 ): Promise<NameMatches> {
-  const { allWords, isKeyword } = plan.text;
-  const name = allWords.map((word) => word.text).join(' ');
-  const page = { area, limit: MAX_NAME_COUNT };
+  const { allWords, nameWords, acronym, isKeyword } = plan.text;
+  const name = allWords.map(({ text }) => text).join(' ');
+  const listMatches = (query: Partial<MatchQuery>): Promise<ListedResource[]> =>
+    repository.listMatches({
+      area,
+      range: 'anywhere',
+      limit: MAX_NAME_COUNT,
+      ...query,
+    });
 
-  const namedItems = await repository.listMatches({
-    ...page,
-    criteria: { wholeName: name },
-    range: 'anywhere',
-  });
   // Some clinic in another state is named "Dental Clinic".
-  const items = namedItems.filter((item) => !isKeyword || isNearby(item, area));
-  const range = getPhraseRange(plan);
-  if (items.length > 0 || range === null || plan.isUnfinished) {
-    return { kind: 'whole', items };
+  const wholeNames = (await listMatches({ wholeName: name })).filter(
+    ({ distanceMiles }) =>
+      !isKeyword || (distanceMiles ?? 0) <= area.radiusMiles,
+  );
+  if (wholeNames.length > 0) {
+    return checkWholeNames(wholeNames, plan);
   }
 
-  const criteria = {
-    text: { field: 'name', words: allWords },
-    namePart: name,
-  } as const;
-  return {
-    kind: 'phrase',
-    items: await repository.listMatches({ ...page, criteria, range }),
-  };
+  const hasTown = plan.locations.length > 0 && plan.isLocationCertain;
+  const offices = acronym
+    ? await listMatches({ acronym, limit: MAX_ACRONYM_MATCH_COUNT })
+    : [];
+  if (acronym && offices.length > 0) {
+    return { items: selectOffices(offices, acronym), isOnlyMeaning: !hasTown };
+  }
+
+  const isPhrase =
+    allWords.filter(isSearchable).length > 1 &&
+    (nameWords.length > 0 || !plan.isNeedCertain);
+  const isDistinctive = isPhrase || !plan.isLocationCertain;
+  const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
+  if (
+    isKeyword ||
+    hasTown ||
+    plan.isDanger ||
+    !(isDistinctive || isProperNoun)
+  ) {
+    return { items: [], isOnlyMeaning: false };
+  }
+  const range = isDistinctive ? 'anywhere' : 'local';
+  const query = { nameWords: allWords, namePart: name, range } as const;
+  return checkPartialNames(await listMatches(query), plan);
 }

@@ -1,109 +1,61 @@
+import { differenceBy, sortBy, uniqBy } from 'es-toolkit/array';
+
 import type { SearchArea } from '@/lib/catalog/database/searchQueries';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
-import type { Resource } from '@/lib/catalog/types';
 
-import { type Matches, removeItems } from './findMatches';
+import type { Matches } from './findMatches';
 import type { SearchPlan } from '../searchPlan';
-import { getTopic, type TopicId } from '../vocabulary/topics';
+import { TOPICS } from '../vocabulary/topics';
+
+/** `hotlines` are made for the query's danger. `top` has what the query names, and the line that answers it. */
+export type SearchSectionId =
+  'hotlines' | 'top' | 'local' | 'statewide' | 'farther' | 'nationwide';
 
 /** No resource is in two sections. */
-export interface SearchSections {
-  /** The lines made for the query's danger. */
-  hotlines: ListedResource[];
-  /** The resources that the query names, and the line that answers it. */
-  top: ListedResource[];
-  /** In the area, by distance. With no origin, by name. */
-  local: ListedResource[];
-  statewide: ListedResource[];
-  farther: ListedResource[];
-  nationwide: ListedResource[];
-}
-
-export type SearchSectionId = keyof SearchSections;
+export type SearchSections = Record<SearchSectionId, ListedResource[]>;
 
 /** Returns the sections in screen order. With no location, phone lines come first. */
-export function listSectionIds({
-  origin,
-  stateCode,
-}: SearchArea): SearchSectionId[] {
-  return origin !== null || stateCode !== null
+export function listSectionIds(area: SearchArea): SearchSectionId[] {
+  return area.origin !== null || area.stateCode !== null
     ? ['hotlines', 'top', 'local', 'statewide', 'farther', 'nationwide']
     : ['hotlines', 'top', 'nationwide', 'statewide', 'local'];
 }
 
-/** In a feed that lists no topics, a line is made for its service types. */
-function listPurposes(resource: Resource): readonly string[] {
-  return resource.topicIds ?? resource.serviceTypeIds ?? [];
+function getId({ resource }: ListedResource): string {
+  return resource.id;
 }
 
-/** A government's own detention line is no independent help. */
-function isDetentionLine({ resource }: ListedResource): boolean {
-  return (
-    resource.phone !== undefined &&
-    resource.serviceTypeIds?.[0] === 'detention_information'
-  );
-}
-
-/** Puts the lines first that list one of `topicIds` earliest, and a detention line last. */
-function sortByPurpose(
-  items: ListedResource[],
-  topicIds: readonly string[],
-): ListedResource[] {
-  const getRank = ({ resource }: ListedResource): number => {
-    const index =
-      resource.topicIds?.findIndex((id) => topicIds.includes(id)) ?? -1;
-    return index === -1 ? Number.MAX_SAFE_INTEGER : index;
-  };
-  return [...items].sort(
-    (left, right) =>
-      Number(isDetentionLine(left)) - Number(isDetentionLine(right)) ||
-      getRank(left) - getRank(right),
-  );
-}
-
-/** Returns the lines whose main purpose is one of `topicIds`, in that order and the nationwide first. */
-function listLinesMadeFor(
-  lines: ListedResource[],
-  topicIds: TopicId[],
-): ListedResource[] {
-  return topicIds.flatMap((topicId) =>
-    lines
-      .filter(({ resource }) => listPurposes(resource)[0] === topicId)
-      .sort(
-        (left, right) =>
-          Number(right.resource.nationwide) - Number(left.resource.nationwide),
-      ),
-  );
+/** Returns how early the line lists one of `topicIds`. In a feed with no topics, its service types stand for them. */
+function getRank({ resource }: ListedResource, topicIds: string[]): number {
+  const ids: string[] = resource.topicIds ?? resource.serviceTypeIds ?? [];
+  const index = ids.findIndex((id) => topicIds.includes(id));
+  // A government's own detention line is no independent help.
+  const isDetentionLine = ids[0] === 'detention_information';
+  return index === -1 || isDetentionLine ? Infinity : index;
 }
 
 export function groupIntoSections(
-  { local, remote, farther }: Matches,
+  { local, remote, wider }: Matches,
   namedItems: ListedResource[],
   { isDanger, topicIds }: SearchPlan,
 ): SearchSections {
-  const hotlines = listLinesMadeFor(
-    remote,
-    topicIds.filter((id) => isDanger && getTopic(id).isDanger),
-  );
-  const answers = listLinesMadeFor(
-    remote,
-    topicIds.filter((id) => getTopic(id).isAnsweredRemotely),
-  );
-  const top = removeItems(
-    [...namedItems, ...removeItems(answers, namedItems)],
-    hotlines,
-  );
-  const lines = sortByPurpose(
-    removeItems(remote, [...hotlines, ...top]),
-    topicIds,
-  );
+  const listLinesMadeFor = (topicId: string): ListedResource[] =>
+    remote.filter((line) => getRank(line, [topicId]) === 0);
+  const dangerIds = topicIds.filter((id) => isDanger && TOPICS[id].isDanger);
+  const hotlines = dangerIds.flatMap(listLinesMadeFor);
+  const answeredIds = topicIds.filter((id) => TOPICS[id].isAnsweredRemotely);
+  const answers = [...namedItems, ...answeredIds.flatMap(listLinesMadeFor)];
+  const top = differenceBy(uniqBy(answers, getId), hotlines, getId);
+  const lines = sortBy(differenceBy(remote, [...hotlines, ...top], getId), [
+    (line) => getRank(line, topicIds),
+  ]);
 
   return {
     hotlines,
     top,
-    local: removeItems(local, top),
+    local: differenceBy(local, top, getId),
     statewide: lines.filter(({ resource }) => !resource.nationwide),
-    farther: removeItems(farther, top),
+    farther: differenceBy(wider, [...top, ...local, ...remote], getId),
     nationwide: lines.filter(({ resource }) => resource.nationwide),
   };
 }

@@ -1,18 +1,15 @@
+import { sortBy } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 
-import {
-  getSoundKey,
-  listBaseForms,
-  listUnprefixedForms,
-} from '../text/grammar';
+import { getSoundKey, type Grammar, listBaseForms } from '../text/grammar';
 import {
   type Lexicon,
+  type LexiconWord,
   listComparableWords,
   listLongerWords,
 } from '../vocabulary/lexicon';
-import { type LexiconWord, ROOT_MARK } from '../vocabulary/lexiconFile';
 
-/** From the likeliest to the least likely. A minor typo sounds right or swaps two letters. */
+/** The likeliest first. A minor typo sounds right or swaps two letters. */
 export const CANDIDATE_KINDS = [
   'completion',
   'minorTypo',
@@ -20,95 +17,71 @@ export const CANDIDATE_KINDS = [
   'possibleTypo',
 ] as const;
 
-type CandidateKind = (typeof CANDIDATE_KINDS)[number];
-
 /** A vocabulary word that the user may have meant. */
-export interface Candidate {
-  word: LexiconWord;
-  kind: CandidateKind;
+export interface Candidate extends LexiconWord {
+  kind: (typeof CANDIDATE_KINDS)[number];
 }
-
-const MAX_COMPLETION_COUNT = 12;
-const MAX_CORRECTION_COUNT = 6;
-const MIN_CORRECTED_LENGTH = 3;
 
 /** A word in this many keywords is typed often, and so is misspelled often. */
 export const COMMON_WORD_USE_COUNT = 10;
 
 /** A word this long is rarely one edit away from an unrelated word. */
-const DISTINCTIVE_WORD_LENGTH = 6;
+export const DISTINCTIVE_WORD_LENGTH = 6;
 
-/** A word this long is still recognizable after two edits. */
-const LONG_WORD_LENGTH = 8;
+const MAX_CANDIDATE_COUNT = 16;
 
-/** Orders candidates by kind, then by how many keywords have them, then by length. */
-export function compareCandidates(left: Candidate, right: Candidate): number {
+export function sortCandidates(candidates: Candidate[]): Candidate[] {
+  return sortBy(candidates, [
+    ({ kind }) => CANDIDATE_KINDS.indexOf(kind),
+    ({ useCount }) => -useCount,
+  ]).slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** Returns true if `text` is `word` with two letters swapped. */
+export function isTransposition(text: string, word: string): boolean {
   return (
-    CANDIDATE_KINDS.indexOf(left.kind) - CANDIDATE_KINDS.indexOf(right.kind) ||
-    right.word.useCount - left.word.useCount ||
-    left.word.text.length - right.word.text.length
+    distance(text, word) === 2 &&
+    [...text].sort().join() === [...word].sort().join()
   );
 }
 
-/** Returns each word that differs from `word` by a swap of two adjacent letters. */
-export function listTranspositions(word: string): string[] {
-  return Array.from(
-    word.slice(1),
-    (letter, index) =>
-      word.slice(0, index) +
-      letter +
-      word.charAt(index) +
-      word.slice(index + 2),
-  );
-}
-
-/** Returns the vocabulary words that begin with `text`, the likeliest first. */
 export function listCompletions(lexicon: Lexicon, text: string): Candidate[] {
-  for (const prefix of listUnprefixedForms(lexicon.grammar, text)) {
-    const completions = listLongerWords(lexicon, prefix)
-      .filter((word) => !word.text.endsWith(ROOT_MARK))
-      .map((word): Candidate => ({ word, kind: 'completion' }));
-    if (completions.length > 0) {
-      return completions.sort(compareCandidates).slice(0, MAX_COMPLETION_COUNT);
-    }
-  }
-  return [];
+  const words = listLongerWords(lexicon, text);
+  return words.map((word) => ({ ...word, kind: 'completion' }));
 }
 
-function listTypoCandidates(lexicon: Lexicon, text: string): Candidate[] {
-  const soundKey = getSoundKey(lexicon.grammar, text);
-  const transpositions = listTranspositions(text);
-
-  function classifyTypo(word: LexiconWord): CandidateKind | null {
-    if (word.soundKey === soundKey || transpositions.includes(word.text)) {
-      return 'minorTypo';
-    }
-    const isDistinctive = text.length >= DISTINCTIVE_WORD_LENGTH;
+function classifyTypo(
+  text: string,
+  soundKey: string,
+  word: LexiconWord,
+): Candidate['kind'] | null {
+  const editCount = distance(text, word.text);
+  if (editCount > 3) {
+    return null;
+  }
+  if (word.soundKey === soundKey || isTransposition(text, word.text)) {
+    return 'minorTypo';
+  }
+  const isDistinctive = text.length >= DISTINCTIVE_WORD_LENGTH;
+  if (editCount === 1) {
     const isCommon = word.useCount >= COMMON_WORD_USE_COUNT;
-    const editCount = distance(text, word.text);
-    if (editCount === 1 && text.length > MIN_CORRECTED_LENGTH) {
-      return isDistinctive || isCommon ? 'likelyTypo' : 'possibleTypo';
-    }
-    const isPossible =
-      (editCount === 1 && isCommon) ||
-      (editCount === 2 && text.length >= LONG_WORD_LENGTH) ||
-      (editCount <= 3 &&
-        isDistinctive &&
-        distance(soundKey, word.soundKey) === 1);
-    return isPossible ? 'possibleTypo' : null;
+    return isDistinctive || isCommon ? 'likelyTypo' : 'possibleTypo';
   }
-
-  return listComparableWords(lexicon, text, soundKey).flatMap((word) => {
-    const kind = word.text.endsWith(ROOT_MARK) ? null : classifyTypo(word);
-    return kind === null ? [] : [{ word, kind }];
-  });
+  const soundsSimilar = isDistinctive && distance(soundKey, word.soundKey) < 2;
+  return soundsSimilar ? 'possibleTypo' : null;
 }
 
-/** Returns the vocabulary words that `text` or one of its base forms may misspell, the likeliest first. */
-export function listCorrections(lexicon: Lexicon, text: string): Candidate[] {
-  return listBaseForms(lexicon.grammar, text)
-    .filter((form) => form.length >= MIN_CORRECTED_LENGTH)
-    .flatMap((form) => listTypoCandidates(lexicon, form))
-    .sort(compareCandidates)
-    .slice(0, MAX_CORRECTION_COUNT);
+/** Returns the vocabulary words that `text` or one of its base forms may misspell. */
+export function listCorrections(
+  lexicon: Lexicon,
+  grammar: Grammar,
+  text: string,
+): Candidate[] {
+  return listBaseForms(grammar, text).flatMap((form) => {
+    const soundKey = getSoundKey(grammar, form);
+    return listComparableWords(lexicon, form, soundKey).flatMap((word) => {
+      const kind = classifyTypo(form, soundKey, word);
+      return kind === null ? [] : { ...word, kind };
+    });
+  });
 }

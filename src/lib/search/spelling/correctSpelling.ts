@@ -1,3 +1,4 @@
+import { sortBy, uniq } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 
 import { containsArabicScript } from '@/lib/i18n/bidi';
@@ -5,138 +6,125 @@ import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 
 import {
   type Candidate,
+  DISTINCTIVE_WORD_LENGTH,
+  isTransposition,
   listCompletions,
   listCorrections,
-  listTranspositions,
+  sortCandidates,
 } from './candidates';
-import { readWord, type WordReading } from './readWord';
 import type { QueryWord } from '../normalizeQuery';
-import { getLexicon, type Lexicon } from '../vocabulary/lexicon';
-import { isStopRole, type WordRole } from '../vocabulary/lexiconFile';
+import {
+  getStem,
+  type Grammar,
+  listBaseForms,
+  listRoots,
+  listUnprefixedForms,
+} from '../text/grammar';
+import {
+  findWord,
+  hasStem,
+  type Lexicon,
+  type WordRole,
+} from '../vocabulary/lexicon';
 
 /** Bounds the work that a long sentence causes on each keystroke. */
 const MAX_CORRECTED_WORD_COUNT = 4;
-const MIN_COMPLETED_LENGTH = 2;
-const MIN_MISSPELLED_NAME_LENGTH = 6;
+const CORRECTABLE_WORD_PATTERN = /^\D{3,}$/;
 
-export interface SpelledWord extends QueryWord {
-  /** The role in the first language that knows the word; null if none does. */
+export interface Word extends QueryWord {
+  /** The role in the first reading that knows the word; null if none does. */
   role: WordRole | null;
-  /** True if the word is a conjunction, or begins with an attached one. */
-  hasConjunction: boolean;
-  /** The word to look for in records: `text` or its correction. Null if neither a vocabulary nor a record has it. */
+  /** The word to look for in records: `text` or its correction. Null if no record has it. */
   catalogText: string | null;
 }
 
-export interface Token extends WordReading {
-  word: SpelledWord;
+/** A word as one language reads it. */
+export interface Token {
+  word: Word;
+  role: WordRole | null;
+  /** The word's own stem, then the stems of its possible base forms, then its roots. */
+  stems: string[];
   /** What else the user may have meant, the likeliest first. */
   candidates: Candidate[];
 }
 
 /** A query as one language reads it. */
-export interface QueryReading {
+export interface Reading {
   lexicon: Lexicon;
+  grammar: Grammar;
   /** True for the app's language and for English. */
   isPrimary: boolean;
+  knownWordCount: number;
   tokens: Token[];
 }
 
 export interface SpelledQuery {
-  words: SpelledWord[];
+  words: Word[];
   /** The language that knows the most words comes first; of equals, a primary one. */
-  readings: QueryReading[];
+  readings: Reading[];
 }
 
-/** Returns the words of the catalog's records that begin with `text` or may be one edit from it, the most frequent first. */
-export type SimilarWordLookup = (text: string) => Promise<string[]>;
-
-function listLanguages(words: QueryWord[], appLanguage: Language): Language[] {
-  const scripts = words.map(({ text }) =>
-    containsArabicScript(text) ? 'arabic' : 'latin',
-  );
-  return [...new Set<Language>([appLanguage, 'en', ...LANGUAGES])].filter(
-    (language) => scripts.includes(LOCALES[language].script),
-  );
-}
-
-function countKnownWords({ tokens }: QueryReading): number {
-  return tokens.filter(
+function readWords(
+  words: Word[],
+  language: Language,
+  appLanguage: Language,
+): Reading {
+  const { grammar, loadLexicon } = LOCALES[language];
+  const lexicon = loadLexicon();
+  const tokens = words.map((word): Token => {
+    const forms = listBaseForms(grammar, word.text);
+    const stems = uniq([
+      ...forms.map((form) => getStem(grammar, form)),
+      ...listRoots(grammar, word.text),
+    ]);
+    const [entry] = forms.flatMap((form) => findWord(lexicon, form) ?? []);
+    const isKnown = stems.some((stem) => hasStem(lexicon, stem));
+    const role = entry?.role ?? (isKnown ? 'content' : null);
+    return { word, role, stems, candidates: [] };
+  });
+  const knownWordCount = tokens.filter(
     ({ role, word }) => role !== null && role !== 'name' && !word.isPrefix,
   ).length;
-}
-
-function readQuery(
-  queryWords: QueryWord[],
-  appLanguage: Language,
-): SpelledQuery {
-  const languages = listLanguages(queryWords, appLanguage);
-  const words = queryWords.map((word): SpelledWord => ({
-    ...word,
-    role: null,
-    hasConjunction: languages.some((language) =>
-      LOCALES[language].grammar.conjunctionPattern.test(word.text),
-    ),
-    catalogText: word.text,
-  }));
-  const readings = languages.map((language): QueryReading => {
-    const lexicon = getLexicon(language);
-    return {
-      lexicon,
-      isPrimary: language === appLanguage || language === 'en',
-      tokens: words.map((word) => ({
-        ...readWord(lexicon, word.text),
-        word,
-        candidates: [],
-      })),
-    };
-  });
-
-  readings.sort(
-    (left, right) => countKnownWords(right) - countKnownWords(left),
-  );
-  for (const { word, role } of readings.flatMap(({ tokens }) => tokens)) {
-    word.role ??= role;
-  }
-  return { words, readings };
+  const isPrimary = language === appLanguage || language === 'en';
+  return { lexicon, grammar, isPrimary, knownWordCount, tokens };
 }
 
 function findCatalogText(
-  word: QueryWord,
-  similarWords: string[],
+  { text, isPrefix }: Word,
+  catalogWords: string[],
 ): string | null {
-  const isInCatalog = similarWords.some((text) =>
-    word.isPrefix ? text.startsWith(word.text) : text === word.text,
-  );
-  if (isInCatalog) {
-    return word.text;
+  if (
+    catalogWords.some(
+      (word) => word === text || (isPrefix && word.startsWith(text)),
+    )
+  ) {
+    return text;
   }
-  const transpositions = listTranspositions(word.text);
-  const correction = similarWords.find(
-    (text) => distance(text, word.text) === 1 || transpositions.includes(text),
+  const correction = catalogWords.find(
+    (word) => distance(text, word) === 1 || isTransposition(text, word),
   );
-  return correction !== undefined &&
-    word.text.length >= MIN_MISSPELLED_NAME_LENGTH
-    ? correction
-    : null;
+  return text.length >= DISTINCTIVE_WORD_LENGTH ? (correction ?? null) : null;
 }
 
-function listCandidates(
-  lexicon: Lexicon,
-  { word, role }: Token,
-  isUnknown: boolean,
-): Candidate[] {
-  const isCompletable =
-    word.isPrefix &&
-    word.text.length >= MIN_COMPLETED_LENGTH &&
-    !isStopRole(role);
-  // A word that a record has is a name, unless it sounds like a vocabulary word.
-  const isName = word.catalogText === word.text;
-  const corrections = isUnknown ? listCorrections(lexicon, word.text) : [];
-  return [
-    ...(isCompletable ? listCompletions(lexicon, word.text) : []),
-    ...corrections.filter(({ kind }) => !isName || kind === 'minorTypo'),
-  ];
+function addCandidates(
+  { lexicon, grammar, tokens }: Reading,
+  unknownWords: Word[],
+): void {
+  for (const token of tokens) {
+    const { text, isPrefix, catalogText } = token.word;
+    const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
+    const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
+    const corrections = unknownWords.includes(token.word)
+      ? listCorrections(lexicon, grammar, text)
+      : [];
+    token.candidates = sortCandidates([
+      ...prefixes.flatMap((prefix) => listCompletions(lexicon, prefix)),
+      // A word that a record has is a name, unless it sounds like a vocabulary word.
+      ...corrections.filter(
+        ({ kind }) => catalogText !== text || kind === 'minorTypo',
+      ),
+    ]).filter((candidate) => !candidate.text.endsWith('*'));
+  }
 }
 
 /**
@@ -146,25 +134,36 @@ function listCandidates(
 export async function correctSpelling(
   queryWords: QueryWord[],
   appLanguage: Language,
-  listSimilarWords: SimilarWordLookup,
+  listSimilarWords: (text: string) => Promise<string[]>,
 ): Promise<SpelledQuery> {
-  const { words, readings } = readQuery(queryWords, appLanguage);
-  const unknownWords = words
-    .filter(({ role, text }) => role === null && !/\d/.test(text))
-    .slice(-MAX_CORRECTED_WORD_COUNT);
+  const words = queryWords.map((word): Word => ({
+    ...word,
+    role: null,
+    catalogText: word.text,
+  }));
+  const scripts = words.map(({ text }) =>
+    containsArabicScript(text) ? 'arabic' : 'latin',
+  );
+  const readings = sortBy(
+    uniq<Language>([appLanguage, 'en', ...LANGUAGES])
+      .filter((language) => scripts.includes(LOCALES[language].script))
+      .map((language) => readWords(words, language, appLanguage)),
+    [({ knownWordCount }) => -knownWordCount],
+  );
+  for (const { word, role } of readings.flatMap(({ tokens }) => tokens)) {
+    word.role ??= role;
+  }
 
+  const unknownWords = words
+    .filter(({ role, text }) => !role && CORRECTABLE_WORD_PATTERN.test(text))
+    .slice(-MAX_CORRECTED_WORD_COUNT);
   for (const word of unknownWords) {
     word.catalogText = findCatalogText(word, await listSimilarWords(word.text));
   }
   // A word of an English sentence is not corrected to a Spanish one.
-  const maxCount = Math.max(...readings.map(countKnownWords));
-  const likeliestReadings = readings.filter(
-    (reading) => countKnownWords(reading) === maxCount,
-  );
-  for (const { lexicon, tokens } of likeliestReadings) {
-    for (const token of tokens) {
-      const isUnknown = unknownWords.includes(token.word);
-      token.candidates = listCandidates(lexicon, token, isUnknown);
+  for (const reading of readings) {
+    if (reading.knownWordCount === readings[0]?.knownWordCount) {
+      addCandidates(reading, unknownWords);
     }
   }
   return { words, readings };

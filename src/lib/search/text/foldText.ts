@@ -24,6 +24,10 @@ const BASE_LETTER_BY_VARIANT: Record<string, string> = {
   ة: 'ه',
   ھ: 'ه',
   ہ: 'ه',
+  ە: 'ه',
+  ې: 'ي',
+  ۍ: 'ي',
+  ے: 'ي',
   ى: 'ي',
   ی: 'ي',
   ک: 'ك',
@@ -35,6 +39,8 @@ const BASE_LETTER_BY_VARIANT: Record<string, string> = {
   ı: 'i',
   ł: 'l',
   ø: 'o',
+  œ: 'oe',
+  æ: 'ae',
 };
 
 /** `normalize` calls into Java on Android, so each character is folded only once. */
@@ -81,8 +87,5 @@ export function foldText(text: string): string {
 /** Returns the words of `foldText(text)`. */
 export function splitFoldedWords(text: string): string[] {
   const foldedText = foldText(text);
-  if (foldedText.includes(' ')) {
-    return foldedText.split(' ');
-  }
-  return foldedText === '' ? [] : [foldedText];
+  return foldedText === '' ? [] : foldedText.split(' ');
 }

@@ -70,10 +70,7 @@ export function listInflections(grammar: Grammar, word: string): string[] {
   const { prefixes, rules } = grammar.inflections;
   const stem = getStem(grammar, word);
   const forms = [stem, ...rules.map((rule) => applyRules([rule], stem))];
-  return [
-    word,
-    ...prefixes.flatMap((prefix) => forms.map((form) => prefix + form)),
-  ];
+  return prefixes.flatMap((prefix) => forms.map((form) => prefix + form));
 }
 
 /** Returns each non-empty start of `word`, the shortest first. */
@@ -81,13 +78,13 @@ function listPrefixes(word: string): string[] {
   return Array.from(word, (_, index) => word.slice(0, index + 1));
 }
 
-/** Returns the roots that `word` may have. */
+/** Returns the roots that `word` may have, each ending in `*` as in a vocabulary. */
 export function listRoots({ verbAffixes }: Grammar, word: string): string[] {
   if (word.length > MAX_VERB_LENGTH) {
     return [];
   }
   if (verbAffixes === undefined) {
-    return listPrefixes(word);
+    return listPrefixes(word).map((root) => `${root}*`);
   }
 
   const { prefixPattern, suffixPattern, objectSuffix } = verbAffixes;
@@ -101,7 +98,9 @@ export function listRoots({ verbAffixes }: Grammar, word: string): string[] {
       if (suffix === null) {
         return [];
       }
-      return suffix[1] === undefined ? [root] : [root, root + objectSuffix];
+      return suffix[1] === undefined
+        ? [`${root}*`]
+        : [`${root}*`, `${root}${objectSuffix}*`];
     }),
   );
 }

@@ -4,42 +4,35 @@ import {
   type ServiceTypeId,
 } from '@/lib/catalog/serviceTypes';
 
-import { type Topic, TOPICS } from './topicTable';
+import topics from '../tables/topics.json';
 
-export type TopicId = keyof typeof TOPICS;
-
-// The filter removes nothing; it narrows the type of the keys with no cast.
-export const TOPIC_IDS = Object.keys(TOPICS).filter((id): id is TopicId =>
-  Object.hasOwn(TOPICS, id),
-);
-
-export function getTopic(topicId: TopicId): Topic {
-  return TOPICS[topicId];
+/** Something that a user asks for. docs/search.md describes each field. */
+interface Topic {
+  serviceTypeIds?: ServiceTypeId[];
+  categoryIds?: CategoryId[];
+  isGeneral?: boolean;
+  isDanger?: boolean;
+  accompaniesDanger?: boolean;
+  isAnsweredRemotely?: boolean;
+  isContext?: boolean;
+  isProperNoun?: boolean;
 }
 
-export function isNeed(topicId: TopicId): boolean {
-  const { isDanger, isContext } = getTopic(topicId);
-  return !isDanger && !isContext;
-}
+export type TopicId = keyof typeof topics;
 
-/** Orders topics as TOPICS lists them. */
-export function compareTopicIds(left: TopicId, right: TopicId): number {
-  return TOPIC_IDS.indexOf(left) - TOPIC_IDS.indexOf(right);
-}
+export const TOPIC_IDS = Object.keys(topics) as TopicId[];
 
-export function listServiceTypeIds(
-  topicIds: readonly TopicId[],
-): ServiceTypeId[] {
-  return [
-    ...new Set(topicIds.flatMap((id) => getTopic(id).serviceTypeIds ?? [])),
-  ];
+/** A test checks the ids that JSON cannot type. */
+export const TOPICS = topics as Record<TopicId, Topic>;
+
+export function listServiceTypeIds(topicId: TopicId): ServiceTypeId[] {
+  return TOPICS[topicId].serviceTypeIds ?? [];
 }
 
 /** Returns the topic's own category first. */
-export function listTopicCategoryIds(topicId: TopicId): CategoryId[] {
-  const { categoryIds = [], serviceTypeIds = [] } = getTopic(topicId);
-  return [
-    ...categoryIds,
-    ...serviceTypeIds.map((id) => CATEGORY_ID_BY_SERVICE_TYPE[id]),
-  ];
+export function listCategoryIds(topicId: TopicId): CategoryId[] {
+  return (
+    TOPICS[topicId].categoryIds ??
+    listServiceTypeIds(topicId).map((id) => CATEGORY_ID_BY_SERVICE_TYPE[id])
+  );
 }
