@@ -107,7 +107,7 @@ export async function countMatches(
 
 export async function listMatches(
   database: Database,
-  query: MatchPageQuery,
+  query: MatchQuery,
 ): Promise<ListedResource[]> {
   const { area, filters, limit } = query;
   const isFree = filters?.isFree ? sql`(cost_type IS 'free')` : sql`FALSE`;

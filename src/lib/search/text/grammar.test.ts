@@ -49,10 +49,12 @@ describe('listRoots', () => {
     ['ar', 'هيضربها', 'ضربني'],
     ['ar', 'مبيتنفسش', 'تنفس'],
   ])('in "%s" gives "%s" the root "%s"', (language, word, expectedRoot) => {
-    expect(listRoots(LOCALES[language].grammar, word)).toContain(expectedRoot);
+    expect(listRoots(LOCALES[language].grammar, word)).toContain(
+      `${expectedRoot}*`,
+    );
   });
 
   it('does not cut an Arabic word at a letter that is no verb suffix', () => {
-    expect(listRoots(LOCALES.ar.grammar, 'دقيقه')).not.toContain('دق');
+    expect(listRoots(LOCALES.ar.grammar, 'دقيقه')).not.toContain('دق*');
   });
 });
