@@ -144,6 +144,15 @@ describe('a merged record', () => {
     });
   });
 
+  it("takes the later row's schedule with its time zone", async () => {
+    const resource = await mergeRows({}, { hours: 'Mo-Fr 09:00-17:00' });
+
+    expect(resource).toMatchObject({
+      schedule: expect.anything(),
+      timeZone: 'America/Chicago',
+    });
+  });
+
   it("does not take another service's cost", async () => {
     const resource = await mergeRows(
       {},

@@ -32,13 +32,14 @@ function selectTerms(kept: Resource, other: Resource): Partial<Resource> {
     return {};
   }
   const { costType, costNote } = kept.costType || kept.costNote ? kept : other;
-  const { hours } = kept.hours ? kept : other;
-  return { costType, costNote, hours };
+  const { hours, schedule, timeZone } = kept.hours ? kept : other;
+  return { costType, costNote, hours, schedule, timeZone };
 }
 
 /** Returns `kept` with the services of `other`, and with the facts that only `other` has. */
 function mergeResources(kept: Resource, other: Resource): Resource {
   const [mainCategoryId] = kept.categoryIds;
+  const { textNumber, textKeyword } = kept.textNumber ? kept : other;
   return {
     ...kept,
     categoryIds: [
@@ -51,6 +52,8 @@ function mergeResources(kept: Resource, other: Resource): Resource {
     ),
     ...selectCoordinates(kept, other),
     phone: kept.phone ?? other.phone,
+    textNumber,
+    textKeyword,
     website: kept.website ?? other.website,
     languagesSpoken:
       kept.languagesSpoken.length > 0
