@@ -1,5 +1,6 @@
 import { GUIDE_SCENES } from './guideScenes';
 import { HOME_SCENES } from './homeScenes';
+import { LIST_SCENES } from './listScenes';
 import { LOCATION_SCENES } from './locationScenes';
 import { NEARBY_SCENES } from './nearbyScenes';
 import { ONBOARDING_SCENES } from './onboardingScenes';
@@ -15,6 +16,7 @@ export const ALL_SCENES: Scene[] = [
   ...HOME_SCENES,
   ...LOCATION_SCENES,
   ...NEARBY_SCENES,
+  ...LIST_SCENES,
   ...GUIDE_SCENES,
   ...RESOURCE_SCENES,
   ...SEARCH_SCENES,

@@ -10,6 +10,12 @@ export const HOME_SCENES: Scene[] = [
     getExpectedText: (t) => t('home.nearbyCount', { count: 10 }),
   },
   {
+    name: 'home-listening',
+    options: { zip: CHICAGO_ZIP },
+    interact: (page, t) => tapButton(page, t('speech.listen')),
+    getExpectedText: (t) => t('speech.volumeHint'),
+  },
+  {
     name: 'home-offline-rural',
     options: { zip: '69201', previewSettings: { isOffline: true } },
     getExpectedText: (t) => t('home.remoteOnly'),

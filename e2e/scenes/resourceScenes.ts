@@ -1,7 +1,11 @@
-import { CHICAGO_ZIP, type Scene, tapButton } from './scene';
+import { CHICAGO_ZIP, type Scene, tapButton, WEDNESDAY_MORNING } from './scene';
 
 const RESOURCE_ID = 'il-chicago-nijc';
 const AT_RESOURCE = { zip: CHICAGO_ZIP, path: `/resource/${RESOURCE_ID}` };
+const AT_PANTRY = {
+  zip: CHICAGO_ZIP,
+  path: '/resource/il-chicago-care-for-real',
+};
 const AT_SHOW_CARD = { path: `/show-card?id=${RESOURCE_ID}` };
 
 export const RESOURCE_SCENES: Scene[] = [
@@ -23,6 +27,41 @@ export const RESOURCE_SCENES: Scene[] = [
       ],
     },
     getExpectedText: (t) => t('saved.addLabel'),
+  },
+  {
+    name: 'resource-open',
+    options: AT_PANTRY,
+    time: WEDNESDAY_MORNING,
+    getExpectedText: (t) => t('resource.hoursToday'),
+  },
+  {
+    name: 'resource-week-scrolled',
+    options: { ...AT_PANTRY, settings: { travelMode: 'transit' } },
+    time: WEDNESDAY_MORNING,
+    interact: async (page, t) => {
+      await tapButton(page, t('resource.hoursToday'));
+      await page
+        .getByRole('button', { name: t('resource.hoursToday') })
+        .evaluate((row) => row.scrollIntoView());
+    },
+    getExpectedText: (t) => t('directions.travelMode'),
+  },
+  {
+    name: 'resource-other-time-zone',
+    options: { path: '/resource/ca-los-angeles-all-peoples-pantry' },
+    time: WEDNESDAY_MORNING,
+    getExpectedText: (t) => t('resource.hoursToday'),
+  },
+  {
+    name: 'resource-travel-mode-sheet',
+    options: AT_RESOURCE,
+    interact: (page, t) => tapButton(page, t('resource.directions')),
+    getExpectedText: (t) => t('directions.title'),
+  },
+  {
+    name: 'resource-text-line',
+    options: { path: '/resource/us-crisis-text-line' },
+    getExpectedText: (t) => t('resource.sendText'),
   },
   {
     name: 'resource-hotline',
@@ -66,7 +105,11 @@ export const RESOURCE_SCENES: Scene[] = [
   },
   {
     name: 'resource-directions-failed',
-    options: { ...AT_RESOURCE, previewSettings: { canOpenLinks: false } },
+    options: {
+      ...AT_RESOURCE,
+      settings: { travelMode: 'transit' },
+      previewSettings: { canOpenLinks: false },
+    },
     interact: (page, t) => tapButton(page, t('resource.directions')),
     getExpectedText: (t) => t('linkFailure.directions.title'),
   },

@@ -11,6 +11,8 @@ import { openApp, type OpenAppOptions } from '../support/preview';
 export interface Scene {
   name: string;
   options?: OpenAppOptions;
+  /** Sets the device's clock, for a scene that shows an opening status. */
+  time?: Date;
   /** Acts as the user would, with the labels of the app's language. */
   interact?: (page: Page, t: TFunction) => Promise<unknown>;
   /** Returns text that shows once the scene is reached. */
@@ -19,6 +21,9 @@ export interface Scene {
 }
 
 export const CHICAGO_ZIP = '60601';
+
+/** 10 AM in Chicago. */
+export const WEDNESDAY_MORNING = new Date('2027-01-13T16:00:00Z');
 
 let lastTapTime = 0;
 
@@ -58,6 +63,9 @@ export async function openScene(
   variantOptions: OpenAppOptions,
 ): Promise<void> {
   const t = getTranslator(variantOptions.language ?? 'en');
+  if (scene.time) {
+    await page.clock.setSystemTime(scene.time);
+  }
   await openApp(page, {
     ...variantOptions,
     ...scene.options,

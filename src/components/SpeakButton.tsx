@@ -11,6 +11,7 @@ import {
   useSpeech,
 } from './hooks/useSpeech';
 import { Button } from './ui/Button';
+import { IconButton } from './ui/IconButton';
 import { useLanguage } from './ui/LanguageScope';
 
 interface CommonProps extends Pick<
@@ -19,6 +20,8 @@ interface CommonProps extends Pick<
 > {
   /** The main language of the text, if it is not the app's. */
   voiceLanguage?: Language;
+  /** Draws a round header button with no visible label. */
+  isIconOnly?: boolean;
 }
 
 /**
@@ -30,6 +33,7 @@ export function SpeakItemsButton({
   items,
   label,
   voiceLanguage,
+  isIconOnly = false,
   ...buttonProps
 }: CommonProps & { speech: Speech; items: SpeechItem[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -41,12 +45,26 @@ export function SpeakItemsButton({
   if (!hasVoice && !isSpeaking) {
     return null;
   }
-  return (
+
+  const icon = isSpeaking ? 'stop' : 'volume-high';
+  const currentLabel = isSpeaking ? t('speech.stop') : label;
+  const toggleSpeech = isSpeaking
+    ? stopSpeaking
+    : (): void => startSpeaking(items);
+
+  return isIconOnly ? (
+    <IconButton
+      tone="header"
+      icon={icon}
+      accessibilityLabel={currentLabel}
+      onPress={toggleSpeech}
+    />
+  ) : (
     <Button
       {...buttonProps}
-      icon={isSpeaking ? 'stop' : 'volume-high'}
-      label={isSpeaking ? t('speech.stop') : label}
-      onPress={isSpeaking ? stopSpeaking : () => startSpeaking(items)}
+      icon={icon}
+      label={currentLabel}
+      onPress={toggleSpeech}
     />
   );
 }

@@ -43,19 +43,41 @@ describe('dialer', () => {
 
 describe('directions', () => {
   it.each([
-    [['geo', 'https'], `geo:0,0?q=${DESTINATION}(Lakeside%20Clinic)`],
-    [
-      ['https'],
-      `https://www.google.com/maps/dir/?api=1&destination=${DESTINATION}`,
-    ],
-  ])('open on a phone that handles %j', async (urlSchemes, androidUrl) => {
-    operatingSystem.urlSchemes = urlSchemes;
+    ['By bus or train', 'r', 'transit'],
+    ['On foot', 'w', 'walking'],
+    ['By car', 'd', 'driving'],
+  ])(
+    '"%s" open with that mode and no origin',
+    async (modeLabel, appleFlag, googleMode) => {
+      await launchAfterOnboarding('/resource/clinic');
+
+      await pressButton('Directions');
+      await pressButton(modeLabel);
+
+      expect(operatingSystem.openedUrls).toEqual([
+        Platform.select({
+          ios: `${APPLE_MAPS_URL}&dirflg=${appleFlag}`,
+          android: `https://www.google.com/maps/dir/?api=1&destination=${DESTINATION}&travelmode=${googleMode}`,
+        }),
+      ]);
+    },
+  );
+
+  it('open in any map app on an Android phone with no browser or Google Maps', async () => {
+    operatingSystem.urlSchemes = Platform.select({
+      ios: ['https'],
+      android: ['geo'],
+    });
     await launchAfterOnboarding('/resource/clinic');
 
     await pressButton('Directions');
+    await pressButton('On foot');
 
     expect(operatingSystem.openedUrls).toEqual([
-      Platform.select({ ios: APPLE_MAPS_URL, android: androidUrl }),
+      Platform.select({
+        ios: `${APPLE_MAPS_URL}&dirflg=w`,
+        android: `geo:0,0?q=${DESTINATION}(Lakeside%20Clinic)`,
+      }),
     ]);
   });
 });

@@ -4,8 +4,10 @@ import type { LocalizedText } from '@/lib/i18n/localizedText';
 
 export const EMERGENCY_NUMBER = '911';
 
+export const CRISIS_NUMBER = '988';
+
 /** Nothing may delay a call or a text to these numbers. */
-const URGENT_NUMBERS = [EMERGENCY_NUMBER, '988'];
+const URGENT_NUMBERS = [EMERGENCY_NUMBER, CRISIS_NUMBER];
 
 /** The content of the sheet that says that the phone keeps a history. */
 export interface HistoryWarning {
@@ -58,7 +60,7 @@ export function createPhoneLink(
 }
 
 export function createSmsLink(
-  { dialString, displayText }: Phone,
+  { dialString, displayText }: Pick<Phone, 'dialString' | 'displayText'>,
   keyword: string | undefined,
 ): Link {
   return {

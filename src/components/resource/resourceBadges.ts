@@ -1,53 +1,49 @@
 import type { BadgeProps } from '@/components/ui/Badge';
-import { getResourceScope } from '@/lib/catalog/resourceScope';
+import type { Fact } from '@/components/ui/FactLine';
 import type { Resource } from '@/lib/catalog/types';
+import type { StatusText } from '@/lib/format/resourceHours';
 import { markEnglishFallback } from '@/lib/format/resourceText';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
-import { resolveText } from '@/lib/i18n/localizedText';
+import type { Language } from '@/lib/i18n/languages';
 
-/** Marks the user's language. English speakers, who are often helpers, see the app's other languages. */
-function listLanguageBadges(
+export function listStatusFacts(
+  status: StatusText | null,
+  language: Language,
+): Fact[] {
+  if (status === null) {
+    return [];
+  }
+
+  const label = markEnglishFallback(status, language);
+  return [{ label, color: status.isOpen ? 'success' : 'textSecondary' }];
+}
+
+export function listCostBadges(
+  { costType }: Resource,
+  language: Language,
+): BadgeProps[] {
+  if (costType === undefined) {
+    return [];
+  }
+
+  const label = getTranslator(language)(`resource.costTypes.${costType}`);
+  return [{ label, tone: costType === 'free' ? 'success' : 'neutral' }];
+}
+
+/** Marks a resource that lists `spokenLanguageCode`, unless that is English. */
+export function listLanguageBadges(
   { languagesSpoken }: Resource,
   spokenLanguageCode: string,
   language: Language,
 ): BadgeProps[] {
-  if (spokenLanguageCode === 'en') {
-    return LANGUAGES.filter(
-      (code) => code !== 'en' && languagesSpoken.includes(code),
-    ).map((code) => ({ label: LOCALES[code].endonym, language: code }));
-  }
-  if (!languagesSpoken.includes(spokenLanguageCode)) {
+  if (
+    spokenLanguageCode === 'en' ||
+    !languagesSpoken.includes(spokenLanguageCode)
+  ) {
     return [];
   }
 
   const label = getLanguageName(spokenLanguageCode, language);
   return [{ label, icon: 'account-voice', tone: 'primary' }];
-}
-
-export function listResourceBadges(
-  resource: Resource,
-  spokenLanguageCode: string,
-  language: Language,
-): BadgeProps[] {
-  const t = getTranslator(language);
-  const { costType, hours } = resource;
-  const badges: BadgeProps[] = [];
-
-  if (costType) {
-    badges.push({
-      label: t(`resource.costTypes.${costType}`),
-      tone: costType === 'free' ? 'success' : 'neutral',
-    });
-  }
-  if (hours && getResourceScope(resource) !== 'local') {
-    badges.push({
-      label: markEnglishFallback(resolveText(hours, language), language),
-    });
-  }
-  return [
-    ...badges,
-    ...listLanguageBadges(resource, spokenLanguageCode, language),
-  ];
 }

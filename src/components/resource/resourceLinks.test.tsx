@@ -8,7 +8,7 @@ it('has no directions to a resource that is listed only for its town', () => {
     isLocationApproximate: true,
   });
 
-  expect(getDirectionsLink(resource)).toBeNull();
+  expect(getDirectionsLink(resource, 'transit')).toBeNull();
 });
 
 it('has no call link to a premium-rate number', () => {

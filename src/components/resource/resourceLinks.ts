@@ -15,7 +15,9 @@ import {
   getResourcePhone,
   getResourceTextNumber,
 } from '@/lib/format/resourceFields';
+import type { Coordinates } from '@/lib/geo/distance';
 import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
+import type { TravelMode } from '@/lib/userData/types';
 
 /** Every link to a resource passes through this, so that no screen can omit the warning. */
 function addHistoryWarning(
@@ -60,16 +62,25 @@ export function getWebsiteLink(resource: Resource): Link | null {
     : null;
 }
 
-/** Returns null if `resource` is statewide, nationwide, or listed only for its town. */
-export function getDirectionsLink(resource: Resource): Link | null {
+/** Returns false if `resource` is statewide, nationwide, or listed only for its town. */
+export function hasDestination(
+  resource: Resource,
+): resource is Resource & Coordinates {
   const isTownOnly = resource.isLocationApproximate && !resource.street;
-  if (!isLocalResource(resource) || isTownOnly) {
+  return isLocalResource(resource) && !isTownOnly;
+}
+
+export function getDirectionsLink(
+  resource: Resource,
+  travelMode: TravelMode,
+): Link | null {
+  if (!hasDestination(resource)) {
     return null;
   }
 
   return addHistoryWarning(resource, {
     kind: 'directions',
-    urls: createDirectionsUrls(resource, Platform.OS),
+    urls: createDirectionsUrls(resource, travelMode, Platform.OS),
     displayText:
       formatAddress(resource, '\n') || `${resource.lat}, ${resource.lon}`,
   });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Language } from '@/lib/i18n/languages';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
@@ -11,14 +10,12 @@ import { type Tone, TONES } from './tones';
 
 export interface BadgeProps {
   label: string;
-  language?: Language;
   icon?: IconName;
   tone?: Tone;
 }
 
 export function Badge({
   label,
-  language,
   icon,
   tone = 'neutral',
 }: BadgeProps): ReactElement {
@@ -28,7 +25,7 @@ export function Badge({
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <Text size="small" color={content} language={language}>
+      <Text size="small" color={content} weight="medium">
         {label}
       </Text>
     </View>
@@ -40,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    minHeight: 24,
+    minHeight: 20,
     maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     borderRadius: BORDER_RADIUS.control,

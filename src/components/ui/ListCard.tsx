@@ -5,23 +5,20 @@ import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
-import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
+import { FactLine, type FactLineProps } from './FactLine';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { NoteExcerpt } from './NoteExcerpt';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useContentLayout } from './useContentLayout';
 
-export interface ListCardProps {
+export interface ListCardProps extends FactLineProps {
   icon: ReactNode;
   title: string;
   subtitle: string | null;
   /** One line of the user's own note. */
   excerpt?: string;
-  /** Leads the badge line: a distance or a city. */
-  highlight: string | null;
-  badges: BadgeProps[];
   /** The round buttons at the end of the card. */
   buttons: IconButtonProps[];
   /** Screen readers offer these as the card's actions, in place of `buttons`. */
@@ -37,7 +34,7 @@ export function ListCard({
   title,
   subtitle,
   excerpt,
-  highlight,
+  facts,
   badges,
   buttons,
   accessibilityActions = buttons,
@@ -46,8 +43,8 @@ export function ListCard({
 }: ListCardProps): ReactElement {
   const layout = useContentLayout();
   const isStacked = buttons.length > 1 ? layout.isNarrow : layout.isStacked;
-  const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.sm);
-  const badgeLabels = badges.map((badge) => badge.label);
+  const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.xs);
+  const factLabels = [...facts, ...badges].map(({ label }) => label);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     accessibilityActions[Number(event.nativeEvent.actionName)]?.onPress();
@@ -56,10 +53,7 @@ export function ListCard({
   return (
     <Card>
       <Touchable
-        aria-label={joinParts(
-          [title, subtitle, highlight, ...badgeLabels, excerpt],
-          '. ',
-        )}
+        aria-label={joinParts([title, subtitle, ...factLabels, excerpt], '. ')}
         accessibilityActions={accessibilityActions.map((action, index) => ({
           name: String(index),
           label: action.accessibilityLabel,
@@ -82,16 +76,7 @@ export function ListCard({
               {subtitle}
             </Text>
           )}
-          <View style={styles.badges}>
-            {highlight !== null && (
-              <Text size="small" weight="medium" color="primary">
-                {highlight}
-              </Text>
-            )}
-            {badges.map((badge, index) => (
-              <Badge key={index} {...badge} />
-            ))}
-          </View>
+          <FactLine facts={facts} badges={badges} />
           {excerpt !== undefined && <NoteExcerpt text={excerpt} />}
         </View>
       </Touchable>
@@ -111,14 +96,11 @@ export function ListCard({
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.md, padding: SPACING.md },
-  horizontal: { flexDirection: 'row' },
-  badges: {
+  horizontal: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-    marginTop: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   buttons: {
     position: 'absolute',

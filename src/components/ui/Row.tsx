@@ -8,10 +8,10 @@ import { SPACING } from '@/lib/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { ICON_TILE_SIZE, IconTile } from './IconTile';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { type PressProps, Touchable } from './Touchable';
 import { useContentLayout } from './useContentLayout';
 
-interface RowProps {
+interface RowProps extends Partial<PressProps> {
   label: string;
   /** The language of `label`, if it is not the app's. */
   language?: Language;
@@ -26,9 +26,10 @@ interface RowProps {
   /** Makes the row a radio button. */
   isChecked?: boolean;
   hasChevron?: boolean;
+  /** Makes the row a button that shows or hides more content. */
+  isExpanded?: boolean;
   /** A decoration at the end of the row. */
   trailing?: ReactNode;
-  onPress?: () => void;
 }
 
 /** One row of a RowGroup, and one stop for a screen reader. */
@@ -42,7 +43,9 @@ export function Row({
   isDestructive = false,
   isChecked,
   hasChevron = false,
+  isExpanded,
   trailing,
+  acceptsEveryTap,
   onPress,
 }: RowProps): ReactElement {
   const { isStacked } = useContentLayout();
@@ -88,6 +91,12 @@ export function Row({
         </View>
       </View>
       {trailing}
+      {isExpanded !== undefined && (
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          color="textSecondary"
+        />
+      )}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
@@ -96,7 +105,9 @@ export function Row({
     <Touchable
       role={isRadio ? 'radio' : 'button'}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
       aria-label={joinParts([caption, label, value], ', ')}
+      acceptsEveryTap={acceptsEveryTap}
       onPress={onPress}
       style={styles.row}
     >

@@ -15,6 +15,8 @@ import { SPACING } from '@/lib/theme/metrics';
 import { FadeInView } from './FadeInView';
 import { useContentLayout } from './useContentLayout';
 
+const FRAME_MS = 16;
+
 type ScrollIntoView = (view: View) => void;
 
 const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
@@ -27,12 +29,15 @@ export function useScrollIntoView(): ScrollIntoView | null {
 interface ScrollContentProps {
   /** Full-width content that scrolls above the column. */
   hero?: ReactNode;
+  /** Called while scrolling, with true once most of `hero` is out of view. */
+  onHeroHiddenChange?: (isHidden: boolean) => void;
   children: ReactNode;
 }
 
 /** The scrolling column of a screen that has no long list. */
 export function ScrollContent({
   hero,
+  onHeroHiddenChange,
   children,
 }: ScrollContentProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -40,6 +45,7 @@ export function ScrollContent({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const heroHeightRef = useRef(0);
 
   const scrollIntoView = useCallback<ScrollIntoView>(
     (view) => {
@@ -60,9 +66,21 @@ export function ScrollContent({
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
+      scrollEventThrottle={FRAME_MS}
+      onScroll={({ nativeEvent }) =>
+        onHeroHiddenChange?.(
+          nativeEvent.contentOffset.y > heroHeightRef.current / 2,
+        )
+      }
     >
       <View ref={contentRef} collapsable={false} style={styles.container}>
-        {hero}
+        <View
+          onLayout={({ nativeEvent }) => {
+            heroHeightRef.current = nativeEvent.layout.height;
+          }}
+        >
+          {hero}
+        </View>
         <FadeInView
           style={[
             styles.column,

@@ -4,10 +4,12 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme/metrics';
@@ -19,8 +21,15 @@ import { useContentLayout } from './useContentLayout';
 /** About one card beyond each edge. Every keystroke and chip renders these rows too. */
 const OFFSCREEN_DRAW_DISTANCE = 160;
 
+/** A fraction of the list's height that keeps the active item clear of a snackbar. */
+const ACTIVE_ITEM_VIEW_POSITION = 0.25;
+
 export interface Section<Item> {
   title: string | null;
+  /** Buttons at the end of the title's line. */
+  titleActions?: ReactNode;
+  /** Shows the title even if `items` is empty. */
+  isTitleAlwaysShown?: boolean;
   items: Item[];
   footer?: ReactNode;
 }
@@ -30,27 +39,42 @@ export interface SectionListHandle {
   scrollToSection: (title: string) => void;
 }
 
-interface SectionListProps<Item> {
+export interface SectionListProps<Item> {
   ref?: Ref<SectionListHandle>;
   /** A section with no items shows only its footer. */
   sections: Section<Item>[];
   header?: ReactElement;
+  /** The list scrolls to the item with this key whenever it changes. */
+  activeItemKey?: string | null;
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
 }
 
-/** An item, a title or a footer. */
-type Entry<Item> = Item | string | ReactElement;
+/** An item, or the element of a title or a footer. */
+type Entry<Item> = Item | ReactElement;
+
+export function hasTitleLine(section: Section<unknown>): boolean {
+  return section.items.length > 0 || section.isTitleAlwaysShown === true;
+}
+
+function getTitleKey(title: string | null): string {
+  return `title:${title}`;
+}
 
 function flattenSections<Item>(sections: Section<Item>[]): Entry<Item>[] {
-  return sections.flatMap(({ title, items, footer }, sectionIndex) => {
+  return sections.flatMap((section, sectionIndex) => {
+    const { title, titleActions, items, footer } = section;
     const entries: Entry<Item>[] = [...items];
-    if (title !== null && items.length > 0) {
-      entries.unshift(title);
+    if (hasTitleLine(section) && (title !== null || titleActions)) {
+      entries.unshift(
+        <SectionTitle key={getTitleKey(title)} title={title}>
+          {titleActions}
+        </SectionTitle>,
+      );
     }
     if (footer) {
       entries.push(
-        <View key={sectionIndex} style={styles.item}>
+        <View key={`footer:${sectionIndex}`} style={styles.item}>
           {footer}
         </View>,
       );
@@ -64,27 +88,27 @@ export function SectionList<Item extends object>({
   ref,
   sections,
   header,
+  activeItemKey = null,
   getItemKey,
   renderItem,
 }: SectionListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   const { gutter } = useContentLayout();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Entry<Item>>>(null);
   const entries = flattenSections(sections);
 
   function getEntryKey(entry: Entry<Item>): string {
-    if (typeof entry === 'string') {
-      return `title:${entry}`;
-    }
     return isValidElement(entry)
-      ? `footer:${entry.key}`
+      ? String(entry.key)
       : `item:${getItemKey(entry)}`;
   }
 
+  function findEntryIndex(entryKey: string): number {
+    return entries.findIndex((entry) => getEntryKey(entry) === entryKey);
+  }
+
   function renderEntry(entry: Entry<Item>): ReactElement {
-    if (typeof entry === 'string') {
-      return <SectionTitle title={entry} />;
-    }
     return isValidElement(entry) ? (
       entry
     ) : (
@@ -98,16 +122,29 @@ export function SectionList<Item extends object>({
     await listRef.current?.scrollToIndex({ index, animated: false });
   }
 
+  const activeIndex =
+    activeItemKey === null ? -1 : findEntryIndex(`item:${activeItemKey}`);
+  useEffect(() => {
+    if (activeIndex >= 0) {
+      void listRef.current?.scrollToIndex({
+        index: activeIndex,
+        viewPosition: ACTIVE_ITEM_VIEW_POSITION,
+        animated: !isMotionReduced,
+      });
+    }
+  }, [activeIndex, isMotionReduced]);
+
   useImperativeHandle(ref, () => ({
     scrollToTop: () => listRef.current?.scrollToTop({ animated: false }),
-    scrollToSection: (title) => void scrollToEntry(entries.indexOf(title)),
+    scrollToSection: (title) =>
+      void scrollToEntry(findEntryIndex(getTitleKey(title))),
   }));
 
   return (
     <FlashList
       ref={listRef}
       data={entries}
-      getItemType={(entry) => (isValidElement(entry) ? 'footer' : typeof entry)}
+      getItemType={(entry) => (isValidElement(entry) ? 'element' : 'item')}
       keyExtractor={getEntryKey}
       renderItem={({ item }) => renderEntry(item)}
       CellRendererComponent={ListCell}

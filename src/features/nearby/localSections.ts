@@ -18,7 +18,7 @@ export function splitLocalSection(
 
   const t = getTranslator(context.language);
   return [
-    { title: local.title, items: local.items.filter(listsLanguages) },
+    { ...local, items: local.items.filter(listsLanguages), footer: null },
     {
       title: t('sections.languageUnknown'),
       items: local.items.filter((item) => !listsLanguages(item)),

@@ -11,13 +11,14 @@ import { formatDistance } from './distance';
 import { createReportUrl } from './reportUrl';
 import { listResourceFields } from './resourceFields';
 import { formatSource } from './resourceText';
-import { formatServiceSummary } from './serviceSummary';
+import { createRowUtterances } from './rowUtterances';
 import { formatShareText } from './shareText';
 import { createCardUtterance, formatCardMeaning } from './showCardText';
 import { createResourceUtterances } from './utterances';
 import { formatVCard } from './vCard';
 
 const ORIGIN = { lat: 41.88, lon: -87.63, state: 'IL' };
+const NOW = new Date('2026-12-10T12:00:00Z');
 const FILTER = { categoryIds: ['education'], serviceTypeIds: [] };
 const REPORT = {
   editorEmail: 'editor@publisher.example',
@@ -29,7 +30,11 @@ function runFormatters(resource, language) {
   return [
     listResourceFields(resource, language),
     formatSource(resource, language),
-    formatServiceSummary(resource, FILTER, DEFAULT_CATEGORIES, language),
+    createRowUtterances(
+      resource,
+      { filter: FILTER, categories: DEFAULT_CATEGORIES, language },
+      NOW,
+    ),
     formatDistance(createListedResource(resource, ORIGIN), {
       style: 'long',
       isOriginApproximate: false,
@@ -39,9 +44,10 @@ function runFormatters(resource, language) {
     formatVCard(resource, language),
     formatCardMeaning(language, resource, language),
     createCardUtterance(language, resource),
-    createResourceUtterances(resource, language),
+    createResourceUtterances(resource, language, NOW),
     createReportUrl({ ...REPORT, resource }),
-    isLocalResource(resource) && createDirectionsUrls(resource, 'android'),
+    isLocalResource(resource) &&
+      createDirectionsUrls(resource, 'transit', 'android'),
   ];
 }
 

@@ -10,6 +10,7 @@ import { type LocalizedText, resolveText } from '@/lib/i18n/localizedText';
 import { formatAddress } from './address';
 import { formatList, joinParts } from './list';
 import { parsePhone, parseTextNumber, type Phone } from './phone';
+import { getHoursText } from './resourceHours';
 import { markEnglishFallback } from './resourceText';
 
 /** In display order. Each is also the key of its label under `resource`. */
@@ -54,7 +55,7 @@ export function formatPhone(phone: Phone, language: Language): string {
 }
 
 /** Returns "Send START to 88788", the number alone, or an empty string. */
-function formatTextLine(resource: Resource, language: Language): string {
+export function formatTextLine(resource: Resource, language: Language): string {
   const number = isolateLeftToRight(
     getResourceTextNumber(resource)?.displayText ?? '',
     language,
@@ -91,6 +92,7 @@ function formatFieldValues(
 ): Record<ResourceFieldName, string> {
   const t = getTranslator(language);
   const phone = getResourcePhone(resource);
+  const hours = getHoursText(resource, language);
   const languageNames = resource.languagesSpoken.map((code) =>
     getLanguageName(code, language),
   );
@@ -105,7 +107,7 @@ function formatFieldValues(
     phone: phone ? formatPhone(phone, language) : '',
     textLine: formatTextLine(resource, language),
     website: isolateLeftToRight(formatWebsite(resource.website), language),
-    hours: formatOptionalText(resource.hours, language),
+    hours: hours ? markEnglishFallback(hours, language) : '',
     languages: formatList(languageNames, language),
     cost:
       resource.costType && !resource.costNote

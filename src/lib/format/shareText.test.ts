@@ -39,3 +39,15 @@ it('leaves out any street, ZIP and coordinates of a statewide resource', () => {
   expect(text).toContain('Area served: Illinois');
   expect(text).not.toMatch(/Sample St|60601|41\.8|87\.6/);
 });
+
+it.each([
+  [{ schedule: 'Tu 16:00-18:00' }, 'Hours: Tue 4 PM–6 PM'],
+  [
+    { textNumber: '55501', textKeyword: 'HOME' },
+    'Text message: Send HOME to 55501',
+  ],
+])('includes %j as "%s"', (fields, expectedLine) => {
+  expect(formatShareText([{ ...CLINIC, ...fields }], 'en')).toContain(
+    expectedLine,
+  );
+});

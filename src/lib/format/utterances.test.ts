@@ -8,8 +8,13 @@ import {
 
 import { createResourceUtterances } from './utterances';
 
+/** Thursday, 6 AM in Chicago. */
+const NOW = new Date('2026-12-10T12:00:00Z');
+
 function listSpokenTexts(resource, language = 'en') {
-  return createResourceUtterances(resource, language).map(({ text }) => text);
+  return createResourceUtterances(resource, language, NOW).map(
+    ({ text }) => text,
+  );
 }
 
 it.each([
@@ -19,7 +24,7 @@ it.each([
 ])(
   'gives the untranslated "%s" the English voice and no marker',
   (text, resource) => {
-    expect(createResourceUtterances(resource, 'ar')).toContainEqual({
+    expect(createResourceUtterances(resource, 'ar', NOW)).toContainEqual({
       text,
       language: 'en',
     });
@@ -57,3 +62,15 @@ it('passes no direction mark to the voice', () => {
 
   expect(texts.join()).not.toMatch(/[\u2066-\u2069]/);
 });
+
+it.each(['Opens today, 9 AM', 'Monday to Friday 9 AM to 5 PM'])(
+  'speaks a schedule as "%s"',
+  (expectedText) => {
+    const resource = createResource({
+      schedule: 'Mo-Fr 09:00-17:00',
+      timeZone: 'America/Chicago',
+    });
+
+    expect(listSpokenTexts(resource)).toContain(expectedText);
+  },
+);

@@ -3,6 +3,7 @@ import { getStateName } from '@/lib/geo/states';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/languages';
 import { resolveText, type TaggedText } from '@/lib/i18n/localizedText';
+import { formatSpokenSchedule } from '@/lib/schedule/scheduleText';
 
 import { joinParts } from './list';
 import type { Phone } from './phone';
@@ -12,6 +13,7 @@ import {
   listResourceFields,
   type ResourceField,
 } from './resourceFields';
+import { getHoursText, getStatusText } from './resourceHours';
 import { getDescription } from './resourceText';
 
 /** Ten-digit numbers and the short codes that names and descriptions mention. */
@@ -27,6 +29,16 @@ function separateDigits(text: string): string {
 /** Makes a voice read the phone numbers in `text` digit by digit. */
 export function separatePhoneDigits(text: string): string {
   return text.replace(PHONE_IN_TEXT_PATTERN, separateDigits);
+}
+
+/** Drops the null `parts`, and separates the digits of the phone numbers in the rest. */
+export function prepareUtterances(parts: (TaggedText | null)[]): TaggedText[] {
+  return parts
+    .filter((part) => part !== null)
+    .map(({ text, language }) => ({
+      text: separatePhoneDigits(text),
+      language,
+    }));
 }
 
 export function formatSpokenAddress(resource: Resource): string {
@@ -54,7 +66,7 @@ function getSpokenValue(
   field: ResourceField,
   resource: Resource,
   language: Language,
-): TaggedText {
+): TaggedText | null {
   const phone = getResourcePhone(resource);
   if (field.name === 'address') {
     return { text: formatSpokenAddress(resource), language: 'en' };
@@ -68,8 +80,8 @@ function getSpokenValue(
   if (field.name === 'textLine') {
     return { text: field.value.replace(/\d+/g, separateDigits), language };
   }
-  if (field.name === 'hours' && resource.hours) {
-    return resolveText(resource.hours, language);
+  if (field.name === 'hours') {
+    return getHoursText(resource, language, formatSpokenSchedule);
   }
   if (field.name === 'cost' && resource.costNote) {
     return resolveText(resource.costNote, language);
@@ -81,13 +93,8 @@ function getSpokenValue(
 export function createResourceUtterances(
   resource: Resource,
   language: Language,
+  now: Date,
 ): TaggedText[] {
-  const description = getDescription(resource, language);
-  const introduction = [
-    resolveText(resource.name, language),
-    ...(description ? [description] : []),
-  ];
-
   const fieldUtterances = listResourceFields(resource, language)
     .filter((field) => field.name !== 'website')
     .flatMap((field) => [
@@ -95,8 +102,10 @@ export function createResourceUtterances(
       getSpokenValue(field, resource, language),
     ]);
 
-  return [...introduction, ...fieldUtterances].map((utterance) => ({
-    ...utterance,
-    text: separatePhoneDigits(utterance.text),
-  }));
+  return prepareUtterances([
+    resolveText(resource.name, language),
+    getDescription(resource, language),
+    getStatusText(resource, now, language),
+    ...fieldUtterances,
+  ]);
 }

@@ -57,3 +57,16 @@ it('has no address for a statewide resource', () => {
 
   expect(parseVCard(vCard)).not.toHaveProperty('adr');
 });
+
+it('holds the number and the keyword of a text line', () => {
+  const resource = createResource({
+    phone: undefined,
+    textNumber: '55501',
+    textKeyword: 'HOME',
+  });
+
+  expect(parseVCard(formatVCard(resource, 'en'))).toMatchObject({
+    tel: '55501',
+    note: 'Send HOME to 55501',
+  });
+});

@@ -7,6 +7,7 @@ import {
   isAlwaysOpen,
   LAST_WEEK,
   MINUTES_PER_DAY,
+  type OpeningRule,
   type Schedule,
   type TimeRange,
   type WeekOfMonth,
@@ -38,13 +39,19 @@ function isInWeek(date: Date, week: WeekOfMonth): boolean {
     : Math.ceil(date.getDate() / 7) === week;
 }
 
+export function selectsDate(
+  { weekdays, weeks }: Pick<OpeningRule, 'weekdays' | 'weeks'>,
+  date: Date,
+): boolean {
+  return (
+    weekdays.includes(getWeekday(date)) &&
+    (weeks.length === 0 || weeks.some((week) => isInWeek(date, week)))
+  );
+}
+
 /** Returns the ranges that open on `date`, earliest first. */
 export function listTimeRanges(schedule: Schedule, date: Date): TimeRange[] {
-  const rule = schedule.findLast(
-    ({ weekdays, weeks }) =>
-      weekdays.includes(getWeekday(date)) &&
-      (weeks.length === 0 || weeks.some((week) => isInWeek(date, week))),
-  );
+  const rule = schedule.findLast((candidate) => selectsDate(candidate, date));
   return [...(rule?.timeRanges ?? [])].sort(
     (left, right) => left.opensMinute - right.opensMinute,
   );

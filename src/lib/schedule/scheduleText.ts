@@ -4,7 +4,11 @@ import { format } from 'date-fns/format';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 
-import { getWeekday, type OpeningStatus } from './openingStatus';
+import {
+  getWeekday,
+  listTimeRanges,
+  type OpeningStatus,
+} from './openingStatus';
 import {
   collapseWeekdays,
   isAlwaysOpen,
@@ -19,6 +23,7 @@ import {
 
 export interface WeekRow {
   weekday: number;
+  weeks: WeekOfMonth[];
   /** "Tuesday", or "2nd and 4th Tuesday of the month". */
   label: string;
   hours: string;
@@ -40,7 +45,7 @@ function getDayPeriod(hour: number): DayPeriod {
   return hour < 18 ? 'afternoon' : 'evening';
 }
 
-function formatTime(minuteOfDay: number, language: Language): string {
+export function formatTime(minuteOfDay: number, language: Language): string {
   const hour = Math.floor(minuteOfDay / 60) % 24;
   const minute = minuteOfDay % 60;
   const minuteText = minute === 0 ? '' : `:${String(minute).padStart(2, '0')}`;
@@ -106,11 +111,18 @@ export function formatTimeRanges(
   return joinTexts(rangeTexts, 'list', language);
 }
 
-function formatRule(rule: OpeningRule, language: Language): string {
-  const t = getTranslator(language);
+function getShortWeekdayName(weekday: number, language: Language): string {
+  return getTranslator(language)(`schedule.days.${weekday as Day}`);
+}
+
+function formatRule(
+  rule: OpeningRule,
+  language: Language,
+  getDayName: typeof getWeekdayName,
+): string {
   const dayTexts = collapseWeekdays(rule.weekdays).map((range) =>
     joinTexts(
-      range.map((weekday) => t(`schedule.days.${weekday as Day}`)),
+      range.map((weekday) => getDayName(weekday, language)),
       'dayRange',
       language,
     ),
@@ -119,13 +131,42 @@ function formatRule(rule: OpeningRule, language: Language): string {
   return `${addWeeks(days, rule.weeks, language)} ${formatTimeRanges(rule.timeRanges, language)}`;
 }
 
-/** Returns the whole of `schedule` on one line. */
-export function formatSchedule(schedule: Schedule, language: Language): string {
+function formatRules(
+  schedule: Schedule,
+  language: Language,
+  getDayName: typeof getWeekdayName,
+): string {
   const t = getTranslator(language);
   const ruleTexts = isAlwaysOpen(schedule)
     ? [t('schedule.allDay')]
-    : schedule.map((rule) => formatRule(rule, language));
+    : schedule.map((rule) => formatRule(rule, language, getDayName));
   return capitalize(joinTexts(ruleTexts, 'rules', language));
+}
+
+/** Returns the whole of `schedule` on one line. */
+export function formatSchedule(schedule: Schedule, language: Language): string {
+  return formatRules(schedule, language, getShortWeekdayName);
+}
+
+/** Like `formatSchedule`, with words in place of the abbreviations and dashes that a voice misreads. */
+export function formatSpokenSchedule(
+  schedule: Schedule,
+  language: Language,
+): string {
+  const text = formatRules(schedule, language, getWeekdayName);
+  const t = getTranslator(language);
+  return text
+    .split('–')
+    .reduce((first, second) => t('schedule.spokenRange', { first, second }));
+}
+
+/** Returns the hours of `schedule` on `date`. */
+export function formatDayHours(
+  schedule: Schedule,
+  date: Date,
+  language: Language,
+): string {
+  return capitalize(formatTimeRanges(listTimeRanges(schedule, date), language));
 }
 
 /** Returns a row for each weekday from Monday, and one more for each of its monthly rules. */
@@ -144,6 +185,7 @@ export function listWeekRows(
     const name = getWeekdayName(weekday, language);
     return effectiveRules.map(({ weeks, timeRanges }) => ({
       weekday,
+      weeks,
       label: capitalize(addWeeks(name, weeks, language)),
       hours: capitalize(formatTimeRanges(timeRanges, language)),
     }));

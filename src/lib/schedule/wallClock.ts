@@ -43,3 +43,11 @@ export function getWallClock(now: Date, timeZone: string): WallClock | null {
     minute: hour * 60 + minute,
   };
 }
+
+/** Returns true if the device's own clock shows the same day and time as `clock` at `now`. */
+export function matchesDeviceClock(clock: WallClock, now: Date): boolean {
+  return (
+    clock.date.getDate() === now.getDate() &&
+    clock.minute === now.getHours() * 60 + now.getMinutes()
+  );
+}

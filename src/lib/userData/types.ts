@@ -8,6 +8,11 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export type Appearance = (typeof APPEARANCES)[number];
 
+/** Each is also a `travelmode` value of Google Maps. */
+export const TRAVEL_MODES = ['transit', 'walking', 'driving'] as const;
+
+export type TravelMode = (typeof TRAVEL_MODES)[number];
+
 export interface Settings {
   language: Language;
   /** False until the user has tapped a language in the Language picker. */
@@ -19,6 +24,8 @@ export interface Settings {
   /** The radius that each launch starts with. */
   radiusMiles: RadiusMiles;
   appearance: Appearance;
+  /** Null until the user first asks for directions. */
+  travelMode: TravelMode | null;
   onboardingDone: boolean;
   lastSyncAttempt: string | null;
   lastSyncSuccess: string | null;

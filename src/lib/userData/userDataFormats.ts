@@ -21,6 +21,7 @@ import {
   type SavedResource,
   type Settings,
   type StoredLocations,
+  TRAVEL_MODES,
 } from './types';
 
 const objectSchema = z.record(z.string(), z.unknown());
@@ -34,6 +35,7 @@ const settingsChangesSchema: z.ZodType<Partial<Settings>> = z
     previousSpokenLanguageCodes: z.record(z.string(), z.string()),
     radiusMiles: z.literal(RADIUS_OPTIONS_MILES),
     appearance: z.enum(APPEARANCES),
+    travelMode: z.enum(TRAVEL_MODES).nullable(),
     onboardingDone: z.boolean(),
     lastSyncAttempt: timestampSchema.nullable(),
     lastSyncSuccess: timestampSchema.nullable(),
@@ -114,6 +116,7 @@ export function createSettingsFormat(
     previousSpokenLanguageCodes: {},
     radiusMiles: DEFAULT_RADIUS_MILES,
     appearance: 'system',
+    travelMode: null,
     onboardingDone: false,
     lastSyncAttempt: null,
     lastSyncSuccess: null,

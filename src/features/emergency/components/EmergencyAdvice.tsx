@@ -8,6 +8,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { UrgentGuides } from '@/features/guides/components/UrgentGuides';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { CrisisTextRow } from './CrisisTextRow';
 import { EmergencyCard } from './EmergencyCard';
 import { EmergencyPhrases } from './EmergencyPhrases';
 
@@ -21,6 +22,7 @@ export function EmergencyAdvice(): ReactElement {
       <EmergencyCard />
       <EmergencyPhrases />
       <Hint icon="volume-high" text={t('emergency.phraseHint')} />
+      <CrisisTextRow />
       <Hint icon="message-text-outline" text={t('emergency.textAdvice')} />
       <UrgentGuides />
       {!isCatalogLoaded && <LoadingState />}

@@ -1,54 +1,46 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { useCatalogQuery } from '@/components/hooks/useCatalog';
-import { useQueryContext } from '@/components/hooks/useQueryContext';
 import { Grid } from '@/components/ui/Grid';
+import { SpeechHighlight } from '@/components/ui/SpeechHighlight';
 import { useContentLayout } from '@/components/ui/useContentLayout';
-import { CATEGORY_IDS, type CategoryId } from '@/lib/catalog/categories';
+import { CATEGORY_IDS } from '@/lib/catalog/categories';
 
+import type { CountFormatter } from '../hooks/useCountFormatter';
 import { getTileLayout } from '../tileLayout';
 import { CategoryTile } from './CategoryTile';
 
-export function CategoryGrid(): ReactElement {
-  const { t } = useTranslation();
+interface CategoryGridProps {
+  formatCount: CountFormatter;
+  spokenItemId: string | null;
+}
+
+export function CategoryGrid({
+  formatCount,
+  spokenItemId,
+}: CategoryGridProps): ReactElement {
   const { contentWidth, fontScale } = useContentLayout();
   const layout = getTileLayout(contentWidth, fontScale);
-  const { origin, radiusMiles } = useQueryContext();
-  const area = { origin, radiusMiles };
-  const result = useCatalogQuery(
-    ['categoryCounts', area],
-    async (repository) => ({
-      counts: await repository.countByCategory(area),
-      hasOrigin: origin !== null,
-    }),
-  );
-
-  function formatCount(categoryId: CategoryId): string | null {
-    if (result === undefined) {
-      return null;
-    }
-
-    const { localCount = 0, remoteCount = 0 } =
-      result.counts.get(categoryId) ?? {};
-    if (localCount === 0 && remoteCount > 0) {
-      return t('home.remoteOnly');
-    }
-    return result.hasOrigin
-      ? t('home.nearbyCount', { count: localCount })
-      : t('nearby.resourceCount', { count: localCount });
-  }
 
   return (
     <Grid columnCount={layout.columnCount}>
       {CATEGORY_IDS.map((categoryId) => (
-        <CategoryTile
+        <SpeechHighlight
           key={categoryId}
-          categoryId={categoryId}
-          countText={formatCount(categoryId)}
-          layout={layout}
-        />
+          isActive={categoryId === spokenItemId}
+          style={styles.cell}
+        >
+          <CategoryTile
+            categoryId={categoryId}
+            countText={formatCount(categoryId)}
+            layout={layout}
+          />
+        </SpeechHighlight>
       ))}
     </Grid>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+});

@@ -27,7 +27,6 @@ import { formatResultSummary } from '../resultSummary';
 import { EmptyResults } from './EmptyResults';
 import type { FilterProps } from './filterProps';
 import { RemoteHelpLink } from './RemoteHelpLink';
-import { ResultSummary } from './ResultSummary';
 
 /** With more local rows than this, the sections after them start off the screen. */
 const MAX_SHORT_LIST_LENGTH = 3;
@@ -97,6 +96,17 @@ function StandardLayout({
   )?.title;
   const localCount = results.local.totalCount;
 
+  const offices = {
+    ...local,
+    title: summary,
+    isTitleAlwaysShown: localCount > 0,
+    titleActions: remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
+      <RemoteHelpLink
+        onPress={() => listRef.current?.scrollToSection(remoteTitle)}
+      />
+    ),
+  };
+
   const header = (
     <>
       {results.filter.spokenLanguageCode !== null && (
@@ -108,15 +118,7 @@ function StandardLayout({
         />
       )}
       <RelatedGuideCard filter={results.filter} />
-      {localCount > 0 ? (
-        <ResultSummary summary={summary}>
-          {remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
-            <RemoteHelpLink
-              onPress={() => listRef.current?.scrollToSection(remoteTitle)}
-            />
-          )}
-        </ResultSummary>
-      ) : (
+      {localCount === 0 && (
         <EmptyResults
           results={results}
           title={summary}
@@ -131,8 +133,7 @@ function StandardLayout({
       ref={listRef}
       header={header}
       sections={[
-        // The summary in the header is the title of the local section.
-        ...splitLocalSection({ ...local, title: null }, results),
+        ...splitLocalSection(offices, results),
         statewide,
         closest,
         nationwide,

@@ -25,7 +25,7 @@ export function RemoteHelpLink({
 const styles = StyleSheet.create({
   link: {
     justifyContent: 'center',
-    maxWidth: '100%',
+    flexShrink: 1,
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: BORDER_RADIUS.control,
   },

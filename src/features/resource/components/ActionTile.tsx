@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
-import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
+import { BORDER_RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 /** Keeps "Compartir" inside half of a 320-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.8;
@@ -25,7 +25,9 @@ export function ActionTile({
   onPress,
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
-  const color = isChecked ? 'onPrimaryContainer' : 'primary';
+  const backgroundColor = isChecked
+    ? colors.primaryFill
+    : colors.primaryContainer;
 
   return (
     <Touchable
@@ -33,19 +35,15 @@ export function ActionTile({
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[
-        styles.tile,
-        {
-          backgroundColor: isChecked ? colors.primaryContainer : colors.surface,
-          borderColor: colors.border,
-        },
-      ]}
+      style={styles.tile}
     >
-      <Icon name={icon} size={24} color={color} />
+      <View style={[styles.circle, { backgroundColor }]}>
+        <Icon name={icon} size={24} color={isChecked ? 'onFill' : 'primary'} />
+      </View>
       <Text
         size="small"
         weight="medium"
-        color={color}
+        color="primary"
         isCentered
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
@@ -60,8 +58,13 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
     borderRadius: BORDER_RADIUS.control,
+  },
+  circle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: BORDER_RADIUS.pill,
   },
 });

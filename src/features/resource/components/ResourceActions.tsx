@@ -1,43 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useOpenLink } from '@/components/links/LinkProvider';
-import { type Link, LINK_ICONS } from '@/components/links/links';
+import { LINK_ICONS } from '@/components/links/links';
 import { openResource } from '@/components/navigation';
-import {
-  getCallLink,
-  getDirectionsLink,
-  getSmsLink,
-  getWebsiteLink,
-} from '@/components/resource/resourceLinks';
 import { ShareSheet } from '@/components/share/ShareSheet';
-import { Button } from '@/components/ui/Button';
-import { Grid } from '@/components/ui/Grid';
+import { getCellWidth, Grid } from '@/components/ui/Grid';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { useDisclosure } from '@/components/ui/useDisclosure';
+import { isLocalResource } from '@/lib/catalog/resourceScope';
 import type { Resource } from '@/lib/catalog/types';
-import { SPACING } from '@/lib/theme/metrics';
 
+import { groupContactActions } from '../contactActions';
 import { ActionTile } from './ActionTile';
 import { SaveTile } from './SaveTile';
 
-const MAIN_BUTTON_COUNT = 2;
+/** The unscaled width of a long label word, such as "Compartir". */
+const MIN_TILE_WIDTH = 70;
 
-interface LinkAction {
-  name: 'call' | 'directions' | 'sendText' | 'website';
-  link: Link;
-}
+/** Save and Share. */
+const FIXED_TILE_COUNT = 2;
 
-/** Returns the actions that `resource` has the data for, most useful first. */
-function listLinkActions(resource: Resource): LinkAction[] {
-  const actions = [
-    { name: 'call', link: getCallLink(resource) },
-    { name: 'directions', link: getDirectionsLink(resource) },
-    { name: 'sendText', link: getSmsLink(resource) },
-    { name: 'website', link: getWebsiteLink(resource) },
-  ] as const;
-  return actions.flatMap(({ name, link }) => (link ? [{ name, link }] : []));
+/** Returns the column count for one row of tiles if it fits, or else for two rows, or else 2. */
+function useColumnCount(tileCount: number): number {
+  const { contentWidth, fontScale } = useContentLayout();
+  return (
+    [tileCount, Math.ceil(tileCount / 2)].find(
+      (count) =>
+        getCellWidth(contentWidth, count) >= MIN_TILE_WIDTH * fontScale,
+    ) ?? 2
+  );
 }
 
 export function ResourceActions({
@@ -46,33 +38,20 @@ export function ResourceActions({
   resource: Resource;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, isStacked } = useContentLayout();
   const openLink = useOpenLink();
   const shareSheet = useDisclosure();
-  const linkActions = listLinkActions(resource);
-  const tileActions = linkActions.slice(MAIN_BUTTON_COUNT);
-  const tilesFitOneRow = tileActions.length > 0 ? !isNarrow : !isStacked;
+  const { tiles } = groupContactActions(resource);
+  // The card asks someone for help with a visit or a call.
+  const hasShowCard = resource.phone !== undefined || isLocalResource(resource);
+  const columnCount = useColumnCount(
+    FIXED_TILE_COUNT + tiles.length + (hasShowCard ? 1 : 0),
+  );
 
   return (
-    <View style={styles.actions}>
-      <Grid columnCount={isStacked ? 1 : 2}>
-        {linkActions
-          .slice(0, MAIN_BUTTON_COUNT)
-          .map(({ name, link }, index) => (
-            <Button
-              key={name}
-              variant={index === 0 ? 'primary' : 'outline'}
-              icon={LINK_ICONS[link.kind]}
-              label={t(`resource.${name}`)}
-              acceptsEveryTap={link.isUrgent}
-              onPress={() => openLink(link)}
-              style={styles.button}
-            />
-          ))}
-      </Grid>
-      <Grid columnCount={tilesFitOneRow ? 4 : 2}>
+    <>
+      <Grid columnCount={columnCount}>
         <SaveTile resource={resource} />
-        {tileActions.map(({ name, link }) => (
+        {tiles.map(({ name, link }) => (
           <ActionTile
             key={name}
             icon={LINK_ICONS[link.kind]}
@@ -85,11 +64,13 @@ export function ResourceActions({
           label={t('share.title')}
           onPress={shareSheet.open}
         />
-        <ActionTile
-          icon="card-text-outline"
-          label={t('showCard.action')}
-          onPress={() => openResource(resource.id, '/show-card')}
-        />
+        {hasShowCard && (
+          <ActionTile
+            icon="card-text-outline"
+            label={t('showCard.action')}
+            onPress={() => openResource(resource.id, '/show-card')}
+          />
+        )}
       </Grid>
       {shareSheet.isOpen && (
         <ShareSheet
@@ -98,11 +79,6 @@ export function ResourceActions({
           onClose={shareSheet.close}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.sm },
-  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-});

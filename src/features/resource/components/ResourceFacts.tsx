@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Hint } from '@/components/ui/Hint';
+import { hasDestination } from '@/components/resource/resourceLinks';
 import type { IconName } from '@/components/ui/Icon';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Row } from '@/components/ui/Row';
@@ -10,9 +10,11 @@ import {
   listResourceFields,
   type ResourceFieldName,
 } from '@/lib/format/resourceFields';
-import { formatSource } from '@/lib/format/resourceText';
+import { getZonedSchedule } from '@/lib/format/resourceHours';
+import { useSettingsStore } from '@/stores/hooks';
 
-import { OfferedServices } from './OfferedServices';
+import { TravelModeRow } from './Directions';
+import { WeekHours } from './WeekHours';
 
 const FIELD_ICONS: Record<ResourceFieldName, IconName> = {
   address: 'map-marker-outline',
@@ -25,30 +27,47 @@ const FIELD_ICONS: Record<ResourceFieldName, IconName> = {
   cost: 'cash',
 };
 
+interface ResourceFactsProps {
+  resource: Resource;
+  now: Date;
+}
+
 export function ResourceFacts({
   resource,
-}: {
-  resource: Resource;
-}): ReactElement {
+  now,
+}: ResourceFactsProps): ReactElement {
   const language = useLanguage();
-  const source = formatSource(resource, language);
+  const travelMode = useSettingsStore((state) => state.settings.travelMode);
+  const fields = listResourceFields(resource, language);
+  const zonedSchedule = getZonedSchedule(resource, now);
+
+  function renderField(name: ResourceFieldName): ReactElement | undefined {
+    const field = fields.find((candidate) => candidate.name === name);
+    return (
+      field && (
+        <Row
+          icon={FIELD_ICONS[name]}
+          caption={field.label}
+          label={field.value}
+        />
+      )
+    );
+  }
 
   return (
-    <>
-      <RowGroup>
-        {listResourceFields(resource, language).map(
-          ({ name, label, value }) => (
-            <Row
-              key={name}
-              icon={FIELD_ICONS[name]}
-              caption={label}
-              label={value}
-            />
-          ),
-        )}
-      </RowGroup>
-      <OfferedServices resource={resource} />
-      {source !== null && <Hint icon="information-outline" text={source} />}
-    </>
+    <RowGroup>
+      {zonedSchedule ? <WeekHours {...zonedSchedule} /> : renderField('hours')}
+      {renderField('address')}
+      {travelMode !== null && hasDestination(resource) && (
+        <TravelModeRow resource={resource} travelMode={travelMode} />
+      )}
+      {renderField('serviceArea')}
+      {renderField('phone')}
+      {renderField('textLine')}
+      {renderField('languages')}
+      {/* The summary's badge shows a cost that has no note. */}
+      {resource.costNote && renderField('cost')}
+      {renderField('website')}
+    </RowGroup>
   );
 }

@@ -2,8 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResourceLookup } from '@/components/hooks/useCatalog';
+import { SpokenList } from '@/components/SpokenList';
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { SectionList } from '@/components/ui/SectionList';
+import { NO_FILTER } from '@/lib/catalog/queryTypes';
+import { createRowUtterances } from '@/lib/format/rowUtterances';
+import { resolveText, type TaggedText } from '@/lib/i18n/localizedText';
 import type { SavedResource } from '@/lib/userData/types';
 import { useCatalogStore, useSavedStore } from '@/stores/hooks';
 
@@ -13,6 +17,8 @@ import { SavedRow } from './SavedRow';
 
 export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const categories = useCatalogStore((state) => state.categories);
   const savedResources = useSavedStore((state) => state.savedResources);
   const notes = useSavedStore((state) => state.notes);
   const noteDrafts = useSavedStore((state) => state.noteDrafts);
@@ -31,8 +37,26 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
     return lookup.has(resourceId);
   }
 
+  /** Labels and notes are never spoken. */
+  function createUtterances({
+    resourceId,
+    resourceName,
+  }: SavedEntry): TaggedText[] {
+    const resource = lookup.get(resourceId);
+    const context = { filter: NO_FILTER, categories, language };
+    return resource
+      ? createRowUtterances(resource, context, new Date())
+      : [
+          resolveText(resourceName, language),
+          { text: t('resource.unlisted'), language },
+        ];
+  }
+
   const sections = [
-    { title: null, items: saved.filter(isLookedUp) },
+    {
+      title: t('nearby.resourceCount', { count: saved.length }),
+      items: saved.filter(isLookedUp),
+    },
     {
       title: t('saved.notes'),
       items: notesOnly.filter(isLookedUp),
@@ -42,9 +66,10 @@ export function SavedList({ isEditing }: { isEditing: boolean }): ReactElement {
 
   return (
     <>
-      <SectionList
+      <SpokenList
         sections={sections}
         getItemKey={(entry) => entry.resourceId}
+        createUtterances={createUtterances}
         renderItem={(entry) => (
           <SavedRow
             // The key closes an open swipe when the list recycles this row.

@@ -72,7 +72,11 @@ function ListedCard({
         title={title}
         subtitle={label ? card.title : card.subtitle}
         excerpt={formatNoteExcerpt(entry, language)}
-        badges={noteDraft ? [{ label: t('note.draft'), tone: 'warning' }] : []}
+        badges={
+          noteDraft
+            ? [...card.badges, { label: t('note.draft'), tone: 'warning' }]
+            : card.badges
+        }
         buttons={isEditing ? editButtons : card.buttons}
         accessibilityActions={[...card.buttons, ...editButtons]}
       />
