@@ -26,12 +26,14 @@ export function BackHeader({
 
   return (
     <Header>
-      <IconButton
-        icon="arrow-left"
-        tone="header"
-        accessibilityLabel={t('common.back')}
-        onPress={goBack}
-      />
+      <View style={isSensitive && styles.topLine}>
+        <IconButton
+          icon="arrow-left"
+          tone="header"
+          accessibilityLabel={t('common.back')}
+          onPress={goBack}
+        />
+      </View>
       {title !== undefined && <HeaderTitle title={title} />}
       {isSensitive ? (
         <View style={styles.wrappingButtons}>
@@ -46,6 +48,7 @@ export function BackHeader({
 }
 
 const styles = StyleSheet.create({
+  topLine: { alignSelf: 'flex-start' },
   // The last button stays in the top line.
   wrappingButtons: {
     flex: 1,

@@ -8,6 +8,7 @@ import { runExpo } from './runExpo';
 
 const PREBUILD_INPUT_PATHS = [
   'app.config.ts',
+  'assets/data/catalog.json',
   'assets/images',
   'package.json',
   'plugins',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FixedBarScope } from '@/components/ui/FixedBarScope';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
@@ -51,33 +50,31 @@ export function Keypad({
   }
 
   return (
-    <FixedBarScope>
-      <View
-        style={[
-          styles.keypad,
-          { gap: isShort ? SPACING.sm : SPACING.md },
-          isDisabled && styles.disabled,
-        ]}
-      >
-        {DIGIT_ROWS.map((digits, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {digits.map(renderDigit)}
-          </View>
-        ))}
-        <View style={styles.row}>
-          {renderDigit('0')}
-          <Touchable
-            aria-label={t('lock.deleteDigit')}
-            acceptsEveryTap
-            disabled={isDisabled}
-            onPress={onPressDelete}
-            style={keyStyle}
-          >
-            <Icon name="backspace-outline" size={28} color="onFill" />
-          </Touchable>
+    <View
+      style={[
+        styles.keypad,
+        { gap: isShort ? SPACING.sm : SPACING.md },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {DIGIT_ROWS.map((digits, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {digits.map(renderDigit)}
         </View>
+      ))}
+      <View style={styles.row}>
+        {renderDigit('0')}
+        <Touchable
+          aria-label={t('lock.deleteDigit')}
+          acceptsEveryTap
+          disabled={isDisabled}
+          onPress={onPressDelete}
+          style={keyStyle}
+        >
+          <Icon name="backspace-outline" size={28} color="onFill" />
+        </Touchable>
       </View>
-    </FixedBarScope>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FixedBarScope } from '@/components/ui/FixedBarScope';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -68,36 +69,41 @@ export function PinEntry({
   }
 
   return (
-    <ScrollView
-      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-    >
-      {!isShort && <Icon name="lock" size={40} color="onFill" />}
-      <Text
-        role="heading"
-        size="title"
-        weight="semibold"
-        color="onFill"
-        isCentered
+    <FixedBarScope>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { gap: isShort ? SPACING.sm : SPACING.md, paddingHorizontal: gutter },
+        ]}
       >
-        {title}
-      </Text>
-      {countdown === undefined ? (
-        <PinDots digitCount={digitCount} />
-      ) : (
-        <Text size="title" weight="semibold" color="onFill">
-          {countdown}
+        {!isShort && <Icon name="lock" size={40} color="onFill" />}
+        <Text
+          role="heading"
+          size="title"
+          weight="semibold"
+          color="onFill"
+          isCentered
+        >
+          {title}
         </Text>
-      )}
-      <Text size="small" color="onFill" isCentered>
-        {message}
-      </Text>
-      <Keypad
-        isDisabled={countdown !== undefined}
-        onPressDigit={(digit) => updateDigits(digitsRef.current + digit)}
-        onPressDelete={() => updateDigits(digitsRef.current.slice(0, -1))}
-      />
-      {children}
-    </ScrollView>
+        {countdown === undefined ? (
+          <PinDots digitCount={digitCount} />
+        ) : (
+          <Text size="title" weight="semibold" color="onFill">
+            {countdown}
+          </Text>
+        )}
+        <Text size="small" color="onFill" isCentered>
+          {message}
+        </Text>
+        <Keypad
+          isDisabled={countdown !== undefined}
+          onPressDigit={(digit) => updateDigits(digitsRef.current + digit)}
+          onPressDelete={() => updateDigits(digitsRef.current.slice(0, -1))}
+        />
+        {children}
+      </ScrollView>
+    </FixedBarScope>
   );
 }
 
@@ -106,7 +112,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
   dots: { direction: 'ltr', flexDirection: 'row', gap: SPACING.md },
