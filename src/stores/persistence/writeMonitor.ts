@@ -4,7 +4,7 @@ export class ValueTooLargeError extends Error {
   override name = 'ValueTooLargeError';
 }
 
-export type WriteFailure = 'storage_failed' | 'value_too_large';
+type WriteFailure = 'storage_failed' | 'value_too_large';
 
 export interface WriteMonitor {
   /** Resolves with false, and logs the error, if `write` rejects. */
