@@ -1,4 +1,5 @@
 import { differenceInMonths } from 'date-fns';
+import { partition } from 'es-toolkit';
 import { stat } from 'node:fs/promises';
 
 import { collectProblems, type Problem } from '../problems';
@@ -25,7 +26,7 @@ export interface FederalListStatus {
   downloadUrls: string[];
 }
 
-export interface FederalFiles {
+interface FederalFiles {
   /** In the order in which duplicates are merged. */
   lists: FederalList[];
   /** One for each known list. */
@@ -33,6 +34,7 @@ export interface FederalFiles {
   /** The files that are neither a federal list nor an earlier import of one in `lists`. */
   otherFilePaths: string[];
   problems: Problem[];
+  warnings: Problem[];
 }
 
 interface ReadOptions {
@@ -64,17 +66,10 @@ function filterSourceFiles(
 function createList(
   { title }: FederalSource,
   { rows, skippedRows }: Conversion,
-  replacedFilePaths: string[],
 ): FederalList {
-  const notices = [
-    ...countSkipReasons(skippedRows).map(
-      ([reason, count]) => `Left out ${formatCount(count, 'row')}: ${reason}.`,
-    ),
-    ...replacedFilePaths.map(
-      (filePath) =>
-        `${filePath} is an earlier import of this list and is not published. Move your changes in it to catalog/corrections.csv, and delete it.`,
-    ),
-  ];
+  const notices = countSkipReasons(skippedRows).map(
+    ([reason, count]) => `Left out ${formatCount(count, 'row')}: ${reason}.`,
+  );
   return { title, rows, notices };
 }
 
@@ -138,8 +133,15 @@ export async function readFederalFiles(
       await findImportOrigin(filePath, presentSources),
     );
   }
-  const filterPaths = (origin: FederalSource | undefined): string[] =>
-    spreadsheetPaths.filter((item) => originsByPath.get(item) === origin);
+  const [replacedPaths, otherFilePaths] = partition(
+    spreadsheetPaths,
+    (filePath) => originsByPath.get(filePath) !== undefined,
+  );
+  const warnings = replacedPaths.map((file) => ({
+    file,
+    message:
+      'This is an earlier import of a federal list, so the download was read in its place. Move your changes in it to catalog/corrections.csv, and delete it.',
+  }));
 
   const lists: FederalList[] = [];
   const statuses: FederalListStatus[] = [];
@@ -149,11 +151,11 @@ export async function readFederalFiles(
       problems,
     );
     if (conversion) {
-      lists.push(createList(source, conversion, filterPaths(source)));
+      lists.push(createList(source, conversion));
     }
     statuses.push(
       createStatus(source, conversion?.editionDate ?? null, options.now),
     );
   }
-  return { lists, statuses, otherFilePaths: filterPaths(undefined), problems };
+  return { lists, statuses, otherFilePaths, problems, warnings };
 }

@@ -71,10 +71,13 @@ export async function readReleaseSources(
     files,
     problems: [...catalog.problems, ...imported.problems, ...federal.problems],
     federalStatuses: federal.statuses,
-    warnings: unknownPaths.map((file) => ({
-      file,
-      message:
-        'This is neither a spreadsheet nor a federal list, so it was not read. If it is a folder, move the files that you want to publish out of it.',
-    })),
+    warnings: [
+      ...federal.warnings,
+      ...unknownPaths.map((file) => ({
+        file,
+        message:
+          'This is neither a spreadsheet nor a federal list, so it was not read. If it is a folder, move the files that you want to publish out of it.',
+      })),
+    ],
   };
 }

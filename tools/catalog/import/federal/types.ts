@@ -21,7 +21,7 @@ export type SourceRecord<Heading extends string = string> = Record<
 >;
 
 /** Maps every known value of a column to the reason to skip its row, or to null to keep it. */
-export type CodeTable = Record<string, SkipReason | null>;
+type CodeTable = Record<string, SkipReason | null>;
 
 /** Declares how one federal list becomes rows. `idPrefix` also names its `import` command. */
 export interface FederalSource<
