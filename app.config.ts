@@ -105,14 +105,18 @@ function readBuildEnvironment(): BuildEnvironment {
   return result.data;
 }
 
-/** Reads the language directories, because Expo cannot import the TypeScript registry here. */
+/**
+ * Returns the texts by BCP 47 tag, which is `fa-AF` for the directory `prs`.
+ * Reads the directories, because Expo cannot import the TypeScript registry here.
+ */
 function readPermissionTexts(): NonNullable<ExpoConfig['locales']> {
   return Object.fromEntries(
     readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
       .filter((entry) => entry.isDirectory())
       .map(({ name }) => {
         const filePath = path.join(LOCALES_DIRECTORY, name, 'permissions.json');
-        return [name, { ios: JSON.parse(readFileSync(filePath, 'utf8')) }];
+        const [tag] = Intl.getCanonicalLocales(name);
+        return [tag, { ios: JSON.parse(readFileSync(filePath, 'utf8')) }];
       }),
   );
 }

@@ -18,11 +18,40 @@ function createLocateScene(
   };
 }
 
+function createLanguageSearchScene(
+  name: string,
+  query: string,
+  getExpectedText: Scene['getExpectedText'],
+): Scene {
+  return {
+    name: `onboarding-language-${name}`,
+    options: { isOnboarded: false },
+    interact: async (page, t) => {
+      await tapButton(page, t('languages.more'));
+      await page.getByRole('searchbox').fill(query);
+    },
+    getExpectedText,
+  };
+}
+
 export const ONBOARDING_SCENES: Scene[] = [
   {
     name: 'onboarding-language',
     options: { isOnboarded: false },
     getExpectedText: (t) => t('onboarding.assurance'),
+  },
+  {
+    name: 'onboarding-more-languages',
+    options: { isOnboarded: false },
+    interact: (page, t) => tapButton(page, t('languages.more')),
+    getExpectedText: (t) => t('languages.appLanguages'),
+  },
+  createLanguageSearchScene('found', 'pa', () => 'پښتو'),
+  createLanguageSearchScene('not-found', 'xyz', (t) => t('languages.noMatch')),
+  {
+    name: 'onboarding-other-language',
+    options: { isOnboarded: false, path: '/other-language?code=ps' },
+    getExpectedText: () => 'I speak Pashto.',
   },
   {
     name: 'onboarding-location',

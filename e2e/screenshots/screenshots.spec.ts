@@ -1,3 +1,8 @@
+import { kebabCase } from 'es-toolkit';
+
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import { TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
+
 import { ALL_SCENES } from '../scenes/allScenes';
 import { openScene } from '../scenes/scene';
 import { test } from '../support/fixtures';
@@ -16,7 +21,12 @@ const VARIANTS: Record<string, Variant> = {
   english: { viewport: PHONE, options: WITH_INSETS },
   arabic: { viewport: PHONE, options: { ...WITH_INSETS, language: 'ar' } },
   dark: { viewport: PHONE, options: { ...WITH_INSETS, appearance: 'dark' } },
-  'spanish-320': { viewport: SMALL_PHONE, options: { language: 'es' } },
+  ...Object.fromEntries(
+    TRANSLATED_LANGUAGES.map((language) => [
+      `${kebabCase(getLanguageName(language, 'en'))}-320`,
+      { viewport: SMALL_PHONE, options: { language } },
+    ]),
+  ),
   'large-text': {
     viewport: SMALL_PHONE,
     options: { language: 'es', previewSettings: { fontScale: 2 } },

@@ -22,11 +22,13 @@ export interface SettingsState {
   /**
    * Stores `language`, its spoken language and `hasChosenLanguage`. If the native
    * direction must change and the write succeeded, sets the layout flags and
-   * restarts at `resumePath`.
+   * restarts at `resumePath`. `spokenLanguageCode` defaults to the one last
+   * used with `language`.
    */
   changeLanguage: (
     language: Language,
     resumePath?: ResumePath,
+    spokenLanguageCode?: string,
   ) => Promise<boolean>;
   /** Resolves with false if a spoken language remains in storage. */
   clearSpokenLanguages: () => Promise<boolean>;
@@ -88,13 +90,18 @@ export function createSettingsStore(
         return !hasSpokenLanguage(userData.settings.getValue());
       },
 
-      changeLanguage: async (language, resumePath = null) => {
+      changeLanguage: async (
+        language,
+        resumePath = null,
+        spokenLanguageCode,
+      ) => {
         const previousSettings = get().settings;
         layoutDirection ??= getTextDirection(previousSettings.language);
         const isStored = await updateSettings({
           language,
           hasChosenLanguage: true,
           ...switchSpokenLanguage(previousSettings, language),
+          ...(spokenLanguageCode !== undefined && { spokenLanguageCode }),
         });
 
         const direction = getTextDirection(get().settings.language);

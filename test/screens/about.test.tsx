@@ -14,6 +14,7 @@ describe('About', () => {
       /non-profit .* international refugee agency/,
       /not a government app/,
       /not legal advice/,
+      /A computer made these translations.*Arabic, Spanish/,
       /Apple or Google sees the area/,
       /voice may use the internet/,
       /GeoNames/,

@@ -42,6 +42,7 @@ describe('one resource', () => {
       );
 
       await pressButton(t('share.title'));
+      await pressButton(t('share.language'));
       await pressRadio(LOCALES[messageLanguage].endonym);
       await pressButton(t('share.send'));
 
@@ -69,6 +70,7 @@ describe('one resource', () => {
     await renderResourceDetail(CLINIC, PRIVATE_DATA);
 
     await pressButton('Share');
+    await pressButton(getTranslator('en')('share.language'));
     await pressRadio('Español');
 
     const vCard = decodeQrCode();
@@ -100,6 +102,7 @@ describe('the saved list', () => {
       });
 
       await pressButton(t('share.savedList'));
+      await pressButton(t('share.language'));
       await pressRadio('Español');
       await pressButton(t('share.send'));
 

@@ -22,7 +22,7 @@ describe('Language picker', () => {
     ['en', 'English'],
     ['es', 'Español'],
     ['ar', 'العربية'],
-    ['fr', 'English'],
+    ['de', 'English'],
   ])(
     'on a phone in "%s" highlights %s',
     async (deviceLanguage, expectedName) => {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGES } from '@/lib/i18n/languages';
 import { CLINIC } from '@test/factories/sampleCatalog';
 import { renderApp } from '@test/renderApp';
 import { getHeading, getSelectedTab } from '@test/screenQueries';
@@ -12,21 +11,22 @@ describe('crash screen', () => {
     throw new Error('Invalid region 41.88,-87.63');
   }
 
-  async function renderCrashScreen() {
+  async function renderCrashScreen(language = 'en') {
     const adapters = await renderApp({
       path: '/nearby',
+      language,
       MapView: CrashingMapView,
     });
     // React logs each error that a boundary catches.
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-    await pressRadio('Map');
+    await pressRadio(language === 'en' ? 'Map' : 'Mapa');
     return adapters;
   }
 
-  it('shows its title in all three languages', async () => {
-    await renderCrashScreen();
+  it('shows its title in the app language and in English', async () => {
+    await renderCrashScreen('es');
 
-    for (const language of LANGUAGES) {
+    for (const language of ['es', 'en']) {
       expect(screen.getByRole('heading')).toHaveTextContent(
         getTranslator(language)('crash.title'),
         { exact: false },

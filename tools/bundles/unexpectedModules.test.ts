@@ -6,7 +6,7 @@ it.each([
   '/node_modules/sample/ReadexPro_500Medium.ttf',
   '/node_modules/sample/MaterialCommunityIcons.ttf',
   '/node_modules/sample/glyphmaps/MaterialCommunityIcons.json',
-  '/node_modules/date-fns/locale/ar.js',
+  '/node_modules/sample/Vazirmatn_400Regular.ttf',
   '/node_modules/date-fns/locale/en-US/_lib/localize.js',
 ])('allows %s', (modulePath) => {
   expect(findUnexpectedModules([modulePath])).toEqual([]);

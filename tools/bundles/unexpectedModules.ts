@@ -4,12 +4,12 @@ const MODULE_RULES = [
     scope: /\.(ttf|otf)$/,
     // On Android, every expo-router layout imports Material Symbols, with no option to omit it.
     allowed:
-      /\/(ReadexPro_(400Regular|500Medium|600SemiBold)|MaterialCommunityIcons|MaterialSymbols_400Regular)\.ttf$/,
+      /\/((ReadexPro|Vazirmatn)_(400Regular|500Medium|600SemiBold)|MaterialCommunityIcons|MaterialSymbols_400Regular)\.ttf$/,
   },
   { scope: /\/glyphmaps\//, allowed: /\/MaterialCommunityIcons\.json$/ },
   {
     scope: /\/date-fns\/locale\b/,
-    allowed: /\/locale\/(_lib|ar|en-US|es)[./]/,
+    allowed: /\/locale\/(_lib|en-US)[./]/,
   },
 ];
 

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LANGUAGES } from '@/lib/i18n/languages';
+import { LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 
 const EXPECTED_USAGE_KEYS = [
   'NSLocationWhenInUseUsageDescription',
@@ -38,7 +38,10 @@ export function assertIosConfig(projectDirectory: string): void {
     keys.filter((key) => FORBIDDEN_KEYS.includes(key)),
     [],
   );
-  assert.deepEqual(infoPlist.CFBundleLocalizations, [...LANGUAGES].sort());
+  assert.deepEqual(
+    new Set(infoPlist.CFBundleLocalizations),
+    new Set(LANGUAGES.map((language) => LOCALES[language].tag)),
+  );
   assert.equal(
     infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads,
     false,
@@ -59,7 +62,7 @@ export function assertIosConfig(projectDirectory: string): void {
   );
 
   for (const language of LANGUAGES) {
-    const stringsPath = `Supporting/${language}.lproj/InfoPlist.strings`;
+    const stringsPath = `Supporting/${LOCALES[language].tag}.lproj/InfoPlist.strings`;
     const permissionTexts = JSON.parse(
       readFileSync(
         path.join(

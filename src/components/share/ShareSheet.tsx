@@ -1,18 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useShareText } from '@/components/hooks/useShareText';
-import { APP_LANGUAGE_OPTIONS } from '@/components/languageOptions';
+import { LanguageSheet } from '@/components/languages/LanguageSheet';
 import { Button } from '@/components/ui/Button';
 import { Hint } from '@/components/ui/Hint';
 import { useLanguage } from '@/components/ui/LanguageScope';
-import { SectionTitle } from '@/components/ui/SectionTitle';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDisclosure } from '@/components/ui/useDisclosure';
 import type { Resource } from '@/lib/catalog/types';
 import { formatShareText } from '@/lib/format/shareText';
 import { formatVCard } from '@/lib/format/vCard';
+import { getEndonym } from '@/lib/i18n/languageNames';
+import { LANGUAGES } from '@/lib/i18n/languages';
 
 import { ContactQrCode } from './ContactQrCode';
 
@@ -32,18 +34,31 @@ export function ShareSheet({
   const shareText = useShareText();
   const [messageLanguage, setMessageLanguage] = useState(useLanguage());
   const singleResource = resources.length === 1 ? resources[0] : undefined;
+  const languageSheet = useDisclosure();
+
+  if (languageSheet.isOpen) {
+    return (
+      <LanguageSheet
+        title={t('share.language')}
+        groups={[{ languageCodes: LANGUAGES }]}
+        selectedCode={messageLanguage}
+        onSelect={setMessageLanguage}
+        onClose={languageSheet.close}
+      />
+    );
+  }
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <View>
-        <SectionTitle title={t('share.language')} />
-        <SegmentedControl
-          accessibilityLabel={t('share.language')}
-          options={APP_LANGUAGE_OPTIONS}
-          selectedValue={messageLanguage}
-          onSelect={setMessageLanguage}
+      <RowGroup>
+        <Row
+          icon="translate"
+          label={t('share.language')}
+          value={getEndonym(messageLanguage)}
+          hasChevron
+          onPress={languageSheet.open}
         />
-      </View>
+      </RowGroup>
       <Button
         icon="send"
         label={t('share.send')}

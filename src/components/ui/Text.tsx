@@ -4,11 +4,10 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
-import { containsArabicScript } from '@/lib/i18n/bidi';
 import type { Language } from '@/lib/i18n/languages';
+import { getTextTraits } from '@/lib/i18n/textTraits';
 import type { ColorName } from '@/lib/theme/colors';
 import {
-  FONT_FAMILIES,
   FONT_SIZES,
   type FontSize,
   type FontWeight,
@@ -16,6 +15,7 @@ import {
 } from '@/lib/theme/typography';
 
 import { useMaxFontScale } from './FixedBarScope';
+import { useFontFamily } from './fonts';
 import { useLanguage } from './LanguageScope';
 import { useTheme } from './ThemeProvider';
 
@@ -41,21 +41,22 @@ export function Text({
   const scopeLanguage = useLanguage();
   const maxFontScale = useMaxFontScale(size);
   const { children } = textProps;
-  // A note or a query can be Arabic whatever the app's language.
-  const isArabic =
-    typeof children === 'string' && containsArabicScript(children);
-  const textLanguage = isArabic ? 'ar' : (language ?? scopeLanguage);
+  const { languageTag, script, typeface } = getTextTraits(
+    typeof children === 'string' ? children : '',
+    language ?? scopeLanguage,
+  );
+  const fontFamily = useFontFamily(typeface, weight);
 
   return (
     <NativeText
-      accessibilityLanguage={textLanguage}
+      accessibilityLanguage={languageTag}
       maxFontSizeMultiplier={maxFontScale}
       style={[
         {
           color: colors[color],
-          fontFamily: FONT_FAMILIES[weight],
+          fontFamily,
           fontSize: FONT_SIZES[size],
-          lineHeight: getLineHeight(size, textLanguage),
+          lineHeight: script && getLineHeight(size, script),
           // In Text, 'left' is the start edge, and iOS mirrors only an explicit value.
           textAlign: isCentered ? 'center' : 'left',
           flexShrink: 1,

@@ -5,15 +5,13 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { getTextTraits } from '@/lib/i18n/textTraits';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
-import {
-  FONT_FAMILIES,
-  FONT_SIZES,
-  getLineHeight,
-} from '@/lib/theme/typography';
+import { FONT_SIZES, getLineHeight } from '@/lib/theme/typography';
 
 import { useMaxFontScale } from './FixedBarScope';
-import { useIsRightToLeft } from './LanguageScope';
+import { useFontFamily } from './fonts';
+import { useIsRightToLeft, useLanguage } from './LanguageScope';
 import { useTheme } from './ThemeProvider';
 import { useMarkedInput } from './useMarkedInput';
 
@@ -37,6 +35,8 @@ export function TextInput({
   const maxFontScale = useMaxFontScale(isNumeric ? 'headline' : 'body');
   // In TextInput, unlike Text, `textAlign` is physical.
   const textAlign = useIsRightToLeft() ? 'right' : 'left';
+  const { typeface } = getTextTraits(value, useLanguage());
+  const fontFamily = useFontFamily(typeface, isNumeric ? 'medium' : 'regular');
   const markedInputProps = useMarkedInput(value, onChangeText);
 
   return (
@@ -49,7 +49,7 @@ export function TextInput({
       placeholderTextColor={colors.textSecondary}
       style={[
         styles.input,
-        { color: colors.text, textAlign },
+        { color: colors.text, fontFamily, textAlign },
         inputProps.multiline && styles.multiline,
         isNumeric && styles.numeric,
         style,
@@ -63,16 +63,14 @@ export function TextInput({
 const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
-    fontFamily: FONT_FAMILIES.regular,
     fontSize: FONT_SIZES.body,
   },
   // iOS draws a single line off center if it has a lineHeight.
   multiline: {
-    // People type Arabic whatever the app's language.
-    lineHeight: getLineHeight('body', 'ar'),
+    // People type in Arabic script whatever the app's language.
+    lineHeight: getLineHeight('body', 'arabic'),
   },
   numeric: {
-    fontFamily: FONT_FAMILIES.medium,
     fontSize: FONT_SIZES.headline,
     letterSpacing: 4,
     textAlign: 'center',

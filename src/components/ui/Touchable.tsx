@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { TouchableRipple } from 'react-native-paper';
 
+import { LOCALES } from '@/lib/i18n/languages';
+
 import { useLanguage } from './LanguageScope';
 import { useTheme } from './ThemeProvider';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -31,7 +33,7 @@ export function Touchable({
   return (
     <TouchableRipple
       role="button"
-      accessibilityLanguage={language}
+      accessibilityLanguage={LOCALES[language].tag}
       borderless
       // Paper's own choice draws an unclipped ripple before Android 9.
       background={{ color: colors.ripple, foreground: true }}

@@ -9,7 +9,6 @@ import { isAlwaysOpen, type Schedule } from '@/lib/schedule/schedule';
 import {
   formatOpeningStatus,
   formatSchedule,
-  formatTime,
 } from '@/lib/schedule/scheduleText';
 import {
   getWallClock,
@@ -17,6 +16,7 @@ import {
   type WallClock,
 } from '@/lib/schedule/wallClock';
 
+import { formatTime } from './date';
 import { joinParts } from './list';
 
 export interface StatusText extends TaggedText {

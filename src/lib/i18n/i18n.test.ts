@@ -1,3 +1,5 @@
+import { LANGUAGES, LOCALES } from './languages';
+
 const NativePluralRules = Intl.PluralRules;
 let getTranslator;
 
@@ -30,3 +32,17 @@ it.each(["Tom & Ana's <Clinic>", '{{name}}', '$t(common.save)', '$& $1'])(
     );
   },
 );
+
+describe.each(LANGUAGES)('"%s"', (language) => {
+  it('has plural rules that do not depend on the device', () => {
+    const { intlTag } = LOCALES[language];
+
+    expect(Intl.PluralRules.supportedLocalesOf(intlTag)).toEqual([intlTag]);
+  });
+
+  it('writes a count in Western digits', () => {
+    expect(
+      getTranslator(language)('nearby.resourceCount', { count: 1234 }),
+    ).toMatch(/1,?234/);
+  });
+});

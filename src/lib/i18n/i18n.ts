@@ -15,18 +15,22 @@ declare module 'i18next' {
 const i18nByLanguage = new Map<Language, I18n>();
 
 function createI18n(language: Language): I18n {
+  const { intlTag, loadTexts } = LOCALES[language];
   const i18n = createInstance();
   void i18n.init({
-    lng: language,
-    resources: {
-      [language]: { translation: LOCALES[language].loadTexts().messages },
-    },
+    lng: intlTag,
+    resources: { [intlTag]: { translation: loadTexts().messages } },
     initAsync: false,
     interpolation: { escapeValue: false },
   });
   // Spanish writes a language's name in lower case inside a sentence.
   i18n.services.formatter?.add('lowercase', (value: string) =>
     value.toLowerCase(),
+  );
+  // Digits are Western in every language, but Intl writes Persian ones for Dari.
+  i18n.services.formatter?.addCached(
+    'number',
+    () => new Intl.NumberFormat('en-US').format,
   );
   return i18n;
 }

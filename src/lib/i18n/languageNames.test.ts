@@ -1,10 +1,6 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 
-import {
-  getLanguageName,
-  NAMED_LANGUAGE_CODES,
-  sortLanguageCodes,
-} from './languageNames';
+import { getLanguageName, NAMED_LANGUAGE_CODES } from './languageNames';
 import { LANGUAGES } from './languages';
 
 it('names every language code of the bundled catalog', () => {
@@ -25,13 +21,4 @@ it.each(LANGUAGES)('gives each code a distinct name in "%s"', (language) => {
 
 it('shows an unknown code in upper case', () => {
   expect(getLanguageName('zzz', 'es')).toBe('ZZZ');
-});
-
-it('sorts by translated name, ignoring accents, after firstCode', () => {
-  expect(sortLanguageCodes(['en', 'so', 'es', 'ar'], 'so', 'es')).toEqual([
-    'so',
-    'ar',
-    'es',
-    'en',
-  ]);
 });

@@ -1,5 +1,6 @@
 import { type Language, LOCALES } from './languages';
 import en from './locales/en/languageNames.json';
+import endonyms from './locales/endonyms.json';
 
 type NamedLanguageCode = keyof typeof en;
 
@@ -20,20 +21,9 @@ export function getLanguageName(
     : languageCode.toUpperCase();
 }
 
-/** Returns `firstCode`, then the other `languageCodes` in the order of their names. */
-export function sortLanguageCodes(
-  languageCodes: string[],
-  firstCode: string,
-  language: Language,
-): string[] {
-  const collator = new Intl.Collator(language);
-  const otherCodes = languageCodes
-    .filter((code) => code !== firstCode)
-    .sort((codeA, codeB) =>
-      collator.compare(
-        getLanguageName(codeA, language),
-        getLanguageName(codeB, language),
-      ),
-    );
-  return [firstCode, ...otherCodes];
+/** Returns the language's name in its own script, or the upper-case code if it has none. */
+export function getEndonym(languageCode: string): string {
+  return isNamedLanguageCode(languageCode)
+    ? endonyms[languageCode]
+    : languageCode.toUpperCase();
 }

@@ -5,7 +5,7 @@ export type Language = keyof typeof registry;
 
 export const LOCALES: Record<Language, Locale> = { ...registry };
 
-function isLanguage(languageCode: string): languageCode is Language {
+export function isLanguage(languageCode: string): languageCode is Language {
   return Object.hasOwn(LOCALES, languageCode);
 }
 
@@ -15,6 +15,9 @@ export const LANGUAGES: readonly Language[] = Object.keys(LOCALES)
   .sort(
     (left, right) => LOCALES[left].pickerIndex - LOCALES[right].pickerIndex,
   );
+
+/** The languages that always have a button on the first screen. */
+export const PRIMARY_LANGUAGES = LANGUAGES.slice(0, 3);
 
 /** The languages that English text is translated into. */
 export const TRANSLATED_LANGUAGES = LANGUAGES.filter(
@@ -30,9 +33,14 @@ export function mapLanguages<Value>(
   ) as Record<Language, Value>;
 }
 
-/** Returns the first of `deviceLanguageCodes` that the app supports, or English. */
+/** Returns the language that the earliest of `deviceLanguageCodes` selects, or English. */
 export function getDefaultLanguage(deviceLanguageCodes: string[]): Language {
-  return deviceLanguageCodes.find(isLanguage) ?? 'en';
+  const [defaultLanguage = 'en'] = deviceLanguageCodes.flatMap((code) =>
+    LANGUAGES.filter((language) =>
+      LOCALES[language].deviceLanguageCodes.includes(code),
+    ),
+  );
+  return defaultLanguage;
 }
 
 export function getTextDirection(language: Language): TextDirection {

@@ -59,7 +59,7 @@ describe.each(
 
   it("has the English keys, with each of the language's plural forms", () => {
     const { pluralCategories } = new Intl.PluralRules(
-      language,
+      LOCALES[language].intlTag,
     ).resolvedOptions();
     const expectedKeys = [...englishMessages.keys()].flatMap((key) =>
       pluralCategories.map((form) =>

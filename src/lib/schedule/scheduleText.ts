@@ -1,8 +1,8 @@
 import type { Day } from 'date-fns';
-import { format } from 'date-fns/format';
 
+import { formatTime, getMonthName } from '@/lib/format/date';
 import { getTranslator } from '@/lib/i18n/i18n';
-import { type Language, LOCALES } from '@/lib/i18n/languages';
+import type { Language } from '@/lib/i18n/languages';
 
 import {
   getWeekday,
@@ -29,30 +29,8 @@ export interface WeekRow {
   hours: string;
 }
 
-type DayPeriod = 'night' | 'morning' | 'noon' | 'afternoon' | 'evening';
-
 function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function getDayPeriod(hour: number): DayPeriod {
-  if (hour < 12) {
-    return hour === 0 ? 'night' : 'morning';
-  }
-  if (hour === 12) {
-    return 'noon';
-  }
-  return hour < 18 ? 'afternoon' : 'evening';
-}
-
-export function formatTime(minuteOfDay: number, language: Language): string {
-  const hour = Math.floor(minuteOfDay / 60) % 24;
-  const minute = minuteOfDay % 60;
-  const minuteText = minute === 0 ? '' : `:${String(minute).padStart(2, '0')}`;
-  const t = getTranslator(language);
-  return t(`schedule.times.${getDayPeriod(hour)}`, {
-    time: `${hour % 12 || 12}${minuteText}`,
-  });
 }
 
 function joinTexts(
@@ -67,8 +45,7 @@ function joinTexts(
 }
 
 function getWeekdayName(weekday: number, language: Language): string {
-  const { localize } = LOCALES[language].loadTexts().dateLocale;
-  return localize.day(((weekday + 1) % 7) as Day, { width: 'wide' });
+  return getTranslator(language)(`dates.weekdays.${weekday as Day}`);
 }
 
 function addWeeks(
@@ -216,7 +193,6 @@ export function formatOpeningStatus(
     return t('schedule.opensOnWeekday', { day, time });
   }
 
-  const locale = LOCALES[language].loadTexts().dateLocale;
-  const month = format(opensDate, 'MMMM', { locale });
+  const month = getMonthName(opensDate, language);
   return t('schedule.opensOnDate', { month, day: opensDate.getDate(), time });
 }

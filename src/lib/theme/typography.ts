@@ -1,13 +1,20 @@
-import { type Language, LOCALES } from '@/lib/i18n/languages';
+import type { Script, Typeface } from '@/lib/i18n/locales/types';
+
+export type FontWeight = 'regular' | 'medium' | 'semibold';
 
 /** One family per weight, because Android ignores `fontWeight` for a font loaded at run time. */
-export const FONT_FAMILIES = {
-  regular: 'ReadexPro_400Regular',
-  medium: 'ReadexPro_500Medium',
-  semibold: 'ReadexPro_600SemiBold',
+export const FONT_FAMILIES: Record<Typeface, Record<FontWeight, string>> = {
+  readexPro: {
+    regular: 'ReadexPro_400Regular',
+    medium: 'ReadexPro_500Medium',
+    semibold: 'ReadexPro_600SemiBold',
+  },
+  vazirmatn: {
+    regular: 'Vazirmatn_400Regular',
+    medium: 'Vazirmatn_500Medium',
+    semibold: 'Vazirmatn_600SemiBold',
+  },
 };
-
-export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const FONT_SIZES = {
   tab: 12,
@@ -35,9 +42,7 @@ export const MAX_FONT_SCALES: Record<FontSize, number> = {
 /** The limit for headers and filters, which do not scroll and must leave room for content. */
 export const MAX_FIXED_BAR_FONT_SCALE = 1.3;
 
-export function getLineHeight(size: FontSize, language: Language): number {
+export function getLineHeight(size: FontSize, script: Script): number {
   // Below 1.5, the dots under Arabic letters are clipped.
-  return Math.ceil(
-    FONT_SIZES[size] * (LOCALES[language].script === 'arabic' ? 1.55 : 1.35),
-  );
+  return Math.ceil(FONT_SIZES[size] * (script === 'arabic' ? 1.55 : 1.35));
 }

@@ -12,6 +12,7 @@ import {
   formatDisplayText,
   type ResolvedGuideText,
 } from '@/lib/guides/guideText';
+import { LOCALES } from '@/lib/i18n/languages';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { getStepItemId } from '../guideSpeech';
@@ -40,7 +41,7 @@ export function GuideSteps({
           >
             <View
               accessible
-              accessibilityLanguage={language}
+              accessibilityLanguage={LOCALES[language].tag}
               style={[styles.step, !isStacked && styles.row]}
             >
               <IconTile icon={resolveGuideIcon(icons[index])} size={44} />

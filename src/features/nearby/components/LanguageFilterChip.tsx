@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
-import { listSpokenLanguageOptions } from '@/components/languageOptions';
+import { LanguageSheet } from '@/components/languages/LanguageSheet';
 import { Chip } from '@/components/ui/Chip';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Notice } from '@/components/ui/Notice';
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDisclosure } from '@/components/ui/useDisclosure';
+import { moveToFront } from '@/lib/collections/lists';
 import { getLanguageName } from '@/lib/i18n/languageNames';
 
 import type { FilterProps } from './filterProps';
@@ -19,7 +19,6 @@ function LanguageFilterSheet({
   onClose,
 }: FilterProps & { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const language = useLanguage();
   const ownLanguageCode = useSpokenLanguageCode();
   const languageCodes = useCatalogQuery(['spokenLanguages'], (repository) =>
     repository.listSpokenLanguageCodes(),
@@ -29,13 +28,19 @@ function LanguageFilterSheet({
   }
 
   return (
-    <OptionSheet
+    <LanguageSheet
       title={t('nearby.languageFilter')}
-      options={[
-        { value: null, label: t('nearby.anyLanguage') },
-        ...listSpokenLanguageOptions(languageCodes, ownLanguageCode, language),
+      groups={[
+        { languageCodes: moveToFront(languageCodes, [ownLanguageCode]) },
       ]}
-      selectedValue={filter.spokenLanguageCode}
+      emptyOption={{
+        label: t('nearby.anyLanguage'),
+        onSelect: () => {
+          onClose();
+          onChangeFilter({ ...filter, spokenLanguageCode: null });
+        },
+      }}
+      selectedCode={filter.spokenLanguageCode}
       onSelect={(spokenLanguageCode) =>
         onChangeFilter({ ...filter, spokenLanguageCode })
       }
@@ -46,7 +51,7 @@ function LanguageFilterSheet({
         tone="primary"
         message={t('nearby.interpreterNotice')}
       />
-    </OptionSheet>
+    </LanguageSheet>
   );
 }
 

@@ -24,7 +24,7 @@ export function LanguageButton({
   return (
     <Card style={isDefault && { borderWidth: 2, borderColor: colors.primary }}>
       <Touchable
-        accessibilityLanguage={language}
+        accessibilityLanguage={LOCALES[language].tag}
         accessibilityState={{ selected: isDefault }}
         onPress={onPress}
         style={styles.button}

@@ -14,12 +14,12 @@ import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
-import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGES } from '@/lib/i18n/languages';
+import { LOCALES, PRIMARY_LANGUAGES } from '@/lib/i18n/languages';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 import { useSettingsStore } from '@/stores/hooks';
 
 import { LanguageButton } from '../components/LanguageButton';
+import { MoreLanguagesButton } from '../components/MoreLanguagesButton';
 
 export function LanguagePickerScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +29,9 @@ export function LanguagePickerScreen(): ReactElement {
   const reportWrite = useWriteReporter();
   const defaultLanguage = useSettingsStore((state) => state.settings.language);
   const changeLanguage = useSettingsStore((state) => state.changeLanguage);
+  const languages = PRIMARY_LANGUAGES.includes(defaultLanguage)
+    ? PRIMARY_LANGUAGES
+    : [defaultLanguage, ...PRIMARY_LANGUAGES];
 
   return (
     <Screen>
@@ -40,14 +43,14 @@ export function LanguagePickerScreen(): ReactElement {
           <Brand logoSize={isShort ? 64 : 112} />
           <View style={styles.taglines}>
             <FixedBarScope>
-              {LANGUAGES.map((language) => (
+              {PRIMARY_LANGUAGES.map((language) => (
                 <Text
                   key={language}
                   language={language}
                   color="onFill"
                   isCentered
                 >
-                  {getTranslator(language)('onboarding.tagline')}
+                  {LOCALES[language].pickerTexts.tagline}
                 </Text>
               ))}
             </FixedBarScope>
@@ -63,7 +66,7 @@ export function LanguagePickerScreen(): ReactElement {
             },
           ]}
         >
-          {LANGUAGES.map((language) => (
+          {languages.map((language) => (
             <LanguageButton
               key={language}
               language={language}
@@ -71,6 +74,7 @@ export function LanguagePickerScreen(): ReactElement {
               onPress={() => reportWrite(changeLanguage(language))}
             />
           ))}
+          <MoreLanguagesButton />
           <Hint
             icon="shield-check-outline"
             text={t('onboarding.assurance')}

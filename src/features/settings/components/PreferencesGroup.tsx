@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
-import { APP_LANGUAGE_OPTIONS } from '@/components/languageOptions';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -12,26 +11,18 @@ import { getLanguageName } from '@/lib/i18n/languageNames';
 import { APPEARANCES } from '@/lib/userData/types';
 import { useLocationStore, useSettingsStore } from '@/stores/hooks';
 
+import { AppLanguageRow } from './AppLanguageRow';
+
 export function PreferencesGroup(): ReactElement {
   const { t } = useTranslation();
   const reportWrite = useWriteReporter();
   const setRadius = useLocationStore((state) => state.setRadius);
-  const { settings, updateSettings, changeLanguage } = useSettingsStore(
-    (state) => state,
-  );
+  const { settings, updateSettings } = useSettingsStore((state) => state);
   const hasVoice = useHasVoice(settings.language);
 
   return (
     <RowGroup title={t('settings.preferences')}>
-      <OptionRow
-        icon="translate"
-        title={t('settings.language')}
-        options={APP_LANGUAGE_OPTIONS}
-        selectedValue={settings.language}
-        onSelect={(language) =>
-          reportWrite(changeLanguage(language, '/settings'))
-        }
-      />
+      <AppLanguageRow />
       <OptionRow
         icon="radius-outline"
         title={t('location.defaultRadius')}

@@ -14,7 +14,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useContentLayout } from '@/components/ui/useContentLayout';
+import { formatList } from '@/lib/format/list';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import { LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { OrganizationRow } from '../components/OrganizationRow';
@@ -40,7 +43,8 @@ const CREDITS = [
   {
     captionKey: 'about.designCredit',
     icon: 'format-font',
-    sources: 'Readex Pro (OFL 1.1)\nMaterial Design Icons (Apache 2.0)',
+    sources:
+      'Readex Pro, Vazirmatn (OFL 1.1)\nMaterial Design Icons (Apache 2.0)',
   },
 ] as const;
 
@@ -66,6 +70,9 @@ export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { publisher, partner } = useAdapters().appConfig;
+  const unreviewedLanguageNames = LANGUAGES.filter(
+    (code) => !LOCALES[code].isReviewed,
+  ).map((code) => getLanguageName(code, language));
 
   return (
     <Screen>
@@ -87,6 +94,14 @@ export function AboutScreen(): ReactElement {
           )}
           <Row icon="bank-off-outline" label={t('about.notGovernment')} />
           <Row icon="scale-balance" label={t('about.notLegalAdvice')} />
+          {unreviewedLanguageNames.length > 0 && (
+            <Row
+              icon="translate"
+              label={t('about.machineTranslations', {
+                languages: formatList(unreviewedLanguageNames, language),
+              })}
+            />
+          )}
         </RowGroup>
         <RowGroup title={t('settings.privacy')}>
           <Row icon="account-off-outline" label={t('about.noTracking')} />

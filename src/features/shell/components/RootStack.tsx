@@ -34,6 +34,9 @@ export function RootStack(): ReactElement {
       <Stack.Protected guard={!onboardingDone && hasChosenLanguage}>
         <Stack.Screen name="location-setup" />
       </Stack.Protected>
+      <Stack.Protected guard={!onboardingDone}>
+        <Stack.Screen name="other-language" />
+      </Stack.Protected>
       <Stack.Protected guard={onboardingDone}>
         {/* No transition keeps a screen in view after "Leave now". */}
         <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />

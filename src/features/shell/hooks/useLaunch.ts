@@ -1,18 +1,14 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { ReadexPro_400Regular } from '@expo-google-fonts/readex-pro/400Regular';
-import { ReadexPro_500Medium } from '@expo-google-fonts/readex-pro/500Medium';
-import { ReadexPro_600SemiBold } from '@expo-google-fonts/readex-pro/600SemiBold';
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
-import { FONT_FAMILIES } from '@/lib/theme/typography';
-import { useSessionStore, useStores } from '@/stores/hooks';
+import { BASE_FONT_SOURCES, useTypefaceStatus } from '@/components/ui/fonts';
+import { LOCALES } from '@/lib/i18n/languages';
+import { useSessionStore, useSettingsStore, useStores } from '@/stores/hooks';
 
-const FONT_SOURCES = {
-  [FONT_FAMILIES.regular]: ReadexPro_400Regular,
-  [FONT_FAMILIES.medium]: ReadexPro_500Medium,
-  [FONT_FAMILIES.semibold]: ReadexPro_600SemiBold,
+const LAUNCH_FONT_SOURCES = {
+  ...BASE_FONT_SOURCES,
   ...MaterialCommunityIcons.font,
 };
 
@@ -21,8 +17,20 @@ export function useLaunch(): boolean {
   const { appLifecycle } = useAdapters();
   const { catalogStore, crashLog } = useStores();
   const isUserDataLoaded = useSessionStore((state) => state.isUserDataLoaded);
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isReady = isUserDataLoaded && (areFontsLoaded || fontError !== null);
+  const [areFontsLoaded, fontError] = useFonts(LAUNCH_FONT_SOURCES);
+  const language = useSettingsStore((state) => state.settings.language);
+  const typefaceStatus = useTypefaceStatus(LOCALES[language].typeface);
+  // State, so that a later change of typeface does not unmount the screens.
+  const [isReady, setIsReady] = useState(false);
+
+  if (
+    !isReady &&
+    isUserDataLoaded &&
+    (areFontsLoaded || fontError !== null) &&
+    typefaceStatus !== 'loading'
+  ) {
+    setIsReady(true);
+  }
 
   useEffect(() => {
     if (fontError !== null) {

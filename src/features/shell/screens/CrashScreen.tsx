@@ -6,36 +6,34 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { EMERGENCY_NUMBER } from '@/components/links/links';
-import { LOCALES } from '@/lib/i18n/languages';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 import type { LocaleTexts } from '@/lib/i18n/locales/types';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
-import {
-  FONT_FAMILIES,
-  FONT_SIZES,
-  getLineHeight,
-} from '@/lib/theme/typography';
+import { FONT_SIZES, getLineHeight } from '@/lib/theme/typography';
 import { useStores } from '@/stores/hooks';
 
-/** Returns one line per language, because the user's language may be unknown after a crash. */
+/** Returns a line in `language`, then one in English for whoever helps the user. */
 function joinTranslations(
-  getText: (locale: LocaleTexts['messages']) => string,
+  language: Language,
+  getText: (messages: LocaleTexts['messages']) => string,
 ): string {
-  return [LOCALES.en, LOCALES.es, LOCALES.ar]
-    .map((locale) => getText(locale.loadTexts().messages))
-    .join('\n');
+  return Array.from(new Set<Language>([language, 'en']), (lineLanguage) =>
+    getText(LOCALES[lineLanguage].loadTexts().messages),
+  ).join('\n');
 }
 
 /**
  * Replaces the root layout and its providers after a render error, so it uses
- * no store state, theme or translation context, and no component that does.
+ * no loaded typeface, theme or translation context, and no component that does.
  */
 export function CrashScreen({
   error,
   retry,
 }: ErrorBoundaryProps): ReactElement {
   const { appLifecycle, externalApps } = useAdapters();
-  const { crashLog } = useStores();
+  const { crashLog, settingsStore } = useStores();
+  const { language } = settingsStore.getState().settings;
 
   useEffect(() => {
     crashLog.recordError('render_error', error);
@@ -59,11 +57,14 @@ export function CrashScreen({
         />
       </View>
       <Text role="heading" style={[styles.text, styles.title]}>
-        {joinTranslations((locale) => locale.crash.title)}
+        {joinTranslations(language, (messages) => messages.crash.title)}
       </Text>
       <Pressable
         role="button"
-        aria-label={joinTranslations((locale) => locale.emergency.call)}
+        aria-label={joinTranslations(
+          language,
+          (messages) => messages.emergency.call,
+        )}
         onPress={callEmergencyNumber}
         style={({ pressed }) => [
           styles.button,
@@ -84,7 +85,7 @@ export function CrashScreen({
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <Text style={styles.text}>
-          {joinTranslations((locale) => locale.crash.retry)}
+          {joinTranslations(language, (messages) => messages.crash.retry)}
         </Text>
       </Pressable>
     </ScrollView>
@@ -111,15 +112,15 @@ const styles = StyleSheet.create({
   },
   text: {
     color: LIGHT_COLORS.primary,
-    fontFamily: FONT_FAMILIES.medium,
+    fontWeight: '500',
     fontSize: FONT_SIZES.body,
-    lineHeight: getLineHeight('body', 'ar'),
+    lineHeight: getLineHeight('body', 'arabic'),
     textAlign: 'center',
   },
   title: {
     color: LIGHT_COLORS.text,
     fontSize: FONT_SIZES.title,
-    lineHeight: getLineHeight('title', 'ar'),
+    lineHeight: getLineHeight('title', 'arabic'),
   },
   button: {
     flexDirection: 'row',
@@ -135,7 +136,7 @@ const styles = StyleSheet.create({
   emergencyButton: { borderWidth: 0, backgroundColor: LIGHT_COLORS.dangerFill },
   emergencyNumber: {
     color: LIGHT_COLORS.onFill,
-    fontFamily: FONT_FAMILIES.semibold,
+    fontWeight: '600',
     fontSize: FONT_SIZES.display,
   },
   pressed: { opacity: 0.7 },

@@ -1,11 +1,11 @@
-import { enUS as dateLocale } from 'date-fns/locale/en-US';
-
 import languageNames from './languageNames.json';
 import about from './messages/about.json';
 import common from './messages/common.json';
+import dates from './messages/dates.json';
 import emergency from './messages/emergency.json';
 import guides from './messages/guides.json';
 import home from './messages/home.json';
+import languages from './messages/languages.json';
 import links from './messages/links.json';
 import location from './messages/location.json';
 import nearby from './messages/nearby.json';
@@ -18,15 +18,16 @@ import settings from './messages/settings.json';
 import serviceTypes from './serviceTypes.json';
 
 export const texts = {
-  dateLocale,
   languageNames,
   serviceTypes,
   messages: {
     ...about,
     ...common,
+    ...dates,
     ...emergency,
     ...guides,
     ...home,
+    ...languages,
     ...links,
     ...location,
     ...nearby,

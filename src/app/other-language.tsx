@@ -1,0 +1,1 @@
+export { OtherLanguageScreen as default } from '@/features/onboarding/screens/OtherLanguageScreen';
