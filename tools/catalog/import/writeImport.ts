@@ -1,5 +1,6 @@
 import { existsSync, statSync } from 'node:fs';
 
+import { revealsLocation } from '../confidential/locationText';
 import { writeOutputFile } from '../files';
 import { collectProblems, createFileError } from '../problems';
 import { type Column, isEditorHeader } from '../rows/columns';
@@ -48,12 +49,14 @@ function hasOrigin(
 ): boolean {
   const idIndex = header.cells.indexOf('id');
   const sourceIndex = header.cells.indexOf('sources');
+  // A confidential row omits a source that looks like a street.
+  const allowedSources = revealsLocation(source) ? [source, ''] : [source];
   return (
     rows.length > 0 &&
     rows.every(
       ({ cells }) =>
         cells[idIndex]?.startsWith(`${idPrefix}-`) &&
-        cells[sourceIndex] === source,
+        allowedSources.some((text) => text === cells[sourceIndex]),
     )
   );
 }

@@ -1,5 +1,12 @@
 import { isBefore } from 'date-fns';
 
+import { formatSchedules, parseDay, removeTime } from './schedules';
+import {
+  type Phone,
+  type Service,
+  type ServiceAtLocation,
+  serviceAtLocationSchema,
+} from './schema';
 import { parseServiceArea } from '../../cells/geography';
 import type { RowCells } from '../../rows/rowReader';
 import { isClosedStatus } from '../partner/closedStatus';
@@ -7,13 +14,6 @@ import { combineNames } from '../partner/formatRow';
 import { parseIfValid } from '../partner/parseIfValid';
 import { isNonVoiceLabel } from '../partner/phones';
 import type { PartnerRow } from '../partner/types';
-import { formatSchedules, parseDay } from './schedules';
-import {
-  type Phone,
-  type Service,
-  type ServiceAtLocation,
-  serviceAtLocationSchema,
-} from './schema';
 
 export interface ClassifiedService extends Pick<PartnerRow, 'position'> {
   service: Service;
@@ -133,10 +133,7 @@ function createCells(
       .join(';'),
     cost: formatCost(service, today),
     hours: formatSchedules(schedules ?? [], today),
-    source_date: (service.assured_date || service.last_modified).replace(
-      /[T ]\d+:.*/,
-      '',
-    ),
+    source_date: removeTime(service.assured_date || service.last_modified),
   };
 }
 
@@ -146,10 +143,16 @@ export function convertService(
   today: Date,
 ): PartnerRow[] {
   const organization = service.organization.name || service.group_name;
-  const links = service.service_at_locations;
+  const locatedLinks = service.service_at_locations.filter(
+    ({ location }) => location.id || location.addresses.length > 0,
+  );
+  const links =
+    locatedLinks.length > 0
+      ? locatedLinks
+      : [service.service_at_locations[0] ?? NO_LOCATION];
   const mappingReason =
     serviceTypeIds.length === 0 ? 'no service type in the mapping' : undefined;
-  return (links.length > 0 ? links : [NO_LOCATION]).map((link) => ({
+  return links.map((link) => ({
     position,
     cells: {
       ...createCells(service, link, today),

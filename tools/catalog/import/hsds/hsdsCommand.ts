@@ -2,11 +2,6 @@ import { Command } from 'commander';
 import { startOfDay } from 'date-fns';
 import { uniq } from 'es-toolkit';
 
-import { runCommand } from '../../runCommand';
-import { formatCount } from '../../text';
-import { importPartnerRows } from '../partner/importPartnerRows';
-import { addPartnerOptions } from '../partner/partnerOptions';
-import type { PartnerOptions } from '../partner/types';
 import { type ClassifiedService, convertService } from './convertService';
 import {
   appendTerms,
@@ -18,6 +13,11 @@ import { readServices } from './readServices';
 import { serviceSchema } from './schema';
 import { listTerms } from './terms';
 import type { ServiceRecord } from './types';
+import { runCommand } from '../../runCommand';
+import { formatCount } from '../../text';
+import { importPartnerRows } from '../partner/importPartnerRows';
+import { addPartnerOptions } from '../partner/partnerOptions';
+import type { PartnerOptions } from '../partner/types';
 
 interface HsdsOptions extends PartnerOptions {
   mapping: string;

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import type { PackageFile } from './types';
 import { createFileError, type SourcePosition } from '../../problems';
 import { parseCsv } from '../../spreadsheet/csv';
-import type { PackageFile } from './types';
 
 /** The file names that versions 1 to 3 and their publishers give each table. */
 const FILE_NAME_PATTERNS = {
@@ -17,8 +17,9 @@ const FILE_NAME_PATTERNS = {
   serviceAreas: /^service_areas?$/,
   costOptions: /^cost_options?$/,
   attributes: /^(?:(?:services?_)?attributes?|services?_taxonom(?:y|ies))$/,
-  // In version 3, "taxonomies" lists whole vocabularies, to which no attribute refers.
-  terms: /^taxonom(?:y|ies|y_terms?)$/,
+  terms: /^taxonomy_terms?$/,
+  // Terms in version 1, and whole vocabularies in version 3.
+  taxonomies: /^taxonom(?:y|ies)$/,
 };
 
 type TableName = keyof typeof FILE_NAME_PATTERNS;
@@ -33,7 +34,8 @@ const RENAMED_COLUMNS: Partial<Record<TableName, Record<string, string>>> = {
   languages: { language: 'name' },
   serviceAreas: { service_area: 'name' },
   attributes: { service_id: 'link_id', taxonomy_id: 'taxonomy_term_id' },
-  terms: { term: 'name', taxonomy_id: 'id' },
+  terms: { term: 'name' },
+  taxonomies: { taxonomy_id: 'id' },
 };
 
 export type Fields = Record<string, string | undefined>;

@@ -11,6 +11,14 @@ function createOwnerKey(owner: Fields): string {
     : `organization:${owner.organization_id}`;
 }
 
+/** Rows of different tables can have the same id. */
+function getAttributeServiceId({
+  link_id,
+  link_entity,
+}: Fields): string | undefined {
+  return !link_entity || /^services?$/i.test(link_entity) ? link_id : undefined;
+}
+
 /** Joins the tables of a CSV package into nested services. */
 export async function readCsvServices(
   files: PackageFile[],
@@ -22,6 +30,7 @@ export async function readCsvServices(
   );
   const findLocations = await indexTable(files, 'locations', (row) => row.id);
   const findTerms = await indexTable(files, 'terms', (row) => row.id);
+  const findTaxonomies = await indexTable(files, 'taxonomies', (row) => row.id);
   const findLinks = await indexTable(
     files,
     'serviceAtLocations',
@@ -45,7 +54,7 @@ export async function readCsvServices(
   const findAttributes = await indexTable(
     files,
     'attributes',
-    (row) => row.link_id,
+    getAttributeServiceId,
   );
   const findPhones = await indexTable(files, 'phones', createOwnerKey);
   const findSchedules = await indexTable(files, 'schedules', createOwnerKey);
@@ -102,7 +111,8 @@ export async function readCsvServices(
       service_areas: findAreas(id),
       cost_options: findCosts(id),
       attributes: termIds.map((code) => ({
-        taxonomy_term: findTerms(code)[0] ?? { code },
+        taxonomy_term: findTerms(code)[0] ??
+          findTaxonomies(code)[0] ?? { code },
       })),
     };
   }

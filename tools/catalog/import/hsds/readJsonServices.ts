@@ -1,8 +1,8 @@
 import { ensureString } from 'ensure-string';
 import { isPlainObject } from 'es-toolkit';
 
-import { createFileError } from '../../problems';
 import type { PackageFile, ServiceRecord } from './types';
+import { createFileError } from '../../problems';
 
 type JsonObject = ServiceRecord['record'];
 

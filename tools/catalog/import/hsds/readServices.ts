@@ -2,14 +2,14 @@ import { type UnzipFileInfo, unzipSync } from 'fflate';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
-import { getExtension, listDirectory, readInputFile } from '../../files';
-import { createFileError } from '../../problems';
-import { MAX_FILE_BYTES } from '../../spreadsheet/limits';
-import { formatSize } from '../../text';
 import { isTableFile } from './packageTables';
 import { readCsvServices } from './readCsvServices';
 import { readJsonServices } from './readJsonServices';
 import type { PackageFile, ServiceRecord } from './types';
+import { getExtension, listDirectory, readInputFile } from '../../files';
+import { createFileError } from '../../problems';
+import { MAX_FILE_BYTES } from '../../spreadsheet/limits';
+import { formatSize } from '../../text';
 
 const DESCRIPTOR_FILE_NAME = 'datapackage.json';
 

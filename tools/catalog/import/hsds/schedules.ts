@@ -1,6 +1,7 @@
 import { addYears, format, isBefore, isValid, parseISO } from 'date-fns';
 import { uniq } from 'es-toolkit';
 
+import type { HsdsSchedule } from './schema';
 import { parseDate } from '../../cells/date';
 import {
   findIrregularPhrase,
@@ -9,7 +10,6 @@ import {
   qualifyHours,
 } from '../partner/hoursText';
 import { parseIfValid } from '../partner/parseIfValid';
-import type { HsdsSchedule } from './schema';
 
 /** Version 1 numbers the days from Monday as 1, with Sunday as 0 or 7. */
 const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
@@ -26,12 +26,17 @@ const WEEK_NAMES: Record<number, string> = {
 /** An iCalendar day, such as "MO", "2TU" or "-1FR". */
 const DAY_CODE_PATTERN = /^([+-]?\d+)?([a-z]{2})$/i;
 
+export function removeTime(timestamp: string): string {
+  return timestamp.replace(/T\d.*| \d+:.*/, '');
+}
+
 /** Returns the local midnight of a date or timestamp, or an invalid Date, for which every comparison is false. */
 export function parseDay(text: string): Date {
-  const timestamp = parseIfValid(text.replace(/[T ]\d+:.*/, ''), (dateText) =>
+  const dateText = removeTime(text);
+  const timestamp = parseIfValid(dateText, () =>
     parseDate(dateText, 'monthFirst'),
   );
-  return parseISO(timestamp?.slice(0, 10) ?? '');
+  return parseISO(timestamp?.slice(0, 10) ?? dateText);
 }
 
 function formatDate(text: string): string {

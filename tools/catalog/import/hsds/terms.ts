@@ -1,7 +1,7 @@
 import { isPlainObject, uniq } from 'es-toolkit';
 
-import { cleanCell } from '../../spreadsheet/cleanCell';
 import type { Service } from './schema';
+import { cleanCell } from '../../spreadsheet/cleanCell';
 
 /** The fields in which publishers put categories outside the standard's attributes. */
 const CATEGORY_KEY_PATTERN = /(?:^|[_-])(?:categor(?:y|ies)|need_focus)$/i;

@@ -15,6 +15,7 @@ import {
   findMonthlyPhrase,
   qualifyHours,
 } from '../partner/hoursText';
+import { findTowns } from '../partner/locations';
 import { parseIfValid } from '../partner/parseIfValid';
 import type { PartnerRow } from '../partner/types';
 import {
@@ -38,7 +39,8 @@ const NAME_RULES: NameRule[] = [
   {
     reason: 'not open to everyone',
     pattern: createWordPattern(
-      'afb|(?:air|force|joint|training) base|military families only',
+      'afb|(?:air|force|joint|training) base',
+      '(?:military families|veterans) only|office of veterans|veterans (?:outreach|workforce)',
     ),
   },
 ];
@@ -125,12 +127,12 @@ function readLocationCells(record: ListRecord): RowCells {
     lat: Number(lat) || 0,
     lon: Number(lon) || 0,
   });
-  const isInCity =
-    createLookupKey(nearestZip?.city ?? '') ===
-    createLookupKey(address.city ?? '');
+  const townNames = findTowns(address.city ?? '').map(({ name }) => name);
+  const isInOtherTown =
+    townNames.length > 0 && !townNames.includes(nearestZip?.city ?? '');
   return {
     ...address,
-    zip: address.zip || (isInCity || !address.city ? nearestZip?.zip : ''),
+    zip: address.zip || (isInOtherTown ? '' : nearestZip?.zip),
   };
 }
 

@@ -1,5 +1,14 @@
 import { Command, InvalidArgumentError } from 'commander';
 
+import { convertTable } from './convertTable';
+import {
+  type Field,
+  FIELDS,
+  isListHeader,
+  isSameHeading,
+  type NamedColumn,
+} from './headings';
+import { createLayout, type ListLayout } from './listRecords';
 import { parseServiceTypes } from '../../cells/serviceTypes';
 import { createFileError } from '../../problems';
 import { runCommand } from '../../runCommand';
@@ -12,15 +21,6 @@ import {
   createOptionParser,
 } from '../partner/partnerOptions';
 import type { PartnerOptions } from '../partner/types';
-import { convertTable } from './convertTable';
-import {
-  type Field,
-  FIELDS,
-  isListHeader,
-  isSameHeading,
-  type NamedColumn,
-} from './headings';
-import { createLayout, type ListLayout } from './listRecords';
 
 interface ListOptions extends PartnerOptions {
   serviceTypes: string[];

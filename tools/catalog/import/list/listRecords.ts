@@ -1,5 +1,3 @@
-import type { SourcePosition } from '../../problems';
-import type { Table } from '../../spreadsheet/types';
 import {
   type Field,
   type FieldColumn,
@@ -8,6 +6,8 @@ import {
   type NamedColumn,
 } from './headings';
 import { findHoursSlots, formatSlots, type HoursSlot } from './hoursColumns';
+import type { SourcePosition } from '../../problems';
+import type { Table } from '../../spreadsheet/types';
 
 /** What each column of a table holds. */
 export interface ListLayout {

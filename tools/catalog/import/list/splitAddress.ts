@@ -18,6 +18,8 @@ const COUNTRY_PATTERN =
 const ZIP_PATTERN =
   /(?<!\b(?:box|suite|ste|unit|room)\.?|#)[ ,]+(\d{5})(?:-\d{4})?$/i;
 
+const HOUSE_NUMBER_PATTERN = /^\d+(?: [NSEW]\.?)?$/i;
+
 /** "District of Columbia" and "Lake in the Hills". */
 const MAX_NAME_WORD_COUNT = 4;
 
@@ -71,8 +73,9 @@ export function splitAddress(text: string): AddressParts {
   const state = parseIfValid(stateText, parseState);
   if (state) {
     const [street, city] = splitCity(beforeState, state);
-    // With no city before it, the "state" is the end of "12 Oak Ct", or the city of New York.
-    if (city || (state === zipState && stateText === state)) {
+    // The "state" may be the end of "12 Madison Ct", or the city of New York.
+    const hasCity = city !== '' && !HOUSE_NUMBER_PATTERN.test(street);
+    if (hasCity || (state === zipState && stateText === state)) {
       return { street, city, state, zip };
     }
   }

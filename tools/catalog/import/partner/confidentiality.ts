@@ -1,3 +1,6 @@
+import { isAlwaysOpen } from '@/lib/schedule/schedule';
+
+import { readSchedule } from '../../hours/readSchedule';
 import { readAddress } from '../../rows/address';
 import { getNameWords, splitWords } from '../../rows/nameWords';
 import { RowReader } from '../../rows/rowReader';
@@ -18,6 +21,10 @@ const SHELTER_CATEGORY_PATTERN = createWordPattern(
   '(?:crisis|emergency|family|homeless|overnight|trafficking|womens|youth) shelters?',
 );
 
+const RESIDENCE_NAME_PATTERN = createWordPattern(
+  'casa|haven|home|house|place|refuge|residence',
+);
+
 const WITHHELD_ADDRESS_PATTERN = createWordPattern(
   'confiden[ct]ial|undisclosed|withheld|suppressed|^(?:private|secret)$',
 );
@@ -34,28 +41,47 @@ function matchesAny(pattern: RegExp, texts: (string | undefined)[]): boolean {
   return texts.some((text) => text && pattern.test(splitWords(text).join(' ')));
 }
 
-function isConfidential({
+/** A shelter often has a discreet name, such as "Willow House", and differs from an office only in never closing. */
+function hasShelterName({ cells, organization }: PartnerRow): boolean {
+  const { name, hours = '' } = cells;
+  if (findSkipReasonByName(`${name} ${organization}`, [SHELTER_NAME_RULE])) {
+    return true;
+  }
+  const schedule =
+    matchesAny(RESIDENCE_NAME_PATTERN, [name]) && readSchedule(hours);
+  return schedule ? isAlwaysOpen(schedule) : false;
+}
+
+function isDescribedAsShelter({
   cells,
-  organization,
   categories,
   remarks,
 }: PartnerRow): boolean {
-  if (cells.is_confidential) {
-    return cells.is_confidential === 'yes';
-  }
   const { name, street, description, service_types: serviceTypes = '' } = cells;
   return (
     serviceTypes.split(';').some((id) => SHELTER_SERVICE_TYPES.includes(id)) ||
-    findSkipReasonByName(`${name} ${organization}`, [SHELTER_NAME_RULE]) !==
-      undefined ||
     matchesAny(SHELTER_CATEGORY_PATTERN, categories) ||
     matchesAny(WITHHELD_ADDRESS_PATTERN, [street]) ||
     matchesAny(SECRECY_REMARK_PATTERN, [name, street, description, ...remarks])
   );
 }
 
-/** Returns a key for each of the row's organization, phones, building and coordinates. */
-function listLinkKeys({ position, cells, organization }: PartnerRow): string[] {
+/** A name alone is too weak a reason to hide a whole organization, as with "Mobile pantry at the YWCA". */
+function classifyRow(row: PartnerRow): 'confidential' | 'suspected' | 'public' {
+  const { is_confidential: answer, street, lat } = row.cells;
+  if (answer) {
+    return answer === 'yes' ? 'confidential' : 'public';
+  }
+  if (isDescribedAsShelter(row)) {
+    return 'confidential';
+  }
+  if (hasShelterName(row)) {
+    return street || lat ? 'suspected' : 'confidential';
+  }
+  return 'public';
+}
+
+function listBuildingKeys({ position, cells }: PartnerRow): string[] {
   const {
     street = '',
     city = '',
@@ -63,30 +89,49 @@ function listLinkKeys({ position, cells, organization }: PartnerRow): string[] {
     zipRecord,
     coordinates,
   } = readAddress(new RowReader(position, cells));
-  const nameKey = getNameWords(organization || (cells.name ?? '')).join('');
   const buildingKey = createBuildingKey(street);
   return [
-    nameKey && `${nameKey}|${state}`,
     buildingKey && `${buildingKey}|${createLookupKey(city)}|${state}`,
     buildingKey && zipRecord && `${buildingKey}|${zipRecord.zip}`,
     coordinates?.lat && `${coordinates.lat},${coordinates.lon}`,
-    ...listPhoneNumbers(cells.phone ?? ''),
   ].flatMap((key) => key || []);
 }
 
+/** Returns keys for the row's organization, phones and building. */
+function listLinkKeys(row: PartnerRow): string[] {
+  const { name = '', phone = '', state } = row.cells;
+  return [
+    `${getNameWords(row.organization || name).join('')}|${state}`,
+    ...listPhoneNumbers(phone),
+    ...listBuildingKeys(row),
+  ];
+}
+
 /**
- * Sets `is_confidential` on each row that may be a shelter or is linked to one, unless the
- * partner answered no. A skipped shelter counts too, and `release` never sees its address.
+ * Sets `is_confidential` on each shelter and each row linked to one, unless the partner answered
+ * no, and skips suspected shelters. A skipped shelter links too, because `release` never sees it.
  */
-export function markConfidentialRows(rows: PartnerRow[]): PartnerRow[] {
-  const confidentialRows = new Set(rows.filter(isConfidential));
-  const linkKeys = new Set([...confidentialRows].flatMap(listLinkKeys));
-  return rows.map((row) => {
+export function protectShelters(rows: PartnerRow[]): PartnerRow[] {
+  const classifiedRows = rows.map((row) => ({ row, kind: classifyRow(row) }));
+  const linkKeys = new Set(
+    classifiedRows
+      .filter(({ kind }) => kind !== 'public')
+      .flatMap(({ row, kind }) =>
+        kind === 'confidential' ? listLinkKeys(row) : listBuildingKeys(row),
+      ),
+  );
+  return classifiedRows.map(({ row, kind }): PartnerRow => {
+    if (kind === 'suspected') {
+      return {
+        ...row,
+        skipReason: row.skipReason ?? 'possible shelter or residence',
+      };
+    }
     const isLinked =
       linkKeys.size > 0 &&
       !row.cells.is_confidential &&
       listLinkKeys(row).some((key) => linkKeys.has(key));
-    return confidentialRows.has(row) || isLinked
+    return kind === 'confidential' || isLinked
       ? { ...row, cells: { ...row.cells, is_confidential: 'yes' } }
       : row;
   });

@@ -12,6 +12,11 @@ import type { PartnerRow } from './types';
 const NON_ADDRESS_PATTERN =
   /^\D*:,? (?=\d)|^(?:please )?(?:call|contact|varies|various|tb[ad])\b\D*$/i;
 
+/** "Open Door" is enough to name the Open Door Outreach Center. */
+const IDENTIFYING_WORD_COUNT = 2;
+
+const ACRONYM_PATTERN = /^[A-Z]+$/;
+
 const SCHEME_WITHOUT_COLON_PATTERN = /^(https?)\/\//i;
 
 const NO_COST_PATTERN =
@@ -20,11 +25,18 @@ const NO_COST_PATTERN =
 /** The language's name for itself, as in "Spanish: español" and "Hindi हिन्दी", or a dialect in parentheses. */
 const LANGUAGE_GLOSS_PATTERN = /:[^;,]*|\([^)]*\)|[^\p{Script=Latin} -~]/gu;
 
-/** Returns a name that says whose service it is: "Food pantry" alone does not. */
+/**
+ * Returns a name that says whose service it is: "Food pantry" alone does not.
+ * A list's ids may be made from the result, so it must never change.
+ */
 export function combineNames(organization: string, service: string): string {
   const organizationWords = getNameWords(organization);
   const serviceWords = getNameWords(service);
-  if (organizationWords.every((word) => serviceWords.includes(word))) {
+  if (
+    organizationWords
+      .slice(0, IDENTIFYING_WORD_COUNT)
+      .every((word) => serviceWords.includes(word))
+  ) {
     return service;
   }
   return serviceWords.every((word) => organizationWords.includes(word))
@@ -61,7 +73,7 @@ export function formatRow(row: PartnerRow): PartnerRow {
     problems,
     cells: {
       ...row.cells,
-      name: formatName(name),
+      name: ACRONYM_PATTERN.test(name) ? name : formatName(name),
       street: formatStreet(street.replace(NON_ADDRESS_PATTERN, '')),
       city: fixCapitalization(city),
       phone: voicePhone,

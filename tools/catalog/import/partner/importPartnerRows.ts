@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
+import { revealsLocation } from '../../confidential/locationText';
 import {
   formatProblem,
   InputError,
@@ -11,10 +12,11 @@ import { formatCount, formatNumber } from '../../text';
 import { collectRows } from '../collectRows';
 import type { ImportResult } from '../types';
 import { writeImport } from '../writeImport';
-import { markConfidentialRows } from './confidentiality';
+import { protectShelters } from './confidentiality';
 import { formatRow } from './formatRow';
 import { completeState, completeZip, inferListState } from './locations';
 import { assignIds } from './partnerIds';
+import { uniteRepeatedHours } from './repeatedHours';
 import type { PartnerOptions, PartnerRow } from './types';
 
 interface PartnerImport {
@@ -24,6 +26,13 @@ interface PartnerImport {
   rows: PartnerRow[];
   /** If true, a row with no location is help by phone or online. If false, it is incomplete. */
   allowsRemoteServices: boolean;
+}
+
+/** A confidential row cannot hold a name such as "211 Metro", which looks like a street. */
+function addSource(row: PartnerRow, source: string): PartnerRow {
+  return row.cells.is_confidential === 'yes' && revealsLocation(source)
+    ? row
+    : { ...row, cells: { ...row.cells, sources: source } };
 }
 
 function resolveMissingLocation(
@@ -110,13 +119,13 @@ export async function importPartnerRows(
   { format, inputPath, rows, allowsRemoteServices }: PartnerImport,
   { source, output, state = inferListState(rows) }: PartnerOptions,
 ): Promise<string[]> {
-  const idPrefix = [format, ...splitWords(source)].join('-');
-  const markedRows = markConfidentialRows(
+  const idPrefix = `${format}-${splitWords(source).join('')}`;
+  const protectedRows = protectShelters(
     rows.map((row) => completeState(row, state)),
   );
   // Ids come from the partner's own text, so that a change to formatRow changes none.
-  const preparedRows = assignIds(markedRows, idPrefix)
-    .map((row) => ({ ...row, cells: { ...row.cells, sources: source } }))
+  const preparedRows = assignIds(uniteRepeatedHours(protectedRows), idPrefix)
+    .map((row) => addSource(row, source))
     .map(formatRow)
     .map((row) => resolveMissingLocation(row, allowsRemoteServices))
     .map(completeZip);

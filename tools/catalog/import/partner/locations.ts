@@ -5,9 +5,9 @@ import { createTownKey } from '@/lib/geo/townTableFormat';
 import type { Town } from '@/lib/geo/types';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
+import type { PartnerRow } from './types';
 import { type Address, readAddress } from '../../rows/address';
 import { RowReader } from '../../rows/rowReader';
-import type { PartnerRow } from './types';
 
 /** A list belongs to a state that fits at least this share of its located rows. */
 const MIN_LIST_STATE_RATIO = 0.9;

@@ -6,7 +6,7 @@ const NON_VOICE_LABEL_PATTERN =
 
 /** Between two lines of one cell: punctuation, "or", or the space before a label that precedes its number. */
 const LINE_SEPARATOR_PATTERN =
-  /[;|]|,(?! ?(?:ext|x))|(?<=\d{4}\)?) ?\/| \/ | or |(?<=\d) (?=[a-z]+: ?[(\d])/i;
+  /[;|]|,(?! ?(?:ext|x))(?=[^,;]*\d)|(?<=\d{4}\)?) ?\/| \/ | or |(?<=\d) (?=[a-z]+: ?[(\d])/i;
 
 /** Returns true if `label` names a line that takes no voice calls. */
 export function isNonVoiceLabel(label: string): boolean {
