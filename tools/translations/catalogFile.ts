@@ -69,7 +69,7 @@ export function readCatalogFile(
       return formatCsv([
         columns,
         ...rows.map((row) => columns.map((column) => row[column] ?? '')),
-      ]);
+      ]).replaceAll('\r\n', meta.linebreak);
     },
   };
 }

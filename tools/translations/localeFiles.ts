@@ -1,4 +1,4 @@
-import { flattenObject, range } from 'es-toolkit';
+import { flattenObject, intersection, range } from 'es-toolkit';
 import { setWith } from 'es-toolkit/compat';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -16,6 +16,8 @@ const TEXT_FILE_NAMES = [
   'serviceTypes.json',
   'languageNames.json',
 ];
+
+const PLURAL_FORMS = ['zero', 'one', 'two', 'few', 'many', 'other'];
 
 const PLURAL_SUFFIX_PATTERN = /_(one|other)$/;
 
@@ -42,10 +44,11 @@ function listPluralTexts(
   language: Language,
 ): SourceText[] {
   const pluralRules = new Intl.PluralRules(LOCALES[language].intlTag);
-  const forms = new Set(
-    SAMPLE_COUNTS.map((count) => pluralRules.select(count)),
+  const forms = intersection(
+    PLURAL_FORMS,
+    pluralRules.resolvedOptions().pluralCategories,
   );
-  return Array.from(forms, (form) => {
+  return forms.map((form) => {
     const counts = SAMPLE_COUNTS.filter(
       (count) => pluralRules.select(count) === form,
     );

@@ -137,7 +137,7 @@ describe('import', () => {
       await correctRows({ 'catalog/line.description': 'Gratis' }),
     );
 
-    expect(readFile(CATALOG_PATH).trim().split('\r\n')).toEqual([
+    expect(readFile(CATALOG_PATH).trim().split('\n')).toEqual([
       'id,name,name_es,service_area,description,description_es',
       'line,Help Line,,nationwide,Free,Gratis',
     ]);
@@ -162,7 +162,7 @@ describe('import', () => {
     ['messages/home.call', 'Llame', 6, '{{name}} is missing'],
     ['messages/home.call', 'A {{nombre}}', 6, 'The English has no {{nombre}}'],
     ['messages/home.call', 'A {name}}', 6, 'A placeholder is mistyped'],
-    ['messages/home.miles_other', 'Millas', 7, '{{count}} is missing'],
+    ['messages/home.miles_other', 'Millas', 9, '{{count}} is missing'],
     ['permissions/location', '"Por qué"', 10, 'A permission text cannot'],
   ])('refuses for %s the text "%s"', async (key, text, rowNumber, cause) => {
     const rows = await correctRows({ [key]: text });
