@@ -7,6 +7,7 @@ const search = createSearch(loadBundledFeed().resources);
 
 describe('a name', () => {
   it.each([
+    ['211', /^211/],
     ['YMCA', /YMCA/],
     ['CASA', /^CASA/],
     ['IRC', /^International Rescue Committee/],

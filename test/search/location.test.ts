@@ -26,6 +26,9 @@ describe('the location of a query', () => {
     ['lawyer in DC', 'Washington, DC'],
     ['clinic in LA', 'Los Angeles, CA'],
     ['dentist in omaha', 'Omaha, NE'],
+    ['food in nj', 'NJ'],
+    ['lawyer TX', 'TX'],
+    ['washington state lawyer', 'WA'],
     ['lawyer in NYC', 'New York, NY'],
     ['lawyer new york', 'New York, NY'],
     ['food in Brooklyn', 'Brooklyn, NY'],
@@ -64,6 +67,8 @@ describe('the location of a query', () => {
     'problemas en la casa',
     'I have a question for Ogallala about food',
     'dent',
+    'food pa',
+    'public lib',
   ])('is absent from "%s"', async (query) => {
     expect(await listLocations(query)).toEqual([]);
   });
@@ -87,9 +92,12 @@ describe('search from the location of a query', () => {
     expect((await search('food in Laredo')).ids).toEqual(['Cedar']);
   });
 
-  it('lists any help for a location alone', async () => {
-    expect((await search('77002')).ids).toEqual(['Birch']);
-  });
+  it.each(['77002', 'I live in Houston'])(
+    'lists any help for "%s"',
+    async (query) => {
+      expect((await search(query)).ids).toEqual(['Birch']);
+    },
+  );
 
   it('gives no distances within another state', async () => {
     const { sections } = await search('food in Texas');

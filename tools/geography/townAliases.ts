@@ -3,19 +3,27 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { getStateName } from '@/lib/geo/states';
 import { createTownKey } from '@/lib/geo/townTableFormat';
 import type { Town } from '@/lib/geo/types';
 import { LANGUAGES } from '@/lib/i18n/languages';
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../../src/lib/i18n/locales');
 
-/** Maps an English name to its other names. "Portland" means every town and state of that name, "Portland, OR" one town. */
+/** Maps an English name to its other names. "Portland" means every town and state of that name, "Portland, OR" one town, and "WA" one state. */
 const townNamesSchema = z.record(z.string(), z.array(z.string().min(1)));
 
 function findReferencedTowns(
   townsByKey: Record<string, Town[]>,
   reference: string,
 ): Town[] {
+  const stateName = getStateName(reference);
+  if (stateName !== null) {
+    return (townsByKey[createTownKey(stateName)] ?? []).filter(
+      ({ kind }) => kind === 'state',
+    );
+  }
+
   const [name = '', state] = reference.split(', ');
   return (townsByKey[createTownKey(name)] ?? []).filter(
     (town) =>

@@ -4,7 +4,7 @@ import type { Town, ZipLookup } from '@/lib/geo/types';
 
 import { isGuess } from './matchPhrases';
 import {
-  findConcept,
+  endsTerm,
   isSentence,
   listWords,
   sharesWord,
@@ -25,12 +25,6 @@ interface LocationMatch {
   locations: SearchLocation[];
   words: Word[];
   isCertain: boolean;
-}
-
-function endsTerm(terms: Terms, conceptId: string, index: number): boolean {
-  return findConcept(terms, conceptId).some(
-    ({ words }) => words.at(-1) === terms.words[index],
-  );
 }
 
 /** Returns how surely the words at `index` are a location. A `bare` name is a small town's, with no cue. */
@@ -72,7 +66,7 @@ function getEvidence(
     return isWellKnown && (!isOrdinary || words.length > 1) && 'clear';
   }
   // "Dent" is on the way to "dentist".
-  return !keywords.some(isGuess) && !terms.words.some(isStopWord) && 'bare';
+  return keywords.length === 0 && !terms.words.some(isStopWord) && 'bare';
 }
 
 /**

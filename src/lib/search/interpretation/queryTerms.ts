@@ -39,6 +39,16 @@ export function findConcept({ concepts }: Terms, conceptId: string): Match[] {
   return concepts.filter(({ id, repairs }) => id === conceptId && !repairs[0]);
 }
 
+export function endsTerm(
+  terms: Terms,
+  conceptId: string,
+  index: number,
+): boolean {
+  return findConcept(terms, conceptId).some(
+    ({ words }) => words.at(-1) === terms.words[index],
+  );
+}
+
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
 function isPlausibleGuess({ repairs }: Match, words: Word[]): boolean {
   const hasOneUnknownWord = words.filter(({ role }) => !role).length === 1;

@@ -1,10 +1,11 @@
 import { uniq } from 'es-toolkit/array';
 
-import { STATE_NAME_BY_CODE } from '@/lib/geo/states';
+import { getStateName } from '@/lib/geo/states';
 import { findTowns } from '@/lib/geo/townSearch';
 import type { Town } from '@/lib/geo/types';
 
-import type { SpelledQuery, Word } from '../spelling/correctSpelling';
+import { endsTerm, type Terms } from './queryTerms';
+import type { Word } from '../spelling/correctSpelling';
 import { listUnprefixedForms } from '../text/grammar';
 
 export interface TownName {
@@ -13,9 +14,16 @@ export interface TownName {
   words: Word[];
 }
 
-/** Returns the ways to read a word in a name: as typed, without an attached preposition, or corrected. */
-function listSpellings({ readings }: SpelledQuery, index: number): string[] {
-  const spellings = readings.flatMap(({ grammar, tokens }) => {
+/** Returns the ways to read a word in a name: as typed, as a state code, without an attached preposition, or corrected. */
+function listSpellings(query: Terms, index: number): string[] {
+  const { text = '', role, isPrefix } = query.words[index] ?? {};
+  const stateName = getStateName(text.toUpperCase());
+  // "Food pa" is on the way to "food pantry".
+  const isFinished = !isPrefix || endsTerm(query, 'location_cue', index - 1);
+  if (stateName !== null && role === null && isFinished) {
+    return [text, stateName];
+  }
+  const spellings = query.readings.flatMap(({ grammar, tokens }) => {
     const { word, candidates: [candidate] = [] } = tokens[index] ?? {};
     const isTypo =
       candidate?.role === 'name' &&
@@ -27,7 +35,7 @@ function listSpellings({ readings }: SpelledQuery, index: number): string[] {
 }
 
 /** Returns the names of up to four words that begin at `index`, the longest first. */
-export function listTownNames(query: SpelledQuery, index: number): TownName[] {
+export function listTownNames(query: Terms, index: number): TownName[] {
   const townNames: TownName[] = [];
   let texts = [''];
   for (const wordCount of [1, 2, 3, 4]) {
@@ -45,14 +53,14 @@ export function listTownNames(query: SpelledQuery, index: number): TownName[] {
 /** Returns `name` narrowed by the state name or code at `index`, or null if no such state has that town. */
 export function addState(
   name: TownName,
-  query: SpelledQuery,
+  query: Terms,
   index: number,
 ): TownName | null {
   const [lastWord, word] = query.words.slice(index - 1);
   const code = word?.text.toUpperCase() ?? '';
   // "In", "me" and "la" are also words.
   const isCode =
-    STATE_NAME_BY_CODE.has(code) &&
+    getStateName(code) !== null &&
     (word?.role !== 'stop' ||
       lastWord?.spelling.endsWith(',') ||
       (word === query.words.at(-1) && lastWord?.role !== 'content'));

@@ -36,8 +36,8 @@ function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
   }
   if (topicIds.length === 0) {
     // A location alone asks for any help there.
-    const isLocation = plan.locations.length > 0 && words.length === 0;
-    return isLocation ? [{}, { words: allWords }] : [{ words }];
+    const byText = words.length > 0 ? [{ words }] : [];
+    return plan.locations[0] ? [...byText, {}, { words: allWords }] : byText;
   }
   if (nameWords.length === 0) {
     return [{ need }, { words }];
