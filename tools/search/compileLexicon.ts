@@ -65,9 +65,10 @@ function listEntries(
 function listRequiredWords(
   words: LexiconWord[],
   kind: Phrase['kind'],
+  id: string,
 ): LexiconWord[] {
   // Around a single content word the stop words carry the meaning: "want to die".
-  if (words.filter((word) => !isStopWord(word)).length <= 1) {
+  if (id === 'idiom' || words.filter((word) => !isStopWord(word)).length <= 1) {
     return words;
   }
   // So does a concept's first word: "hace 4 años" is a past time, and "4 años" an age.
@@ -124,6 +125,7 @@ export function compileLexicon(
     const words = listRequiredWords(
       addWords(text, id === 'person_name' ? 'name' : 'content'),
       kind,
+      id,
     );
     const phrase = {
       kind,

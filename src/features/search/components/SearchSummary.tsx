@@ -71,5 +71,5 @@ export function SearchSummary({
 }
 
 const styles = StyleSheet.create({
-  column: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  column: { gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

@@ -95,7 +95,10 @@ export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
       sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords)
     );
   const keywords = terms.keywords.filter(isLiteral);
-  const concepts = terms.concepts.filter(isLiteral);
+  // "Poison for rats" is harmless until someone swallows it.
+  const concepts = terms.concepts.filter(
+    (term) => isLiteral(term) || (term.id === 'toxin' && !isGuess(term)),
+  );
 
   return keywords
     .filter((match) => match.kind === 'danger' && !beginsOtherWord(match))

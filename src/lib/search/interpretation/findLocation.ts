@@ -10,15 +10,19 @@ import {
   sharesWord,
   type Terms,
 } from './queryTerms';
-import { addState, listTownNames, type TownName } from './townNames';
+import {
+  addState,
+  listTownNames,
+  type TownName,
+  VILLAGE_POPULATION,
+} from './townNames';
 import type { SearchLocation } from '../searchPlan';
 import type { Word } from '../spelling/correctSpelling';
 import { isStopWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
-const VILLAGE_POPULATION = 5_000;
 const WELL_KNOWN_POPULATION = 25_000;
-const METROPOLIS_POPULATION = 250_000;
+const CITY_POPULATION = 100_000;
 
 interface LocationMatch {
   /** The likeliest first. Empty for an unknown ZIP code. */
@@ -78,8 +82,8 @@ function listLocations(
   userState: string | null,
 ): SearchLocation[] {
   const hasState = towns.some(({ kind }) => kind === 'state');
-  const isFamous = (towns[0]?.population ?? 0) >= METROPOLIS_POPULATION;
-  const minPopulation = hasState ? METROPOLIS_POPULATION : VILLAGE_POPULATION;
+  const isFamous = (towns[0]?.population ?? 0) >= CITY_POPULATION;
+  const minPopulation = hasState ? CITY_POPULATION : VILLAGE_POPULATION;
   return sortBy(towns, [
     ({ population }) => isFamous && population < minPopulation,
     ({ state }) => state !== userState,

@@ -80,11 +80,13 @@ function matchPhrase(
     exactness: 0,
   };
   const words = texts.flatMap((text) => findWord(reading.lexicon, text) ?? []);
+  // An idiom hides danger, so "kill time" must not match "kill me this time".
+  const isFixed = id === 'idiom' || words.every(isStopWord);
   let allowedGap = 0;
   for (const token of reading.tokens.slice(startIndex)) {
     const phraseWord = words[match.words.length];
     if (phraseWord !== undefined && addToken(match, token, phraseWord)) {
-      allowedGap = words.every(isStopWord) ? 0 : MAX_STOP_WORD_GAP;
+      allowedGap = isFixed ? 0 : MAX_STOP_WORD_GAP;
     } else if (isStopWord(token) && allowedGap > 0) {
       allowedGap -= 1;
     } else {

@@ -1,12 +1,15 @@
-import { uniq } from 'es-toolkit/array';
+import { compact, sortBy, uniq } from 'es-toolkit/array';
 
 import { getStateName } from '@/lib/geo/states';
 import { findTowns } from '@/lib/geo/townSearch';
 import type { Town } from '@/lib/geo/types';
 
 import { endsTerm, type Terms } from './queryTerms';
+import type { Candidate } from '../spelling/candidates';
 import type { Word } from '../spelling/correctSpelling';
 import { listUnprefixedForms } from '../text/grammar';
+
+export const VILLAGE_POPULATION = 5_000;
 
 export interface TownName {
   /** The towns and states that `words` name, the largest first. */
@@ -17,21 +20,21 @@ export interface TownName {
 /** Returns the ways to read a word in a name: as typed, as a state code, without an attached preposition, or corrected. */
 function listSpellings(query: Terms, index: number): string[] {
   const { text = '', role, isPrefix } = query.words[index] ?? {};
+  const hasCue = endsTerm(query, 'location_cue', index - 1);
   const stateName = getStateName(text.toUpperCase());
   // "Food pa" is on the way to "food pantry".
-  const isFinished = !isPrefix || endsTerm(query, 'location_cue', index - 1);
-  if (stateName !== null && role === null && isFinished) {
+  if (stateName !== null && role === null && (hasCue || !isPrefix)) {
     return [text, stateName];
   }
-  const spellings = query.readings.flatMap(({ grammar, tokens }) => {
-    const { word, candidates: [candidate] = [] } = tokens[index] ?? {};
-    const isTypo =
-      candidate?.role === 'name' &&
-      (candidate.kind === 'minorTypo' || candidate.kind === 'likelyTypo');
-    const forms = word ? listUnprefixedForms(grammar, word.text) : [];
-    return isTypo ? [...forms, candidate.text] : forms;
-  });
-  return uniq(spellings);
+  const isTownTypo = ({ role, kind }: Candidate): boolean =>
+    role === 'name' &&
+    kind !== 'completion' &&
+    (kind !== 'possibleTypo' || (hasCue && text.length > 4));
+  const spellings = query.readings.flatMap(({ grammar, tokens }) => [
+    ...listUnprefixedForms(grammar, text),
+    tokens[index]?.candidates.find(isTownTypo)?.text,
+  ]);
+  return uniq(compact(spellings));
 }
 
 /** Returns the names of up to four words that begin at `index`, the longest first. */
@@ -41,11 +44,14 @@ export function listTownNames(query: Terms, index: number): TownName[] {
   for (const wordCount of [1, 2, 3, 4]) {
     const spellings = listSpellings(query, index + wordCount - 1);
     texts = texts.flatMap((text) => spellings.map((word) => `${text} ${word}`));
-    const lists = texts.map(findTowns).filter(({ length }) => length > 0);
-    // "Huston" is a post office with no population, and a typo for Houston.
-    const towns = lists.find(([largest]) => largest?.population) ?? lists[0];
+    const [typed = [], ...others] = texts.map(findTowns);
+    // "Huston" is a village, and more often a typo for Houston.
+    const isVillage = (typed[0]?.population ?? 0) < VILLAGE_POPULATION;
+    const towns = sortBy(typed.concat(...(isVillage ? others : [])), [
+      ({ population }) => -population,
+    ]);
     const words = query.words.slice(index, index + wordCount);
-    townNames.unshift(...(towns ? [{ towns, words }] : []));
+    townNames.unshift(...(towns.length > 0 ? [{ towns, words }] : []));
   }
   return townNames;
 }
