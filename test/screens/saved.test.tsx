@@ -90,7 +90,7 @@ describe('saving', () => {
     'does not re-render the other rows of %s',
     async (path) => {
       // Each render of a row lists its badges.
-      const listBadges = jest.spyOn(resourceBadges, 'listResourceBadges');
+      const listBadges = jest.spyOn(resourceBadges, 'listCostBadges');
       const listRenderedIds = () => listBadges.mock.calls.map(([{ id }]) => id);
       await renderApp({
         path,
@@ -232,6 +232,7 @@ describe('deleting', () => {
 
     expect(listOutline()).toEqual([
       '# Saved',
+      '# 1 place',
       'Corner Pantry',
       '# Notes',
       'Lakeside Clinic',
