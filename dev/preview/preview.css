@@ -169,6 +169,7 @@ textarea {
 }
 
 .map-marker,
+.map-origin,
 .map-user-location {
   position: absolute;
   translate: -50% -50%;

@@ -1,3 +1,4 @@
+import { FILTER_SCENES } from './filterScenes';
 import { GUIDE_SCENES } from './guideScenes';
 import { HOME_SCENES } from './homeScenes';
 import { LIST_SCENES } from './listScenes';
@@ -16,6 +17,7 @@ export const ALL_SCENES: Scene[] = [
   ...HOME_SCENES,
   ...LOCATION_SCENES,
   ...NEARBY_SCENES,
+  ...FILTER_SCENES,
   ...LIST_SCENES,
   ...GUIDE_SCENES,
   ...RESOURCE_SCENES,

@@ -8,7 +8,7 @@ const EMERGENCY_IN_CHICAGO = {
 };
 const LEGAL_IN_VALENTINE = { ...LEGAL_IN_CHICAGO, zip: '69201' };
 
-const openMap: NonNullable<Scene['interact']> = (page, t) =>
+export const openMap: NonNullable<Scene['interact']> = (page, t) =>
   page.getByRole('radio', { name: t('nearby.map') }).click();
 
 export const NEARBY_SCENES: Scene[] = [
@@ -71,26 +71,39 @@ export const NEARBY_SCENES: Scene[] = [
     getExpectedText: (t) => t('radius.title'),
   },
   {
-    name: 'nearby-language-sheet',
-    options: LEGAL_IN_CHICAGO,
-    interact: (page, t) => tapButton(page, t('nearby.languageFilter')),
-    getExpectedText: (t) => t('nearby.anyLanguage'),
-  },
-  {
-    name: 'nearby-language-filter',
-    options: { zip: CHICAGO_ZIP, path: '/nearby?speaks=ar' },
-    getExpectedText: (t) => t('nearby.interpreterNotice'),
-  },
-  {
-    name: 'nearby-language-filter-unknown',
-    options: { zip: '48126', path: '/nearby?categories=health&speaks=ar' },
-    getExpectedText: (t) => t('sections.languageUnknown'),
-  },
-  {
     name: 'nearby-map',
     options: { zip: CHICAGO_ZIP, path: '/nearby' },
     interact: openMap,
     getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-changed-filter',
+    options: LEGAL_IN_CHICAGO,
+    interact: async (page, t) => {
+      await openMap(page, t);
+      await page.getByRole('checkbox').first().click();
+      await page.getByRole('checkbox').nth(2).click();
+    },
+    getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-approximate-pin',
+    options: { zip: '78550', path: '/nearby?categories=jobs' },
+    interact: openMap,
+    getExpectedText: (t) => t('nearby.recenter'),
+  },
+  {
+    name: 'nearby-map-nothing-in-view',
+    options: LEGAL_IN_CHICAGO,
+    interact: async (page, t) => {
+      await openMap(page, t);
+      // Drags east, to Lake Michigan.
+      await page.locator('.map').hover({ position: { x: 4, y: 4 } });
+      await page.mouse.down();
+      await page.mouse.move(-800, 300);
+      await page.mouse.up();
+    },
+    getExpectedText: (t) => t('nearby.emptyView'),
   },
   {
     name: 'nearby-map-country',
@@ -99,11 +112,11 @@ export const NEARBY_SCENES: Scene[] = [
     getExpectedText: (t) => t('nearby.recenter'),
   },
   {
-    name: 'nearby-map-shared-address-sheet',
+    name: 'nearby-map-pin-sheet',
     options: { ...LEGAL_IN_CHICAGO, zip: '02114' },
     interact: async (page, t) => {
       await openMap(page, t);
-      // Each tap zooms in, until the pin holds only one address.
+      // Each tap zooms in, until the pin holds only one point.
       await expect(async () => {
         await page
           .locator('.map')

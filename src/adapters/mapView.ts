@@ -13,6 +13,8 @@ export interface MapViewProps {
   /** The map starts here, and moves here whenever the object's identity changes. */
   targetRegion: MapRegion;
   markers: MapMarker[];
+  /** Lies under `markers`, and takes no press. */
+  originMarker: MapMarker | null;
   isScreenFocused: boolean;
   /** False while the screen is unfocused or the app is not active. */
   isActive: boolean;

@@ -39,7 +39,12 @@ function openTab(href: Href): void {
 export function openNearby(categoryId?: CategoryId): void {
   openTab({
     pathname: '/nearby',
-    params: { categories: categoryId ?? '', services: '', speaks: '' },
+    params: {
+      categories: categoryId ?? '',
+      services: '',
+      speaks: '',
+      flags: '',
+    },
   });
 }
 

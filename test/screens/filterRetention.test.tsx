@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp } from '@test/renderApp';
-import { listCardTitles } from '@test/screenQueries';
+import { getButton, listCardTitles } from '@test/screenQueries';
 import {
   pressButton,
   pressCheckbox,
@@ -13,6 +13,9 @@ import {
 async function renderSettingsAfterFiltering() {
   const adapters = await renderApp({ path: '/nearby' });
   await pressCheckbox('Healthcare');
+  await pressButton('Filters');
+  await pressCheckbox('Free or low cost');
+  await pressButton('Show 1 place');
   await pressTab('Settings');
   return adapters;
 }
@@ -25,6 +28,7 @@ it('resets the filters of Nearby on "Clear my data"', async () => {
   await pressTab('Nearby');
 
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+  expect(getButton(/^Filters$/)).toBeOnTheScreen();
 });
 
 it('keeps the filters of Nearby across the restart for Arabic', async () => {
@@ -36,4 +40,5 @@ it('keeps the filters of Nearby across the restart for Arabic', async () => {
   await pressElement(screen.getAllByRole('tab')[1]);
 
   expect(listCardTitles()).toEqual(['عيادة الأسرة']);
+  expect(getButton('تصفية (1)')).toBeOnTheScreen();
 });

@@ -10,7 +10,12 @@ import {
   createLogoSvg,
   createMonochromeSvg,
 } from './logoSvg';
-import { createCategoryPinSvg, createClusterPinSvg } from './pinSvg';
+import {
+  createApproximatePinSvg,
+  createCategoryPinSvg,
+  createClusterPinSvg,
+  createOriginPinSvg,
+} from './pinSvg';
 
 const FONT_PATH =
   require.resolve('@expo-google-fonts/readex-pro/600SemiBold/ReadexPro_600SemiBold.ttf');
@@ -58,7 +63,13 @@ for (const category of Object.values(DEFAULT_CATEGORIES)) {
     createCategoryPinSvg(category),
     PIN_SIZE_POINTS,
   );
+  writePngDensities(
+    `pins/approximate_${category.id}`,
+    createApproximatePinSvg(category),
+    PIN_SIZE_POINTS,
+  );
 }
+writePngDensities('pins/origin', createOriginPinSvg(), PIN_SIZE_POINTS);
 for (const size of CLUSTER_SIZES) {
   writePngDensities(
     `pins/cluster_${size}`,

@@ -16,6 +16,7 @@ export function MapSurface({
   size,
   targetRegion,
   markers,
+  originMarker,
   isDark,
   showsUserLocation,
   onRegionChange,
@@ -44,6 +45,16 @@ export function MapSurface({
           className="map-user-location"
           style={getPositionStyle(CHICAGO_COORDINATES)}
         />
+      )}
+      {originMarker && (
+        <div
+          role="img"
+          className="map-origin"
+          style={getPositionStyle(originMarker)}
+          aria-label={originMarker.accessibilityLabel}
+        >
+          <Image source={originMarker.image} />
+        </div>
       )}
       {markers.map((marker) => (
         <button

@@ -7,7 +7,7 @@ import type { DisplayService } from '@/lib/format/displayService';
 
 import { useCategoryDisplay } from './useCategoryDisplay';
 
-const SERVICE_TYPE_ICONS: Record<ServiceTypeId, IconName> = {
+export const SERVICE_TYPE_ICONS: Record<ServiceTypeId, IconName> = {
   community_center: 'account-group',
   cultural_association: 'earth',
   family_support: 'human-male-female-child',

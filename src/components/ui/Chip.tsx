@@ -15,8 +15,8 @@ interface ChipProps {
   icon?: IconName;
   /** A category's color, for the icon and the selected fill. */
   accentColor?: string;
-  /** A toggle is a checkbox. A menu opens a sheet of options. */
-  kind?: 'toggle' | 'menu';
+  /** A toggle is a checkbox. A menu is a button that shows its selected option. */
+  kind?: 'toggle' | 'button' | 'menu';
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -87,7 +87,9 @@ export function Chip({
         <Text size="small" color={content}>
           {label}
         </Text>
-        {!isToggle && <Icon name="chevron-down" size={18} color={content} />}
+        {kind === 'menu' && (
+          <Icon name="chevron-down" size={18} color={content} />
+        )}
       </View>
     </Pressable>
   );

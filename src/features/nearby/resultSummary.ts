@@ -1,11 +1,17 @@
-import type { QueryContext } from '@/lib/catalog/queryTypes';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
 import { getTranslator } from '@/lib/i18n/i18n';
 
-/** Returns "18 places within 25 miles", or the empty state's title if `localCount` is 0. */
-export function formatResultSummary(
-  localCount: number,
-  { origin, radiusMiles, language }: QueryContext,
-): string {
+import { describeEmptyCause } from './emptyCause';
+
+/** Returns "18 places within 25 miles", or the empty state's title if there is no local result. */
+export function formatResultSummary(results: NearbyResources): string {
+  const emptyCause = describeEmptyCause(results);
+  if (emptyCause) {
+    return emptyCause.title;
+  }
+
+  const { origin, radiusMiles, language } = results.context;
+  const localCount = results.local.totalCount;
   const t = getTranslator(language);
   const radius = t('radius.long', { count: radiusMiles });
   const resourceCount = t('nearby.resourceCount', { count: localCount });

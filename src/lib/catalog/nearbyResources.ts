@@ -1,5 +1,12 @@
 import type { CatalogRepository } from './database/catalogRepository';
 import type { ListQuery } from './database/listQueries';
+import {
+  countUnknownResources,
+  findRelaxation,
+  type Relaxation,
+  type UnknownResources,
+} from './filterRelaxation';
+import { resolveOpenSchedules } from './openSchedules';
 import type {
   ListedResource,
   QueryContext,
@@ -25,6 +32,9 @@ export interface NearbyResources extends Record<ResourceScope, FirstPage> {
   filter: ResourceFilter;
   /** The nearest matches beyond the radius. Empty unless `local` is empty. */
   closest: ListedResource[];
+  unknownResources: UnknownResources | null;
+  /** Null unless `local` is empty and a looser filter has results in the radius. */
+  relaxation: Relaxation | null;
 }
 
 /** Returns true if `filter` selects the emergency category alone. */
@@ -32,11 +42,13 @@ export function isEmergencyFilter({ categoryIds }: ResourceFilter): boolean {
   return categoryIds.length === 1 && categoryIds[0] === 'emergency';
 }
 
-function createListQuery(
+function createRemoteQuery(
   scope: ResourceScope,
   context: QueryContext,
-  filter: ResourceFilter,
+  localFilter: ResourceFilter,
 ): ListQuery {
+  // A hotline or website is never hidden because its hours or cost are unknown.
+  const filter = { ...localFilter, includesUnknown: true };
   if (scope === 'nationwide' && isEmergencyFilter(filter)) {
     return {
       scope,
@@ -53,9 +65,16 @@ export async function findNearbyResources(
   repository: CatalogRepository,
   context: QueryContext,
   filter: ResourceFilter,
+  now = new Date(),
 ): Promise<NearbyResources> {
-  async function readFirstPage(scope: ResourceScope): Promise<FirstPage> {
-    const query = createListQuery(scope, context, filter);
+  const localQuery: ListQuery = { scope: 'local', context, filter };
+
+  function resolveQuery(query: ListQuery): Promise<ListQuery> {
+    return resolveOpenSchedules(repository, query, now);
+  }
+
+  async function readFirstPage(unresolvedQuery: ListQuery): Promise<FirstPage> {
+    const query = await resolveQuery(unresolvedQuery);
     const items = await repository.listResources({
       ...query,
       limit: PAGE_SIZE,
@@ -67,18 +86,37 @@ export async function findNearbyResources(
     return { query, items, totalCount };
   }
 
+  async function countLocal(otherFilter: ResourceFilter): Promise<number> {
+    const query = await resolveQuery({ ...localQuery, filter: otherFilter });
+    return repository.countResources(query);
+  }
+
+  async function listClosest(): Promise<ListedResource[]> {
+    const query = await resolveQuery({
+      ...localQuery,
+      context: { ...context, radiusMiles: CLOSEST_RADIUS_MILES },
+    });
+    return repository.listResources({ ...query, limit: CLOSEST_COUNT });
+  }
+
   const [local, statewide, nationwide] = await Promise.all([
-    readFirstPage('local'),
-    readFirstPage('statewide'),
-    readFirstPage('nationwide'),
+    readFirstPage(localQuery),
+    readFirstPage(createRemoteQuery('statewide', context, filter)),
+    readFirstPage(createRemoteQuery('nationwide', context, filter)),
   ]);
-  const closest =
-    local.totalCount === 0
-      ? await repository.listResources({
-          ...local.query,
-          context: { ...context, radiusMiles: CLOSEST_RADIUS_MILES },
-          limit: CLOSEST_COUNT,
-        })
-      : [];
-  return { context, filter, local, statewide, nationwide, closest };
+  const isEmpty = local.totalCount === 0;
+  return {
+    context,
+    filter,
+    local,
+    statewide,
+    nationwide,
+    unknownResources: await countUnknownResources(
+      filter,
+      local.totalCount,
+      countLocal,
+    ),
+    closest: isEmpty ? await listClosest() : [],
+    relaxation: isEmpty ? await findRelaxation(filter, countLocal) : null,
+  };
 }

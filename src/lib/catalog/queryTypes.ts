@@ -4,7 +4,7 @@ import type { Language } from '@/lib/i18n/languages';
 import type { CategoryId } from './categories';
 import type { ResourceScope } from './resourceScope';
 import type { ServiceTypeId } from './serviceTypes';
-import type { CostType, Resource } from './types';
+import type { Resource } from './types';
 
 export interface ListedResource {
   resource: Resource;
@@ -36,8 +36,12 @@ export interface ResourceFilter {
   serviceTypeIds: readonly ServiceTypeId[];
   /** Keeps the resources that list this code, followed by those that list no language. */
   spokenLanguageCode: string | null;
-  /** Keeps the resources that are known to have one of these. */
-  costTypes?: readonly CostType[];
+  /** Keeps the resources known to be open now or later today, by their own clock. */
+  isOpenToday?: boolean;
+  /** Keeps the resources known to be free, low cost or priced by income. */
+  isLowCost?: boolean;
+  /** Makes `isOpenToday` and `isLowCost` also keep the resources whose hours or cost are unknown. */
+  includesUnknown?: boolean;
   need?: Need;
 }
 
@@ -54,6 +58,8 @@ export interface ResourceQuery {
   filter: ResourceFilter;
   /** Narrows local resources to a part of the map. */
   region?: MapRegion;
+  /** The schedules that pass `filter.isOpenToday`. `resolveOpenSchedules` sets it. */
+  openSchedules?: readonly string[];
 }
 
 export interface CategoryCount {

@@ -21,7 +21,10 @@ export interface Cluster extends Coordinates {
   /** Points whose bounding region is that of the resources. */
   corners: Coordinates[];
   /** Null unless `resourceCount` is 1. */
-  resource: Pick<Resource, 'id' | 'name' | 'categoryIds'> | null;
+  resource: Pick<
+    Resource,
+    'id' | 'name' | 'categoryIds' | 'isLocationApproximate'
+  > | null;
 }
 
 /**

@@ -9,7 +9,8 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface MapPinProps {
   marker: MapMarker;
-  onPress: (markerId: string) => void;
+  /** Without it, the pin lies under the pins that have one. */
+  onPress?: (markerId: string) => void;
 }
 
 /**
@@ -22,7 +23,8 @@ export function MapPin({ marker, onPress }: MapPinProps): ReactElement {
     coordinate: { latitude: marker.lat, longitude: marker.lon },
     accessibilityLabel: marker.accessibilityLabel,
     tracksViewChanges: false,
-    onPress: (): void => onPress(marker.id),
+    zIndex: onPress ? 1 : 0,
+    onPress: (): void => onPress?.(marker.id),
   };
 
   if (Platform.OS === 'android') {
@@ -35,7 +37,7 @@ export function MapPin({ marker, onPress }: MapPinProps): ReactElement {
       <Image
         accessible
         accessibilityLabel={marker.accessibilityLabel}
-        accessibilityRole="button"
+        accessibilityRole={onPress ? 'button' : 'image'}
         source={marker.image}
         style={styles.image}
       />

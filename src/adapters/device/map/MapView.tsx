@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, { type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -42,6 +42,7 @@ function MapInstance({
   startRegion,
   targetRegion,
   markers,
+  originMarker,
   isActive,
   isDark,
   showsUserLocation,
@@ -63,7 +64,7 @@ function MapInstance({
   // insertion, so the version in each key replaces the whole set, and only
   // while the map is active.
   const { value: markerSet, version: markerSetVersion } = useVersionedValue(
-    markers,
+    useMemo(() => ({ markers, originMarker }), [markers, originMarker]),
     isActive,
   );
 
@@ -102,7 +103,10 @@ function MapInstance({
       }}
       onRegionChangeComplete={(region) => onRegionChange(toMapRegion(region))}
     >
-      {markerSet.map((marker) => (
+      {markerSet.originMarker && (
+        <MapPin key={markerSetVersion} marker={markerSet.originMarker} />
+      )}
+      {markerSet.markers.map((marker) => (
         <MapPin
           key={`${markerSetVersion}:${marker.id}`}
           marker={marker}

@@ -5,53 +5,32 @@ import { useDistanceText } from '@/components/hooks/useDistanceText';
 import { HelpLineButton } from '@/components/links/HelpLineButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useLanguage } from '@/components/ui/LanguageScope';
-import type { NearbyResources } from '@/lib/catalog/nearbyResources';
-import { NO_FILTER } from '@/lib/catalog/queryTypes';
-import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
-import { getLanguageName } from '@/lib/i18n/languageNames';
+import { joinParts } from '@/lib/format/list';
 
-import type { FilterProps } from './filterProps';
+import type { ResultsProps } from './filterProps';
+import { describeEmptyCause, isClosestInReach } from '../emptyCause';
 import { useWidenAction } from '../hooks/useWidenAction';
-
-interface EmptyResultsProps extends Pick<FilterProps, 'onChangeFilter'> {
-  title: string;
-  results: NearbyResources;
-}
+import { formatResultSummary } from '../resultSummary';
 
 export function EmptyResults({
-  title,
   results,
   onChangeFilter,
-}: EmptyResultsProps): ReactElement {
+}: ResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { filter } = results;
-  const [closest] = results.closest;
-  const distance = useDistanceText(closest, 'long');
+  const { closest, relaxation } = results;
+  const distance = useDistanceText(closest[0], 'long');
   const widenAction = useWidenAction();
-  const language = useLanguage();
-  const { categoryIds, spokenLanguageCode } = filter;
-  const isClosestInReach = RADIUS_OPTIONS_MILES.some(
-    (radiusMiles) => radiusMiles >= (closest?.distanceMiles ?? Infinity),
-  );
+  const canWideningHelp = isClosestInReach(results);
+  const cause = describeEmptyCause(results);
 
-  // The language filter may be all that hides nearby results.
-  if (spokenLanguageCode !== null) {
+  if (cause) {
     return (
-      <EmptyState
-        icon="account-voice"
-        title={t('nearby.emptyLanguage', {
-          language: getLanguageName(spokenLanguageCode, language),
-        })}
-      >
+      <EmptyState icon={cause.icon} title={cause.title} message={cause.message}>
         <Button
-          icon="filter-off-outline"
-          label={t('nearby.clearLanguage')}
-          onPress={() =>
-            onChangeFilter({ ...filter, spokenLanguageCode: null })
-          }
+          label={cause.actionLabel}
+          onPress={() => onChangeFilter(cause.relaxedFilter)}
         />
-        {widenAction && (
+        {widenAction && canWideningHelp && (
           <Button variant="outline" icon="arrow-expand" {...widenAction} />
         )}
       </EmptyState>
@@ -61,27 +40,29 @@ export function EmptyResults({
   return (
     <EmptyState
       icon="map-search-outline"
-      title={title}
-      message={
-        distance
-          ? `${t('nearby.closestDistance', { distance })} ${t('nearby.emptyMessage')}`
-          : t('nearby.emptyMessage')
-      }
+      title={formatResultSummary(results)}
+      message={joinParts(
+        [
+          distance && t('nearby.closestDistance', { distance }),
+          t('nearby.emptyMessage'),
+        ],
+        ' ',
+      )}
     >
       {widenAction && (
         <Button
-          variant={isClosestInReach ? 'primary' : 'outline'}
+          variant={canWideningHelp ? 'primary' : 'outline'}
           icon="arrow-expand"
           {...widenAction}
         />
       )}
-      <HelpLineButton variant={isClosestInReach ? 'outline' : 'primary'} />
-      {closest === undefined && categoryIds.length > 0 && (
+      <HelpLineButton variant={canWideningHelp ? 'outline' : 'primary'} />
+      {relaxation && !canWideningHelp && (
         <Button
           variant="outline"
           icon="filter-off-outline"
           label={t('nearby.clearFilters')}
-          onPress={() => onChangeFilter(NO_FILTER)}
+          onPress={() => onChangeFilter(relaxation.filter)}
         />
       )}
     </EmptyState>

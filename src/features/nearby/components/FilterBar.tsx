@@ -8,7 +8,7 @@ import { useLocationStore } from '@/stores/hooks';
 
 import { CategoryChips } from './CategoryChips';
 import type { FilterProps } from './filterProps';
-import { LanguageFilterChip } from './LanguageFilterChip';
+import { FiltersChip } from './FiltersChip';
 import { RadiusChip } from './RadiusChip';
 import { ServiceTypeChips } from './ServiceTypeChips';
 
@@ -26,7 +26,7 @@ export function FilterBar(props: FilterProps): ReactElement {
         <CategoryChips {...props} />
       </ChipRow>
       <ChipRow>
-        <LanguageFilterChip {...props} />
+        <FiltersChip {...props} />
         <ServiceTypeChips {...props} />
       </ChipRow>
     </View>

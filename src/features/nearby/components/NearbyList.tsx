@@ -16,26 +16,20 @@ import { Notice } from '@/components/ui/Notice';
 import type { SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { EmergencyCard } from '@/features/emergency/components/EmergencyCard';
-import {
-  isEmergencyFilter,
-  type NearbyResources,
-} from '@/lib/catalog/nearbyResources';
+import { isEmergencyFilter } from '@/lib/catalog/nearbyResources';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { splitLocalSection } from '../localSections';
 import { formatResultSummary } from '../resultSummary';
 import { EmptyResults } from './EmptyResults';
-import type { FilterProps } from './filterProps';
+import type { ResultsProps } from './filterProps';
 import { RemoteHelpLink } from './RemoteHelpLink';
+import { UnknownNotice } from './UnknownNotice';
 
 /** With more local rows than this, the sections after them start off the screen. */
 const MAX_SHORT_LIST_LENGTH = 3;
 
-interface NearbyListProps extends Pick<FilterProps, 'onChangeFilter'> {
-  results: NearbyResources;
-}
-
-interface LayoutProps extends NearbyListProps {
+interface LayoutProps extends ResultsProps {
   listRef: RefObject<SectionListHandle | null>;
   summary: string;
 }
@@ -49,11 +43,7 @@ function EmergencyLayout({
 }: LayoutProps): ReactElement {
   const { local, statewide, nationwide, closest } = useScopeSections(results);
   const emptyState = results.local.totalCount === 0 && (
-    <EmptyResults
-      results={results}
-      title={summary}
-      onChangeFilter={onChangeFilter}
-    />
+    <EmptyResults results={results} onChangeFilter={onChangeFilter} />
   );
   const offices = {
     ...local,
@@ -69,6 +59,11 @@ function EmergencyLayout({
           <View style={styles.emergencyCard}>
             <EmergencyCard />
           </View>
+          <UnknownNotice
+            results={results}
+            onChangeFilter={onChangeFilter}
+            style={styles.notice}
+          />
           <RelatedGuideCard filter={results.filter} />
         </>
       }
@@ -109,7 +104,12 @@ function StandardLayout({
 
   const header = (
     <>
-      {results.filter.spokenLanguageCode !== null && (
+      <UnknownNotice
+        results={results}
+        onChangeFilter={onChangeFilter}
+        style={styles.notice}
+      />
+      {results.filter.spokenLanguageCode !== null && localCount > 0 && (
         <Notice
           icon="account-voice"
           tone="primary"
@@ -119,11 +119,7 @@ function StandardLayout({
       )}
       <RelatedGuideCard filter={results.filter} />
       {localCount === 0 && (
-        <EmptyResults
-          results={results}
-          title={summary}
-          onChangeFilter={onChangeFilter}
-        />
+        <EmptyResults results={results} onChangeFilter={onChangeFilter} />
       )}
     </>
   );
@@ -144,11 +140,11 @@ function StandardLayout({
 }
 
 export const NearbyList = memo(function NearbyList(
-  props: NearbyListProps,
+  props: ResultsProps,
 ): ReactElement {
-  const { context, filter, local } = props.results;
+  const { context, filter } = props.results;
   const listRef = useRef<SectionListHandle>(null);
-  const summary = formatResultSummary(local.totalCount, context);
+  const summary = formatResultSummary(props.results);
   useAnnouncement(useIsFocused() ? summary : null);
   useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
 

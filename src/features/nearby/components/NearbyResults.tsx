@@ -38,6 +38,7 @@ export function NearbyResults({
   return viewMode === 'map' ? (
     <NearbyMap
       results={results}
+      onChangeFilter={onChangeFilter}
       onLoadFailure={onMapFailure}
       onShowList={onShowList}
     />

@@ -11,6 +11,8 @@ import {
 
 const LANGUAGE_CODE_PATTERN = /^[a-z]{2,3}$/;
 
+const FLAG_NAMES = ['isOpenToday', 'isLowCost', 'includesUnknown'] as const;
+
 /** A link can repeat a parameter, which makes its value an array. */
 function splitParam(value: string | string[] | undefined): string[] {
   return String(value ?? '').split(',');
@@ -34,6 +36,7 @@ function setFilter(filter: ResourceFilter): void {
     categories: categoryIds.join(','),
     services: serviceTypeIds.join(','),
     speaks: spokenLanguageCode ?? '',
+    flags: FLAG_NAMES.filter((name) => filter[name]).join(','),
   });
 }
 
@@ -53,7 +56,7 @@ function useLanguageFilterReset(): void {
 
 /** Keeps the filter in the route's parameters, so that other screens can set it. Ignores invalid values. */
 export function useNearbyFilter(): [ResourceFilter, typeof setFilter] {
-  const { categories, services, speaks } = useLocalSearchParams();
+  const { categories, services, speaks, flags } = useLocalSearchParams();
   useLanguageFilterReset();
 
   const filter = useMemo(
@@ -64,8 +67,11 @@ export function useNearbyFilter(): [ResourceFilter, typeof setFilter] {
         spokenLanguageCode:
           splitParam(speaks).find((code) => LANGUAGE_CODE_PATTERN.test(code)) ??
           null,
+        ...Object.fromEntries(
+          FLAG_NAMES.map((name) => [name, splitParam(flags).includes(name)]),
+        ),
       }),
-    [categories, services, speaks],
+    [categories, services, speaks, flags],
   );
 
   return [filter, setFilter];

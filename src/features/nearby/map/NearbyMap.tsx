@@ -10,29 +10,29 @@ import { FixedBarScope } from '@/components/ui/FixedBarScope';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
-import {
-  isEmergencyFilter,
-  type NearbyResources,
-} from '@/lib/catalog/nearbyResources';
+import { isEmergencyFilter } from '@/lib/catalog/nearbyResources';
 import type { MapRegion } from '@/lib/geo/types';
+import { PIN_SIZE_POINTS } from '@/lib/map/pins';
 import { SHADOWS } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/metrics';
 import { useLocationStore, useSessionStore } from '@/stores/hooks';
 import { isPermissionGranted } from '@/stores/locationState';
 
 import { MapSummaryCard } from './MapSummaryCard';
-import { SharedAddressSheet } from './SharedAddressSheet';
+import { PinSheet } from './PinSheet';
+import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
-import { useTargetRegion } from './useTargetRegion';
+import { useOriginMarker } from './useOriginMarker';
+import type { ResultsProps } from '../components/filterProps';
 
-interface NearbyMapProps {
-  results: NearbyResources;
+interface NearbyMapProps extends ResultsProps {
   onLoadFailure: () => void;
   onShowList: () => void;
 }
 
 export function NearbyMap({
   results,
+  onChangeFilter,
   onLoadFailure,
   onShowList,
 }: NearbyMapProps): ReactElement {
@@ -47,10 +47,11 @@ export function NearbyMap({
   );
   const { query } = results.local;
   const [listedRegion, setListedRegion] = useState<MapRegion | null>(null);
-  const { targetRegion, moveToRegion, recenterMap } = useTargetRegion(results);
+  const camera = useMapCamera(results);
+  const originMarker = useOriginMarker(showsUserLocation);
   const { markers, handleRegionChange, getMarkerAction } = useMapMarkers(
     query,
-    targetRegion,
+    camera.targetRegion,
   );
 
   function handleMarkerPress(markerId: string): void {
@@ -58,26 +59,30 @@ export function NearbyMap({
     if (action?.type === 'open_resource') {
       openResource(action.resourceId);
     } else if (action?.type === 'zoom') {
-      moveToRegion(action.region);
+      camera.moveToRegion(action.region);
     } else if (action?.type === 'list_resources') {
       setListedRegion(action.region);
     }
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={camera.handleMapLayout}>
       <MapView
-        targetRegion={targetRegion}
+        targetRegion={camera.targetRegion}
         markers={markers}
+        originMarker={originMarker}
         isScreenFocused={isFocused}
         isActive={isFocused && isAppActive}
         isDark={isDark}
         showsUserLocation={showsUserLocation}
-        onRegionChange={handleRegionChange}
+        onRegionChange={(region) => {
+          camera.handleRegionChange(region);
+          handleRegionChange(region);
+        }}
         onMarkerPress={handleMarkerPress}
         onLoadFailure={onLoadFailure}
       />
-      <View style={[styles.controls, { start: gutter, end: gutter }]}>
+      <View style={[styles.controls, { paddingHorizontal: gutter }]}>
         <FixedBarScope>
           <View style={styles.buttons}>
             {isEmergencyFilter(results.filter) && (
@@ -88,15 +93,26 @@ export function NearbyMap({
               size="pill"
               icon="crosshairs-gps"
               label={t('nearby.recenter')}
-              onPress={recenterMap}
+              onPress={camera.recenterMap}
               style={styles.button}
             />
           </View>
-          <MapSummaryCard results={results} onShowList={onShowList} />
+          <View
+            key={camera.moveCount}
+            testID="map-clear-area"
+            style={styles.clearArea}
+            onLayout={camera.handleClearAreaLayout}
+          />
+          <MapSummaryCard
+            results={results}
+            region={camera.clearRegion}
+            onChangeFilter={onChangeFilter}
+            onShowList={onShowList}
+          />
         </FixedBarScope>
       </View>
       {listedRegion && (
-        <SharedAddressSheet
+        <PinSheet
           query={{ ...query, region: listedRegion }}
           onClose={() => setListedRegion(null)}
         />
@@ -109,11 +125,18 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   controls: {
     position: 'absolute',
-    top: SPACING.md,
+    inset: 0,
+    paddingTop: SPACING.md,
     // The map provider's logo and legal link must stay visible under the controls.
-    bottom: SPACING.xxl,
-    justifyContent: 'space-between',
+    paddingBottom: SPACING.xxl,
     pointerEvents: 'box-none',
+  },
+  // A pin whose center is in this area is wholly in view.
+  clearArea: {
+    flex: 1,
+    marginVertical: PIN_SIZE_POINTS / 2,
+    marginHorizontal: SPACING.sm,
+    pointerEvents: 'none',
   },
   buttons: {
     flexDirection: 'row',

@@ -18,6 +18,21 @@ export const CATEGORY_PIN_IMAGES: Record<CategoryId, ImageRequireSource> = {
   emergency: require('@assets/pins/emergency.png'),
 };
 
+export const APPROXIMATE_PIN_IMAGES: Record<CategoryId, ImageRequireSource> = {
+  community: require('@assets/pins/approximate_community.png'),
+  jobs: require('@assets/pins/approximate_jobs.png'),
+  health: require('@assets/pins/approximate_health.png'),
+  legal: require('@assets/pins/approximate_legal.png'),
+  education: require('@assets/pins/approximate_education.png'),
+  housing_food: require('@assets/pins/approximate_housing_food.png'),
+  resettlement: require('@assets/pins/approximate_resettlement.png'),
+  immigration: require('@assets/pins/approximate_immigration.png'),
+  youth: require('@assets/pins/approximate_youth.png'),
+  emergency: require('@assets/pins/approximate_emergency.png'),
+};
+
+export const ORIGIN_PIN_IMAGE: ImageRequireSource = require('@assets/pins/origin.png');
+
 export const CLUSTER_PIN_IMAGES: Record<ClusterSize, ImageRequireSource> = {
   2: require('@assets/pins/cluster_2.png'),
   3: require('@assets/pins/cluster_3.png'),

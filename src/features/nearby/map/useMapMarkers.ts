@@ -17,7 +17,11 @@ import {
   type Viewport,
 } from '@/lib/map/viewport';
 
-import { CATEGORY_PIN_IMAGES, CLUSTER_PIN_IMAGES } from './pinImages';
+import {
+  APPROXIMATE_PIN_IMAGES,
+  CATEGORY_PIN_IMAGES,
+  CLUSTER_PIN_IMAGES,
+} from './pinImages';
 
 const NO_PINS = { clusters: [], markers: [] };
 
@@ -38,17 +42,28 @@ function createMarker(
 ): MapMarker {
   const t = getTranslator(language);
   const { resource, resourceCount, lat, lon } = cluster;
-  return {
-    id: getMarkerId(cluster),
-    lat,
-    lon,
-    image: resource
-      ? CATEGORY_PIN_IMAGES[getDisplayCategoryId(resource, filter.categoryIds)]
-      : CLUSTER_PIN_IMAGES[getClusterSize(resourceCount)],
-    accessibilityLabel: resource
-      ? resolveText(resource.name, language).text
-      : t('nearby.resourceCount', { count: resourceCount }),
-  };
+  const position = { id: getMarkerId(cluster), lat, lon };
+  if (resource === null) {
+    return {
+      ...position,
+      image: CLUSTER_PIN_IMAGES[getClusterSize(resourceCount)],
+      accessibilityLabel: t('nearby.resourceCount', { count: resourceCount }),
+    };
+  }
+
+  const categoryId = getDisplayCategoryId(resource, filter.categoryIds);
+  const name = resolveText(resource.name, language).text;
+  return resource.isLocationApproximate
+    ? {
+        ...position,
+        image: APPROXIMATE_PIN_IMAGES[categoryId],
+        accessibilityLabel: t('nearby.approximatePin', { name }),
+      }
+    : {
+        ...position,
+        image: CATEGORY_PIN_IMAGES[categoryId],
+        accessibilityLabel: name,
+      };
 }
 
 /** Follows the visible region, and starts again from each new `targetRegion`. */

@@ -5,7 +5,12 @@ import type { Cluster } from '@/lib/map/clusters';
 import { countByCategory, listSpokenLanguageCodes } from './countQueries';
 import { listGuides } from './guideQueries';
 import { findResourcesByIds } from './idQueries';
-import { countResources, listResources, type PageQuery } from './listQueries';
+import {
+  countResources,
+  listResources,
+  listSchedules,
+  type PageQuery,
+} from './listQueries';
 import { type GridQuery, groupByGridCell } from './mapQueries';
 import { countMatches, listMatches, type MatchQuery } from './searchQueries';
 import { listSimilarWords } from './textIndex';
@@ -25,6 +30,8 @@ export interface CatalogRepository {
   countResources(query: ResourceQuery): Promise<number>;
   /** Lists local resources by distance, others with phone lines first, and then all by name. */
   listResources(query: PageQuery): Promise<ListedResource[]>;
+  /** Lists each `serializeSchedule` value among the resources of `query` once. */
+  listSchedules(query: ResourceQuery): Promise<string[]>;
   /** Returns one cluster for each grid cell that holds a resource, largest first. */
   groupByGridCell(query: GridQuery): Promise<Cluster[]>;
   /** Maps each of `ids` to the resource that has it as its id or among its `aliasIds`. */
@@ -45,6 +52,7 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     countByCategory: (area) => countByCategory(database, area),
     countResources: (query) => countResources(database, query),
     listResources: (query) => listResources(database, query),
+    listSchedules: (query) => listSchedules(database, query),
     groupByGridCell: (query) => groupByGridCell(database, query),
     findResourcesByIds: (ids) => findResourcesByIds(database, ids),
     countMatches: (query) => countMatches(database, query),

@@ -6,7 +6,7 @@ import type { MapRegion } from '@/lib/geo/types';
 import { getRegionForRadius } from '@/lib/map/region';
 
 import type { CategoryId } from '../categories';
-import type { Need, QueryArea, ResourceFilter } from '../queryTypes';
+import type { Need, QueryArea, ResourceQuery } from '../queryTypes';
 import type { ResourceScope } from '../resourceScope';
 import {
   filterServiceTypesByCategory,
@@ -89,10 +89,15 @@ function matchNeed({ serviceTypeIds, topicIds }: Need): Sql {
   ]);
 }
 
-export function matchFilter(filter: ResourceFilter): Sql {
-  const { categoryIds, serviceTypeIds, spokenLanguageCode, costTypes, need } =
-    filter;
+export function matchFilter({ filter, openSchedules }: ResourceQuery): Sql {
+  const { categoryIds, serviceTypeIds, spokenLanguageCode, need } = filter;
   const conditions: Sql[] = [];
+  if (openSchedules !== undefined) {
+    const isOpen = sql`schedule IN (SELECT value FROM json_each(${JSON.stringify(openSchedules)}))`;
+    conditions.push(
+      filter.includesUnknown ? sql`(schedule IS NULL OR ${isOpen})` : isOpen,
+    );
+  }
   if (categoryIds.length > 0) {
     conditions.push(
       matchAny(categoryIds.map((id) => matchCategory(id, serviceTypeIds))),
@@ -101,10 +106,9 @@ export function matchFilter(filter: ResourceFilter): Sql {
   if (need !== undefined) {
     conditions.push(matchNeed(need));
   }
-  if (costTypes !== undefined) {
-    conditions.push(
-      matchAny(costTypes.map((costType) => sql`cost_type = ${costType}`)),
-    );
+  if (filter.isLowCost && !filter.includesUnknown) {
+    // No CostType stands for full price.
+    conditions.push(sql`cost_type IS NOT NULL`);
   }
   if (spokenLanguageCode !== null) {
     const hasLanguage = matchListColumn('language_codes', [spokenLanguageCode]);

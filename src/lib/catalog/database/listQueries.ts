@@ -54,8 +54,12 @@ function listOrderTerms(query: ListQuery): Sql {
   ]);
 }
 
+function matchQuery(query: ResourceQuery): Sql {
+  return sql`${matchFilter(query)} AND ${matchArea(query.scope, query.context)}`;
+}
+
 function selectMatches(query: ResourceQuery): Sql {
-  const isMatch = sql`${matchFilter(query.filter)} AND ${matchArea(query.scope, query.context)}`;
+  const isMatch = matchQuery(query);
   if (!limitsAbundantTypes(query)) {
     return sql`SELECT * FROM listings WHERE ${isMatch}`;
   }
@@ -106,4 +110,14 @@ export async function countResources(
     sql`SELECT count(*) AS rowCount FROM (${selectListings(query)})`,
   );
   return rowCount;
+}
+
+export async function listSchedules(
+  database: Database,
+  query: ResourceQuery,
+): Promise<string[]> {
+  const rows = await database.selectRows<{ schedule: string }>(sql`
+    SELECT DISTINCT schedule FROM listings
+    WHERE schedule IS NOT NULL AND ${matchQuery(query)}`);
+  return rows.map(({ schedule }) => schedule);
 }

@@ -32,7 +32,8 @@ export async function groupByGridCell(
   const rows = await database.selectRows<CellRow>(sql`
     SELECT cells.*, (
       SELECT json_object(
-        'id', json -> 'id', 'name', json -> 'name', 'categoryIds', json -> 'categoryIds')
+        'id', json -> 'id', 'name', json -> 'name', 'categoryIds', json -> 'categoryIds',
+        'isLocationApproximate', json -> 'isLocationApproximate')
       FROM resources WHERE resourceCount = 1 AND resource_key = cells.first_key
     ) AS resourceJson
     FROM (

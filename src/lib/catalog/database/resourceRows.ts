@@ -4,6 +4,7 @@ import { foldText } from '@/lib/search/text/foldText';
 
 import { createTextIndexRow } from './textIndex';
 import { getAbundantServiceTypeId } from '../abundantServiceTypes';
+import { serializeSchedule } from '../openSchedules';
 import { getResourceScope } from '../resourceScope';
 import type { Resource } from '../types';
 
@@ -37,6 +38,7 @@ function createListingRow(resource: Resource, key: number): object {
     language_codes: resource.languagesSpoken,
     state: resource.state,
     cost_type: resource.costType,
+    schedule: serializeSchedule(resource),
     has_phone: resource.phone !== undefined,
     abundant_service_type_id: getAbundantServiceTypeId(resource),
     sort_names: Object.fromEntries(

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import { TEXT_INDEX_SCHEMA } from './textIndex';
 
 /** Raise it whenever a table changes, or what the import writes into one. */
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 /** A database with another id is imported again. The text index has columns for each language. */
 export const SCHEMA_ID = [SCHEMA_VERSION, ...LANGUAGES].join();
@@ -45,6 +45,8 @@ export const CATALOG_SCHEMA = `
     language_codes TEXT NOT NULL,
     state TEXT,
     cost_type TEXT,
+    -- The JSON of ScheduleFields. NULL if they yield no opening status.
+    schedule TEXT,
     has_phone INTEGER NOT NULL,
     abundant_service_type_id TEXT,
     -- A JSON object of the folded name by language.

@@ -4,22 +4,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { ResourceRow } from '@/components/resource/ResourceRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ResourceQuery } from '@/lib/catalog/queryTypes';
 
 /** The sheet renders all of its rows at once. */
 const MAX_ROW_COUNT = 100;
 
-interface SharedAddressSheetProps {
+interface PinSheetProps {
   query: ResourceQuery;
   onClose: () => void;
 }
 
 /** Lists the resources under one pin. It hides while one of them is open, and returns on Back. */
-export function SharedAddressSheet({
+export function PinSheet({
   query,
   onClose,
-}: SharedAddressSheetProps): ReactElement | null {
+}: PinSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const listedResources = useCatalogQuery(['pin', query], (repository) =>
@@ -32,8 +33,19 @@ export function SharedAddressSheet({
   const resourceCount = t('nearby.resourceCount', {
     count: listedResources.length,
   });
+  const isApproximate = listedResources.some(
+    ({ resource }) => resource.isLocationApproximate,
+  );
+  const titleKey = isApproximate ? 'nearby.countInArea' : 'nearby.countAtPin';
   return (
-    <Sheet title={t('nearby.countAtPin', { resourceCount })} onClose={onClose}>
+    <Sheet title={t(titleKey, { resourceCount })} onClose={onClose}>
+      {isApproximate && (
+        <Notice
+          icon="map-marker-radius-outline"
+          tone="primary"
+          message={t('nearby.approximateNotice')}
+        />
+      )}
       {listedResources.map((listedResource) => (
         <ResourceRow
           key={listedResource.resource.id}

@@ -1,0 +1,94 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { UnknownResources } from '@/lib/catalog/filterRelaxation';
+import type { NearbyResources } from '@/lib/catalog/nearbyResources';
+import type { ResourceFilter } from '@/lib/catalog/queryTypes';
+import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
+import { getTranslator } from '@/lib/i18n/i18n';
+import { getLanguageName } from '@/lib/i18n/languageNames';
+import type { Language } from '@/lib/i18n/languages';
+
+interface EmptyCause {
+  icon: IconName;
+  title: string;
+  message?: string;
+  actionLabel: string;
+  /** Has results in the same radius. */
+  relaxedFilter: ResourceFilter;
+}
+
+const CAUSE_TEXTS = {
+  closed: {
+    icon: 'clock-outline',
+    titleKey: 'nearby.emptyClosed',
+    actionKey: 'nearby.clearOpenToday',
+  },
+  language: {
+    icon: 'account-voice',
+    titleKey: 'nearby.emptyLanguage',
+    actionKey: 'nearby.clearLanguage',
+  },
+  serviceType: {
+    icon: 'map-search-outline',
+    titleKey: 'nearby.emptyServiceType',
+    actionKey: 'nearby.clearServiceTypes',
+  },
+  combination: {
+    icon: 'tune-variant',
+    titleKey: 'nearby.emptyCombination',
+    actionKey: 'nearby.removeFilters',
+  },
+} as const;
+
+/** Returns "We do not know the hours of 12 places." */
+export function formatUnknownCount(
+  { field, resourceCount }: UnknownResources,
+  language: Language,
+): string {
+  const t = getTranslator(language);
+  return t(`nearby.unknownCount.${field}`, {
+    resourceCount: t('nearby.resourceCount', { count: resourceCount }),
+  });
+}
+
+/** Returns null unless a filter hides every resource that the selected categories have in the radius. */
+export function describeEmptyCause({
+  relaxation,
+  unknownResources,
+  filter: { spokenLanguageCode },
+  context: { language },
+}: NearbyResources): EmptyCause | null {
+  if (relaxation === null || relaxation.cause === 'category') {
+    return null;
+  }
+
+  const t = getTranslator(language);
+  if (relaxation.cause === 'unknown') {
+    return (
+      unknownResources && {
+        icon: 'help-circle-outline',
+        title: t(`nearby.emptyUnknown.${unknownResources.field}`),
+        message: formatUnknownCount(unknownResources, language),
+        actionLabel: t('nearby.showUnknown'),
+        relaxedFilter: relaxation.filter,
+      }
+    );
+  }
+
+  const { icon, titleKey, actionKey } = CAUSE_TEXTS[relaxation.cause];
+  return {
+    icon,
+    title: t(titleKey, {
+      language: getLanguageName(spokenLanguageCode ?? language, language),
+    }),
+    actionLabel: t(actionKey),
+    relaxedFilter: relaxation.filter,
+  };
+}
+
+/** Returns true if some radius that the user can select has a result. */
+export function isClosestInReach({ closest }: NearbyResources): boolean {
+  const maxRadiusMiles = Math.max(...RADIUS_OPTIONS_MILES);
+  return closest.some(
+    ({ distanceMiles }) => (distanceMiles ?? Infinity) <= maxRadiusMiles,
+  );
+}
