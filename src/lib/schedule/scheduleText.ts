@@ -68,10 +68,7 @@ function addWeeks(
 }
 
 /** Returns "9 AM–12 PM, 1 PM–5 PM", or "Closed" for no ranges. */
-export function formatTimeRanges(
-  timeRanges: TimeRange[],
-  language: Language,
-): string {
+function formatTimeRanges(timeRanges: TimeRange[], language: Language): string {
   const t = getTranslator(language);
   if (timeRanges.length === 0) {
     return t('schedule.closed');
