@@ -17,27 +17,12 @@ const SMS_SHORT_CODE_PATTERN = /^[2-9]\d{4,5}$/;
 /** A North American area code and exchange never start with 0 or 1. */
 const NORTH_AMERICAN_NUMBER_PATTERN = /^[2-9]\d{2}[2-9]\d{6}$/;
 
-/** The usual spellings of such a number, without the premium-rate area code. */
-const PLAIN_NUMBER_PATTERN =
-  /^(?:\+?1[ .-]?)?\(?(?!900)([2-9]\d{2})\)?[ .-]?([2-9]\d{2})[ .-]?(\d{4})$/;
-
 /** Parses a phone number in any usual spelling. Returns null if `text` is not dialable or is premium-rate. */
 export function parsePhone(text: string): Phone | null {
   const trimmedText = text.trim();
   const shortCode = trimmedText.replace(/-/g, '');
   if (SHORT_CODE_PATTERN.test(shortCode)) {
     return { dialString: shortCode, displayText: shortCode, extension: null };
-  }
-
-  // libphonenumber costs more than all the other checks of a record together.
-  const plainMatch = PLAIN_NUMBER_PATTERN.exec(trimmedText);
-  if (plainMatch) {
-    const [, areaCode, exchange, line] = plainMatch;
-    return {
-      dialString: `+1${areaCode}${exchange}${line}`,
-      displayText: `(${areaCode}) ${exchange}-${line}`,
-      extension: null,
-    };
   }
 
   const phoneNumber = parsePhoneNumberFromString(trimmedText, {
