@@ -1,7 +1,8 @@
 import type { Resource } from '@/lib/catalog/types';
-import { mapLanguages } from '@/lib/i18n/languages';
+import { LANGUAGES, PRIMARY_LANGUAGES } from '@/lib/i18n/languages';
+import type { LocalizedText } from '@/lib/i18n/localizedText';
 import { serializeSchedule } from '@/lib/schedule/notation';
-import { MINUTES_PER_DAY } from '@/lib/schedule/schedule';
+import { MINUTES_PER_DAY, type Schedule } from '@/lib/schedule/schedule';
 import { formatSchedule } from '@/lib/schedule/scheduleText';
 
 import { CellError } from './cellError';
@@ -23,7 +24,18 @@ function assertValidTimes(text: string): void {
 }
 
 /**
- * Reads the hours of a resource at `location` into a schedule, and into text in each language.
+ * The app shows a phone line's text, but writes a local resource's from its schedule.
+ * Most records are local, so more languages there would only enlarge the feed.
+ */
+function formatHours(schedule: Schedule, isLocal: boolean): LocalizedText {
+  const languages = isLocal ? PRIMARY_LANGUAGES : LANGUAGES;
+  return Object.fromEntries(
+    languages.map((language) => [language, formatSchedule(schedule, language)]),
+  ) as LocalizedText;
+}
+
+/**
+ * Reads the hours of a resource at `location` into a schedule, and into translated text.
  * Hours that are not fully understood stay as written, with no schedule.
  */
 export function parseHours(
@@ -51,7 +63,7 @@ export function parseHours(
     // The generated text would lose the zone's name.
     hours: writtenTimeZone
       ? { en: text }
-      : mapLanguages((language) => formatSchedule(schedule, language)),
+      : formatHours(schedule, !location.nationwide && !location.serviceStates),
     schedule: serializeSchedule(schedule),
     timeZone: isArizonaTime
       ? 'America/Phoenix'

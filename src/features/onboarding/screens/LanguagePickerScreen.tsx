@@ -29,7 +29,12 @@ export function LanguagePickerScreen(): ReactElement {
   const reportWrite = useWriteReporter();
   const defaultLanguage = useSettingsStore((state) => state.settings.language);
   const changeLanguage = useSettingsStore((state) => state.changeLanguage);
-  const languages = PRIMARY_LANGUAGES.includes(defaultLanguage)
+  const isDefaultPrimary = PRIMARY_LANGUAGES.includes(defaultLanguage);
+  // One tagline leaves room for the fourth button.
+  const taglineLanguages = isDefaultPrimary
+    ? PRIMARY_LANGUAGES
+    : [defaultLanguage];
+  const languages = isDefaultPrimary
     ? PRIMARY_LANGUAGES
     : [defaultLanguage, ...PRIMARY_LANGUAGES];
 
@@ -43,7 +48,7 @@ export function LanguagePickerScreen(): ReactElement {
           <Brand logoSize={isShort ? 64 : 112} />
           <View style={styles.taglines}>
             <FixedBarScope>
-              {PRIMARY_LANGUAGES.map((language) => (
+              {taglineLanguages.map((language) => (
                 <Text
                   key={language}
                   language={language}
