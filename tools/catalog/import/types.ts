@@ -19,6 +19,7 @@ export type SkipReason =
   | 'nursing home'
   | 'pharmacy or other single service'
   | 'possible shelter or residence'
+  | 'possibly part of a shelter'
   | 'private home or person'
   | 'repeats another row'
   | 'school'

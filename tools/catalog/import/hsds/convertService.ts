@@ -153,7 +153,8 @@ export function convertService(
   const mappingReason =
     serviceTypeIds.length === 0 ? 'no service type in the mapping' : undefined;
   return links.map((link) => ({
-    position,
+    // The position object identifies a row in the import's result.
+    position: { ...position },
     cells: {
       ...createCells(service, link, today),
       name: combineNames(organization, service.name),

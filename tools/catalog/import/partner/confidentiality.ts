@@ -108,8 +108,8 @@ function listLinkKeys(row: PartnerRow): string[] {
 }
 
 /**
- * Sets `is_confidential` on each shelter and each row linked to one, unless the partner answered
- * no, and skips suspected shelters. A skipped shelter links too, because `release` never sees it.
+ * Sets `is_confidential` on each shelter, and skips suspected shelters and the rows linked to one,
+ * unless the partner answered no. A skipped shelter links too, because `release` never sees it.
  */
 export function protectShelters(rows: PartnerRow[]): PartnerRow[] {
   const classifiedRows = rows.map((row) => ({ row, kind: classifyRow(row) }));
@@ -121,6 +121,9 @@ export function protectShelters(rows: PartnerRow[]): PartnerRow[] {
       ),
   );
   return classifiedRows.map(({ row, kind }): PartnerRow => {
+    if (kind === 'confidential') {
+      return { ...row, cells: { ...row.cells, is_confidential: 'yes' } };
+    }
     if (kind === 'suspected') {
       return {
         ...row,
@@ -131,8 +134,8 @@ export function protectShelters(rows: PartnerRow[]): PartnerRow[] {
       linkKeys.size > 0 &&
       !row.cells.is_confidential &&
       listLinkKeys(row).some((key) => linkKeys.has(key));
-    return kind === 'confidential' || isLinked
-      ? { ...row, cells: { ...row.cells, is_confidential: 'yes' } }
+    return isLinked
+      ? { ...row, skipReason: row.skipReason ?? 'possibly part of a shelter' }
       : row;
   });
 }

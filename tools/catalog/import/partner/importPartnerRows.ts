@@ -17,6 +17,7 @@ import { formatRow } from './formatRow';
 import { completeState, completeZip, inferListState } from './locations';
 import { assignIds } from './partnerIds';
 import { uniteRepeatedHours } from './repeatedHours';
+import { skipExposedRows } from './skipExposedRows';
 import type { PartnerOptions, PartnerRow } from './types';
 
 interface PartnerImport {
@@ -130,7 +131,7 @@ export async function importPartnerRows(
     .map((row) => resolveMissingLocation(row, allowsRemoteServices))
     .map(completeZip);
 
-  const result = collectRows(preparedRows);
+  const result = skipExposedRows(collectRows(preparedRows));
   if (result.rows.length === 0) {
     throw new InputError([
       { file: inputPath, message: 'This list has no row that can be listed.' },
