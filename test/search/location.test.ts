@@ -99,6 +99,15 @@ describe('search from the location of a query', () => {
     },
   );
 
+  it('keeps libraries from burying the other help near a location', async () => {
+    const searchFeed = createSearch([
+      createService('Alder', 'public_library'),
+      createService('Birch', 'food_pantry'),
+    ]);
+
+    expect((await searchFeed('60601')).ids).toEqual(['Birch']);
+  });
+
   it('gives no distances within another state', async () => {
     const { sections } = await search('food in Texas');
 

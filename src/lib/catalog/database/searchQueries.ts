@@ -42,6 +42,7 @@ export interface MatchQuery {
   wholeName?: string;
   namePart?: string;
   acronym?: string;
+  omitsAbundantTypes?: boolean;
   filters?: SearchFilters;
   limit: number;
 }
@@ -83,6 +84,7 @@ function matchQuery(query: MatchQuery): Sql {
   const acronymWord = { text: acronym ?? '', forms: [], isPrefix: false };
   const conditions = [
     matchRange(query),
+    query.omitsAbundantTypes && sql`abundant_service_type_id IS NULL`,
     need && matchNeed(need, area),
     words && matchText('any', words, area.language),
     nameWords && matchText('name', nameWords, area.language),

@@ -35,10 +35,9 @@ function hasLikelySpelling(match: Match): boolean {
       ({ kind, text }) =>
         kind === 'completion' && text.length < candidate.text.length,
     );
-    const isLikeliest =
-      !hasLikelierRival && candidates[0]?.kind === candidate.kind;
+
     const isLong = word.text.length >= MIN_LENGTH_BY_KIND[candidate.kind];
-    return word.role === null && isLong && isLikeliest;
+    return word.role === null && isLong && !hasLikelierRival;
   });
 }
 

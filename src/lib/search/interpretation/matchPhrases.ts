@@ -52,8 +52,7 @@ function addToken(
   const { stem, text } = phraseWord;
   const candidate = token.candidates.find((other) => other.stem === stem);
   if (matchesAsTyped(token, phraseWord)) {
-    match.exactness += Number(token.word.text.endsWith(text));
-    match.exactness += Number(token.stems[0] === stem);
+    match.exactness += token.word.text.endsWith(text) ? 2 : 1;
   } else if (candidate !== undefined) {
     match.repairs.push({ token, candidate });
     match.exactness -= CANDIDATE_KINDS.indexOf(candidate.kind);

@@ -67,8 +67,6 @@ function isSupersededBy(match: Match, other: Match): boolean {
   const advantage =
     Number(isGuess(match)) ||
     other.contentWords.length - match.contentWords.length ||
-    match.repairs.length - other.repairs.length ||
-    other.words.length - match.words.length ||
     other.exactness - match.exactness;
   const isCovered =
     sharesWord(match, other.words) && isSubset(other.words, match.contentWords);

@@ -37,7 +37,9 @@ function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
   if (topicIds.length === 0) {
     // A location alone asks for any help there.
     const byText = words.length > 0 ? [{ words }] : [];
-    return plan.locations[0] ? [...byText, {}, { words: allWords }] : byText;
+    return plan.locations[0]
+      ? [...byText, { omitsAbundantTypes: true }, {}, { words: allWords }]
+      : byText;
   }
   if (nameWords.length === 0) {
     return [{ need }, { words }];
@@ -60,8 +62,8 @@ export async function findMatches(
   for (const criteria of listCriteria(plan)) {
     const query: MatchQuery = { ...criteria, area, range: 'local', limit };
     const local = await listMatches({ ...query, filters: plan.filters });
-    // A word of a distant or nationwide name must not hide the help nearby.
-    if (local.length === 0 && criteria.nameWords) {
+    // A narrower search must not hide the help nearby.
+    if (!local[0] && (criteria.nameWords || criteria.omitsAbundantTypes)) {
       continue;
     }
 

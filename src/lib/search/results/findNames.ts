@@ -70,7 +70,7 @@ function checkPartialNames(
     const isInTown = items.some(
       ({ resource }) => resource.city === location.city,
     );
-    return { items: isInTown ? [] : items, isOnlyMeaning: !isInTown };
+    return { items: isInTown ? [] : items, isOnlyMeaning: true };
   }
   // "Somali" also asks for the community centers whose names do not say so.
   const isOnlyMeaning = isNeedCertain
