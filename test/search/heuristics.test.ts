@@ -11,7 +11,7 @@ async function listTopicIds(query, options) {
 
 describe('spelling', () => {
   it.each([
-    ['one edit from a common word, in a sentence', 'I need a lawer ', 'jobs'],
+    ['one edit from a common word, in a sentence', 'I need a lawer ', 'lawyer'],
     [
       'two edits that sound almost right',
       'sitisenchip ',

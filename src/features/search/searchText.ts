@@ -4,12 +4,12 @@ import { getStateName } from '@/lib/geo/states';
 import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/languages';
-import type { SearchLocation } from '@/lib/search/searchPlan';
 import {
   listSectionIds,
   type SearchSectionId,
 } from '@/lib/search/results/searchSections';
 import type { SearchResult } from '@/lib/search/searchCatalog';
+import type { SearchLocation } from '@/lib/search/searchPlan';
 
 /** Returns "Dallas, TX", "Houston, TX 77002" or "Texas". */
 export function formatLocationName(

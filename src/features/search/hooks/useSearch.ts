@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import type { SearchLocation } from '@/lib/search/searchPlan';
 import {
   SEARCH_PAGE_SIZE,
   searchCatalog,
   type SearchResult,
 } from '@/lib/search/searchCatalog';
+import type { SearchLocation } from '@/lib/search/searchPlan';
 import { useCatalogStore } from '@/stores/hooks';
 
 export interface Search {

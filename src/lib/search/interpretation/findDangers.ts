@@ -47,9 +47,8 @@ function beginsOtherWord({ words, reading, repairs }: Match): boolean {
   const useCount = findWord(reading.lexicon, text)?.useCount ?? 0;
   const otherUseCount = reading.tokens.at(-1)?.candidates[0]?.useCount ?? 0;
   const isRarer = useCount + COMMON_WORD_USE_COUNT <= otherUseCount;
-  return (
-    isPrefix && !repairs[0] && (text.length < MIN_PREFIX_LENGTH || isRarer)
-  );
+  const isShort = text.length < MIN_PREFIX_LENGTH;
+  return isPrefix && repairs.length === 0 && (isShort || isRarer);
 }
 
 /** Returns the first rule of danger that `terms` satisfy. */
@@ -88,11 +87,10 @@ export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
   const idiomWords = findConcept(terms, 'idiom').flatMap(
     ({ contentWords }) => contentWords,
   );
+  const isIdiom = (match: Match): boolean =>
+    sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords);
   const isLiteral = (match: Match): boolean =>
-    hasLikelySpelling(match) &&
-    !(
-      sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords)
-    );
+    hasLikelySpelling(match) && !isIdiom(match);
   const keywords = terms.keywords.filter(isLiteral);
   // "Poison for rats" is harmless until someone swallows it.
   const concepts = terms.concepts.filter(
@@ -132,10 +130,7 @@ export function isUrgent(danger: Keyword, terms: Terms): boolean {
         !danger.words.includes(word) &&
         sharesWord(danger, words.slice(Math.max(0, index - 1), index + 2)),
     );
-  return (
-    !findConcept(terms, 'past').some((term) => sharesWord(term, clauseWords)) &&
-    !findConcept(terms, 'purpose').some((term) =>
-      sharesWord(term, adjacentWords),
-    )
-  );
+  const hasTerm = (conceptId: string, words: Word[]): boolean =>
+    findConcept(terms, conceptId).some((term) => sharesWord(term, words));
+  return !hasTerm('past', clauseWords) && !hasTerm('purpose', adjacentWords);
 }

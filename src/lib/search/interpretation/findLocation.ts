@@ -1,4 +1,4 @@
-import { isSubset, sortBy } from 'es-toolkit/array';
+import { compact, isSubset, sortBy } from 'es-toolkit/array';
 
 import type { Town, ZipLookup } from '@/lib/geo/types';
 
@@ -45,32 +45,27 @@ function getEvidence(
   const isCapitalized =
     /^[A-Z]{2}$/.test(words[0]?.spelling ?? '') &&
     words[0] === terms.words.at(-1);
-  if (
-    isSubset(listWords(countries), words) ||
-    (words.every(isStopWord) && !isCapitalized)
-  ) {
+  const isStopPhrase = words.every(isStopWord) && !isCapitalized;
+  if (isStopPhrase || isSubset(listWords(countries), words)) {
     return false;
   }
 
+  const isTermList = !terms.words.some(isStopWord);
   const isWellKnown = (towns[0]?.population ?? 0) >= WELL_KNOWN_POPULATION;
-  const isOrdinary = words.every(
-    ({ role }) => role !== null && role !== 'name',
-  );
+  const isOrdinary = words.every(({ role }) => role && role !== 'name');
   if (endsTerm(terms, 'location_cue', index - 1)) {
     // "In Mobile" and "in Red Oak" are towns. "In pain" and "en la casa" are not.
     const isCompound = words.length > 1 && !words.some(isStopWord);
     return (!isOrdinary || isWellKnown || isCompound) && 'clear';
   }
   if (words.length === 1 && endsTerm(terms, 'person_name', index)) {
-    return (
-      isWellKnown && !isOrdinary && !terms.words.some(isStopWord) && 'clear'
-    );
+    return isWellKnown && !isOrdinary && isTermList && 'clear';
   }
   if (isOrdinary || isWellKnown) {
     return isWellKnown && (!isOrdinary || words.length > 1) && 'clear';
   }
   // "Dent" is on the way to "dentist".
-  return keywords.length === 0 && !terms.words.some(isStopWord) && 'bare';
+  return keywords.length === 0 && isTermList && 'bare';
 }
 
 /**
@@ -100,18 +95,17 @@ export function findZip(
   const index = terms.words.findLastIndex(
     ({ text, spelling }) => /^\d{5}$/.test(text) && !spelling.includes('$'),
   );
-  // ZIP+4 has a second word.
-  const words = terms.words
-    .slice(index, index + 2)
-    .filter(({ text }) => /^\d{4,5}$/.test(text));
-  const zipRecord =
-    index === -1 ? null : zipLookup.findByZip(words[0]?.text ?? '');
+  const [word, nextWord] = terms.words.slice(index);
+  if (index === -1 || word === undefined) {
+    return null;
+  }
+  const hasPlusFour = nextWord !== undefined && /^\d{4}$/.test(nextWord.text);
+  const words = hasPlusFour ? [word, nextWord] : [word];
+  const locations = compact([zipLookup.findByZip(word.text)]);
   // In a sentence, five digits that are no ZIP code are an amount.
-  const isAmount =
-    isSentence(terms.words) && !endsTerm(terms, 'location_cue', index - 1);
-  return index === -1 || (zipRecord === null && isAmount)
-    ? null
-    : { locations: zipRecord ? [zipRecord] : [], words, isCertain: true };
+  const hasCue = endsTerm(terms, 'location_cue', index - 1);
+  const isAmount = locations.length === 0 && isSentence(terms.words) && !hasCue;
+  return isAmount ? null : { locations, words, isCertain: true };
 }
 
 /** Returns the last town or state that the query names. */
@@ -131,11 +125,8 @@ export function findTown(
         const isCertain =
           evidence === 'clear' ||
           towns.some(({ state }) => state === userState);
-        match = {
-          locations: listLocations(towns, userState),
-          words,
-          isCertain,
-        };
+        const locations = listLocations(towns, userState);
+        match = { locations, words, isCertain };
         index += words.length - 1;
         break;
       }

@@ -75,7 +75,9 @@ export function interpretQuery(
   // "College Park" and "in Socorro" ask for neither a college nor rescue.
   const terms = removeTerms(allTerms, location?.words ?? []);
 
-  const dangers = findDangers(terms, selectNeeds(terms).length > 0);
+  const dangers = findDangers(allTerms, selectNeeds(terms).length > 0).filter(
+    (danger) => !isSubset(location?.words ?? [], danger.words),
+  );
   const isDanger = dangers.some((danger) => isUrgent(danger, terms));
   const needTerms = removeTerms(terms, listWords(dangers));
   const needs = selectNeeds(needTerms);

@@ -1,10 +1,7 @@
 import { groupBy } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type {
-  MatchQuery,
-  SearchArea,
-} from '@/lib/catalog/database/searchQueries';
+import type { SearchArea } from '@/lib/catalog/database/searchQueries';
 import { isSearchable } from '@/lib/catalog/database/textIndex';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
 
@@ -23,6 +20,8 @@ interface NameMatches {
   /** True if the query means these names alone, and no danger, need or town. */
   isOnlyMeaning: boolean;
 }
+
+const NO_NAMES: NameMatches = { items: [], isOnlyMeaning: false };
 
 /** Returns the offices of the largest organization that `acronym` stands for. */
 function selectOffices(
@@ -58,18 +57,11 @@ function checkWholeNames(
 
 function checkPartialNames(
   items: ListedResource[],
-  plan: SearchPlan,
+  { locations, text, topicIds, isNeedCertain }: SearchPlan,
 ): NameMatches {
-  const {
-    locations: [location],
-    text,
-    topicIds,
-    isNeedCertain,
-  } = plan;
-  if (location !== undefined) {
-    const isInTown = items.some(
-      ({ resource }) => resource.city === location.city,
-    );
+  if (locations.length > 0) {
+    const city = locations[0]?.city;
+    const isInTown = items.some(({ resource }) => resource.city === city);
     return { items: isInTown ? [] : items, isOnlyMeaning: true };
   }
   // "Somali" also asks for the community centers whose names do not say so.
@@ -87,16 +79,11 @@ export async function findNames(
 ): Promise<NameMatches> {
   const { allWords, nameWords, acronym, isKeyword } = plan.text;
   const name = allWords.map(({ text }) => text).join(' ');
-  const listMatches = (query: Partial<MatchQuery>): Promise<ListedResource[]> =>
-    repository.listMatches({
-      area,
-      range: 'anywhere',
-      limit: MAX_NAME_COUNT,
-      ...query,
-    });
+  const { listMatches } = repository;
+  const query = { area, range: 'anywhere', limit: MAX_NAME_COUNT } as const;
 
   // Some clinic in another state is named "Dental Clinic".
-  const wholeNames = (await listMatches({ wholeName: name })).filter(
+  const wholeNames = (await listMatches({ ...query, wholeName: name })).filter(
     ({ distanceMiles }) =>
       !isKeyword || (distanceMiles ?? 0) <= area.radiusMiles,
   );
@@ -104,9 +91,13 @@ export async function findNames(
     return checkWholeNames(wholeNames, plan);
   }
 
+  if (isKeyword || plan.isDanger) {
+    return NO_NAMES;
+  }
+
   const hasTown = plan.locations.length > 0 && plan.isLocationCertain;
   const offices = acronym
-    ? await listMatches({ acronym, limit: MAX_ACRONYM_MATCH_COUNT })
+    ? await listMatches({ ...query, acronym, limit: MAX_ACRONYM_MATCH_COUNT })
     : [];
   if (acronym && offices.length > 0) {
     return { items: selectOffices(offices, acronym), isOnlyMeaning: !hasTown };
@@ -117,15 +108,10 @@ export async function findNames(
     (nameWords.length > 0 || !plan.isNeedCertain);
   const isDistinctive = isPhrase || !plan.isLocationCertain;
   const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
-  if (
-    isKeyword ||
-    hasTown ||
-    plan.isDanger ||
-    !(isDistinctive || isProperNoun)
-  ) {
-    return { items: [], isOnlyMeaning: false };
+  if (hasTown || !(isDistinctive || isProperNoun)) {
+    return NO_NAMES;
   }
   const range = isDistinctive ? 'anywhere' : 'local';
-  const query = { nameWords: allWords, namePart: name, range } as const;
-  return checkPartialNames(await listMatches(query), plan);
+  const phraseQuery = { ...query, nameWords: allWords, namePart: name };
+  return checkPartialNames(await listMatches({ ...phraseQuery, range }), plan);
 }

@@ -62,21 +62,14 @@ function foldCharacter(character: string): string {
   return foldedCharacter;
 }
 
-function foldCharacters(text: string): string {
-  const undottedText = text.includes('.')
-    ? text.replace(ACRONYM_PERIOD_PATTERN, '$1')
-    : text;
-  return undottedText
-    .replace(' - ', ' ')
-    .replace(ALL_UNFOLDED_PATTERN, foldCharacter);
-}
-
 /** Returns the words of `text` in lower case and base letters, separated by single spaces. */
 export function foldText(text: string): string {
   // On Hermes, replacing by pattern costs far more than these tests, so most names avoid it.
   let foldedText = text.toLowerCase();
   if (UNFOLDED_PATTERN.test(foldedText)) {
-    foldedText = foldCharacters(foldedText);
+    foldedText = foldedText
+      .replace(ACRONYM_PERIOD_PATTERN, '$1')
+      .replace(ALL_UNFOLDED_PATTERN, foldCharacter);
   }
   while (foldedText.includes('  ')) {
     foldedText = foldedText.replaceAll('  ', ' ');
