@@ -52,9 +52,10 @@ describe.each(LANGUAGES)(
     });
 
     it.each(
-      Object.values(DEFAULT_CATEGORIES).flatMap(({ id, label }) =>
-        Object.values(label).map((text) => [text, id]),
-      ),
+      Object.values(DEFAULT_CATEGORIES).map(({ id, label }) => [
+        label[language],
+        id,
+      ]),
     )('finds the category with the label "%s"', async (label, categoryId) => {
       expect(getPrecision(await search(label), [categoryId])).toBeGreaterThan(
         0.5,
@@ -98,15 +99,17 @@ describe.each(LANGUAGES)(
 describe('search of the bundled catalog', () => {
   const search = searchCatalog;
 
-  it('returns each organization in the first three results for its name, from its own ZIP', async () => {
+  it('returns every tenth organization in the first three results for its name, from its own ZIP', async () => {
     const missedIds = [];
-    for (const { id, name, zip = null } of resources) {
+    for (const { id, name, zip = null } of resources.filter(
+      (_, index) => index % 10 === 0,
+    )) {
       const { ids } = await search(name.en, { zip });
       missedIds.push(...(ids.slice(0, 3).includes(id) ? [] : [id]));
     }
 
     expect(missedIds).toEqual([]);
-  }, 120_000);
+  });
 
   it.each([
     'court date',

@@ -1,12 +1,11 @@
 import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import { CATEGORY_ID_BY_SERVICE_TYPE } from '@/lib/catalog/serviceTypes';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
-import { interpretQuery } from '@/lib/search/interpretation/interpretQuery';
-import { normalizeQuery } from '@/lib/search/normalizeQuery';
 import { listSearchResults, searchCatalog } from '@/lib/search/searchCatalog';
-import { correctSpelling } from '@/lib/search/spelling/correctSpelling';
 import { createTestRepository } from '@test/factories/repository';
 import { createResource } from '@test/factories/resource';
+
+export { planSearch } from '../../tools/search/planSearch';
 
 export const HOUSTON = {
   lat: 29.76,
@@ -23,23 +22,6 @@ export function createService(name, serviceTypeId, overrides = {}) {
     serviceTypeIds: [serviceTypeId],
     categoryIds: [CATEGORY_ID_BY_SERVICE_TYPE[serviceTypeId]],
     ...overrides,
-  });
-}
-
-/** Resolves with the SearchPlan of `query`, with no catalog. */
-export async function planSearch(
-  query,
-  { language = 'en', userState = 'IL' } = {},
-) {
-  const spelledQuery = await correctSpelling(
-    normalizeQuery(query),
-    language,
-    async () => [],
-  );
-  return interpretQuery(spelledQuery, {
-    origin: { state: userState },
-    zipLookup: bundledZipLookup,
-    categories: DEFAULT_CATEGORIES,
   });
 }
 

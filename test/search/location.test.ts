@@ -50,7 +50,7 @@ describe('the location of a query', () => {
   });
 
   it("is a small town of the user's state, not a typo", async () => {
-    expect((await listLocations('valentine', { userState: 'NE' }))[0]).toBe(
+    expect((await listLocations('valentine', { zip: '69201' }))[0]).toBe(
       'Valentine, NE',
     );
   });
