@@ -60,7 +60,10 @@ export const FILTER_SCENES: Scene[] = [
     name: 'filters-sheet',
     options: OPEN_IN_CHICAGO,
     time: WEDNESDAY_MORNING,
-    interact: (page, t) => tapButton(page, t('nearby.filters')),
+    interact: async (page, t) => {
+      await page.getByText(t('nearby.showUnknown')).waitFor();
+      await tapButton(page, t('nearby.filters'));
+    },
     getExpectedText: (t) => t('nearby.lowCost'),
   },
   {

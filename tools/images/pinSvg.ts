@@ -43,10 +43,10 @@ export function createCategoryPinSvg({ color, icon }: Category): string {
 /** A dashed ring marks an area, where a solid pin marks an address. */
 export function createApproximatePinSvg({ color, icon }: Category): string {
   return createSvg(`
-    <circle r="24" fill="#fff" fill-opacity="0.75"/>
-    <circle r="22" fill="${color}" fill-opacity="0.15" stroke="${color}" stroke-width="2" stroke-dasharray="5.2 3.44"/>
-    <circle r="14" fill="${color}"/>
-    ${drawIcon(icon, 0.75)}`);
+    <circle r="20" fill="#fff" fill-opacity="0.75"/>
+    <circle r="18.5" fill="${color}" fill-opacity="0.15" stroke="${color}" stroke-width="2" stroke-dasharray="5 3.3"/>
+    <circle r="13" fill="${color}"/>
+    ${drawIcon(icon, 0.7)}`);
 }
 
 /** The halo is wider than a pin, so it shows around a pin at the same point. */
