@@ -28,6 +28,8 @@ describe('search in Haitian Creole', () => {
     ['lap batm', 'domestic_violence'],
     ['m anvi touye tèt mwen', 'self_harm'],
     ['pitit la bwè klowòks', 'poisoning'],
+    ['papa m bwè twòp grenn', 'poisoning'],
+    ['pitit mwen poko rantre lakay', 'general_danger'],
     ['patwon an pran paspò m', 'trafficking'],
     ['m pa ka respire', 'medical_emergency'],
     ['mpaka respire', 'medical_emergency'],
@@ -41,6 +43,8 @@ describe('search in Haitian Creole', () => {
   it.each([
     'mari m bezwen travay',
     'm ap mouri grangou',
+    'pitit mwen fèt isit',
+    'bil dlo a monte',
     'm pa pale angle m bezwen manje',
     'klinik pou moun san asirans',
   ])('signals no danger in "%s"', async (query) => {
@@ -60,6 +64,10 @@ describe('search in Haitian Creole', () => {
     ['patwon an pa peye m', 'work-rights'],
   ])('finds the guide for "%s"', async (query, expectedGuideId) => {
     expect((await planCreoleSearch(query)).guideId).toBe(expectedGuideId);
+  });
+
+  it('does not read Spanish "dan" as the Creole word for tooth', async () => {
+    expect((await planSearch('donde dan comida')).topicIds).toEqual(['food']);
   });
 
   it('finds a town by its Creole name', async () => {
