@@ -3,3 +3,4 @@ export { ar } from './ar';
 export { en } from './en';
 export { es } from './es';
 export { ht } from './ht';
+export { prs } from './prs';
