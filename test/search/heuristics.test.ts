@@ -36,11 +36,11 @@ describe('spelling', () => {
   it('corrects a word that sounds like a keyword, although a record has it', async () => {
     const search = createSearch([
       createService('Alder', 'dental_care', {
-        description: { en: 'Has a klinik.' },
+        description: { en: 'Has a dentizt.' },
       }),
     ]);
 
-    expect((await search('klinik')).plan.correctedQuery).toBe('clinic');
+    expect((await search('dentizt')).plan.correctedQuery).toBe('dentist');
   });
 });
 

@@ -91,7 +91,7 @@ export async function findNames(
     return checkWholeNames(wholeNames, plan);
   }
 
-  if (isKeyword || plan.isDanger) {
+  if (plan.isDanger) {
     return NO_NAMES;
   }
 
@@ -108,7 +108,7 @@ export async function findNames(
     (nameWords.length > 0 || !plan.isNeedCertain);
   const isDistinctive = isPhrase || !plan.isLocationCertain;
   const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
-  if (hasTown || !(isDistinctive || isProperNoun)) {
+  if (isKeyword || hasTown || !(isDistinctive || isProperNoun)) {
     return NO_NAMES;
   }
   const range = isDistinctive ? 'anywhere' : 'local';
