@@ -81,12 +81,13 @@ it('lists the week with closed days and monthly hours', () => {
   const rows = listWeekRows(schedule, 'en').slice(4);
 
   expect(rows).toEqual([
-    { weekday: 4, label: 'Friday', hours: '9 AM–12 PM' },
+    { weekday: 4, weeks: [], label: 'Friday', hours: '9 AM–12 PM' },
     {
       weekday: 5,
+      weeks: [1, -1],
       label: '1st and last Saturday of the month',
       hours: '10 AM–2 PM',
     },
-    { weekday: 6, label: 'Sunday', hours: 'Closed' },
+    { weekday: 6, weeks: [], label: 'Sunday', hours: 'Closed' },
   ]);
 });
