@@ -30,7 +30,10 @@ export interface SettingsState {
     resumePath?: ResumePath,
     spokenLanguageCode?: string,
   ) => Promise<boolean>;
-  /** Resolves with false if a spoken language remains in storage. */
+  /**
+   * Deletes the stored settings if they cannot be rewritten without the spoken
+   * languages. Resolves with false if a spoken language remains in storage.
+   */
   clearSpokenLanguages: () => Promise<boolean>;
   /** Sets the native layout flags from the language. Never restarts. */
   applyLayoutDirection: () => void;
@@ -85,9 +88,17 @@ export function createSettingsStore(
       applyLayoutDirection,
 
       clearSpokenLanguages: async () => {
-        // The write can fail because of an unrelated change in `sessionChanges`.
         await updateSettings(NO_SPOKEN_LANGUAGES);
-        return !hasSpokenLanguage(userData.settings.getValue());
+        if (!hasSpokenLanguage(userData.settings.getValue())) {
+          return true;
+        }
+
+        // The other settings stay in effect until a write stores them again.
+        sessionChanges = get().settings;
+        const isDeleted = await userData.settings.deleteValue();
+        // The deletion may have freed enough space for this write.
+        await userData.settings.updateValue(applySessionChanges);
+        return isDeleted;
       },
 
       changeLanguage: async (

@@ -132,13 +132,44 @@ it('succeeds on a full disk while a settings change is not stored', async () => 
   expect(await stores.clearUserData()).toBe(true);
 });
 
-it('fails if the spoken language remains in storage', async () => {
-  const { clearUserData, keyValueStorage, settingsStore } =
-    await createTestStores();
-  await settingsStore.getState().updateSettings({ spokenLanguageCode: 'mam' });
-  keyValueStorage.isDiskFull = true;
+describe('with a stored spoken language on a full disk', () => {
+  async function createFullDiskStores() {
+    const stores = await createTestStores();
+    await stores.settingsStore
+      .getState()
+      .updateSettings({ language: 'es', spokenLanguageCode: 'mam' });
+    stores.keyValueStorage.isDiskFull = true;
+    return stores;
+  }
 
-  expect(await clearUserData()).toBe(false);
+  it('removes the spoken language from storage', async () => {
+    const { clearUserData, keyValueStorage } = await createFullDiskStores();
+
+    expect(await clearUserData()).toBe(true);
+    expect(keyValueStorage.getStoredText()).not.toContain('mam');
+  });
+
+  it('stores the other settings again with the next write', async () => {
+    const { adapters, clearUserData, keyValueStorage, settingsStore } =
+      await createFullDiskStores();
+    await clearUserData();
+
+    keyValueStorage.isDiskFull = false;
+    await settingsStore.getState().updateSettings({ appearance: 'dark' });
+
+    const restartedStores = await createTestStores(adapters);
+    expect(restartedStores.settingsStore.getState().settings).toMatchObject({
+      language: 'es',
+      spokenLanguageCode: null,
+    });
+  });
+
+  it('fails if the settings cannot be deleted either', async () => {
+    const { clearUserData, keyValueStorage } = await createFullDiskStores();
+    keyValueStorage.shouldFail = (_methodName, key) => key === 'settings';
+
+    expect(await clearUserData()).toBe(false);
+  });
 });
 
 it('clears the spoken language of an earlier app language', async () => {

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { ScreenGuard } from '@/features/privacy/components/ScreenGuard';
-import { useSettingsStore } from '@/stores/hooks';
+import { useLockStore, useSettingsStore } from '@/stores/hooks';
 
 /** The guards lead through onboarding, and keep a deep link from skipping it. */
 export function RootStack(): ReactElement {
@@ -16,6 +16,7 @@ export function RootStack(): ReactElement {
   const onboardingDone = useSettingsStore(
     (state) => state.settings.onboardingDone,
   );
+  const isLocked = useLockStore((state) => state.isLocked);
 
   return (
     <Stack
@@ -44,13 +45,16 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="emergency" />
         <Stack.Screen name="resource/[id]" />
         <Stack.Screen name="note/[id]" />
-        <Stack.Screen name="show-card" />
         <Stack.Screen name="guide/[id]" />
-        <Stack.Screen name="rights-card" />
         <Stack.Screen name="pin" />
         <Stack.Screen name="about" />
         <Stack.Screen name="crash-log" />
         <Stack.Screen name="[...unknownPath]" />
+      </Stack.Protected>
+      {/* The lock screen opens these, also after the settings were lost. */}
+      <Stack.Protected guard={onboardingDone || isLocked}>
+        <Stack.Screen name="rights-card" />
+        <Stack.Screen name="show-card" />
       </Stack.Protected>
     </Stack>
   );
