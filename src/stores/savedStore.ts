@@ -39,6 +39,7 @@ export interface SavedState {
   deleteNote: (resourceId: string) => Promise<boolean>;
   /** Undoes `deleteNote`. */
   restoreNote: (note: Note) => Promise<boolean>;
+  /** Keeps `draft` in memory if the write fails, because the lock can unmount its editor. */
   saveDraft: (listName: DraftListName, draft: Draft) => Promise<boolean>;
   deleteDraft: (
     listName: DraftListName,
@@ -76,13 +77,6 @@ export function createSavedStore({
   const updateSavedResources = userData.savedResources.updateValue;
   const updateNotes = userData.notes.updateValue;
 
-  function deleteDraft(
-    listName: DraftListName,
-    resourceId: string,
-  ): Promise<boolean> {
-    return eraseItem(userData[listName], resourceId);
-  }
-
   /** Deletes a draft only once `write` has succeeded, so that a failure loses no text. */
   async function deleteDraftAfter(
     write: Promise<boolean>,
@@ -91,12 +85,12 @@ export function createSavedStore({
   ): Promise<boolean> {
     const isStored = await write;
     if (isStored) {
-      await deleteDraft(listName, resourceId);
+      await store.getState().deleteDraft(listName, resourceId);
     }
     return isStored;
   }
 
-  const store = createStore<SavedState>((set, get) => ({
+  const store: StoreApi<SavedState> = createStore<SavedState>((set, get) => ({
     savedResources: [],
     notes: [],
     labelDrafts: [],
@@ -182,10 +176,24 @@ export function createSavedStore({
         ),
       ),
 
-    saveDraft: (listName, draft) =>
-      userData[listName].updateValue((drafts) => replaceItem(drafts, draft)),
+    saveDraft: async (listName, draft) => {
+      const isStored = await userData[listName].updateValue((drafts) =>
+        replaceItem(drafts, draft),
+      );
+      if (!isStored) {
+        set({ [listName]: replaceItem(get()[listName], draft) });
+      }
+      return isStored;
+    },
 
-    deleteDraft,
+    deleteDraft: async (listName, resourceId) => {
+      const isDeleted = await eraseItem(userData[listName], resourceId);
+      // Storage reports no change for a draft that was only in memory.
+      if (isDeleted) {
+        set({ [listName]: removeItem(get()[listName], resourceId) });
+      }
+      return isDeleted;
+    },
   }));
 
   userData.savedResources.subscribe((savedResources) =>

@@ -164,3 +164,18 @@ describe('saving a labeled resource again', () => {
     expect(savedStore.getState().savedResources[0].label).toBe('');
   });
 });
+
+it('deletes a draft that a full disk kept in memory', async () => {
+  const { keyValueStorage, savedStore } = await createTestStores();
+  const { saveDraft, deleteDraft } = savedStore.getState();
+  keyValueStorage.isDiskFull = true;
+  await saveDraft('noteDrafts', {
+    resourceId: 'clinic',
+    resourceName: { en: 'Clinic' },
+    text: 'Court date',
+  });
+
+  await deleteDraft('noteDrafts', 'clinic');
+
+  expect(savedStore.getState().noteDrafts).toEqual([]);
+});
