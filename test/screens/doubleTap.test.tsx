@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createNationwideResource } from '@test/factories/resource';
+import {
+  createNationwideResource,
+  createResource,
+} from '@test/factories/resource';
 import { PANTRY } from '@test/factories/sampleCatalog';
 import { SAVED_CLINIC } from '@test/factories/savedItems';
 import { renderApp } from '@test/renderApp';
@@ -62,4 +65,19 @@ it('calls 988 with its second tap', async () => {
   await doubleTap(getButton('Lifeline'), () => getButton('Call'));
 
   expect(externalApps.openedUrls).toEqual(['tel:988']);
+});
+
+it("texts 988 from a local resource's tile with its second tap", async () => {
+  const { externalApps } = await renderApp({
+    path: '/resource/center',
+    resources: [
+      createResource({ id: 'center', phone: '988', textNumber: '988' }),
+    ],
+  });
+
+  await doubleTap(getButton('Call'), () => getButton('Send a text'));
+
+  expect(externalApps.composedMessages).toEqual([
+    { number: '988', message: '' },
+  ]);
 });

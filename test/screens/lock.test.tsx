@@ -91,6 +91,16 @@ describe('while locked', () => {
       expect(getLockHeading()).toBeOnTheScreen();
     },
   );
+
+  it('shows the rights card after the settings were lost', async () => {
+    const adapters = await createSeededAdapters(USER_DATA);
+    adapters.keyValueStorage.items.delete('settings');
+    await launchApp(adapters, '/');
+
+    await pressButton('My rights');
+
+    expect(screen.getByText(/remain silent/)).toBeOnTheScreen();
+  });
 });
 
 describe('the keypad', () => {
@@ -101,6 +111,15 @@ describe('the keypad', () => {
     await doubleTap(getButton('8'), () => getButton('0'));
 
     expect(listCardTitles()).toEqual(['Family clinic']);
+  });
+
+  it('does not pass a double tap on the last digit to the unlocked screen', async () => {
+    await renderLockedApp('/settings');
+    await enterPin('258');
+
+    await doubleTap(getButton('0'), () => getButton('Clear my data'));
+
+    expect(screen.queryByText('Clear your data?')).not.toBeOnTheScreen();
   });
 
   it('deletes a mistyped digit', async () => {
@@ -147,15 +166,19 @@ describe('after a minute away', () => {
     expect(queryRenderedTexts(PRIVATE_TEXT_PATTERN)).toHaveLength(0);
   });
 
-  it('continues an unsaved note after the PIN', async () => {
-    const adapters = await renderUnlockedApp('/note/clinic');
-    await enterText('Note', 'Friday at 9');
+  it.each([false, true])(
+    'continues an unsaved note after the PIN when isDiskFull is %s',
+    async (isDiskFull) => {
+      const adapters = await renderUnlockedApp('/note/clinic');
+      adapters.keyValueStorage.isDiskFull = isDiskFull;
+      await enterText('Note', 'Friday at 9');
 
-    await returnFromBackground(adapters, 61_000);
-    await enterPin(PIN);
+      await returnFromBackground(adapters, 61_000);
+      await enterPin(PIN);
 
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
-  });
+      expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
+    },
+  );
 
   it('continues with the same tab and filter after the PIN', async () => {
     const adapters = await renderUnlockedApp('/nearby');
@@ -185,6 +208,19 @@ describe('"I forgot my PIN"', () => {
     await pressButton('Yes, clear everything');
 
     expect(keyValueStorage.getStoredText()).not.toMatch(PRIVATE_TEXT_PATTERN);
+    expect(getButton(/^Healthcare/)).toBeOnTheScreen();
+  });
+
+  it('opens Home on a full disk that holds a spoken language', async () => {
+    const { keyValueStorage } = await renderApp({
+      ...USER_DATA,
+      settings: { spokenLanguageCode: 'so' },
+    });
+    keyValueStorage.isDiskFull = true;
+
+    await pressButton('I forgot my PIN');
+    await pressButton('Yes, clear everything');
+
     expect(getButton(/^Healthcare/)).toBeOnTheScreen();
   });
 

@@ -8,7 +8,7 @@ import { useTheme } from './ThemeProvider';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export interface PressProps {
-  /** Skips the double-tap guard. For an emergency call or a keypad, where no tap may be lost. */
+  /** Also accepts the second tap of a double tap. For an emergency call or a keypad, where no tap may be lost. */
   acceptsEveryTap?: boolean;
   onPress: () => void;
 }
@@ -21,14 +21,14 @@ type TouchableProps = Omit<
 
 /** The base of everything tappable: a button with press feedback clipped to its corners. */
 export function Touchable({
-  acceptsEveryTap = false,
+  acceptsEveryTap,
   onPress,
   children,
   ...rippleProps
 }: TouchableProps): ReactElement {
   const { colors } = useTheme();
   const language = useLanguage();
-  const handleGuardedPress = useDoubleTapGuard(onPress);
+  const handlePress = useDoubleTapGuard(onPress, acceptsEveryTap);
 
   return (
     <TouchableRipple
@@ -39,7 +39,7 @@ export function Touchable({
       background={{ color: colors.ripple, foreground: true }}
       rippleColor={colors.ripple}
       underlayColor={colors.ripple}
-      onPress={acceptsEveryTap ? () => onPress() : handleGuardedPress}
+      onPress={handlePress}
       {...rippleProps}
     >
       {/* TouchableRipple accepts exactly one child. */}

@@ -3,38 +3,53 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { isDoubleTap, type Tap } from '@/lib/touch/doubleTap';
 
-/** Shared by all controls, as the touch screen is. */
-let lastPress: { controlId: string; tap: Tap } | null = null;
+interface Press extends Tap {
+  controlId: string;
+}
 
-/** Records the press and returns true, unless it completes a double tap that began on another control. */
-function acceptPress(controlId: string, event: GestureResponderEvent): boolean {
-  // A mouse click has no touch timestamp.
+/** Shared by all controls, as the touch screen is. */
+let lastAcceptedPress: Press | null = null;
+
+function createPress(controlId: string, event: GestureResponderEvent): Press {
+  // A mouse click has no touch timestamp. A TalkBack or keyboard click has no
+  // coordinates either, so it is never part of a double tap.
   const { pageX, pageY, timestamp = event.timeStamp } = event.nativeEvent;
-  const tap = { x: pageX, y: pageY, timestampMs: timestamp };
-  if (
-    lastPress !== null &&
-    lastPress.controlId !== controlId &&
-    isDoubleTap(lastPress.tap, tap)
-  ) {
+  return { controlId, x: pageX, y: pageY, timestampMs: timestamp };
+}
+
+function isDoubleTapAcrossControls(press: Press): boolean {
+  return (
+    lastAcceptedPress !== null &&
+    lastAcceptedPress.controlId !== press.controlId &&
+    isDoubleTap(lastAcceptedPress, press)
+  );
+}
+
+/** Returns false if `press` must be ignored. Otherwise records it. */
+function acceptPress(press: Press, acceptsEveryTap: boolean): boolean {
+  if (!acceptsEveryTap && isDoubleTapAcrossControls(press)) {
     return false;
   }
-
-  lastPress = { controlId, tap };
+  lastAcceptedPress = press;
   return true;
 }
 
 /**
  * The first tap of a double tap can put another control under the finger: the
  * next row, a dialog's button, the screen behind a sheet. Returns a press handler
- * that ignores the second tap on such a control.
+ * that ignores the second tap on such a control, unless `acceptsEveryTap` is true.
  */
 export function useDoubleTapGuard(
   onPress: () => void,
+  acceptsEveryTap = false,
 ): (event?: GestureResponderEvent) => void {
   const controlId = useId();
 
   return (event) => {
-    if (event === undefined || acceptPress(controlId, event)) {
+    if (
+      event === undefined ||
+      acceptPress(createPress(controlId, event), acceptsEveryTap)
+    ) {
       onPress();
     }
   };

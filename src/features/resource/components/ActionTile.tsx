@@ -4,25 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
-import { Touchable } from '@/components/ui/Touchable';
+import { type PressProps, Touchable } from '@/components/ui/Touchable';
 import { BORDER_RADIUS, MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 /** Keeps "Compartir" inside half of a 320-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.8;
 
-interface ActionTileProps {
+interface ActionTileProps extends PressProps {
   icon: IconName;
   label: string;
   /** Makes the tile a checkbox. */
   isChecked?: boolean;
-  onPress: () => void;
 }
 
 export function ActionTile({
   icon,
   label,
   isChecked,
-  onPress,
+  ...pressProps
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isChecked
@@ -34,7 +33,7 @@ export function ActionTile({
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={isChecked}
-      onPress={onPress}
+      {...pressProps}
       style={styles.tile}
     >
       <View style={[styles.circle, { backgroundColor }]}>

@@ -56,6 +56,7 @@ export function ResourceActions({
             key={name}
             icon={LINK_ICONS[link.kind]}
             label={t(`resource.${name}`)}
+            acceptsEveryTap={link.isUrgent}
             onPress={() => openLink(link)}
           />
         ))}
