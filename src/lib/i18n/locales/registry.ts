@@ -2,5 +2,7 @@
 export { ar } from './ar';
 export { en } from './en';
 export { es } from './es';
+export { fr } from './fr';
 export { ht } from './ht';
 export { prs } from './prs';
+export { pt } from './pt';

@@ -1,0 +1,37 @@
+import type { Grammar } from '@/lib/search/text/grammar';
+
+export const grammar: Grammar = {
+  stemRules: [
+    [/(..)oes$/, '$1ao'], // refeições
+    [/(...[ae])is$/, '$1l'], // hospitais and aluguéis
+    [/(..)ns$/, '$1m'], // jovens
+    [/(.[aeiou][rz])es$/, '$1'], // mulheres and juízes
+    [/(..[^is])s$/, '$1'], // advogados, but not país
+  ],
+  inflections: {
+    prefixes: [''],
+    rules: [
+      [/..[aeiou]$/, '$&s'],
+      [/[rz]$/, '$&es'],
+      [/ao$/, 'oes'],
+      [/l$/, 'is'],
+      [/m$/, 'ns'],
+    ],
+  },
+  baseFormRules: [
+    [/(..[^is])s$/, '$1'],
+    [/(.....)as?$/, '$1o'], // advogada
+    [/(...)inh([ao])s?$/, '$1$2'], // filhinha
+  ],
+  conjunctionPattern: /^(?:e|ou|nem)$/,
+  soundRules: [
+    [/[cs]h/g, 'x'],
+    [/s?c(?=[ei])|z/g, 's'],
+    [/g(?=[ei])/g, 'j'],
+    [/qu|c/g, 'k'],
+    [/m(?![aeiou])/g, 'n'],
+    [/l(?![aeiouh])/g, 'u'],
+    [/h/g, ''],
+    [/y/g, 'i'],
+  ],
+};
