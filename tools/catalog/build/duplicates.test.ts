@@ -162,6 +162,22 @@ describe('a merged record', () => {
     expect(resource.costType).toBeUndefined();
   });
 
+  it.each([
+    ['', undefined],
+    ['low_cost', undefined],
+    ['free', 'free'],
+  ])(
+    'that was free and gains a service of cost "%s" has the cost %s',
+    async (cost, expectedCostType) => {
+      const resource = await mergeRows(
+        { cost: 'free' },
+        { service_types: 'adult_education', cost },
+      );
+
+      expect(resource.costType).toBe(expectedCostType);
+    },
+  );
+
   it('does not reveal a street that the editor left out', async () => {
     const resource = await mergeRows({ street: '', lat: '', lon: '' }, {});
 

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { isSubset, union } from 'es-toolkit';
 
 import { resourceSchema } from '@/lib/catalog/resourceSchema';
 import { isLocalResource } from '@/lib/catalog/resourceScope';
@@ -23,17 +23,37 @@ function selectCoordinates(
   return { lat, lon, isLocationApproximate };
 }
 
-/** A cost or opening hours hold only for the services of their own row. */
-function selectTerms(kept: Resource, other: Resource): Partial<Resource> {
-  const offersEveryService = kept.serviceTypeIds?.every((id) =>
-    other.serviceTypeIds?.includes(id),
+function coversAllServices(rows: Resource[], office: Resource): boolean {
+  return isSubset(
+    rows.flatMap(({ serviceTypeIds = [] }) => serviceTypeIds),
+    office.serviceTypeIds ?? [],
   );
-  if (!offersEveryService) {
-    return {};
-  }
-  const { costType, costNote } = kept.costType || kept.costNote ? kept : other;
-  const { hours, schedule, timeZone } = kept.hours ? kept : other;
-  return { costType, costNote, hours, schedule, timeZone };
+}
+
+/** The hours of `other` apply only if it offers every service of `kept`. */
+function selectHours(
+  kept: Resource,
+  other: Resource,
+): Pick<Resource, 'hours' | 'schedule' | 'timeZone'> {
+  const { hours, schedule, timeZone } =
+    !kept.hours && coversAllServices([other], kept) ? other : kept;
+  return { hours, schedule, timeZone };
+}
+
+/** Returns the first cost that `rows` state for every service of the merged `office`. */
+function selectCost(
+  rows: Resource[],
+  office: Resource,
+): Pick<Resource, 'costType' | 'costNote'> {
+  const getCost = (row: Resource): string | undefined =>
+    row.costType ?? row.costNote?.en;
+  const source = rows.filter(getCost).find((row) =>
+    coversAllServices(
+      rows.filter((other) => getCost(other) === getCost(row)),
+      office,
+    ),
+  );
+  return { costType: source?.costType, costNote: source?.costNote };
 }
 
 /** Returns `kept` with the services of `other`, and with the facts that only `other` has. */
@@ -59,15 +79,17 @@ function mergeResources(kept: Resource, other: Resource): Resource {
       kept.languagesSpoken.length > 0
         ? kept.languagesSpoken
         : other.languagesSpoken,
-    ...selectTerms(kept, other),
+    ...selectHours(kept, other),
   };
 }
 
 function mergeOffice(kept: Resource, others: Resource[]): Resource {
   const otherIds = others.flatMap(({ id, aliasIds = [] }) => [id, ...aliasIds]);
+  const office = others.reduce(mergeResources, kept);
   // The schema restores the order of the fields.
   return resourceSchema.parse({
-    ...others.reduce(mergeResources, kept),
+    ...office,
+    ...selectCost([kept, ...others], office),
     aliasIds: union(kept.aliasIds ?? [], otherIds),
   });
 }
