@@ -43,6 +43,17 @@ describe('assertFewRemovals', () => {
     );
   });
 
+  it("refuses the removal of the hotlines' phone numbers", () => {
+    const hotlines = ['first', 'second'].map((id) =>
+      createNationwideResource({ id, phone: '+18005550111' }),
+    );
+    const current = hotlines.map((line) => ({ ...line, phone: undefined }));
+
+    expect(prepareGuard(hotlines, current)).toThrow(
+      '2 of the 2 phone numbers of nationwide resources',
+    );
+  });
+
   it('refuses the removal of a source', () => {
     const previous = createResources(3, { sourceName: 'Sample Aid' });
 

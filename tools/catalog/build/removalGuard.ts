@@ -26,7 +26,11 @@ interface Tally {
   removedCount: number;
 }
 
-/** A resource that stays in the feed leaves only its categories, not its source or scope. */
+function hasPhoneNumber({ phone, textNumber }: Resource): boolean {
+  return phone !== undefined || textNumber !== undefined;
+}
+
+/** A resource that stays in the feed can lose its categories and its phone number, but not its source or scope. */
 function listGroups(resource: Resource): Group[] {
   const includes = (): boolean => true;
   const { categoryIds, sourceName } = resource;
@@ -34,6 +38,15 @@ function listGroups(resource: Resource): Group[] {
   return [
     { label: 'resources', minRemovedCount: 1, includes },
     { label: `${scope} resources`, minRemovedCount: 1, includes },
+    ...(hasPhoneNumber(resource)
+      ? [
+          {
+            label: `phone numbers of ${scope} resources`,
+            minRemovedCount: 2,
+            includes: hasPhoneNumber,
+          },
+        ]
+      : []),
     ...categoryIds.map((id) => ({
       label: `resources in "${DEFAULT_CATEGORIES[id].label.en}"`,
       minRemovedCount: 2,
@@ -104,7 +117,7 @@ export function assertFewRemovals(
     const message = [
       'Compared with the previous feed, this would remove over a fifth of a part of the list:',
       ...losses,
-      'Check that no file is missing and that the ids are unchanged. If you mean to remove them, add --allow-removals.',
+      'Check that no file or column is missing and that the ids are unchanged. If you mean to remove them, add --allow-removals.',
     ].join('\n');
     throw createFileError(filePath, message);
   }

@@ -6,6 +6,8 @@ import type { ParsedRow } from '../rows/parseRow';
 import { getBuildingWords, isStreetQualifier } from '../rows/streetWords';
 import { createLookupKey } from '../text';
 
+export type OrganizationRow = Pick<ParsedRow, 'resource' | 'address'>;
+
 /** Words of a name that do not tell one organization from another. */
 const GENERIC_WORDS = new Set(
   splitFoldedWords(`
@@ -28,18 +30,18 @@ const SHARED_HOST_PATTERN =
 const ANY_STATE = '*';
 
 /** Short codes such as 211 belong to no organization. */
-function listPhoneKeys({ resource }: ParsedRow): string[] {
+function listPhoneKeys({ resource }: OrganizationRow): string[] {
   return [resource.phone, resource.textNumber].flatMap(
     (phone) => phone?.match(/^\+\d+/) ?? [],
   );
 }
 
-function listHostKeys({ resource }: ParsedRow): string[] {
+function listHostKeys({ resource }: OrganizationRow): string[] {
   const host = resource.website?.split('/')[2]?.replace(/^www\./, '');
   return host && !SHARED_HOST_PATTERN.test(host) ? [`host:${host}`] : [];
 }
 
-function listBuildingKeys({ address }: ParsedRow): string[] {
+function listBuildingKeys({ address }: OrganizationRow): string[] {
   const { street = '', city, zipRecord, coordinates } = address;
   const [houseNumber = '', streetName] = getBuildingWords(street).filter(
     (word) => !isStreetQualifier(word),
@@ -59,7 +61,7 @@ function listBuildingKeys({ address }: ParsedRow): string[] {
  * `lead` is the first two distinctive words of the row's name, or the whole name
  * if it has none. `phrases` are the parts of the name that another `lead` can match.
  */
-function splitName({ resource, address }: ParsedRow): {
+function splitName({ resource, address }: OrganizationRow): {
   lead: string;
   phrases: string[];
 } {
@@ -77,10 +79,7 @@ function splitName({ resource, address }: ParsedRow): {
   };
 }
 
-function listStates({
-  resource,
-  address,
-}: Pick<ParsedRow, 'resource' | 'address'>): string[] {
+function listStates({ resource, address }: OrganizationRow): string[] {
   const state =
     address.state ??
     (address.coordinates &&
@@ -90,7 +89,7 @@ function listStates({
 
 /** An id or a phone matches anywhere. A name, website or building matches within `states`. */
 function listKeys(
-  row: ParsedRow,
+  row: OrganizationRow,
   nameKeys: string[],
   states: string[],
 ): string[] {
@@ -110,10 +109,10 @@ function listKeys(
  * Returns a function that finds the one of `confidentialRows` whose organization
  * a row may belong to. It errs toward a match, which only asks the editor.
  */
-export function createOrganizationIndex(
-  confidentialRows: ParsedRow[],
-): (row: ParsedRow) => ParsedRow | undefined {
-  const rowsByKey = new Map<string, ParsedRow>();
+export function createOrganizationIndex<Row extends OrganizationRow>(
+  confidentialRows: Row[],
+): (row: Row) => Row | undefined {
+  const rowsByKey = new Map<string, Row>();
   for (const row of confidentialRows) {
     const { lead, phrases } = splitName(row);
     const nameKeys = [`lead:${lead}`, ...phrases.map((text) => `part:${text}`)];

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Feed } from '@/lib/catalog/types';
 
 import type { FeedsDirectory } from './feedsDirectory';
+import { hideProtectedAddresses } from './hideProtectedAddresses';
 import { readReleaseSources } from './readReleaseSources';
 import type { ReleaseContext, ReleaseOptions } from './types';
 import { buildFeed, type BuildResult } from '../build/buildFeed';
@@ -42,23 +43,6 @@ async function readPreviousFeed(
   );
 }
 
-/** Replaces each resource of `feed` whose address was hidden later with its latest record, if any. */
-function hideProtectedAddresses(
-  feed: Feed,
-  latestFeed: Feed | null,
-  protectedIds: ReadonlySet<string>,
-): Feed {
-  const resources = feed.resources.flatMap((resource) =>
-    resource.lat !== undefined &&
-    [resource.id, ...(resource.aliasIds ?? [])].some((id) =>
-      protectedIds.has(id),
-    )
-      ? (latestFeed?.resources.find(({ id }) => id === resource.id) ?? [])
-      : resource,
-  );
-  return { ...feed, resources };
-}
-
 /** Builds the next release, or takes an earlier one. Throws an InputError if it must not be published. */
 export async function prepareRelease(
   directory: FeedsDirectory,
@@ -67,13 +51,18 @@ export async function prepareRelease(
 ): Promise<Release> {
   context.reportProgress('Looking for the last release');
   const previousFeed = await readPreviousFeed(directory, options.catalog);
+  const previousResources = previousFeed?.resources ?? [];
   const protectedIds = await directory.readProtectedIds();
   const version = selectVersion(directory.feedPath, previousFeed?.version ?? 0);
   const publishedAt = formatTimestamp(context.now);
 
   if (options.republish !== undefined) {
     const oldFeed = await directory.readArchivedFeed(options.republish);
-    const feed = hideProtectedAddresses(oldFeed, previousFeed, protectedIds);
+    const feed = hideProtectedAddresses(
+      oldFeed,
+      previousResources,
+      protectedIds,
+    );
     return {
       feed: { ...feed, version, publishedAt },
       previousFeed,
@@ -91,7 +80,6 @@ export async function prepareRelease(
     ? await collectProblems(readGuides(guidesDirectory), sources.problems)
     : null;
   context.reportProgress('Checking and merging the rows');
-  const previousResources = previousFeed?.resources ?? [];
   const build = buildFeed(sources, {
     version,
     publishedAt,

@@ -120,11 +120,22 @@ describe('runRelease with republish', () => {
     expect(feed).toEqual({ ...oldFeed, version: 8 });
   });
 
-  it('does not bring back an address that became confidential', async () => {
-    await releaseFiles(CATALOG);
+  it.each([
+    ['in the street', {}],
+    [
+      'in the text of a phone line',
+      { service_area: 'IL', description: 'At 100 N Sample St' },
+    ],
+    ['under another id', { id: 'deleted' }],
+  ])('does not restore a now confidential address %s', async (_, oldCells) => {
     await releaseFiles({
-      'catalog/local.csv': [createRow({ is_confidential: 'yes' })],
+      ...CATALOG,
+      'catalog/local.csv': [createRow(oldCells)],
     });
+    await releaseFiles(
+      { 'catalog/local.csv': [createRow({ is_confidential: 'yes' })] },
+      { allowRemovals: true },
+    );
 
     const { feed } = await releaseFiles({}, { republish: 6 });
 
