@@ -67,7 +67,9 @@ function convertVanityNumber(text: string): string {
   const isConsistent = digits.endsWith(
     writtenDigits.replaceAll('-', '').slice(-7),
   );
-  return digits !== dialedText && isConsistent ? `${areaCode}${digits}` : text;
+  // A single letter, or only I and O, is a mistyped digit.
+  const isWord = /[A-Z]{2}/.test(word) && /[^\dIO]/.test(dialedText);
+  return isWord && isConsistent ? `${areaCode}${digits}` : text;
 }
 
 /** Returns an E.164 number or a short code, followed by ` ext. N` if there is an extension. */

@@ -7,8 +7,7 @@ describe('an emergency shelter', () => {
 
   it.each([
     {},
-    { 'Confidential (see notes)': 'yes' },
-    { Privado: 'yes' },
+    { 'Safe house': 'yes' },
     { street: '', lat: '', lon: '' },
     { service_area: 'IL', description: 'Come to 1420 Maple Court.' },
   ])('stops the build with %j', async (cells) => {

@@ -1,5 +1,5 @@
 import { formatPosition, type Problem } from '../problems';
-import { revealsLocation } from './locationText';
+import { identifierRevealsLocation, revealsLocation } from './locationText';
 import { createOrganizationIndex } from './organizationIndex';
 import type { ParsedRow } from '../rows/parseRow';
 import type { ParsedFile } from '../rows/types';
@@ -11,9 +11,18 @@ export interface WithheldRow {
 }
 
 function publishesLocation({ resource, address }: ParsedRow): boolean {
-  const { lat, name, description, hours, costNote } = resource;
+  const {
+    id,
+    website = '',
+    lat,
+    name,
+    description,
+    hours,
+    costNote,
+  } = resource;
   return (
     lat !== undefined ||
+    [id, website].some((text) => identifierRevealsLocation(text, address)) ||
     [name, description, hours, costNote]
       .flatMap((localizedText) => Object.values(localizedText ?? {}))
       .some((text) => revealsLocation(text, address))

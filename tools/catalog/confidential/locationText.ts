@@ -32,6 +32,16 @@ const NUMBER_BEFORE_STREET_WORD_PATTERN =
 
 const NUMBER_BEFORE_NAME_PATTERN = /\b\d+[A-Z]? \p{Lu}/u;
 
+/** Locations with no plain leading house number. */
+const OTHER_ADDRESS_PATTERNS = [
+  // "37-10 Main St", whose number looks like a range.
+  /\b\d+-\d+ (?:[\p{Lu}\d]\S* ){1,3}(?:Ave|Avenue|Blvd|Boulevard|Court|Ct|Dr|Drive|Lane|Pl|Place|Rd|Road|St|Street)\b/u,
+  // "Calle Luna #12".
+  /\b(?:Avenida|Calle) (?:\S+ ){1,3}#?\d/,
+  // An intersection.
+  /\b(?:[Cc]orner of|[Ee]squina de) [\p{Lu}\d]\S*(?: \S+)? (?:and|y|&) [\p{Lu}\d]|\b(?:Ave|Avenue|Blvd|Rd|Road|St|Street)\.? (?:and|at|&) (?:\S+ ){1,2}(?:Ave|Avenue|Blvd|Rd|Road|St|Street)\b/u,
+];
+
 const MAP_REFERENCE_PATTERN =
   /\d\.\d{3,} ?, ?-?\d+\.\d{3,}|\bmaps\.(?:app|apple|google)\.|\b(?:bing\.com|goo\.gl|google\.com)\/maps|\b(?:openstreetmap\.org|waze\.com)/i;
 
@@ -72,6 +82,7 @@ function mentionsAddress(
 ): boolean {
   return (
     MAP_REFERENCE_PATTERN.test(text) ||
+    OTHER_ADDRESS_PATTERNS.some((pattern) => pattern.test(text)) ||
     (zipRecord !== undefined && text.split(/\D+/).includes(zipRecord.zip)) ||
     (street !== undefined && mentionsStreet(text, street))
   );

@@ -123,15 +123,14 @@ function readZip(
 
   // Either Excel dropped a leading zero or the editor dropped a digit.
   const zipText = row.getText('zip') ?? '';
-  const isUnconfirmed = !state && !coordinates && isShortZip(zipText);
-  if (
-    isUnconfirmed &&
-    city &&
-    createLookupKey(city) !== createLookupKey(zipRecord.city)
-  ) {
+  const isConfirmed =
+    state ||
+    coordinates ||
+    createLookupKey(city ?? '') === createLookupKey(zipRecord.city);
+  if (isShortZip(zipText) && !isConfirmed) {
     row.reportProblem(
       'zip',
-      `"${zipText}" lacks a digit, and with a zero in front it is the ZIP code of another city. Write all five digits.`,
+      `"${zipText}" lacks a digit. Write all five digits, or fill in the state if Excel removes a zero in front.`,
     );
     return undefined;
   }

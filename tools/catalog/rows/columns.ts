@@ -82,7 +82,8 @@ const COLUMN_VOCABULARY = createVocabulary(
 );
 
 /** Ignoring such a heading would publish the address of a marked row that is not a shelter. */
-const SECRECY_KEY_PATTERN = /^(?:private|(?:hide|donotpublish)(?:address)?)$/;
+const SECRECY_KEY_PATTERN =
+  /^(?:is)?confiden[ct]ial|^(?:private|privado|secret|hide|donotpublish)(?:address)?$/;
 
 /** A heading is a misspelled column if at most this share of its letters differs. */
 const MAX_MISSPELLING_RATIO = 0.25;

@@ -51,14 +51,21 @@ describe('a spreadsheet row', () => {
   });
 
   it.each([
-    ['2108', '02108'],
-    ['901', '00901'],
     ['02108-1234', '02108'],
-    ['21081234', '02108'],
     ["'02108", '02108'],
     ['="02108"', '02108'],
   ])('reads the ZIP code %s as %s', async (zip, expectedZip) => {
     const resource = await buildResource({ ...NO_ADDRESS, zip });
+
+    expect(resource.zip).toBe(expectedZip);
+  });
+
+  it.each([
+    [{ zip: '2108', city: 'Boston' }, '02108'],
+    [{ zip: '901', state: 'PR' }, '00901'],
+    [{ zip: '21081234', state: 'MA' }, '02108'],
+  ])('restores the leading zeros of %j', async (cells, expectedZip) => {
+    const resource = await buildResource({ ...NO_ADDRESS, ...cells });
 
     expect(resource.zip).toBe(expectedZip);
   });
@@ -179,6 +186,9 @@ describe('a spreadsheet row', () => {
     [{ state: 'XX' }, 'state', 'two-letter code'],
     [{ zip: '10001' }, 'zip', 'is in New York, NY, not in IL'],
     [{ zip: '00000' }, 'zip', 'not found'],
+    [{ phone: '312-555-O142' }, 'phone', 'not a phone number'],
+    [{ phone: '312-555-1OOO' }, 'phone', 'not a phone number'],
+    [{ ...NO_ADDRESS, zip: '6060' }, 'zip', 'lacks a digit'],
     [{ ...NO_ADDRESS, city: 'Chicago', zip: '6060' }, 'zip', 'lacks a digit'],
     [{ service_area: 'OR, Washington, DC' }, 'service_area', 'one area or two'],
     [{ phone: '+3125550199' }, 'phone', 'another country'],

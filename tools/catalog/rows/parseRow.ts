@@ -38,7 +38,7 @@ type LocationFields = Partial<Resource> & Pick<Resource, 'nationwide'>;
 
 /** A remark that an editor writes in place of a secret street, or beside it. */
 const WITHHELD_STREET_PATTERN =
-  /confiden[ct]ial|undisclosed|withheld|(?:\bnot?|n['’]t|\bnever) (?:for )?(?:disclose|list|publi|share)/i;
+  /confiden[ct]ial|undisclosed|withheld|unlisted|internal use|(?:\(|keep )(?:hidden|private|secret)(?: address| location)?(?:\)|$)|(?:\bnot?|n['’]t|\bnever) (?:for )?(?:disclose|give|list|publi|share)/i;
 
 function readLocalizedText(
   row: RowReader,
