@@ -153,6 +153,20 @@ describe('a CSV package', () => {
       'regular_schedules.csv':
         'id,service_id,weekday,opens_at,closes_at\n1,1,1,08:00,13:00',
     },
+    '2.0': {
+      'services.csv': 'id,organization_id,name,status\n1,1,Pantry,active',
+      'services_at_location.csv': 'id,service_id,location_id\n1,1,1',
+      'service_attributes.csv': 'id,service_id,taxonomy_term_id\n5,1,8',
+      'other_attributes.csv':
+        'id,link_id,link_type,taxonomy_term_id\n6,1,location,9',
+      'taxonomy_terms.csv': 'id,term,taxonomy\n8,Food,Local\n9,Beds,Local',
+      'physical_addresses.csv':
+        'id,location_id,address_1,postal_code\n1,1,100 N Sample St,60601',
+      'phones.csv':
+        'id,service_at_location_id,number,type\n1,1,312-555-0101,fax\n2,1,312-555-0199,voice',
+      'schedules.csv':
+        'id,service_id,freq,byday,opens_at,closes_at\n1,1,WEEKLY,MO,08:00,13:00',
+    },
     '3.0': {
       'services.csv': 'id,organization_id,name,status\n1,1,Pantry,active',
       'service_at_location.csv': 'id,service_id,location_id\n1,1,1',

@@ -15,7 +15,8 @@ const NON_ADDRESS_PATTERN =
 /** "Open Door" is enough to name the Open Door Outreach Center. */
 const IDENTIFYING_WORD_COUNT = 2;
 
-const ACRONYM_PATTERN = /^[A-Z]+$/;
+/** An acronym, or one word that needs its suffix to read as a name, as in "Harbor, Inc." */
+const VERBATIM_NAME_PATTERN = /^(?:[A-Z]+$|\S+ (?:Inc|INC)\b)/;
 
 const SCHEME_WITHOUT_COLON_PATTERN = /^(https?)\/\//i;
 
@@ -73,7 +74,7 @@ export function formatRow(row: PartnerRow): PartnerRow {
     problems,
     cells: {
       ...row.cells,
-      name: ACRONYM_PATTERN.test(name) ? name : formatName(name),
+      name: VERBATIM_NAME_PATTERN.test(name) ? name : formatName(name),
       street: formatStreet(street.replace(NON_ADDRESS_PATTERN, '')),
       city: fixCapitalization(city),
       phone: voicePhone,
