@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'title-case',
+  '@exodus/bytes',
   'ensure-string',
   'iconv-lite',
   'p-limit',

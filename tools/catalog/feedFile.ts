@@ -4,6 +4,7 @@ import { MAX_FEED_BYTES } from '@/lib/catalog/feedLimits';
 import type { Feed } from '@/lib/catalog/types';
 import { validateFeed } from '@/lib/catalog/validateFeed';
 
+import { decodeText } from './decodeText';
 import { getExtension, readInputFile, writeOutputFile } from './files';
 import { createFileError } from './problems';
 import { formatSize } from './text';
@@ -47,7 +48,7 @@ export async function readFeedFile(filePath: string): Promise<Feed> {
       getExtension(filePath) === '.gz'
         ? gunzipSync(fileBytes, { maxOutputLength: MAX_FEED_BYTES })
         : fileBytes;
-    return validateFeed(JSON.parse(new TextDecoder().decode(bytes))).feed;
+    return validateFeed(JSON.parse(decodeText(bytes))).feed;
   } catch {
     throw createFileError(
       filePath,

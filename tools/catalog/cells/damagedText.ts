@@ -9,8 +9,9 @@ const EXCEL_ERROR_PATTERN =
 
 const UNDISPLAYABLE_VALUE_PATTERN = /^#{2,}$/;
 
-/** No text holds C1 controls: they are the accents or punctuation of a legacy encoding. */
-const C1_CONTROL_PATTERN = /[\u0080-\u009F]/;
+/** Decoded as Windows-1252, the accents of Mac Roman and DOS code pages are C1 controls, or symbols inside a word. */
+const LEGACY_ACCENT_PATTERN =
+  /[\u0080-\u009F]|\p{L}[‚ƒ†‡ˆ‰‹¢£¤]\p{L}|\p{Ll}[ŽŸ]|(?:[cs]i—n|[aeiou]–[ao][ls]?)\b/u;
 
 /** Windows-1252 shows a word of another script as a run of accented Latin letters. */
 const ACCENTED_RUN_PATTERN = /[À-ÿ]{2}/;
@@ -24,7 +25,7 @@ const MOJIBAKE_PATTERN =
 
 /** Returns true if `text` was saved or opened in the wrong encoding. */
 export function hasDamagedLetters(text: string): boolean {
-  return [LOST_LETTERS_PATTERN, MOJIBAKE_PATTERN, C1_CONTROL_PATTERN].some(
+  return [LOST_LETTERS_PATTERN, MOJIBAKE_PATTERN, LEGACY_ACCENT_PATTERN].some(
     (pattern) => pattern.test(text),
   );
 }
@@ -52,21 +53,24 @@ export function assertUndamagedText(text: string): void {
       `Letters were turned into signs such as "${mojibake}" when the file was opened in the wrong encoding. Type them again if Excel shows those signs too, and save as .xlsx or "CSV UTF-8".`,
     );
   }
-  if (C1_CONTROL_PATTERN.test(text)) {
+  if (LEGACY_ACCENT_PATTERN.test(text)) {
     throw new CellError(
       'An accent, dash or quotation mark cannot be read in the format that the file was saved in. Save it as .xlsx or "CSV UTF-8".',
     );
   }
 }
 
+/** Returns true if `text` should be in `script`, but holds the bytes of a legacy encoding decoded as Windows-1252. */
+export function isMisdecodedScript(text: string, script: Script): boolean {
+  const hasOtherScript = /[^\P{L}\p{Script=Latin}]/u.test(text);
+  return (
+    script !== 'latin' && !hasOtherScript && ACCENTED_RUN_PATTERN.test(text)
+  );
+}
+
 /** Returns the `text` of a translation into a language of `script`, unless its letters were replaced. */
 export function parseTranslation(text: string, script: Script): string {
-  const hasOtherScript = /[^\P{L}\p{Script=Latin}]/u.test(text);
-  if (
-    script !== 'latin' &&
-    !hasOtherScript &&
-    ACCENTED_RUN_PATTERN.test(text)
-  ) {
+  if (isMisdecodedScript(text, script)) {
     throw new CellError(
       `The cell holds no ${capitalize(script)} letters, because the file was saved in an old format. Save it as .xlsx or "CSV UTF-8".`,
     );

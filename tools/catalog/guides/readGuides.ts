@@ -1,10 +1,11 @@
-import { detect } from 'chardet';
-import { decode } from 'iconv-lite';
 import path from 'node:path';
 
 import { MAX_GUIDE_COUNT } from '@/lib/guides/guideLimits';
 import { type Guide, GUIDE_GROUP_IDS } from '@/lib/guides/types';
+import { LOCALES } from '@/lib/i18n/languages';
 
+import { isMisdecodedScript } from '../cells/damagedText';
+import { decodeText } from '../decodeText';
 import { readInputFile } from '../files';
 import {
   collectProblems,
@@ -24,19 +25,28 @@ export const GUIDES_DIRECTORY = getProjectPath('catalog/guides');
 
 const MAX_GUIDE_FILE_BYTES = 100 * 1024;
 
-async function readFileText(file: string): Promise<string> {
-  const bytes = await readInputFile(file, MAX_GUIDE_FILE_BYTES);
-  return decode(bytes, detect(bytes) ?? 'utf8');
+async function readFileText({ file, language }: GuideFile): Promise<string> {
+  const text = decodeText(await readInputFile(file, MAX_GUIDE_FILE_BYTES));
+  if (isMisdecodedScript(text, LOCALES[language].script)) {
+    throw createFileError(
+      file,
+      'The letters cannot be read in the format that this file was saved in. Choose the encoding "UTF-8" in "Save as".',
+    );
+  }
+  return text;
 }
 
 /** Returns one guide with its translations, or null. Adds the problems of its files to `problems`. */
 async function readGuide(
-  { file, guideId }: GuideFile,
+  englishFile: GuideFile,
   translationFiles: GuideFile[],
   problems: Problem[],
 ): Promise<OrderedGuide | null> {
+  const { file, guideId } = englishFile;
   const orderedGuide = await collectProblems(
-    readFileText(file).then((text) => parseEnglishFile(file, text, guideId)),
+    readFileText(englishFile).then((text) =>
+      parseEnglishFile(file, text, guideId),
+    ),
     problems,
   );
   if (orderedGuide === null) {
@@ -46,7 +56,7 @@ async function readGuide(
   const { texts } = orderedGuide.guide;
   for (const translation of translationFiles) {
     const guideText = await collectProblems(
-      readFileText(translation.file).then((text) =>
+      readFileText(translation).then((text) =>
         parseTranslationFile(translation.file, text, texts.en),
       ),
       problems,

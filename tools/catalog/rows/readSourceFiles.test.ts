@@ -13,6 +13,7 @@ const { buildCsv, buildFiles, findProblems, getPath, writeFile } =
 
 const ROW = createRow({
   name: 'Clínica del Niño, "La Esperanza"',
+  description: 'The city’s “walk-in” clinic – no appointment',
   service_types: 'primary_care;dental_care;mental_health',
   city: 'Boston',
   state: 'MA',
@@ -134,6 +135,11 @@ describe('a faulty file', () => {
       'Arabic in Windows-1256',
       encode(formatRows([createRow({ name_ar: 'مركز' })]), 'windows-1256'),
       'holds no Arabic letters',
+    ],
+    [
+      'Spanish in Mac Roman',
+      encode(formatRows([createRow({ name: 'Misión' })]), 'macintosh'),
+      'cannot be read in the format',
     ],
     ['a cell with no heading', `${CSV},yes`, 'column with no heading'],
     ['an unclosed quotation mark', `${CSV}\nb,"Open`, 'quotation mark'],

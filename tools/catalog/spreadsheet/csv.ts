@@ -1,6 +1,6 @@
-import { ensureString } from 'ensure-string';
 import { parse, unparse } from 'papaparse';
 
+import { decodeText } from '../decodeText';
 import { InputError } from '../problems';
 import { cleanCell } from './cleanCell';
 import { assertLimit } from './limits';
@@ -63,7 +63,7 @@ export function parseCsv(
   bytes: Buffer,
   isHeader: HeaderPredicate,
 ): Sheet[] {
-  const decodedText = ensureString(bytes);
+  const decodedText = decodeText(bytes);
   assertLineLimits(file, decodedText);
   const text = decodedText.replace(/\r\n?/g, '\n');
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { decodeText } from '../../decodeText';
 import { createFileError } from '../../problems';
 import { cleanCell } from '../../spreadsheet/cleanCell';
 import type { Table } from '../../spreadsheet/types';
@@ -12,7 +13,7 @@ const recordListSchema = z.array(z.record(z.string(), cellSchema));
 
 function parseRecords(file: string, bytes: Buffer): Record<string, string>[] {
   try {
-    return recordListSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    return recordListSchema.parse(JSON.parse(decodeText(bytes)));
   } catch {
     throw createFileError(
       file,

@@ -1,7 +1,7 @@
-import { ensureString } from 'ensure-string';
 import { isPlainObject } from 'es-toolkit';
 
 import type { PackageFile, ServiceRecord } from './types';
+import { decodeText } from '../../decodeText';
 import { createFileError } from '../../problems';
 
 type JsonObject = ServiceRecord['record'];
@@ -35,7 +35,7 @@ function listServices(value: unknown): JsonObject[] {
 
 function parseJson(filePath: string, bytes: Buffer): unknown {
   try {
-    return JSON.parse(ensureString(bytes));
+    return JSON.parse(decodeText(bytes));
   } catch {
     throw createFileError(
       filePath,
