@@ -5,6 +5,7 @@ const { buildResource, findProblems } = setUpWorkspace();
 it.each([
   '14-20 Maple Court',
   'Calle Luna #12',
+  'Maple Court 14',
   'At the corner of Oak and 5th',
   'Oak St & 5th Ave',
 ])(

@@ -36,6 +36,8 @@ const NUMBER_BEFORE_NAME_PATTERN = /\b\d+[A-Z]? \p{Lu}/u;
 const OTHER_ADDRESS_PATTERNS = [
   // "37-10 Main St", whose number looks like a range.
   /\b\d+-\d+ (?:[\p{Lu}\d]\S* ){1,3}(?:Ave|Avenue|Blvd|Boulevard|Court|Ct|Dr|Drive|Lane|Pl|Place|Rd|Road|St|Street)\b/u,
+  // "Maple Court 14".
+  /\p{Lu}\S* (?:Ave|Avenue|Blvd|Court|Drive|Lane|Rd|Road|St|Street)\.? #?\d{1,2}(?![\d:/-]| ?[ap]\.?m)/u,
   // "Calle Luna #12".
   /\b(?:Avenida|Calle) (?:\S+ ){1,3}#?\d/,
   // An intersection.
