@@ -39,14 +39,15 @@ const sharedConfig = {
   ),
 };
 
-/** Runs the tests that need React Native: screens, components and device adapters. */
-function createPlatformProject(platform) {
+/** Runs the tests that need React Native: components, device adapters, and the screens in `testDirectories`. */
+function createPlatformProject(platform, testDirectories) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [
-      '<rootDir>/{src,test}/**/*.test.tsx',
+      `<rootDir>/test/{${testDirectories}}/*.test.tsx`,
+      '<rootDir>/src/**/*.test.tsx',
       '<rootDir>/src/adapters/device/**/*.test.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setupReactNative.ts'],
@@ -70,7 +71,8 @@ module.exports = {
       testMatch: ['<rootDir>/{bench,dev,plugins,src,test,tools}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/adapters/device/'],
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('android', ['acceptance', 'integration', 'screens']),
+    // test/screens runs on fake adapters, which are the same on both platforms.
+    createPlatformProject('ios', ['acceptance', 'integration']),
   ],
 };

@@ -216,6 +216,6 @@ it('keeps the typed text when an update removes the resource', async () => {
     adapters.appLifecycle.setForeground(true);
   });
 
-  expect(adapters.catalogDirectory.listFileNames()).toEqual(['catalog-6.json']);
+  expect(adapters.catalogDirectory.listFileNames()).toEqual(['catalog-6.db']);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Friday at 9');
 });
