@@ -24,15 +24,22 @@ export const grammar: Grammar = {
   baseFormRules: [
     [/(...)ات$/, '$1ه'], // A feminine plural
     [/(...)(?:ات|[هكا])$/, '$1'], // A feminine ending, pronoun or accusative
+    [/(...)و$/, '$1ه'], // The Levantine spelling of "his"
+    // Each person and tense marker of a verb, as the third person masculine.
+    [/^(?:عمب?|رح|[بهحسد])?[يت](..+?)(?:وا?|ون)?$/, 'ي$1'],
+    [/^[بهحس]?[ان](ت...+)$/, 'ي$1'],
+    [/^(...+?)(?:ت|وا?)(?:ني|نا|ها|هم?|و|ل[يهو]|لها)?$/, '$1'],
+    // A negation that is written as a part of its verb.
+    [/^م(?:ا|ا?[بد])[يت](..+?)(?:وا?|ون|ا)?ش?$/, 'ماي$1'],
   ],
   // "wa-", "bi-", "li-", "'a-" and "al-".
   attachedWordPattern: /^(?:و(?=..)|[بل](?=...)|ع(?=ال...)|ال(?=....))/,
   conjunctionPattern: /^(?:و|او$)/,
   verbAffixes: {
-    // A conjunction, the negation, a tense marker of any dialect, then the person.
-    prefixPattern: /^و?(?:ما?)?(?:عمب?|رح|[بهحسد])?[يتان]?$/,
+    // A conjunction, the negation, a tense marker of any dialect, the person, then the passive.
+    prefixPattern: /^و?(?:ما?)?(?:عمب?|رح|[بهحسد])?(?:[يتان][نت]?)?$/,
     // The subject, an object pronoun (captured if "me", "us" or "her"), then the negation.
-    suffixPattern: /^(?:ت|ا|وا?|ون|ين?)?(?:(ني|نا|ها)|هم?)?ش?$/,
+    suffixPattern: /^(?:ت|ا|وا?|ون|ين?)?(?:(ني|نا|ها)|هم?|كم|و)?ش?$/,
     objectSuffix: 'ني',
   },
   soundRules: [
@@ -40,6 +47,7 @@ export const grammar: Grammar = {
     [/ذ/g, 'ز'],
     [/[ثص]/g, 'س'],
     [/ط/g, 'ت'],
+    [/[كج]/g, 'ق'], // Iraqi and Gulf spellings
     [/[هي]$/, 'ا'],
   ],
 };
