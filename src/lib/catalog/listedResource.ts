@@ -6,7 +6,7 @@ import { isLocalResource } from './resourceScope';
 import type { Resource } from './types';
 
 /** Returns the value of `ListedResource.distanceMiles`. */
-export function getListedDistance(
+function getListedDistance(
   resource: Resource,
   origin: Origin | null,
 ): number | null {

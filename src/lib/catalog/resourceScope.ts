@@ -1,5 +1,4 @@
 import type { Coordinates } from '@/lib/geo/distance';
-import type { Origin } from '@/lib/geo/types';
 
 import type { Resource } from './types';
 
@@ -23,15 +22,4 @@ export function isLocalResource(
     resource.lon !== undefined &&
     getResourceScope(resource) === 'local'
   );
-}
-
-/** Returns true if a statewide or nationwide `resource` serves `origin`. With no origin, all do. */
-export function servesOrigin(
-  resource: Resource,
-  origin: Origin | null,
-): boolean {
-  if (resource.nationwide || origin === null) {
-    return true;
-  }
-  return (resource.serviceStates ?? []).some((state) => state === origin.state);
 }
