@@ -10,7 +10,7 @@ import {
   type Phrase,
 } from '../vocabulary/lexicon';
 
-/** How many stop words may stand between two words of a phrase. */
+/** How many stop words or terms of `victim` may stand between two words of a phrase. */
 const MAX_STOP_WORD_GAP = 4;
 
 /** A vocabulary phrase in a query. */
@@ -81,12 +81,16 @@ function matchPhrase(
   const words = texts.flatMap((text) => findWord(reading.lexicon, text) ?? []);
   // An idiom hides danger, so "kill time" must not match "kill me this time".
   const isFixed = id === 'idiom' || words.every(isStopWord);
+  const isVictim = (stem: string): boolean =>
+    findPhrases(reading.lexicon, stem).some((term) => term.id === 'victim');
+  const isSkippable = (token: Token): boolean =>
+    isStopWord(token) || (kind !== 'need' && token.stems.some(isVictim));
   let allowedGap = 0;
   for (const token of reading.tokens.slice(startIndex)) {
     const phraseWord = words[match.words.length];
     if (phraseWord !== undefined && addToken(match, token, phraseWord)) {
       allowedGap = isFixed ? 0 : MAX_STOP_WORD_GAP;
-    } else if (isStopWord(token) && allowedGap > 0) {
+    } else if (allowedGap > 0 && isSkippable(token)) {
       allowedGap -= 1;
     } else {
       break;

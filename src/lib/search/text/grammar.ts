@@ -29,11 +29,7 @@ export interface Grammar {
 const MAX_VERB_LENGTH = 16;
 
 function applyRules(rules: readonly RewriteRule[], word: string): string {
-  let result = word;
-  for (const [pattern, replacement] of rules) {
-    result = result.replace(pattern, replacement);
-  }
-  return result;
+  return rules.reduce((text, rule) => text.replace(...rule), word);
 }
 
 export function getStem(grammar: Grammar, word: string): string {

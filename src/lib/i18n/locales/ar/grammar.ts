@@ -2,6 +2,7 @@ import type { Grammar } from '@/lib/search/text/grammar';
 
 export const grammar: Grammar = {
   stemRules: [
+    [/([اوي])\1{2,}/g, '$1'], // A letter that is repeated for emphasis
     // "al-", alone or after an attached conjunction or preposition.
     [/^(?:و?[بكف]?ال|و?لل)(?:ال)?(?=..)/, ''],
     // The sound masculine plural, then a possessive or object pronoun.
@@ -27,7 +28,7 @@ export const grammar: Grammar = {
     [/(...)و$/, '$1ه'], // The Levantine spelling of "his"
     // Each person and tense marker of a verb, as the third person masculine.
     [/^(?:عمب?|رح|[بهحسد])?[يت](..+?)(?:وا?|ون)?$/, 'ي$1'],
-    [/^[بهحس]?[ان](ت...+)$/, 'ي$1'],
+    [/^(?:[بهحس]?[ان]|ب)(س?ت...+)$/, 'ي$1'],
     [/^(...+?)(?:ت|وا?)(?:ني|نا|ها|هم?|و|ل[يهو]|لها)?$/, '$1'],
     // A negation that is written as a part of its verb.
     [/^م(?:ا|ا?[بد])[يت](..+?)(?:وا?|ون|ا)?ش?$/, 'ماي$1'],

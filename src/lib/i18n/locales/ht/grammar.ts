@@ -15,6 +15,7 @@ export const grammar: Grammar = {
   inflections: { prefixes: [''], rules: [] },
   baseFormRules: [
     [/(..[^lm])[lm]$/, '$1'], // marim and pitit'l
+    [/([a-z])\1{2,}/, '$1'], // difeee
     [/(...)mwen$/, '$1'], // pititmwen
     [/(....)er$/, '$1e'], // respirer, with the French infinitive
   ],
