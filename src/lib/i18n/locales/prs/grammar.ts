@@ -18,6 +18,8 @@ export const grammar: Grammar = {
     [/(.[او])ي(?:[مش]ه?)?$/, '$1'], // The same after a long vowel
     [/(...)(?:ان|ي|ر[اه])$/, '$1'], // The plural "-an", the indefinite or an attached "ra"
     [/(....)(?:ه|ا|اي[مش]?ه?)$/, '$1'], // The spoken object marker or plural
+    [/(.[دت])(?:ه|ند|هاند|هاست)$/, '$1'], // A verb's perfect or plural, to its simple past
+    [/^(ن?مي..+?)(?:ه|ن|ند)$/, '$1د'], // A verb's spoken or plural present, to its written singular
   ],
   conjunctionPattern: /^(?:و|يا)$/,
   soundRules: [

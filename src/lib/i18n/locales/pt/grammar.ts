@@ -22,6 +22,11 @@ export const grammar: Grammar = {
     [/(..[^is])s$/, '$1'],
     [/(.....)as?$/, '$1o'], // advogada
     [/(...)inh([ao])s?$/, '$1$2'], // filhinha
+    // A regular verb's third person preterite, then its gerund.
+    [/(...)(?:ando|aram|avam?|ei)$/, '$1ou'], // chutaram
+    [/(...)(?:endo|eram)$/, '$1eu'], // morderam
+    [/(..)(?:indo|iram)$/, '$1iu'], // caíram
+    [/(....)(?:aram|avam?)$/, '$1ando'], // sangrava
   ],
   conjunctionPattern: /^(?:e|ou|nem)$/,
   soundRules: [
