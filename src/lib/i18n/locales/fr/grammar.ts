@@ -19,7 +19,8 @@ export const grammar: Grammar = {
     // A regular verb's present tense. Couche, accouche and porte have other meanings.
     [/^(?!(?:[dj]?ac)?couch|port)(.{4,})(?:e[rz]|ent|ai(?:en)?t|ees?)$/, '$1e'],
   ],
-  attachedWordPattern: /^(?:(?:l|d|j|m|qu)(?=[aeiouh])|s(?=e[cftv]....)|n(?=arr|ouvr))/,
+  attachedWordPattern:
+    /^(?:(?:l|d|j|m|qu)(?=[aeiouh])|s(?=e[cftv]....)|n(?=arr|ouvr))/,
   conjunctionPattern: /^(?:et|ou|ni)$/,
   soundRules: [
     [/ph/g, 'f'],
