@@ -29,7 +29,7 @@ function getListOffset(element) {
 }
 
 /** FlashList recycles its cells, so their tree order is not their screen order. */
-function sortByListOffset(elements) {
+export function sortByListOffset(elements) {
   return elements.toSorted(
     (first, second) => getListOffset(first) - getListOffset(second),
   );

@@ -79,6 +79,7 @@ export function SpokenList<Item extends object>({
   const listenButton = (
     <IconButton
       icon="volume-high"
+      tone="link"
       accessibilityLabel={t('resource.listenToList')}
       onPress={speakRows}
     />

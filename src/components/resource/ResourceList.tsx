@@ -14,6 +14,7 @@ interface ResourceListProps {
   sections: Section<ListedResource>[];
   filter: ResourceFilter;
   header?: ReactElement;
+  paddingTop?: number;
 }
 
 export function ResourceList({

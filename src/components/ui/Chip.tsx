@@ -10,6 +10,7 @@ import { useTheme } from './ThemeProvider';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ChipProps {
+  /** If empty, the chip shows only `icon` and needs an `accessibilityLabel`. */
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
@@ -84,9 +85,11 @@ export function Chip({
             customColor={iconColor}
           />
         )}
-        <Text size="small" color={content}>
-          {label}
-        </Text>
+        {label !== '' && (
+          <Text size="small" color={content}>
+            {label}
+          </Text>
+        )}
         {kind === 'menu' && (
           <Icon name="chevron-down" size={18} color={content} />
         )}
@@ -101,7 +104,9 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.sm,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 40,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,

@@ -23,6 +23,7 @@ export function Header({ children, secondRow }: HeaderProps): ReactElement {
     <Gradient
       style={[
         styles.header,
+        Boolean(secondRow) && styles.twoRowHeader,
         { paddingTop: insets.top + SPACING.sm, paddingHorizontal: gutter },
       ]}
     >
@@ -49,7 +50,8 @@ export function HeaderTitle({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  twoRowHeader: { paddingBottom: SPACING.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,11 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+import {
+  DENSE_CARD_PADDING,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '@/lib/theme/metrics';
 
 import { Card } from './Card';
 import { FactLine, type FactLineProps } from './FactLine';
@@ -44,6 +48,8 @@ export function ListCard({
   const layout = useContentLayout();
   const isStacked = buttons.length > 1 ? layout.isNarrow : layout.isStacked;
   const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.xs);
+  // Two lines of enlarged text hold too few words to identify a resource.
+  const maxTitleLines = isCompact || layout.fontScale <= 1 ? 2 : undefined;
   const factLabels = [...facts, ...badges].map(({ label }) => label);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
@@ -64,7 +70,7 @@ export function ListCard({
       >
         {icon}
         <View style={!isStacked && { flex: 1, marginEnd: buttonsWidth }}>
-          <Text weight="medium" numberOfLines={isCompact ? 2 : undefined}>
+          <Text weight="medium" numberOfLines={maxTitleLines}>
             {allowLineBreaks(title)}
           </Text>
           {subtitle !== null && (
@@ -100,7 +106,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: MIN_TOUCH_SIZE + 2 * SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: DENSE_CARD_PADDING,
   },
   buttons: {
     position: 'absolute',

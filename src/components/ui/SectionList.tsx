@@ -44,6 +44,7 @@ export interface SectionListProps<Item> {
   /** A section with no items shows only its footer. */
   sections: Section<Item>[];
   header?: ReactElement;
+  paddingTop?: number;
   /** The list scrolls to the item with this key whenever it changes. */
   activeItemKey?: string | null;
   getItemKey: (item: Item) => string;
@@ -88,6 +89,7 @@ export function SectionList<Item extends object>({
   ref,
   sections,
   header,
+  paddingTop = SPACING.md,
   activeItemKey = null,
   getItemKey,
   renderItem,
@@ -155,7 +157,7 @@ export function SectionList<Item extends object>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{
-        paddingTop: SPACING.md,
+        paddingTop,
         paddingHorizontal: gutter,
         paddingBottom: insets.bottom + SPACING.sm,
       }}

@@ -51,13 +51,11 @@ const styles = StyleSheet.create({
     // Yoga ignores the basis of a row's only child that both grows and shrinks.
     flexShrink: 0,
     paddingHorizontal: SPACING.xs,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
-    paddingBottom: SPACING.xs,
   },
 });

@@ -9,6 +9,7 @@ export const TONES = {
   danger: { fill: 'dangerContainer', content: 'danger' },
   header: { fill: 'headerControl', content: 'onFill' },
   plain: { fill: 'transparent', content: 'textSecondary' },
+  link: { fill: 'transparent', content: 'primary' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 export type Tone = keyof typeof TONES;

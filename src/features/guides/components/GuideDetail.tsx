@@ -40,15 +40,17 @@ export function GuideDetail({
   const language = useLanguage();
   const speech = useSpeech();
   const text = resolveGuideText(guide, language);
+  const isSensitive = hasSensitiveSubject(guide);
 
   return (
     <>
-      <BackHeader isSensitive={hasSensitiveSubject(guide)}>
+      <BackHeader isSensitive={isSensitive}>
         <View style={styles.headerButtons}>
           <ShareGuideButton guide={guide} />
           <SpeakItemsButton
             variant="header"
             size="pill"
+            isIconOnly={isSensitive}
             label={t('speech.listen')}
             voiceLanguage={text.language}
             speech={speech}

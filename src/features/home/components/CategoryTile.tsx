@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CategoryId } from '@/lib/catalog/categories';
 import { joinParts } from '@/lib/format/list';
-import { SPACING } from '@/lib/theme/metrics';
+import { DENSE_CARD_PADDING, SPACING } from '@/lib/theme/metrics';
 
 import type { TileLayout } from '../tileLayout';
 
@@ -29,7 +29,7 @@ export function CategoryTile({
   const { iconSize } = layout;
   const proportions = {
     gap: 0.2 * iconSize,
-    minHeight: 2.1 * iconSize,
+    minHeight: 1.9 * iconSize,
     paddingStart: 0.3 * iconSize,
   };
 
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   horizontal: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    paddingVertical: DENSE_CARD_PADDING,
   },
   texts: { flexShrink: 1 },
 });

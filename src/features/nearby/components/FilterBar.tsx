@@ -22,17 +22,19 @@ export function FilterBar(props: FilterProps): ReactElement {
   return (
     <View key={String(isFocused)} style={styles.bar}>
       <ChipRow>
+        <FiltersChip {...props} />
         {hasLocation && <RadiusChip />}
         <CategoryChips {...props} />
       </ChipRow>
-      <ChipRow>
-        <FiltersChip {...props} />
-        <ServiceTypeChips {...props} />
-      </ChipRow>
+      {props.filter.categoryIds.length > 0 && (
+        <ChipRow>
+          <ServiceTypeChips {...props} />
+        </ChipRow>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  bar: { paddingVertical: SPACING.xs },
 });

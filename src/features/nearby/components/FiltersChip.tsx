@@ -20,7 +20,8 @@ export function FiltersChip(props: FilterProps): ReactElement {
       <Chip
         kind="button"
         icon="tune-variant"
-        label={
+        label={filterCount === 0 ? '' : String(filterCount)}
+        accessibilityLabel={
           filterCount === 0
             ? t('nearby.filters')
             : t('nearby.filtersWithCount', { filterCount })

@@ -9,7 +9,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RelatedGuideCard } from '@/components/guides/RelatedGuideCard';
 import { ResourceList } from '@/components/resource/ResourceList';
 import { useScopeSections } from '@/components/resource/useScopeSections';
 import { Notice } from '@/components/ui/Notice';
@@ -19,6 +18,7 @@ import { EmergencyCard } from '@/features/emergency/components/EmergencyCard';
 import { isEmergencyFilter } from '@/lib/catalog/nearbyResources';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { useSectionsWithGuide } from '../hooks/useSectionsWithGuide';
 import { splitLocalSection } from '../localSections';
 import { formatResultSummary } from '../resultSummary';
 import { EmptyResults } from './EmptyResults';
@@ -31,7 +31,6 @@ const MAX_SHORT_LIST_LENGTH = 3;
 
 interface LayoutProps extends ResultsProps {
   listRef: RefObject<SectionListHandle | null>;
-  summary: string;
 }
 
 /** 911 and the hotlines come before the offices. */
@@ -39,7 +38,6 @@ function EmergencyLayout({
   results,
   onChangeFilter,
   listRef,
-  summary,
 }: LayoutProps): ReactElement {
   const { local, statewide, nationwide, closest } = useScopeSections(results);
   const emptyState = results.local.totalCount === 0 && (
@@ -47,13 +45,18 @@ function EmergencyLayout({
   );
   const offices = {
     ...local,
-    title: summary,
+    title: formatResultSummary(results),
     footer: emptyState || local.footer,
   };
+  const sections = useSectionsWithGuide(
+    [nationwide, statewide, ...splitLocalSection(offices, results), closest],
+    results.filter,
+  );
 
   return (
     <ResourceList
       ref={listRef}
+      paddingTop={0}
       header={
         <>
           <View style={styles.emergencyCard}>
@@ -64,15 +67,9 @@ function EmergencyLayout({
             onChangeFilter={onChangeFilter}
             style={styles.notice}
           />
-          <RelatedGuideCard filter={results.filter} />
         </>
       }
-      sections={[
-        nationwide,
-        statewide,
-        ...splitLocalSection(offices, results),
-        closest,
-      ]}
+      sections={sections}
       filter={results.filter}
     />
   );
@@ -82,7 +79,6 @@ function StandardLayout({
   results,
   onChangeFilter,
   listRef,
-  summary,
 }: LayoutProps): ReactElement {
   const { t } = useTranslation();
   const { local, statewide, nationwide, closest } = useScopeSections(results);
@@ -93,7 +89,7 @@ function StandardLayout({
 
   const offices = {
     ...local,
-    title: summary,
+    title: t('nearby.resourceCount', { count: localCount }),
     isTitleAlwaysShown: localCount > 0,
     titleActions: remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
       <RemoteHelpLink
@@ -101,6 +97,10 @@ function StandardLayout({
       />
     ),
   };
+  const sections = useSectionsWithGuide(
+    [...splitLocalSection(offices, results), statewide, closest, nationwide],
+    results.filter,
+  );
 
   const header = (
     <>
@@ -117,7 +117,6 @@ function StandardLayout({
           style={styles.notice}
         />
       )}
-      <RelatedGuideCard filter={results.filter} />
       {localCount === 0 && (
         <EmptyResults results={results} onChangeFilter={onChangeFilter} />
       )}
@@ -127,13 +126,9 @@ function StandardLayout({
   return (
     <ResourceList
       ref={listRef}
+      paddingTop={0}
       header={header}
-      sections={[
-        ...splitLocalSection(offices, results),
-        statewide,
-        closest,
-        nationwide,
-      ]}
+      sections={sections}
       filter={results.filter}
     />
   );
@@ -149,10 +144,10 @@ export const NearbyList = memo(function NearbyList(
   useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
 
   const Layout = isEmergencyFilter(filter) ? EmergencyLayout : StandardLayout;
-  return <Layout {...props} listRef={listRef} summary={summary} />;
+  return <Layout {...props} listRef={listRef} />;
 });
 
 const styles = StyleSheet.create({
-  emergencyCard: { paddingBottom: SPACING.sm },
-  notice: { marginBottom: SPACING.md },
+  emergencyCard: { paddingVertical: SPACING.xs },
+  notice: { marginVertical: SPACING.xs },
 });

@@ -18,7 +18,6 @@ export function RadiusChip(): ReactElement {
     <>
       <Chip
         kind="menu"
-        icon="radius-outline"
         label={t('radius.short', { count: radiusMiles })}
         accessibilityLabel={`${t('radius.title')}, ${radiusText}`}
         onPress={sheet.open}

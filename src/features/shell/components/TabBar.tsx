@@ -36,7 +36,7 @@ export function TabBar({
       style={[
         styles.bar,
         {
-          paddingBottom: insets.bottom,
+          paddingBottom: Math.max(insets.bottom, SPACING.xs),
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     maxWidth: 160,
-    paddingVertical: SPACING.sm,
+    paddingTop: SPACING.xs,
     borderRadius: BORDER_RADIUS.control,
   },
   indicator: {
