@@ -75,4 +75,10 @@ describe('search in Haitian Creole', () => {
 
     expect(locations[0]).toMatchObject({ city: 'Miami', state: 'FL' });
   });
+
+  it('reads a state code that is a French stop word', async () => {
+    const { locations } = await planCreoleSearch('gadri spring valley ny');
+
+    expect(locations[0]).toMatchObject({ city: 'Spring Valley', state: 'NY' });
+  });
 });

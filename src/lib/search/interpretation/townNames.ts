@@ -67,7 +67,7 @@ export function addState(
   // "In", "me" and "la" are also words.
   const isCode =
     getStateName(code) !== null &&
-    (word?.role !== 'stop' ||
+    (query.readings[0]?.tokens[index]?.role !== 'stop' ||
       lastWord?.spelling.endsWith(',') ||
       (word === query.words.at(-1) && lastWord?.role !== 'content'));
   const [stateName] = isCode ? [] : listTownNames(query, index);
