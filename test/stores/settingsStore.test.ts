@@ -8,7 +8,7 @@ async function loadSettings(adapters) {
 
 it('defaults to the first device language that the app supports', async () => {
   const adapters = createFakeAdapters();
-  adapters.localization.languageCodes = ['fr', 'es'];
+  adapters.localization.languageCodes = ['so', 'es'];
 
   expect(await loadSettings(adapters)).toMatchObject({
     language: 'es',

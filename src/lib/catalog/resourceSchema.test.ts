@@ -71,7 +71,7 @@ it.each([
 });
 
 it.each([
-  ['hours', { en: ' 24/7 ', es: null, ar: '', fr: 'x' }, { en: '24/7' }],
+  ['hours', { en: ' 24/7 ', es: null, ar: '', so: 'x' }, { en: '24/7' }],
   ['categoryIds', ['sports', 'legal', 'jobs', 'legal'], ['legal', 'jobs']],
   ['languagesSpoken', ['EN', 'prs', 7, 'Spanish'], ['en', 'prs']],
   ['languagesSpoken', null, []],

@@ -87,7 +87,7 @@ describe('catalog search', () => {
   it.each([
     ['--zip', '6060', 'Enter a 5-digit ZIP code'],
     ['--zip', '00000', 'ZIP code not found'],
-    ['--language', 'fr', 'Allowed choices'],
+    ['--language', 'so', 'Allowed choices'],
   ])('rejects %s %s', async (option, value, expectedMessage) => {
     await expect(runSearchCommand(option, value, 'food')).rejects.toThrow(
       expectedMessage,
