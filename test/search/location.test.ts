@@ -24,6 +24,7 @@ describe('the location of a query', () => {
     ['lawyer in springfield', 'Springfield, IL'],
     ['lawyer in Queens', 'Queens, NY'],
     ['lawyer in DC', 'Washington, DC'],
+    ['food in ny', 'New York, NY'],
     ['clinic in LA', 'Los Angeles, CA'],
     ['dentist in omaha', 'Omaha, NE'],
     ['food in nj', 'NJ'],

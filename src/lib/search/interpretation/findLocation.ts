@@ -45,7 +45,8 @@ function getEvidence(
   const isCapitalized =
     /^[A-Z]{2}$/.test(words[0]?.spelling ?? '') &&
     words[0] === terms.words.at(-1);
-  const isStopPhrase = words.every(isStopWord) && !isCapitalized;
+  const tokens = terms.readings[0]?.tokens.slice(index, index + words.length);
+  const isStopPhrase = tokens?.every(isStopWord) && !isCapitalized;
   if (isStopPhrase || isSubset(listWords(countries), words)) {
     return false;
   }

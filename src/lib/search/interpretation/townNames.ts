@@ -19,7 +19,8 @@ export interface TownName {
 
 /** Returns the ways to read a word in a name: as typed, as a state code, without an attached preposition, or corrected. */
 function listSpellings(query: Terms, index: number): string[] {
-  const { text = '', role, isPrefix } = query.words[index] ?? {};
+  const { text = '', isPrefix } = query.words[index] ?? {};
+  const role = query.readings[0]?.tokens[index]?.role;
   const hasCue = endsTerm(query, 'location_cue', index - 1);
   const stateName = getStateName(text.toUpperCase());
   // "Food pa" is on the way to "food pantry".
