@@ -20,6 +20,11 @@ export const grammar: Grammar = {
     [/(..[^s])s$/, '$1'],
     [/(...[dlnr])es$/, '$1'], // organizaciones
     [/(.....)as?$/, '$1o'], // abogada
+    [/(....)it([ao])s?$/, '$1$2'], // hermanito
+    // A regular verb's third person singular preterite.
+    [/(....)(?:aron|ando(?:me|nos|se|l[aeo]s?))$/, '$1o'], // tragaron
+    [/(...)ieron$/, '$1io'], // bebieron
+    [/(..[ae]ndo)(?:me|nos|se|l[aeo]s?)$/, '$1'], // pegándole
   ],
   conjunctionPattern: /^(?:y|e|o|ni)$/,
   soundRules: [
