@@ -14,6 +14,7 @@ interface BackHeaderProps {
   /** Adds "Leave now" and its protections, for a screen about abuse. */
   isSensitive?: boolean;
   children?: ReactNode;
+  secondRow?: ReactNode;
 }
 
 /** The header of a screen above the tabs. */
@@ -21,11 +22,12 @@ export function BackHeader({
   title,
   isSensitive = false,
   children,
+  secondRow,
 }: BackHeaderProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Header>
+    <Header secondRow={secondRow}>
       <View style={isSensitive && styles.topLine}>
         <IconButton
           icon="arrow-left"
