@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 import { ALL_SCENES } from './scenes/allScenes';
 import { openScene, waitForAnimations } from './scenes/scene';
-import { expect, test } from './support/fixtures';
+import { expect, sceneTest as test } from './support/fixtures';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role="button"], [role="checkbox"], [role="radio"], [role="tab"]';
@@ -16,9 +16,14 @@ async function listSeriousViolations(
 ): Promise<string[]> {
   await page.emulateMedia({ colorScheme });
   await waitForAnimations(page);
-  const { violations } = await new AxeBuilder({ page })
+  const axe = new AxeBuilder({ page })
     .setLegacyMode()
-    .analyze();
+    .options({ resultTypes: ['violations'] });
+  if (colorScheme === 'dark') {
+    // The themes differ only in color.
+    axe.withRules('color-contrast');
+  }
+  const { violations } = await axe.analyze();
 
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -15,7 +15,7 @@ import {
 } from '../endpoints';
 import type { FeedVersion } from '../endpoints';
 import { createStandInFeed } from './feedSource';
-import type { MetroProxy } from './metroProxy';
+import { type MetroProxy, SERVER_START_PARAMETER } from './metroProxy';
 
 interface DevServerOptions {
   /** Served in place of both versions of the stand-in feed. */
@@ -115,7 +115,13 @@ function readPreviewFile(fileName: string): Promise<string> {
 
 async function renderPage(isProduction: boolean): Promise<string> {
   const template = await readPreviewFile('index.html');
-  return template.replace('%BUNDLE_PATH%', getPreviewBundlePath(isProduction));
+  const cacheKey = isProduction
+    ? `&${SERVER_START_PARAMETER}=${performance.timeOrigin}`
+    : '';
+  return template.replace(
+    '%BUNDLE_PATH%',
+    getPreviewBundlePath(isProduction) + cacheKey,
+  );
 }
 
 async function sendSqliteFile(

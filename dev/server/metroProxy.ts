@@ -4,6 +4,9 @@ import type { Duplex } from 'node:stream';
 
 import { LOOPBACK_ADDRESS, waitUntilListening } from './network';
 
+/** A bundle URL with this parameter changes when the server restarts, so a browser may cache it. */
+export const SERVER_START_PARAMETER = 'serverStart';
+
 export interface MetroProxy {
   forwardRequest(
     request: IncomingMessage,
@@ -21,6 +24,13 @@ export function createMetroProxy(metroPort: number): MetroProxy {
   const target = `http://${LOOPBACK_ADDRESS}:${metroPort}`;
   // Without `agent: false`, a request can reuse a socket that Metro is closing.
   const proxy = createProxyServer({ target, agent: false });
+  proxy.on('proxyRes', (metroResponse, request) => {
+    const isVersioned = request.url?.includes(`&${SERVER_START_PARAMETER}=`);
+    if (isVersioned && metroResponse.statusCode === 200) {
+      metroResponse.headers['cache-control'] = 'max-age=86400';
+      delete metroResponse.headers.pragma;
+    }
+  });
   const metroStartup = waitUntilListening(metroPort);
 
   return {

@@ -63,9 +63,8 @@ export async function openScene(
   variantOptions: OpenAppOptions,
 ): Promise<void> {
   const t = getTranslator(variantOptions.language ?? 'en');
-  if (scene.time) {
-    await page.clock.setSystemTime(scene.time);
-  }
+  // The clock belongs to the browser context, which an earlier scene may have set.
+  await page.clock.setSystemTime(scene.time ?? new Date());
   await openApp(page, {
     ...variantOptions,
     ...scene.options,

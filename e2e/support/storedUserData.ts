@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
@@ -70,7 +71,8 @@ export function serializeUserData({
     appearance,
     hasChosenLanguage: isOnboarded,
     onboardingDone: isOnboarded,
-    lastSyncAttempt: now,
+    // A time ahead of the page's clock would start an automatic update.
+    lastSyncAttempt: subHours(now, 1).toISOString(),
     lastSyncSuccess: now,
     ...settings,
   };
