@@ -73,6 +73,8 @@ describe('danger', () => {
     ['we came two years ago and my husband hits me', true],
     ['he had a stroke last year, again right now', true],
     ['ambulance driver job', false],
+    ['driver is not breathing', true],
+    ['fire in the school', true],
     ['my husband hits me I have no job', true],
     ['a boy collapsed in class', true],
     ['I tried to kill myself last year', true],
