@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGES } from '@/lib/i18n/languages';
+import { PRIMARY_LANGUAGES } from '@/lib/i18n/languages';
 import { CLINIC } from '@test/factories/sampleCatalog';
 import { renderApp, renderResourceDetail } from '@test/renderApp';
 import { getButton, queryButton } from '@test/screenQueries';
@@ -11,7 +11,7 @@ function getSpokenText({ spokenUtterances }) {
   return spokenUtterances.map(({ text }) => text).join('\n');
 }
 
-it.each(LANGUAGES)(
+it.each(PRIMARY_LANGUAGES)(
   'in "%s" uses that voice for the text and English for the address',
   async (language) => {
     const { speechSynthesizer } = await renderResourceDetail(CLINIC, {

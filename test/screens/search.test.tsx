@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { getTranslator } from '@/lib/i18n/i18n';
-import { LANGUAGES } from '@/lib/i18n/languages';
+import { PRIMARY_LANGUAGES } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
 import {
   createNationwideResource,
@@ -267,15 +267,18 @@ describe('no results', () => {
 });
 
 describe('suggestions', () => {
-  it.each(LANGUAGES)('in "%s" run their search on a tap', async (language) => {
-    const suggestion = getTranslator(language)('search.suggestions.doctor');
-    await renderSearch('', { language });
+  it.each(PRIMARY_LANGUAGES)(
+    'in "%s" run their search on a tap',
+    async (language) => {
+      const suggestion = getTranslator(language)('search.suggestions.doctor');
+      await renderSearch('', { language });
 
-    await pressButton(suggestion);
+      await pressButton(suggestion);
 
-    expect(screen.getByRole('searchbox')).toHaveDisplayValue(suggestion);
-    expect(listCardTitles()).toEqual([CLINIC.name[language]]);
-  });
+      expect(screen.getByRole('searchbox')).toHaveDisplayValue(suggestion);
+      expect(listCardTitles()).toEqual([CLINIC.name[language]]);
+    },
+  );
 
   it('return when the query is cleared', async () => {
     await renderSearch('lawyer');
