@@ -13,6 +13,9 @@ export const FEED_VERSIONS = [5, 6] as const;
 
 export type FeedVersion = (typeof FEED_VERSIONS)[number];
 
+/** A bundle URL with this parameter changes when the server restarts, so a browser may cache it. */
+export const SERVER_START_PARAMETER = 'serverStart';
+
 export function getPreviewBundlePath(isProduction: boolean): string {
   return `/dev/preview/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}`;
 }

@@ -10,12 +10,13 @@ import {
   FEED_VERSION_PATH,
   FEED_VERSIONS,
   getPreviewBundlePath,
+  SERVER_START_PARAMETER,
   SQLITE_MODULE_PATH,
   SQLITE_WASM_PATH,
 } from '../endpoints';
 import type { FeedVersion } from '../endpoints';
 import { createStandInFeed } from './feedSource';
-import { type MetroProxy, SERVER_START_PARAMETER } from './metroProxy';
+import type { MetroProxy } from './metroProxy';
 
 interface DevServerOptions {
   /** Served in place of both versions of the stand-in feed. */

@@ -3,9 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Duplex } from 'node:stream';
 
 import { LOOPBACK_ADDRESS, waitUntilListening } from './network';
-
-/** A bundle URL with this parameter changes when the server restarts, so a browser may cache it. */
-export const SERVER_START_PARAMETER = 'serverStart';
+import { SERVER_START_PARAMETER } from '../endpoints';
 
 export interface MetroProxy {
   forwardRequest(
