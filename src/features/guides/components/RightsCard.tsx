@@ -3,11 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardMeaning } from '@/components/CardMeaning';
-import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
-import { SpeakButton } from '@/components/SpeakButton';
+import { SayInEnglishFooter } from '@/components/SayInEnglishFooter';
 import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { Hint } from '@/components/ui/Hint';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -20,7 +18,6 @@ export function RightsCard(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const spokenLanguageCode = useSpokenLanguageCode();
-  const hasEnglishVoice = useHasVoice('en');
   // A language hints at an origin, so the card starts without it.
   const [showsLanguage, setShowsLanguage] = useState(false);
   // Android rejects the deactivation if the activity is already destroyed.
@@ -50,15 +47,9 @@ export function RightsCard(): ReactElement {
           />
         )}
       </ScrollContent>
-      {hasEnglishVoice && (
-        <Footer>
-          <SpeakButton
-            label={t('showCard.speak')}
-            voiceLanguage="en"
-            utterances={[{ text: statements.join(' '), language: 'en' }]}
-          />
-        </Footer>
-      )}
+      <SayInEnglishFooter
+        utterance={{ text: statements.join(' '), language: 'en' }}
+      />
     </>
   );
 }

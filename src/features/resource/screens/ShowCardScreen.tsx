@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/components/BackHeader';
 import { CardMeaning } from '@/components/CardMeaning';
 import { useResource } from '@/components/hooks/useCatalog';
-import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { SpokenLanguageRow } from '@/components/languages/SpokenLanguageRow';
 import { useSensitiveContent } from '@/components/privacy/useSensitiveContent';
-import { SpeakButton } from '@/components/SpeakButton';
-import { Footer } from '@/components/ui/Footer';
+import { SayInEnglishFooter } from '@/components/SayInEnglishFooter';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -29,7 +27,6 @@ export function ShowCardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const resource = useResource(id) ?? undefined;
   const spokenLanguageCode = useSpokenLanguageCode();
-  const hasEnglishVoice = useHasVoice('en');
   useSensitiveContent(hasSensitiveSubject(resource ?? {}));
 
   return (
@@ -47,15 +44,9 @@ export function ShowCardScreen(): ReactElement {
           <SpokenLanguageRow />
         </RowGroup>
       </ScrollContent>
-      {hasEnglishVoice && (
-        <Footer>
-          <SpeakButton
-            label={t('showCard.speak')}
-            voiceLanguage="en"
-            utterances={[createCardUtterance(spokenLanguageCode, resource)]}
-          />
-        </Footer>
-      )}
+      <SayInEnglishFooter
+        utterance={createCardUtterance(spokenLanguageCode, resource)}
+      />
     </Screen>
   );
 }
