@@ -33,6 +33,11 @@ interface CleanedRow {
   problems: Problem[];
 }
 
+/** Excel would turn the bare digits of `dialString` into a number. */
+function formatNumberCell(dialString?: string): string | undefined {
+  return dialString?.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-');
+}
+
 /** Returns the cells that have a shorter or more readable form than the publisher's. */
 function formatParsedCells({
   street,
@@ -41,6 +46,8 @@ function formatParsedCells({
   lon,
   isLocationApproximate,
   phone,
+  textNumber,
+  textKeyword,
   website,
   updatedAt,
 }: Resource): RowCells {
@@ -50,8 +57,9 @@ function formatParsedCells({
     zip,
     lat: isLocationApproximate ? undefined : lat?.toString(),
     lon: isLocationApproximate ? undefined : lon?.toString(),
-    // Excel would turn bare digits into a number.
-    phone: phone?.replace(/^\+1(\d{3})(\d{3})/, '($1) $2-'),
+    phone: formatNumberCell(phone),
+    text_number: formatNumberCell(textNumber),
+    text_keyword: textKeyword,
     website,
     source_date: updatedAt?.slice(0, 10),
   };

@@ -37,6 +37,7 @@ const EXTRA_OUTPUT_COLUMNS: Column[] = [
   'description',
   'service_area',
   'text_number',
+  'text_keyword',
   'languages',
   'hours',
   'is_confidential',
