@@ -110,6 +110,44 @@ it('asks for a location when none is set', async () => {
   expect(getButton(/Use my location/)).toBeOnTheScreen();
 });
 
+describe('a step', () => {
+  function createGuideWithStep(text, overrides) {
+    const steps = [ENGLISH_GUIDE_TEXT.steps[0], { title: 'Act now', text }];
+    const texts = { en: { ...ENGLISH_GUIDE_TEXT, steps } };
+    return createGuide({ texts, ...overrides });
+  }
+
+  it.each([
+    ['Call 800-555-0100.', 'Call 800-555-0100', 'tel:+18005550100'],
+    ['See example.gov/forms.', 'Open the website', 'https://example.gov/forms'],
+  ])('that says "%s" has the button "%s"', async (text, name, expectedUrl) => {
+    const guide = createGuideWithStep(text);
+    const { externalApps } = await renderGuide({ guide });
+
+    await pressButton(name);
+
+    expect(externalApps.openedUrls).toEqual([expectedUrl]);
+  });
+
+  it('warns of the call history in a guide about abuse', async () => {
+    const guide = createGuide({ topicIds: ['domestic_violence'] });
+    const { externalApps } = await renderGuide({ guide });
+
+    await pressButton('Call 800-555-0100');
+
+    expect(screen.getByText(/stay in this phone's history/)).toBeOnTheScreen();
+    expect(externalApps.openedUrls).toEqual([]);
+  });
+
+  it("does not repeat the guide's 911 button", async () => {
+    const guide = createGuideWithStep('Call 911.', { action: 'call_911' });
+
+    await renderGuide({ guide });
+
+    expect(screen.getAllByRole('button', { name: 'Call 911' })).toHaveLength(1);
+  });
+});
+
 it('highlights the step that is being read', async () => {
   const { speechSynthesizer } = await renderGuide();
   await pressButton('Listen');

@@ -1,4 +1,4 @@
-import { parsePhone } from './phone';
+import { findPhones, parsePhone } from './phone';
 
 describe('parsePhone', () => {
   it.each(['+13125550199', '312-555-0199', '(312) 555 0199', '1.312.555.0199'])(
@@ -48,4 +48,13 @@ describe('parsePhone', () => {
       expect(parsePhone(text)).toBeNull();
     },
   );
+});
+
+it.each([
+  ['Call 800-555-0100 or 911.', ['+18005550100', '911']],
+  ['Call 911. Tell 911 where you are.', ['911']],
+  ['Dial 2150# or send Form I-211 in 180 days.', []],
+  ['Never call 900-555-0199.', []],
+])('finds in %j the numbers %j', (text, expected) => {
+  expect(findPhones(text).map((phone) => phone.dialString)).toEqual(expected);
 });

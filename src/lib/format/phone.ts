@@ -17,6 +17,10 @@ const SMS_SHORT_CODE_PATTERN = /^[2-9]\d{4,5}$/;
 /** A North American area code and exchange never start with 0 or 1. */
 const NORTH_AMERICAN_NUMBER_PATTERN = /^[2-9]\d{2}[2-9]\d{6}$/;
 
+/** Ten-digit numbers, and the short codes that prose mentions. A form's name, such as "I-211", is neither. */
+export const PHONE_IN_TEXT_PATTERN =
+  /\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|(?<!-)\b(?:211|911|988)\b/g;
+
 /** Parses a phone number in any usual spelling. Returns null if `text` is not dialable or is premium-rate. */
 export function parsePhone(text: string): Phone | null {
   const trimmedText = text.trim();
@@ -60,4 +64,13 @@ export function parseTextNumber(text: string): Phone | null {
 
   const phone = parsePhone(text);
   return phone?.extension === null ? phone : null;
+}
+
+/** Returns each dialable number in the prose `text` once, with `displayText` as it is written there. */
+export function findPhones(text: string): Phone[] {
+  const displayTexts = new Set(text.match(PHONE_IN_TEXT_PATTERN));
+  return Array.from(displayTexts).flatMap((displayText) => {
+    const phone = parsePhone(displayText);
+    return phone ? { ...phone, displayText } : [];
+  });
 }

@@ -6,7 +6,7 @@ import { resolveText, type TaggedText } from '@/lib/i18n/localizedText';
 import { formatSpokenSchedule } from '@/lib/schedule/scheduleText';
 
 import { joinParts } from './list';
-import type { Phone } from './phone';
+import { type Phone, PHONE_IN_TEXT_PATTERN } from './phone';
 import {
   formatServiceStates,
   getResourcePhone,
@@ -15,10 +15,6 @@ import {
 } from './resourceFields';
 import { getHoursText, getStatusText } from './resourceHours';
 import { getDescription } from './resourceText';
-
-/** Ten-digit numbers and the short codes that names and descriptions mention. */
-const PHONE_IN_TEXT_PATTERN =
-  /\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b(?:211|911|988)\b/g;
 
 /** Turns "(312) 555" into "3 1 2, 5 5 5", which a voice reads digit by digit. */
 function separateDigits(text: string): string {

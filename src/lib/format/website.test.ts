@@ -1,4 +1,4 @@
-import { parseWebsite } from './website';
+import { findGovernmentWebsite, parseWebsite } from './website';
 
 it.each([
   ['https://example.org', 'https://example.org'],
@@ -23,4 +23,14 @@ it.each([
   'https://uscis.gov@example.org',
 ])('rejects %j', (text) => {
   expect(parseWebsite(text)).toBeNull();
+});
+
+it.each([
+  ['Use the form at example.gov/ar-11.', 'https://example.gov/ar-11'],
+  ['ابحث في find.example.gov/a، ثم اتصل', 'https://find.example.gov/a'],
+  ['Read https://example.gov/form.pdf first', 'https://example.gov/form.pdf'],
+  ['Do not pay at example-gov.org', null],
+  ['Write to help@mail.example.gov', null],
+])('finds in %j the government website %j', (text, expected) => {
+  expect(findGovernmentWebsite(text)).toBe(expected);
 });

@@ -1,3 +1,7 @@
+/** A .gov host with an optional path, unless it is part of an e-mail address. */
+const GOVERNMENT_WEBSITE_PATTERN =
+  /(?<![\w@.-])(?:[\w-]+\.)+gov\b(?:\/[\w./-]*\w)?/i;
+
 /** Returns `text` as a URL that is safe to open, or null unless it is an http or https URL. */
 export function parseWebsite(text: string): string | null {
   const trimmedText = text.trim();
@@ -14,4 +18,13 @@ export function parseWebsite(text: string): string | null {
   } catch {
     return null;
   }
+}
+
+/**
+ * Returns the URL of the first .gov address in the prose `text`, or null. Other
+ * domains are ignored, because a warning about a scam can name a fake site.
+ */
+export function findGovernmentWebsite(text: string): string | null {
+  const match = GOVERNMENT_WEBSITE_PATTERN.exec(text);
+  return match && parseWebsite(`https://${match[0]}`);
 }

@@ -1,3 +1,5 @@
+import { partition, uniq } from 'es-toolkit/array';
+
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import {
   type ListedResource,
@@ -7,7 +9,6 @@ import {
 } from '@/lib/catalog/queryTypes';
 import type { ResourceScope } from '@/lib/catalog/resourceScope';
 import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
-import { moveToFront } from '@/lib/collections/lists';
 
 import type { Guide } from './types';
 
@@ -47,14 +48,15 @@ function selectLines(
   lines: ListedResource[],
   topicIds: readonly string[],
 ): ListedResource[] {
-  const selectedLines = [
+  const selectedLines = uniq([
     ...topicIds.flatMap((topicId) => findLineForTopic(lines, topicId) ?? []),
     ...lines.filter(({ resource }) => resource.topicIds === undefined),
-  ];
-  return moveToFront(
+  ]);
+  const [governmentLines, otherLines] = partition(
     selectedLines,
-    selectedLines.filter((line) => !isGovernmentLine(line)),
+    isGovernmentLine,
   );
+  return [...otherLines, ...governmentLines];
 }
 
 async function findLines(

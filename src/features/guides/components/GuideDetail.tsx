@@ -70,8 +70,8 @@ export function GuideDetail({
           />
         )}
         <GuideSteps
+          guide={guide}
           text={text}
-          icons={guide.stepIcons}
           spokenItemId={speech.activeItemId}
         />
         {isTranslationOutdated(guide, language) && (

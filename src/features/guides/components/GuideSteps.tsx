@@ -12,21 +12,24 @@ import {
   formatDisplayText,
   type ResolvedGuideText,
 } from '@/lib/guides/guideText';
+import type { Guide } from '@/lib/guides/types';
 import { LOCALES } from '@/lib/i18n/languages';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { getStepItemId } from '../guideSpeech';
+import { listStepLinks } from '../stepLinks';
+import { StepLinks } from './StepLinks';
 
 interface GuideStepsProps {
+  guide: Guide;
   text: ResolvedGuideText;
-  icons: string[];
   spokenItemId: string | null;
 }
 
-/** The numbered steps, in the direction of their own language. Each is one stop for a screen reader. */
+/** The numbered steps, in the direction of their own language. A step's text is one stop for a screen reader. */
 export function GuideSteps({
+  guide,
   text: { steps, language },
-  icons,
   spokenItemId,
 }: GuideStepsProps): ReactElement {
   const { isStacked } = useContentLayout();
@@ -38,14 +41,14 @@ export function GuideSteps({
           <SpeechHighlight
             key={index}
             isActive={spokenItemId === getStepItemId(index)}
+            style={[styles.step, !isStacked && styles.row]}
           >
-            <View
-              accessible
-              accessibilityLanguage={LOCALES[language].tag}
-              style={[styles.step, !isStacked && styles.row]}
-            >
-              <IconTile icon={resolveGuideIcon(icons[index])} size={44} />
-              <View style={!isStacked && styles.texts}>
+            <IconTile
+              icon={resolveGuideIcon(guide.stepIcons[index])}
+              size={44}
+            />
+            <View style={!isStacked && styles.body}>
+              <View accessible accessibilityLanguage={LOCALES[language].tag}>
                 <Text size="large" weight="medium">
                   {formatDisplayText(`${index + 1}. ${step.title}`, language)}
                 </Text>
@@ -53,6 +56,7 @@ export function GuideSteps({
                   {formatDisplayText(step.text, language)}
                 </Text>
               </View>
+              <StepLinks links={listStepLinks(step, guide)} />
             </View>
           </SpeechHighlight>
         ))}
@@ -64,5 +68,5 @@ export function GuideSteps({
 const styles = StyleSheet.create({
   step: { gap: SPACING.md, padding: SPACING.md },
   row: { flexDirection: 'row' },
-  texts: { flex: 1 },
+  body: { flex: 1 },
 });
