@@ -12,7 +12,7 @@ import { createFeed } from './factories/resource';
 import { SAMPLE_RESOURCES } from './factories/sampleCatalog';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { FakeMapView } from './fakes/FakeMapView';
-import { flushUpdates } from './userActions';
+import { dispatchEvent, flushUpdates } from './userActions';
 
 /** Nine days after the `publishedAt` of `createFeed`, so that catalog is not stale. */
 const SYSTEM_TIME = new Date('2026-12-10T12:00:00Z');
@@ -115,6 +115,21 @@ export function renderLocationSetup(options) {
     settings: { onboardingDone: false },
     ...options,
   });
+}
+
+export function renderNearby(options) {
+  return renderApp({ path: '/nearby', ...options });
+}
+
+/** Opens Search offline and types `query`. */
+export async function renderSearch(query, options) {
+  const adapters = await renderApp({
+    path: '/search',
+    isOffline: true,
+    ...options,
+  });
+  await dispatchEvent(screen.getByRole('searchbox'), 'changeText', query);
+  return adapters;
 }
 
 /** Opens Resource detail on a catalog that holds only `resource`. */

@@ -1,65 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { nativeMap } from '@test/integration/nativeModules/maps';
-
-import { MapView } from './MapView';
-
-jest.mock('react-native-maps', () =>
-  jest.requireActual('@test/integration/nativeModules/maps'),
-);
-
-const IS_ANDROID = Platform.OS === 'android';
-const CHICAGO = { lat: 41.88, lon: -87.63, latDelta: 1, lonDelta: 2 };
-const NATIVE_CHICAGO = {
-  latitude: 41.88,
-  longitude: -87.63,
-  latitudeDelta: 1,
-  longitudeDelta: 2,
-};
-
-function createMarker(id) {
-  return { id, lat: 41.88, lon: -87.63, image: 7, accessibilityLabel: id };
-}
-
-function renderMap() {
-  const props = {
-    targetRegion: CHICAGO,
-    markers: [createMarker('clinic')],
-    isScreenFocused: true,
-    isActive: true,
-    isDark: false,
-    showsUserLocation: false,
-    onRegionChange: jest.fn(),
-    onMarkerPress: jest.fn(),
-    onLoadFailure: jest.fn(),
-  };
-  render(<MapView {...props} />);
-  return {
-    ...props,
-    updateProps: (overrides) =>
-      screen.rerender(<MapView {...props} {...overrides} />),
-  };
-}
-
-function emitMapEvent(eventName, ...eventArguments) {
-  fireEvent(screen.getByTestId('map'), eventName, ...eventArguments);
-}
-
-function renderReadyMap() {
-  const map = renderMap();
-  emitMapEvent('mapReady');
-  return map;
-}
-
-function expireTimeouts() {
-  act(() => jest.advanceTimersByTime(60_000));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.clearAllMocks();
-});
+import {
+  CHICAGO,
+  createMarker,
+  emitMapEvent,
+  IS_ANDROID,
+  NATIVE_CHICAGO,
+  renderMap,
+  renderReadyMap,
+} from '@test/renderMapView';
 
 describe('markers', () => {
   it('draws a pin with the image prop on Android and a child view on iOS', () => {
@@ -202,52 +152,4 @@ it('creates a new map when the theme changes', () => {
 
   expect(nativeMap.handleMapMount).toHaveBeenCalledTimes(2);
   expect(screen.getByTestId('map')).toHaveProp('userInterfaceStyle', 'dark');
-});
-
-describe('load failure', () => {
-  it('is reported when the map never becomes ready', () => {
-    const { onLoadFailure } = renderMap();
-
-    expireTimeouts();
-
-    expect(onLoadFailure).toHaveBeenCalledTimes(1);
-  });
-
-  it('is reported for missing tiles on Android only', () => {
-    const { onLoadFailure } = renderMap();
-    emitMapEvent('mapReady');
-
-    expireTimeouts();
-
-    expect(onLoadFailure).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
-  });
-
-  it.each([
-    ['tiles load', ['mapLoaded']],
-    [
-      'the user pans',
-      ['regionChangeStart', NATIVE_CHICAGO, { isGesture: true }],
-    ],
-  ])(
-    'is not reported after %s, even if the map is reattached',
-    (_title, event) => {
-      const { onLoadFailure } = renderMap();
-      emitMapEvent('mapReady');
-      emitMapEvent(...event);
-      emitMapEvent('mapReady');
-
-      expireTimeouts();
-
-      expect(onLoadFailure).not.toHaveBeenCalled();
-    },
-  );
-
-  it('is not reported while inactive', () => {
-    const { onLoadFailure, updateProps } = renderMap();
-    updateProps({ isActive: false });
-
-    expireTimeouts();
-
-    expect(onLoadFailure).not.toHaveBeenCalled();
-  });
 });
