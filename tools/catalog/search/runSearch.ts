@@ -1,11 +1,17 @@
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
+import { DEFAULT_CATEGORIES } from '@/lib/catalog/categories';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
 import { getResourceScope } from '@/lib/catalog/resourceScope';
 import { formatCityState } from '@/lib/format/address';
+import {
+  type DisplayContext,
+  getDisplayService,
+} from '@/lib/format/displayService';
 import { joinParts } from '@/lib/format/list';
 import type { ZipRecord } from '@/lib/geo/types';
 import type { Language } from '@/lib/i18n/languages';
 import { resolveText } from '@/lib/i18n/localizedText';
+import { createRowFilter } from '@/lib/search/results/rowFilter';
 import {
   listSearchResults,
   type SearchResult,
@@ -45,14 +51,15 @@ function formatHeading(query: string, result: SearchResult): string {
 
 function formatCells(
   { resource, distanceMiles }: ListedResource,
-  language: Language,
+  context: DisplayContext,
 ): string[] {
   const scope = getResourceScope(resource);
+  const { serviceTypeId, categoryId } = getDisplayService(resource, context);
   return [
     distanceMiles?.toFixed(1) ?? '',
     scope === 'local' ? formatCityState(resource) : scope,
-    resource.serviceTypeIds?.[0] ?? resource.categoryIds[0],
-    resolveText(resource.name, language).text,
+    serviceTypeId ?? categoryId,
+    resolveText(resource.name, context.language).text,
   ];
 }
 
@@ -61,9 +68,14 @@ function formatResults(result: SearchResult, language: Language): string[] {
     return [];
   }
 
+  const context = {
+    filter: createRowFilter(result.plan),
+    categories: DEFAULT_CATEGORIES,
+    language,
+  };
   return formatTable([
-    ['Miles', 'Where', 'Main service', 'Name'],
-    ...listFirstResults(result).map((item) => formatCells(item, language)),
+    ['Miles', 'Where', 'Service', 'Name'],
+    ...listFirstResults(result).map((item) => formatCells(item, context)),
   ]);
 }
 

@@ -19,6 +19,15 @@ async function runSearchCommand(...args) {
 describe('catalog search', () => {
   let directory;
 
+  async function writeFeed(resource) {
+    const feedPath = path.join(directory, 'feed.json');
+    await writeFile(
+      feedPath,
+      JSON.stringify(createFeed({ resources: [resource] })),
+    );
+    return feedPath;
+  }
+
   beforeEach(async () => {
     directory = await mkdtemp(path.join(tmpdir(), 'candil-search-'));
   });
@@ -70,11 +79,7 @@ describe('catalog search', () => {
   });
 
   it('prints a table of the results in --feed', async () => {
-    const feedPath = path.join(directory, 'feed.json');
-    await writeFile(
-      feedPath,
-      JSON.stringify(createFeed({ resources: [createResource()] })),
-    );
+    const feedPath = await writeFeed(createResource());
 
     const output = await runSearchCommand('--feed', feedPath, 'inglish');
 
@@ -82,6 +87,19 @@ describe('catalog search', () => {
     expect(output).toMatch(
       /Chicago, IL │ education +│ Eastside Learning Center/,
     );
+  });
+
+  it("prints the service that the query asks for, as the app's row does", async () => {
+    const feedPath = await writeFeed(
+      createResource({
+        categoryIds: ['health'],
+        serviceTypeIds: ['primary_care', 'dental_care'],
+      }),
+    );
+
+    const output = await runSearchCommand('--feed', feedPath, 'dentist');
+
+    expect(output).toMatch(/Chicago, IL │ dental_care +│/);
   });
 
   it.each([

@@ -11,14 +11,11 @@ import { ResourceList } from '@/components/resource/ResourceList';
 import { Button } from '@/components/ui/Button';
 import type { SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { createRowFilter } from '@/lib/search/results/rowFilter';
 import {
   listSectionIds,
   type SearchSectionId,
 } from '@/lib/search/results/searchSections';
-import {
-  listCategoryIds,
-  listServiceTypeIds,
-} from '@/lib/search/vocabulary/topics';
 
 import { SearchAdvice } from './SearchAdvice';
 import { SearchSummary } from './SearchSummary';
@@ -33,16 +30,7 @@ export function SearchResults({
 }: Search): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<SectionListHandle>(null);
-  const { topicIds, filters } = result.plan;
-  // Rows lead with the service and language that the query asks for.
-  const filter = useMemo(
-    () => ({
-      categoryIds: topicIds.flatMap(listCategoryIds),
-      serviceTypeIds: topicIds.flatMap(listServiceTypeIds),
-      spokenLanguageCode: filters.spokenLanguageCode,
-    }),
-    [topicIds, filters],
-  );
+  const filter = useMemo(() => createRowFilter(result.plan), [result.plan]);
   useEffect(() => listRef.current?.scrollToTop(), [query]);
   useAnnouncement(formatAnnouncement(result));
 
