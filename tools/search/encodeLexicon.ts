@@ -1,4 +1,4 @@
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy, mapValues, orderBy } from 'es-toolkit';
 
 import type {
   Lexicon,
@@ -7,7 +7,7 @@ import type {
 } from '@/lib/search/vocabulary/lexicon';
 
 function encodeBucket(rows: string[][]): string {
-  const rowTexts = rows.map((fields) => fields.join('|')).sort();
+  const rowTexts = rows.map((fields) => fields.join('|'));
   return ['', ...rowTexts, ''].join(';');
 }
 
@@ -27,7 +27,7 @@ function listWordFields({
   );
   return [
     text,
-    `~${soundKey}`,
+    `~${soundKey}~`,
     omitCopy(stem),
     omitCopy(bareSpelling),
     role,
@@ -46,7 +46,10 @@ export function encodeLexicon(
   words: LexiconWord[],
   phrasesByStem: Map<string, Phrase[]>,
 ): Lexicon {
-  const wordsByLength = groupBy(words, ({ text }) => text.length);
+  const wordsByLength = groupBy(
+    orderBy(words, ['useCount', 'text'], ['desc', 'asc']),
+    ({ text }) => text.length,
+  );
   const maxLength = Math.max(...words.map(({ text }) => text.length));
   return {
     wordsByLength: Array.from({ length: maxLength + 1 }, (_, length) =>
@@ -54,7 +57,7 @@ export function encodeLexicon(
     ),
     stems: mapValues(
       groupBy([...phrasesByStem], ([stem]) => stem.slice(0, 2)),
-      (entries) => encodeBucket(entries.map(listStemFields)),
+      (entries) => encodeBucket(entries.map(listStemFields).sort()),
     ),
   };
 }

@@ -1,4 +1,4 @@
-import type { ResourceQuery } from './queryTypes';
+import { NO_FILTER, type ResourceQuery } from './queryTypes';
 import type { ServiceTypeId } from './serviceTypes';
 import type { Resource } from './types';
 
@@ -25,12 +25,13 @@ export function getAbundantServiceTypeId({
 export function limitsAbundantTypes({
   scope,
   context,
-  filter,
+  filter = NO_FILTER,
+  criteria,
 }: ResourceQuery): boolean {
   return (
     scope === 'local' &&
-    context.origin !== null &&
-    filter.categoryIds.length === 0 &&
-    filter.need === undefined
+    Boolean(context.origin ?? context.stateCode) &&
+    criteria === undefined &&
+    filter.categoryIds.length === 0
   );
 }

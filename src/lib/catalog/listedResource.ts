@@ -5,19 +5,11 @@ import type { ListedResource } from './queryTypes';
 import { isLocalResource } from './resourceScope';
 import type { Resource } from './types';
 
-/** Returns the value of `ListedResource.distanceMiles`. */
-function getListedDistance(
-  resource: Resource,
-  origin: Origin | null,
-): number | null {
-  return origin !== null && isLocalResource(resource)
-    ? getRoundedDistanceMiles(origin, resource)
-    : null;
-}
-
 export function createListedResource(
   resource: Resource,
   origin: Origin | null,
 ): ListedResource {
-  return { resource, distanceMiles: getListedDistance(resource, origin) };
+  return origin !== null && isLocalResource(resource)
+    ? { resource, distanceMiles: getRoundedDistanceMiles(origin, resource) }
+    : { resource, distanceMiles: null };
 }

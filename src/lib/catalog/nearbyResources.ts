@@ -1,5 +1,4 @@
 import type { CatalogRepository } from './database/catalogRepository';
-import type { ListQuery } from './database/listQueries';
 import {
   countUnknownResources,
   findRelaxation,
@@ -11,6 +10,7 @@ import type {
   ListedResource,
   QueryContext,
   ResourceFilter,
+  ResourceQuery,
 } from './queryTypes';
 import type { ResourceScope } from './resourceScope';
 
@@ -21,7 +21,7 @@ const CLOSEST_RADIUS_MILES = 200;
 
 export interface FirstPage {
   /** Reads the pages that follow. */
-  query: ListQuery;
+  query: ResourceQuery;
   items: ListedResource[];
   totalCount: number;
 }
@@ -46,17 +46,14 @@ function createRemoteQuery(
   scope: ResourceScope,
   context: QueryContext,
   localFilter: ResourceFilter,
-): ListQuery {
+): ResourceQuery {
   // A hotline or website is never hidden because its hours or cost are unknown.
   const filter = { ...localFilter, includesUnknown: true };
   if (scope === 'nationwide' && isEmergencyFilter(filter)) {
-    return {
-      scope,
-      filter,
-      // English names give every language the same order, with 988 first.
-      context: { ...context, language: 'en' },
-      firstServiceTypeId: 'crisis_hotline',
-    };
+    // English names give every language the same order, with 988 first.
+    const englishContext: QueryContext = { ...context, language: 'en' };
+    const preferences = { serviceTypeId: 'crisis_hotline' } as const;
+    return { scope, context: englishContext, filter, preferences };
   }
   return { scope, context, filter };
 }
@@ -67,36 +64,29 @@ export async function findNearbyResources(
   filter: ResourceFilter,
   now = new Date(),
 ): Promise<NearbyResources> {
-  const localQuery: ListQuery = { scope: 'local', context, filter };
+  const localQuery: ResourceQuery = { scope: 'local', context, filter };
+  const { countResources, listResources } = repository;
 
-  function resolveQuery(query: ListQuery): Promise<ListQuery> {
+  function resolveQuery(query: ResourceQuery): Promise<ResourceQuery> {
     return resolveOpenSchedules(repository, query, now);
   }
 
-  async function readFirstPage(unresolvedQuery: ListQuery): Promise<FirstPage> {
-    const query = await resolveQuery(unresolvedQuery);
-    const items = await repository.listResources({
-      ...query,
-      limit: PAGE_SIZE,
-    });
-    const totalCount =
-      items.length < PAGE_SIZE
-        ? items.length
-        : await repository.countResources(query);
+  async function readFirstPage(scopeQuery: ResourceQuery): Promise<FirstPage> {
+    const query = await resolveQuery(scopeQuery);
+    const items = await listResources({ ...query, limit: PAGE_SIZE });
+    const isLastPage = items.length < PAGE_SIZE;
+    const totalCount = isLastPage ? items.length : await countResources(query);
     return { query, items, totalCount };
   }
 
-  async function countLocal(otherFilter: ResourceFilter): Promise<number> {
-    const query = await resolveQuery({ ...localQuery, filter: otherFilter });
-    return repository.countResources(query);
+  async function countLocal(filter: ResourceFilter): Promise<number> {
+    return countResources(await resolveQuery({ ...localQuery, filter }));
   }
 
   async function listClosest(): Promise<ListedResource[]> {
-    const query = await resolveQuery({
-      ...localQuery,
-      context: { ...context, radiusMiles: CLOSEST_RADIUS_MILES },
-    });
-    return repository.listResources({ ...query, limit: CLOSEST_COUNT });
+    const wideContext = { ...context, radiusMiles: CLOSEST_RADIUS_MILES };
+    const query = await resolveQuery({ ...localQuery, context: wideContext });
+    return listResources({ ...query, limit: CLOSEST_COUNT });
   }
 
   const [local, statewide, nationwide] = await Promise.all([

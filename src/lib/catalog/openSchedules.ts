@@ -22,12 +22,12 @@ export function serializeSchedule({
  * Sets `openSchedules` if `query.filter.isOpenToday`. Each distinct schedule
  * among the query's resources is evaluated here once, and SQL only compares text.
  */
-export async function resolveOpenSchedules<Query extends ResourceQuery>(
+export async function resolveOpenSchedules(
   repository: CatalogRepository,
-  query: Query,
+  query: ResourceQuery,
   now: Date,
-): Promise<Query> {
-  if (!query.filter.isOpenToday) {
+): Promise<ResourceQuery> {
+  if (!query.filter?.isOpenToday) {
     return query;
   }
 

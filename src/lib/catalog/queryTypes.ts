@@ -16,16 +16,12 @@ export interface QueryArea {
   origin: Origin | null;
   /** Ignored if `origin` is null. */
   radiusMiles: number;
+  /** Replaces the radius with a whole state. */
+  stateCode?: string | null;
 }
 
 export interface QueryContext extends QueryArea {
   language: Language;
-}
-
-/** Met by a resource that lists any of these ids. */
-export interface Need {
-  serviceTypeIds: readonly ServiceTypeId[];
-  topicIds: readonly string[];
 }
 
 /** A resource must pass each field. */
@@ -42,7 +38,6 @@ export interface ResourceFilter {
   isLowCost?: boolean;
   /** Makes `isOpenToday` and `isLowCost` also keep the resources whose hours or cost are unknown. */
   includesUnknown?: boolean;
-  need?: Need;
 }
 
 export const NO_FILTER: ResourceFilter = {
@@ -51,16 +46,55 @@ export const NO_FILTER: ResourceFilter = {
   spokenLanguageCode: null,
 };
 
-/** The resources of one scope that serve the area of `context` and pass `filter`. */
+/** A record has the word if it has `text`, one of `forms` or, if `isPrefix`, a word that begins with `text`. */
+export interface TextWord {
+  text: string;
+  forms?: string[];
+  isPrefix?: boolean;
+}
+
+/** Met by a resource that lists any of these ids. A line that lists topics is made for those alone. */
+export interface Need {
+  serviceTypeIds: readonly ServiceTypeId[];
+  topicIds: readonly string[];
+  categoryIds?: readonly CategoryId[];
+  /** Adds the resources of the service types' categories that have these words, or no service type. */
+  words?: TextWord[];
+}
+
+/** A resource must meet each field that is present. All text is folded. */
+export interface SearchCriteria {
+  need?: Need;
+  /** Words of the name, description or city. */
+  words?: TextWord[];
+  nameWords?: TextWord[];
+  wholeName?: string;
+  namePart?: string;
+  acronym?: string;
+}
+
+/** The resources known to meet these come first. None is excluded, as most records do not say. */
+export interface Preferences {
+  serviceTypeId?: ServiceTypeId;
+  spokenLanguageCode?: string | null;
+  isFree?: boolean;
+}
+
+/** The resources of `scope` that serve the area of `context` and pass `filter`. */
 export interface ResourceQuery {
-  scope: ResourceScope;
+  /** `anywhere` is every scope, at any distance. */
+  scope: ResourceScope | 'anywhere';
   context: QueryContext;
-  filter: ResourceFilter;
+  filter?: ResourceFilter;
+  criteria?: SearchCriteria;
+  preferences?: Preferences;
   /** Narrows local resources to a part of the map. */
   region?: MapRegion;
   /** The schedules that pass `filter.isOpenToday`. `resolveOpenSchedules` sets it. */
   openSchedules?: readonly string[];
 }
+
+export type PageQuery = ResourceQuery & { limit: number; offset?: number };
 
 export interface CategoryCount {
   localCount: number;

@@ -1,9 +1,10 @@
 import { parseGuides } from '@/lib/guides/guideSchema';
 
+import { acceptRecords } from './acceptRecords';
 import { parseFeedEnvelope } from './feedEnvelope';
 import { MAX_RESOURCE_COUNT } from './feedLimits';
 import { resourceSchema } from './resourceSchema';
-import type { Feed, Resource } from './types';
+import type { Feed } from './types';
 
 /** Throws if a feed with `recordCount` records is empty or too large. */
 export function assertRecordCount(recordCount: number): void {
@@ -29,22 +30,6 @@ export function assertDroppedCount(
   }
 }
 
-/** Returns the valid `records` whose id is not in `acceptedIds`, and adds their ids to it. */
-export function acceptRecords(
-  records: readonly unknown[],
-  acceptedIds: Set<string>,
-): Resource[] {
-  const resources: Resource[] = [];
-  for (const record of records) {
-    const { data: resource } = resourceSchema.safeParse(record);
-    if (resource !== undefined && !acceptedIds.has(resource.id)) {
-      acceptedIds.add(resource.id);
-      resources.push(resource);
-    }
-  }
-  return resources;
-}
-
 /**
  * Validates a whole parsed `document`. `droppedCount` counts invalid records and
  * repeated ids. Throws if the app would refuse the feed.
@@ -57,7 +42,7 @@ export function validateFeed(document: unknown): {
   const recordCount = envelope.resources.length;
   assertRecordCount(recordCount);
 
-  const resources = acceptRecords(envelope.resources, new Set());
+  const resources = acceptRecords(resourceSchema, envelope.resources);
   const droppedCount = recordCount - resources.length;
   assertDroppedCount(droppedCount, recordCount);
   const feed: Feed = { ...envelope, resources };

@@ -1,11 +1,10 @@
 import { partition, uniq } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import {
-  type ListedResource,
-  type Need,
-  NO_FILTER,
-  type QueryContext,
+import type {
+  ListedResource,
+  Need,
+  QueryContext,
 } from '@/lib/catalog/queryTypes';
 import type { ResourceScope } from '@/lib/catalog/resourceScope';
 import type { ServiceTypeId } from '@/lib/catalog/serviceTypes';
@@ -69,7 +68,7 @@ async function findLines(
     scope,
     // English names break ties, so that every language gets the same lines.
     context: { ...context, language: 'en' },
-    filter: { ...NO_FILTER, need },
+    criteria: { need },
     limit: MAX_CANDIDATE_LINE_COUNT,
   });
   return selectLines(lines, need.topicIds);
@@ -83,13 +82,13 @@ async function findOffices(
 ): Promise<ListedResource[]> {
   const query = {
     scope: 'local',
-    filter: { ...NO_FILTER, need: { serviceTypeIds, topicIds: [] } },
+    criteria: { need: { serviceTypeIds, topicIds: [] } },
     limit: MAX_OFFICE_COUNT,
   } as const;
   const offices = await repository.listResources({
     ...query,
     context,
-    firstServiceTypeId: serviceTypeIds[0],
+    preferences: { serviceTypeId: serviceTypeIds[0] },
   });
   return offices.length > 0
     ? offices

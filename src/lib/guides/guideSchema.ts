@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { acceptRecords } from '@/lib/catalog/acceptRecords';
 import { isCategoryId } from '@/lib/catalog/categories';
 import {
   ignoreInvalid,
@@ -73,12 +74,5 @@ export const guideSchema: z.ZodType<Guide> = z
 
 /** Returns the valid guides among the first MAX_GUIDE_COUNT `records`. Keeps the first of duplicate ids. */
 export function parseGuides(records: readonly unknown[]): Guide[] {
-  const guides: Guide[] = [];
-  for (const record of records.slice(0, MAX_GUIDE_COUNT)) {
-    const { data: guide } = guideSchema.safeParse(record);
-    if (guide && !guides.some(({ id }) => id === guide.id)) {
-      guides.push(guide);
-    }
-  }
-  return guides;
+  return acceptRecords(guideSchema, records.slice(0, MAX_GUIDE_COUNT));
 }

@@ -10,10 +10,9 @@ export async function findClusters(
   query: ResourceQuery,
   { zoom, paddedRegion }: Viewport,
 ): Promise<Cluster[]> {
-  const cells = await repository.groupByGridCell({
-    ...query,
-    region: paddedRegion,
-    cellDegrees: getCellDegrees(zoom),
-  });
+  const cells = await repository.groupByCell(
+    { ...query, region: paddedRegion },
+    getCellDegrees(zoom),
+  );
   return clusterCells(cells, zoom);
 }

@@ -1,30 +1,22 @@
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type { SearchArea } from '@/lib/catalog/database/searchQueries';
 import { createListedResource } from '@/lib/catalog/listedResource';
 import type { ListedResource, QueryContext } from '@/lib/catalog/queryTypes';
 
-import {
-  type InterpretationContext,
-  interpretQuery,
-} from './interpretation/interpretQuery';
+import { interpretQuery } from './interpretation/interpretQuery';
 import { normalizeQuery } from './normalizeQuery';
 import { findMatches } from './results/findMatches';
-import { findNames } from './results/findNames';
+import { createNamePlan, findNames } from './results/findNames';
 import {
   groupIntoSections,
   listSectionIds,
   type SearchSections,
 } from './results/searchSections';
-import {
-  createNamePlan,
-  type SearchLocation,
-  type SearchPlan,
-} from './searchPlan';
+import type { PlanContext, SearchLocation, SearchPlan } from './searchPlan';
 import { correctSpelling } from './spelling/correctSpelling';
 
 export const SEARCH_PAGE_SIZE = 20;
 
-interface SearchContext extends QueryContext, InterpretationContext {
+interface SearchContext extends QueryContext, PlanContext {
   /** Returns the user's choice among `SearchPlan.locations`. The default is the first. */
   selectLocation?: (locations: SearchLocation[]) => SearchLocation | null;
   /** How many matches in the area to list. */
@@ -35,7 +27,7 @@ export interface SearchResult {
   plan: SearchPlan;
   /** The origin of this search, if the query names one. */
   location: SearchLocation | null;
-  area: SearchArea;
+  area: QueryContext;
   sections: SearchSections;
   /** The length that `sections.local` would have with no limit. */
   localCount: number;
@@ -44,7 +36,7 @@ export interface SearchResult {
 function createArea(
   { origin, radiusMiles, language }: QueryContext,
   location: SearchLocation | null,
-): SearchArea {
+): QueryContext {
   const area = { origin: location ?? origin, radiusMiles, language };
   if (location?.city !== null) {
     return { ...area, stateCode: null };
@@ -67,17 +59,15 @@ export async function searchCatalog(
   const query = await correctSpelling(words, language, listSimilarWords);
   const queryPlan = interpretQuery(query, context);
 
-  const isTownCertain = queryPlan.isLocationCertain;
-  const nameArea = createArea(
-    context,
-    isTownCertain ? selectLocation(queryPlan.locations) : null,
-  );
+  const towns = queryPlan.isLocationCertain ? queryPlan.locations : [];
+  const nameArea = createArea(context, selectLocation(towns));
   const names = await findNames(repository, queryPlan, nameArea);
   const isName = names.isOnlyMeaning && names.items.length > 0;
   const plan = isName ? createNamePlan(queryPlan) : queryPlan;
   const location = selectLocation(plan.locations);
   const area = createArea(context, location);
-  const matches = await findMatches(repository, plan, area, limit);
+  const localQuery = { scope: 'local', context: area, limit } as const;
+  const matches = await findMatches(repository, plan, localQuery);
 
   const namedItems = names.items.map(({ resource }) =>
     createListedResource(resource, area.origin),

@@ -1,8 +1,17 @@
-import type { SearchFilters } from '@/lib/catalog/database/searchQueries';
-import type { TextWord } from '@/lib/catalog/database/textIndex';
+import type { CategoriesById } from '@/lib/catalog/categories';
+import type { TextWord } from '@/lib/catalog/queryTypes';
 import type { Coordinates } from '@/lib/geo/distance';
+import type { Origin, ZipLookup } from '@/lib/geo/types';
 
 import type { TopicId } from './vocabulary/topics';
+
+export interface PlanContext {
+  /** Its state chooses among the towns of one name. */
+  origin: Origin | null;
+  zipLookup: ZipLookup;
+  /** The feed's labels are keywords too. */
+  categories: CategoriesById;
+}
 
 export interface SearchLocation extends Coordinates {
   /** Null for a whole state. */
@@ -36,26 +45,13 @@ export interface SearchPlan {
   guideId: string | null;
   /** Every location that the query may name, the likeliest first. */
   locations: SearchLocation[];
-  /** False if an organization's name outranks `locations`. */
+  /** False if `locations` is empty, or if an organization's name outranks it. */
   isLocationCertain: boolean;
   hasUnknownZip: boolean;
-  filters: SearchFilters;
+  filters: { isFree: boolean; spokenLanguageCode: string | null };
   text: TextPlan;
   /** What was searched, if a typo was corrected. */
   correctedQuery: string | null;
   /** True if the query names nothing yet, so that no results is no failure. */
   isUnfinished: boolean;
-}
-
-/** Returns the plan that reads every word of the query as a part of a name. */
-export function createNamePlan(plan: SearchPlan): SearchPlan {
-  return {
-    ...plan,
-    isDanger: false,
-    topicIds: [],
-    guideId: null,
-    locations: [],
-    correctedQuery: null,
-    text: { ...plan.text, contentWords: plan.text.allWords },
-  };
 }

@@ -6,7 +6,7 @@ import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { ResourceRow } from '@/components/resource/ResourceRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ResourceQuery } from '@/lib/catalog/queryTypes';
+import { NO_FILTER, type ResourceQuery } from '@/lib/catalog/queryTypes';
 
 /** The sheet renders all of its rows at once. */
 const MAX_ROW_COUNT = 100;
@@ -50,7 +50,7 @@ export function PinSheet({
         <ResourceRow
           key={listedResource.resource.id}
           {...listedResource}
-          filter={query.filter}
+          filter={query.filter ?? NO_FILTER}
         />
       ))}
     </Sheet>

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { MapMarker } from '@/adapters/mapView';
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { getDisplayCategoryId } from '@/lib/catalog/displayCategory';
-import type { ResourceQuery } from '@/lib/catalog/queryTypes';
+import { NO_FILTER, type ResourceQuery } from '@/lib/catalog/queryTypes';
 import type { MapRegion } from '@/lib/geo/types';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { resolveText } from '@/lib/i18n/localizedText';
@@ -38,7 +38,7 @@ function getMarkerId({ resource, resourceCount, lat, lon }: Cluster): string {
 
 function createMarker(
   cluster: Cluster,
-  { context: { language }, filter }: ResourceQuery,
+  { context: { language }, filter = NO_FILTER }: ResourceQuery,
 ): MapMarker {
   const t = getTranslator(language);
   const { resource, resourceCount, lat, lon } = cluster;

@@ -1,3 +1,4 @@
+import { createGuide } from '@test/factories/guide';
 import { createTestRepository } from '@test/factories/repository';
 import {
   createNationwideResource,
@@ -77,5 +78,19 @@ describe('listSpokenLanguageCodes', () => {
       'ar',
       'so',
     ]);
+  });
+});
+
+describe('listGuides', () => {
+  it("lists the feed's guides in its order", async () => {
+    const guides = [
+      createGuide({ id: 'second' }),
+      createGuide({ id: 'first' }),
+    ];
+    const repository = await createTestRepository([createResource()], {
+      guides,
+    });
+
+    expect(await repository.listGuides()).toEqual(guides);
   });
 });

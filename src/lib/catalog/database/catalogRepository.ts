@@ -1,27 +1,27 @@
+import sql, { join } from 'sql-template-tag';
+
 import type { Database } from '@/lib/database/database';
+import { selectJson, selectValues } from '@/lib/database/statements';
+import { loadBundledGuides } from '@/lib/guides/bundledGuides';
 import type { Guide } from '@/lib/guides/types';
 import type { Cluster } from '@/lib/map/clusters';
+import { splitAtMiddle } from '@/lib/search/vocabulary/lexicon';
 
-import { countByCategory, listSpokenLanguageCodes } from './countQueries';
-import { listGuides } from './guideQueries';
-import { findResourcesByIds } from './idQueries';
-import {
-  countResources,
-  listResources,
-  listSchedules,
-  type PageQuery,
-} from './listQueries';
-import { type GridQuery, groupByGridCell } from './mapQueries';
-import { countMatches, listMatches, type MatchQuery } from './searchQueries';
-import { listSimilarWords } from './textIndex';
+import { matchArea, matchValue } from './conditions';
+import { listOrderTerms, matchQuery, selectListings } from './listings';
 import type { CategoryId } from '../categories';
+import { createListedResource } from '../listedResource';
 import type {
   CategoryCount,
   ListedResource,
+  PageQuery,
   QueryArea,
   ResourceQuery,
 } from '../queryTypes';
+import { RESOURCE_SCOPES } from '../resourceScope';
 import type { Resource } from '../types';
+
+const MAX_SIMILAR_WORD_COUNT = 100;
 
 /** Every read of the catalog. */
 export interface CatalogRepository {
@@ -33,12 +33,10 @@ export interface CatalogRepository {
   /** Lists each `serializeSchedule` value among the resources of `query` once. */
   listSchedules(query: ResourceQuery): Promise<string[]>;
   /** Returns one cluster for each grid cell that holds a resource, largest first. */
-  groupByGridCell(query: GridQuery): Promise<Cluster[]>;
+  groupByCell(query: ResourceQuery, cellDegrees: number): Promise<Cluster[]>;
   /** Maps each of `ids` to the resource that has it as its id or among its `aliasIds`. */
   findResourcesByIds(ids: readonly string[]): Promise<Map<string, Resource>>;
-  countMatches(query: MatchQuery): Promise<number>;
-  /** Lists the resources that meet `filters` first, then by distance, then by name. */
-  listMatches(query: MatchQuery): Promise<ListedResource[]>;
+  /** Lists the indexed words that begin with `text`, then those that may be one edit from it. */
   listSimilarWords(text: string): Promise<string[]>;
   /** Lists each code in any `languagesSpoken` once: the most frequent first, then alphabetically. */
   listSpokenLanguageCodes(): Promise<string[]>;
@@ -49,16 +47,106 @@ export interface CatalogRepository {
 /** `database` must have been filled by `importFeed`. */
 export function createCatalogRepository(database: Database): CatalogRepository {
   return {
-    countByCategory: (area) => countByCategory(database, area),
-    countResources: (query) => countResources(database, query),
-    listResources: (query) => listResources(database, query),
-    listSchedules: (query) => listSchedules(database, query),
-    groupByGridCell: (query) => groupByGridCell(database, query),
-    findResourcesByIds: (ids) => findResourcesByIds(database, ids),
-    countMatches: (query) => countMatches(database, query),
-    listMatches: (query) => listMatches(database, query),
-    listSimilarWords: (text) => listSimilarWords(database, text),
-    listSpokenLanguageCodes: () => listSpokenLanguageCodes(database),
-    listGuides: () => listGuides(database),
+    async countByCategory(area) {
+      // Equal lists are grouped first, so that each distinct list is parsed once.
+      const groupsByScope = RESOURCE_SCOPES.map(
+        (scope) => sql`
+          SELECT scope, category_ids, count(*) AS row_count FROM listings
+          WHERE ${matchArea(scope, area)} GROUP BY category_ids`,
+      );
+      const rows = await database.selectRows<
+        CategoryCount & { id: string }
+      >(sql`
+        SELECT value AS id,
+          total(row_count) FILTER (WHERE scope = 'local') AS localCount,
+          total(row_count) FILTER (WHERE scope <> 'local') AS remoteCount
+        FROM (${join(groupsByScope, ' UNION ALL ')}), json_each(category_ids)
+        GROUP BY value`);
+      return new Map(rows.map(({ id, ...count }) => [id as CategoryId, count]));
+    },
+
+    async countResources(query) {
+      const [rowCount = 0] = await selectValues<number>(
+        database,
+        sql`SELECT count(*) FROM (${selectListings(query)})`,
+      );
+      return rowCount;
+    },
+
+    async listResources({ limit, offset = 0, ...query }) {
+      const orderTerms = listOrderTerms(query);
+      // The join follows the limit, so that only the records of the page are read.
+      const resources = await selectJson<Resource>(
+        database,
+        sql`SELECT json FROM (
+          SELECT * FROM (${selectListings(query)}) ORDER BY ${orderTerms} LIMIT ${limit} OFFSET ${offset}
+        ) JOIN resources USING (resource_key) ORDER BY ${orderTerms}`,
+      );
+      return resources.map((resource) =>
+        createListedResource(resource, query.context.origin),
+      );
+    },
+
+    listSchedules: (query) =>
+      selectValues(
+        database,
+        sql`SELECT DISTINCT schedule FROM listings
+          WHERE schedule IS NOT NULL AND ${matchQuery(query)}`,
+      ),
+
+    groupByCell: (query, cellDegrees) =>
+      selectJson(
+        database,
+        sql`SELECT json_object('lat', lat, 'lon', lon, 'resourceCount', row_count,
+            'corners', json_array(
+              json_object('lat', south, 'lon', west), json_object('lat', north, 'lon', east)),
+            'resource', (
+              SELECT json_object(
+                'id', json -> 'id', 'name', json -> 'name', 'categoryIds', json -> 'categoryIds',
+                'isLocationApproximate', json -> 'isLocationApproximate')
+              FROM resources WHERE row_count = 1 AND resource_key = first_key))
+          FROM (
+            SELECT avg(lat) AS lat, avg(lon) AS lon, count(*) AS row_count,
+              min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east,
+              min(resource_key) AS first_key
+            FROM (${selectListings(query)})
+            GROUP BY floor((lat + 90) / ${cellDegrees}), floor((lon + 180) / ${cellDegrees}))
+          ORDER BY row_count DESC, first_key`,
+      ),
+
+    async findResourcesByIds(ids) {
+      // In the Map a later row replaces an earlier one, so an own id wins over an alias.
+      const rows = await database.selectRows<{ id: string; json: string }>(sql`
+        SELECT id, json FROM resource_ids JOIN resources USING (resource_key)
+        WHERE ${matchValue(sql`id`, ids)} ORDER BY is_alias DESC`);
+      return new Map(rows.map(({ id, json }) => [id, JSON.parse(json)]));
+    },
+
+    listSimilarWords(text) {
+      const [start, end] = splitAtMiddle(text);
+      const isCompletion = sql`instr(word, ${text}) = 1`;
+      return selectValues(
+        database,
+        sql`SELECT word FROM words
+          WHERE word BETWEEN ${text[0]} AND ${`${text[0]}\uffff`} AND (${isCompletion} OR (
+            abs(length(word) - ${text.length}) <= 1
+            AND (instr(word, ${start}) = 1 OR substr(word, ${-end.length}) = ${end})))
+          ORDER BY word = ${text} DESC, ${isCompletion} DESC, resource_count DESC
+          LIMIT ${MAX_SIMILAR_WORD_COUNT}`,
+      );
+    },
+
+    listSpokenLanguageCodes: () =>
+      selectValues(
+        database,
+        sql`SELECT value FROM listings, json_each(language_codes)
+          WHERE language_codes <> '[]' GROUP BY value ORDER BY count(*) DESC, value`,
+      ),
+
+    async listGuides() {
+      const query = sql`SELECT json FROM guides ORDER BY rowid`;
+      const guides = await selectJson<Guide>(database, query);
+      return guides.length > 0 ? guides : loadBundledGuides();
+    },
   };
 }

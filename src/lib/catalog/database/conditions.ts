@@ -1,37 +1,30 @@
+import { compact } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { matchAll, matchAny } from '@/lib/database/statements';
 import { type Coordinates, EARTH_RADIUS_MILES } from '@/lib/geo/distance';
 import type { MapRegion } from '@/lib/geo/types';
+import type { Language } from '@/lib/i18n/languages';
 import { getRegionForRadius } from '@/lib/map/region';
 
-import type { CategoryId } from '../categories';
-import type { Need, QueryArea, ResourceQuery } from '../queryTypes';
-import type { ResourceScope } from '../resourceScope';
-import {
-  filterServiceTypesByCategory,
-  type ServiceTypeId,
-} from '../serviceTypes';
+import { NO_FILTER, type QueryArea, type ResourceQuery } from '../queryTypes';
+import { filterServiceTypesByCategory } from '../serviceTypes';
 
-// Each function returns an SQL expression over the columns of `listings`.
+// The functions that return `Sql` return an expression over the columns of `listings`.
 
-type ListColumn =
-  | 'category_ids'
-  | 'service_type_ids'
-  | 'topic_ids'
-  | 'service_states'
-  | 'language_codes';
+/** True if `column` is one of `values`. */
+export function matchValue(column: Sql, values: readonly unknown[]): Sql {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
 
 /** True if the JSON array in `column` holds any of `values`. */
-export function matchListColumn(
-  column: ListColumn,
-  values: readonly string[],
-): Sql {
-  return matchAny(
-    values.map(
-      (value) => sql`instr(${raw(column)}, ${JSON.stringify(value)}) > 0`,
-    ),
-  );
+export function matchList(column: Sql, values: readonly string[]): Sql {
+  return matchAny(values.map((id) => sql`instr(${column}, ${`"${id}"`}) > 0`));
+}
+
+export function getShownName(language: Language): Sql {
+  return raw(`coalesce(name_${language}, name_en)`);
 }
 
 /** The SQL form of `getRoundedDistanceMiles`. */
@@ -42,24 +35,30 @@ export function computeDistanceMiles({ lat, lon }: Coordinates): Sql {
   )))) / 10`;
 }
 
-/** True inside `region`, which may cross the 180th meridian. */
-export function matchRegion({ lat, lon, latDelta, lonDelta }: MapRegion): Sql {
-  return sql`(
-    lat BETWEEN ${lat - latDelta / 2} AND ${lat + latDelta / 2}
-    AND abs(lon - ${lon}) NOT BETWEEN ${lonDelta / 2} AND ${360 - lonDelta / 2})`;
+/** Returns the value of `lon_band`: the whole degrees east of the prime meridian. */
+export function getLonBand(lon: number): number {
+  return Math.floor(lon + 720) % 360;
 }
 
-/** True for the resources of `scope` that serve the area. With no origin, all of them do. */
-export function matchArea(
-  scope: ResourceScope,
-  { origin, radiusMiles }: QueryArea,
-): Sql {
-  const conditions = [sql`scope = ${scope}`];
-  if (origin !== null && scope === 'statewide') {
-    const states = origin.state === null ? [] : [origin.state];
-    conditions.push(matchListColumn('service_states', states));
-  }
-  if (origin !== null && scope === 'local') {
+/** True inside `region`, which may cross the 180th meridian. */
+export function matchRegion({ lat, lon, latDelta, lonDelta }: MapRegion): Sql {
+  const lonRadius = Math.min(lonDelta / 2, 180);
+  const bands = range(lon - lonRadius, lon + lonRadius).concat(lon + lonRadius);
+  return sql`(${matchValue(sql`lon_band`, bands.map(getLonBand))}
+    AND lat BETWEEN ${lat - latDelta / 2} AND ${lat + latDelta / 2}
+    AND abs(lon - ${lon}) NOT BETWEEN ${lonRadius} AND ${360 - lonRadius})`;
+}
+
+/** True for the resources of `scope` that serve `area`. With no origin or state, all of them do. */
+export function matchArea(scope: ResourceQuery['scope'], area: QueryArea): Sql {
+  const { origin, radiusMiles, stateCode } = area;
+  const conditions = scope === 'anywhere' ? [] : [sql`scope = ${scope}`];
+  if (scope === 'statewide' && (stateCode ?? origin)) {
+    const states = compact([stateCode ?? origin?.state]);
+    conditions.push(matchList(sql`service_states`, states));
+  } else if (scope === 'local' && stateCode) {
+    conditions.push(sql`state = ${stateCode}`);
+  } else if (scope === 'local' && origin) {
     conditions.push(
       matchRegion(getRegionForRadius(origin, radiusMiles)),
       sql`${computeDistanceMiles(origin)} <= ${radiusMiles}`,
@@ -68,51 +67,27 @@ export function matchArea(
   return matchAll(conditions);
 }
 
-function matchCategory(
-  categoryId: CategoryId,
-  serviceTypeIds: readonly ServiceTypeId[],
-): Sql {
-  const isInCategory = matchListColumn('category_ids', [categoryId]);
-  const ownTypeIds = filterServiceTypesByCategory(serviceTypeIds, [categoryId]);
-  if (ownTypeIds.length === 0) {
-    return isInCategory;
-  }
-
-  const hasServiceType = matchListColumn('service_type_ids', ownTypeIds);
-  return sql`(${isInCategory} AND (${hasServiceType} OR service_type_ids = '[]'))`;
-}
-
-function matchNeed({ serviceTypeIds, topicIds }: Need): Sql {
-  return matchAny([
-    matchListColumn('service_type_ids', serviceTypeIds),
-    matchListColumn('topic_ids', topicIds),
-  ]);
-}
-
-export function matchFilter({ filter, openSchedules }: ResourceQuery): Sql {
-  const { categoryIds, serviceTypeIds, spokenLanguageCode, need } = filter;
-  const conditions: Sql[] = [];
-  if (openSchedules !== undefined) {
-    const isOpen = sql`schedule IN (SELECT value FROM json_each(${JSON.stringify(openSchedules)}))`;
-    conditions.push(
-      filter.includesUnknown ? sql`(schedule IS NULL OR ${isOpen})` : isOpen,
-    );
-  }
-  if (categoryIds.length > 0) {
-    conditions.push(
-      matchAny(categoryIds.map((id) => matchCategory(id, serviceTypeIds))),
-    );
-  }
-  if (need !== undefined) {
-    conditions.push(matchNeed(need));
-  }
-  if (filter.isLowCost && !filter.includesUnknown) {
+export function matchFilter(query: ResourceQuery): Sql {
+  const { filter = NO_FILTER, openSchedules } = query;
+  const { serviceTypeIds, spokenLanguageCode, includesUnknown } = filter;
+  const categories = filter.categoryIds.map((categoryId) => {
+    const typeIds = filterServiceTypesByCategory(serviceTypeIds, [categoryId]);
+    return matchAll([
+      matchList(sql`category_ids`, [categoryId]),
+      typeIds.length > 0 &&
+        sql`service_type_ids = '[]' OR ${matchList(sql`service_type_ids`, typeIds)}`,
+    ]);
+  });
+  return matchAll([
+    categories.length > 0 && matchAny(categories),
+    openSchedules &&
+      matchAny([
+        includesUnknown && sql`schedule IS NULL`,
+        matchValue(sql`schedule`, openSchedules),
+      ]),
     // No CostType stands for full price.
-    conditions.push(sql`cost_type IS NOT NULL`);
-  }
-  if (spokenLanguageCode !== null) {
-    const hasLanguage = matchListColumn('language_codes', [spokenLanguageCode]);
-    conditions.push(sql`(${hasLanguage} OR language_codes = '[]')`);
-  }
-  return matchAll(conditions);
+    filter.isLowCost && !includesUnknown && sql`cost_type IS NOT NULL`,
+    spokenLanguageCode !== null &&
+      sql`language_codes = '[]' OR ${matchList(sql`language_codes`, [spokenLanguageCode])}`,
+  ]);
 }

@@ -1,13 +1,12 @@
 import sql from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
-import { selectJson, selectRow } from '@/lib/database/statements';
-import { parseGuides } from '@/lib/guides/guideSchema';
-import type { Guide } from '@/lib/guides/types';
+import { selectJson } from '@/lib/database/statements';
 
+import { acceptRecords } from '../acceptRecords';
 import { parseFeedEnvelope } from '../feedEnvelope';
+import { resourceSchema } from '../resourceSchema';
 import type { CatalogSummary, Feed, Resource } from '../types';
-import { acceptRecords } from '../validateFeed';
 
 // With no JIT, one batch holds the JavaScript thread for about one frame.
 const BATCH_SIZE = 100;
@@ -15,11 +14,10 @@ const VALIDATION_BATCH_SIZE = 25;
 
 /** A feed whose records are read a few at a time. */
 export interface FeedSource {
-  envelope: Omit<Feed, 'resources'>;
+  /** `importFeed` validates the guides. */
+  envelope: Omit<Feed, 'resources' | 'guides'> & { guides?: unknown[] };
   /** Includes the records that `readResources` drops. */
   recordCount: number;
-  /** The invalid and repeated guides that `envelope` leaves out. */
-  droppedGuideCount: number;
   /** The number of records to read at a time. */
   batchSize: number;
   /** Resolves with the valid, unrepeated records from `startIndex` up to `endIndex`. Read the ranges in order. */
@@ -37,7 +35,6 @@ export function createFeedSource({ resources, ...envelope }: Feed): FeedSource {
     envelope,
     recordCount: resources.length,
     batchSize: BATCH_SIZE,
-    droppedGuideCount: 0,
     readResources: async (startIndex, endIndex) =>
       resources.slice(startIndex, endIndex),
   };
@@ -48,7 +45,7 @@ export async function createDatabaseSource(
   database: Database,
   { meta: { version, publishedAt, resourceCount }, categories }: CatalogSummary,
 ): Promise<FeedSource> {
-  const guides = await selectJson<Guide>(
+  const guides = await selectJson(
     database,
     sql`SELECT json FROM guides ORDER BY rowid`,
   );
@@ -56,7 +53,6 @@ export async function createDatabaseSource(
     envelope: { version, publishedAt, categories, guides },
     recordCount: resourceCount,
     batchSize: BATCH_SIZE,
-    droppedGuideCount: 0,
     readResources: (startIndex, endIndex) =>
       selectJson(
         database,
@@ -99,30 +95,22 @@ export async function stageFeedSource(
 
   chunks.length = 0;
 
-  const { envelopeJson, recordCount } = await selectRow<{
-    envelopeJson: string;
-    recordCount: number;
-  }>(
+  const [[rawEnvelope, recordCount] = [null, 0]] = await selectJson<
+    [unknown, number]
+  >(
     stagingDatabase,
-    sql`
-      SELECT
-        json_replace(json, '$.resources', json_array()) AS envelopeJson,
-        json_array_length(json, '$.resources') AS recordCount
-      FROM document`,
+    sql`SELECT json_array(
+      json_replace(json, '$.resources', json_array()), json_array_length(json, '$.resources')
+    ) FROM document`,
   );
-  const rawEnvelope: unknown = JSON.parse(envelopeJson);
-  const { guides: guideRecords = [], ...envelope } =
-    parseFeedEnvelope(rawEnvelope);
-  const guides = parseGuides(guideRecords);
   const acceptedIds = new Set<string>();
   let recordSplit: Promise<void> | undefined;
 
   return {
     rawEnvelope,
-    envelope: { ...envelope, guides },
+    envelope: parseFeedEnvelope(rawEnvelope),
     recordCount,
     batchSize: VALIDATION_BATCH_SIZE,
-    droppedGuideCount: guideRecords.length - guides.length,
     async readResources(startIndex, endIndex) {
       // Deferred, because most downloads are not newer and are never read.
       recordSplit ??= stagingDatabase.executeScript(SPLIT_RECORDS_SCRIPT);
@@ -138,7 +126,7 @@ export async function stageFeedSource(
         WHERE record_index >= ${startIndex} AND record_index < ${endIndex}
         ORDER BY record_index`,
       );
-      return acceptRecords(records, acceptedIds);
+      return acceptRecords(resourceSchema, records, acceptedIds);
     },
   };
 }

@@ -1,10 +1,12 @@
 import type { Database } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/statements';
+import { MAX_GUIDE_COUNT } from '@/lib/guides/guideLimits';
+import { guideSchema } from '@/lib/guides/guideSchema';
 
 import type { FeedSource } from './feedSource';
 import { insertResources } from './resourceRows';
-import { CATALOG_SCHEMA, SCHEMA_ID } from './schema';
-import { FILL_LOOKUP_TABLES } from './textIndex';
+import { CATALOG_SCHEMA, INDEX_SCRIPT, SCHEMA_ID } from './schema';
+import { acceptRecords } from '../acceptRecords';
 import type { CatalogSummary, Feed } from '../types';
 import { assertDroppedCount, assertRecordCount } from '../validateFeed';
 
@@ -16,6 +18,19 @@ export interface ImportOptions {
   bundledFeed: Feed;
   /** Receives the share of the records that have been read, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+}
+
+/** Resolves with the number of `records` dropped. A guide takes as long to validate as a batch of resources. */
+async function insertGuides(
+  database: Database,
+  records: unknown[],
+): Promise<number> {
+  const acceptedIds = new Set<string>();
+  for (const record of records.slice(0, MAX_GUIDE_COUNT)) {
+    const [json] = acceptRecords(guideSchema, [record], acceptedIds);
+    await insertRows(database, 'guides', json ? [{ json }] : []);
+  }
+  return records.length - acceptedIds.size;
 }
 
 /**
@@ -60,12 +75,8 @@ export async function importFeed(
     categories,
     bundledFeedChecksum,
   };
-  await insertRows(
-    database,
-    'guides',
-    guides.map((json) => ({ json })),
-  );
+  const droppedGuideCount = await insertGuides(database, guides);
   await insertRows(database, 'summary', [{ json: summary }]);
-  await database.executeScript(`${FILL_LOOKUP_TABLES} COMMIT`);
-  return { droppedCount: droppedCount + source.droppedGuideCount };
+  await database.executeScript(`${INDEX_SCRIPT} COMMIT`);
+  return { droppedCount: droppedCount + droppedGuideCount };
 }

@@ -1,17 +1,18 @@
 import sql from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
-import { selectRow } from '@/lib/database/statements';
+import { selectJson } from '@/lib/database/statements';
 
 import type { CatalogSummary } from '../types';
 
 /** Rejects unless `database` holds a finished import. */
 export async function readSummary(database: Database): Promise<CatalogSummary> {
-  const { json } = await selectRow<{ json: string }>(
-    database,
-    sql`SELECT json FROM summary`,
-  );
-  return JSON.parse(json);
+  const query = sql`SELECT json FROM summary`;
+  const [summary] = await selectJson<CatalogSummary>(database, query);
+  if (summary === undefined) {
+    throw new Error('Table "summary" has no row');
+  }
+  return summary;
 }
 
 /** Reads the whole database, so call it only after a failure. Never rejects. */

@@ -1,61 +1,62 @@
 import { LANGUAGES } from '@/lib/i18n/languages';
 
-import { TEXT_INDEX_SCHEMA } from './textIndex';
-
 /** Raise it whenever a table changes, or what the import writes into one. */
-const SCHEMA_VERSION = 2;
+const SCHEMA_VERSION = 3;
 
-/** A database with another id is imported again. The text index has columns for each language. */
+/** A database with another id is imported again. Some tables have columns for each language. */
 export const SCHEMA_ID = [SCHEMA_VERSION, ...LANGUAGES].join();
 
-// `createDatabaseSource` reads `summary`, `resources` and `guides` in every older schema too.
+const NAME_COLUMNS = LANGUAGES.map((code) => `name_${code}`).join();
+const DESCRIPTION_COLUMNS = NAME_COLUMNS.replaceAll('name_', 'description_');
+
+// `createDatabaseSource` reads `summary`, `guides` and `resources` in every older schema too.
 export const CATALOG_SCHEMA = `
-  -- One row: a CatalogSummary.
   CREATE TABLE summary (json TEXT NOT NULL);
-
-  -- One row for each Guide, in the order of the feed.
   CREATE TABLE guides (json TEXT NOT NULL);
+  CREATE TABLE resources (resource_key INTEGER PRIMARY KEY, json TEXT NOT NULL);
 
-  CREATE TABLE resources (
-    resource_key INTEGER PRIMARY KEY,
-    json TEXT NOT NULL
-  );
-
-  -- Each resource's own id, and the ids of the records merged into it.
-  CREATE TABLE resource_ids (
-    id TEXT,
-    is_alias INTEGER,
-    resource_key INTEGER,
-    PRIMARY KEY (id, is_alias, resource_key)
-  ) WITHOUT ROWID;
-
-  -- What lists filter and sort on. The rows are narrow and stored in order of
-  -- latitude, so a radius reads one short run of the file.
+  -- What lists filter and sort on. The rows are narrow and stored by position,
+  -- so a radius reads one short run of the file for each degree of longitude.
   CREATE TABLE listings (
-    scope TEXT,
     -- lat and lon are 0 in a resource that has no coordinates.
-    lat REAL,
-    lon REAL NOT NULL,
-    resource_key INTEGER,
-    -- These five are JSON arrays of strings.
-    category_ids TEXT NOT NULL,
-    service_type_ids TEXT NOT NULL,
-    topic_ids TEXT NOT NULL,
-    service_states TEXT NOT NULL,
-    language_codes TEXT NOT NULL,
-    state TEXT,
-    cost_type TEXT,
+    scope TEXT, lon_band INTEGER, lat REAL, lon REAL, resource_key INTEGER,
+    -- JSON arrays of strings.
+    category_ids TEXT, service_type_ids TEXT, topic_ids TEXT,
+    service_states TEXT, language_codes TEXT,
+    state TEXT, cost_type TEXT, has_phone INTEGER, abundant_service_type_id TEXT,
     -- The JSON of ScheduleFields. NULL if they yield no opening status.
     schedule TEXT,
-    has_phone INTEGER NOT NULL,
-    abundant_service_type_id TEXT,
-    -- A JSON object of the folded name by language.
-    sort_names TEXT NOT NULL,
-    PRIMARY KEY (scope, lat, resource_key)
+    -- Folded. NULL where the name has no translation.
+    ${NAME_COLUMNS},
+    PRIMARY KEY (scope, lon_band, lat, resource_key)
   ) WITHOUT ROWID;
 
+  -- The text is folded before it is indexed, so the tokenizer only splits at spaces.
+  CREATE VIRTUAL TABLE text_index USING fts5(
+    ${NAME_COLUMNS}, ${DESCRIPTION_COLUMNS}, city, acronyms,
+    content = '', tokenize = 'ascii', detail = column, columnsize = 0
+  );`;
+
+/** Runs after the last record, and derives the indexes from the tables above. */
+export const INDEX_SCRIPT = `
+  -- Merges the index's segments, each of which a lookup would otherwise read.
+  INSERT INTO text_index (text_index) VALUES ('optimize');
   CREATE UNIQUE INDEX listings_by_key ON listings (resource_key);
+  CREATE INDEX listings_by_state ON listings (state, scope);
   -- For Home's counts with no location.
   CREATE INDEX listings_by_category ON listings (scope, category_ids);
 
-  ${TEXT_INDEX_SCHEMA}`;
+  -- Each resource's own id, and the ids of the records merged into it.
+  CREATE TABLE resource_ids (id, is_alias, resource_key, PRIMARY KEY (id, is_alias)) WITHOUT ROWID;
+  INSERT OR REPLACE INTO resource_ids
+  SELECT json ->> 'id', FALSE, resource_key FROM resources UNION ALL
+  SELECT value, TRUE, resource_key FROM resources, json_each(resources.json, '$.aliasIds');
+
+  CREATE TABLE names (name, resource_key, PRIMARY KEY (name, resource_key)) WITHOUT ROWID;
+  INSERT OR IGNORE INTO names SELECT value, resource_key
+  FROM listings, json_each(json_array(${NAME_COLUMNS})) WHERE value NOT NULL ORDER BY value;
+
+  -- A copy, because fts5vocab counts a word's records on each read.
+  CREATE VIRTUAL TABLE text_index_terms USING fts5vocab(text_index, row);
+  CREATE TABLE words (word TEXT PRIMARY KEY, resource_count INTEGER) WITHOUT ROWID;
+  INSERT INTO words SELECT term, doc FROM text_index_terms;`;

@@ -6,10 +6,10 @@ import {
   hasConjunction,
   type Keyword,
   matchRule,
-  MIN_PREFIX_LENGTH,
   sharesWord,
   type Terms,
 } from './queryTerms';
+import { isSearchable } from '../normalizeQuery';
 import { COMMON_WORD_USE_COUNT } from '../spelling/candidates';
 import type { Word } from '../spelling/correctSpelling';
 import dangerRules from '../tables/dangerRules.json';
@@ -47,7 +47,7 @@ function beginsOtherWord({ words, reading, repairs }: Match): boolean {
   const useCount = findWord(reading.lexicon, text)?.useCount ?? 0;
   const otherUseCount = reading.tokens.at(-1)?.candidates[0]?.useCount ?? 0;
   const isRarer = useCount + COMMON_WORD_USE_COUNT <= otherUseCount;
-  const isShort = text.length < MIN_PREFIX_LENGTH;
+  const isShort = !isSearchable({ text, isPrefix });
   return isPrefix && repairs.length === 0 && (isShort || isRarer);
 }
 

@@ -103,10 +103,11 @@ export function findZip(
   const hasPlusFour = nextWord !== undefined && /^\d{4}$/.test(nextWord.text);
   const words = hasPlusFour ? [word, nextWord] : [word];
   const locations = compact([zipLookup.findByZip(word.text)]);
+  const isCertain = locations.length > 0;
   // In a sentence, five digits that are no ZIP code are an amount.
   const hasCue = endsTerm(terms, 'location_cue', index - 1);
-  const isAmount = locations.length === 0 && isSentence(terms.words) && !hasCue;
-  return isAmount ? null : { locations, words, isCertain: true };
+  const isAmount = !isCertain && isSentence(terms.words) && !hasCue;
+  return isAmount ? null : { locations, words, isCertain };
 }
 
 /** Returns the last town or state that the query names. */

@@ -1,34 +1,20 @@
 import { compact, isSubset, uniq } from 'es-toolkit/array';
 
 import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
-import type { Origin, ZipLookup } from '@/lib/geo/types';
 
 import { findDangers, isUrgent } from './findDangers';
 import { findTown, findZip } from './findLocation';
 import { isGuess, type Match } from './matchPhrases';
 import { planText } from './planText';
-import {
-  findConcept,
-  findTerms,
-  listWords,
-  MIN_PREFIX_LENGTH,
-  type Terms,
-} from './queryTerms';
+import { findConcept, findTerms, listWords, type Terms } from './queryTerms';
 import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
-import type { SearchPlan } from '../searchPlan';
+import { isSearchable } from '../normalizeQuery';
+import type { PlanContext, SearchPlan } from '../searchPlan';
 import type { SpelledQuery, Word } from '../spelling/correctSpelling';
 import guideTopics from '../tables/guideTopics.json';
 import { foldText } from '../text/foldText';
 import { isStopWord } from '../vocabulary/lexicon';
 import { type TopicId, TOPICS } from '../vocabulary/topics';
-
-export interface InterpretationContext {
-  /** Its state chooses among the towns of one name. */
-  origin: Origin | null;
-  zipLookup: ZipLookup;
-  /** The feed's labels are keywords too. */
-  categories: CategoriesById;
-}
 
 /** Returns `terms` without the phrases that consist of `words`. */
 function removeTerms(terms: Terms, words: Word[]): Terms {
@@ -46,9 +32,11 @@ function matchLabels(words: Word[], categories: CategoriesById): TopicId[] {
   );
 }
 
-function findGuideId(topicIds: TopicId[]): string | null {
+/** A general need brings no guide under the 911 card. */
+function findGuideId(topicIds: TopicId[], isDanger: boolean): string | null {
+  const ids = topicIds.filter((id) => !isDanger || !TOPICS[id].isGeneral);
   const entry = guideTopics.find((guide) =>
-    topicIds.some((id) => guide.topicIds.includes(id)),
+    ids.some((id) => guide.topicIds.includes(id)),
   );
   return entry?.guideId ?? null;
 }
@@ -66,7 +54,7 @@ function getCorrectedQuery(words: Word[], matches: Match[]): string | null {
 
 export function interpretQuery(
   query: SpelledQuery,
-  { origin, zipLookup, categories }: InterpretationContext,
+  { origin, zipLookup, categories }: PlanContext,
 ): SearchPlan {
   const { words } = query;
   const allTerms = findTerms(query);
@@ -100,24 +88,21 @@ export function interpretQuery(
     ...matches,
     ...needTerms.keywords.filter((match) => !isGuess(match)),
   ];
-  const isMeaningful = (word: Word): boolean =>
-    !isStopWord(word) &&
-    !(word.isPrefix && word.text.length < MIN_PREFIX_LENGTH);
+  const hasContent = words.some(
+    (word) => !isStopWord(word) && isSearchable(word),
+  );
 
   return {
     isDanger,
     topicIds: topicIds.length > 0 ? topicIds : matchLabels(words, categories),
     isNeedCertain: dangers.length + needs.length > 0,
-    guideId: findGuideId(
-      topicIds.filter((id) => !isDanger || !TOPICS[id].isGeneral),
-    ),
+    guideId: findGuideId(topicIds, isDanger),
     locations: location?.locations ?? [],
-    isLocationCertain: location?.isCertain ?? true,
+    isLocationCertain: location?.isCertain ?? false,
     hasUnknownZip: location?.locations.length === 0,
     filters: { isFree: !!free, spokenLanguageCode: language?.id ?? null },
     text: planText({ ...terms, keywords }, usedWords),
     correctedQuery: getCorrectedQuery(words, matches),
-    isUnfinished:
-      words.length > 0 && !words.some(isMeaningful) && !matches[0] && !location,
+    isUnfinished: words.length > 0 && !hasContent && !matches[0] && !location,
   };
 }

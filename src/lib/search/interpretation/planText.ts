@@ -1,6 +1,6 @@
 import { difference, uniq } from 'es-toolkit/array';
 
-import type { TextWord } from '@/lib/catalog/database/textIndex';
+import type { TextWord } from '@/lib/catalog/queryTypes';
 
 import { isGuess } from './matchPhrases';
 import { isSentence, type Keyword, listWords, type Terms } from './queryTerms';

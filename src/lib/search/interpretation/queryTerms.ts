@@ -1,6 +1,7 @@
 import { isSubset } from 'es-toolkit/array';
 
 import { isGuess, type Match, matchPhrases } from './matchPhrases';
+import { isSearchable } from '../normalizeQuery';
 import type { SpelledQuery, Word } from '../spelling/correctSpelling';
 import { isStopWord } from '../vocabulary/lexicon';
 import type { TopicId } from '../vocabulary/topics';
@@ -13,9 +14,6 @@ export interface Terms extends SpelledQuery {
   /** The terms of concepts, and the names of languages. */
   concepts: Match[];
 }
-
-/** A shorter start of a word can complete a phrase, but names nothing by itself. */
-export const MIN_PREFIX_LENGTH = 3;
 
 /** A sentence has incidental words, whereas every word of a list of terms is deliberate. */
 export function isSentence(words: Word[]): boolean {
@@ -54,7 +52,7 @@ function isPlausibleGuess({ repairs }: Match, words: Word[]): boolean {
   const hasOneUnknownWord = words.filter(({ role }) => !role).length === 1;
   return repairs.every(({ token: { word }, candidate }) => {
     const isPlausibleByKind = {
-      completion: word.role === null && word.text.length >= MIN_PREFIX_LENGTH,
+      completion: word.role === null && isSearchable(word),
       minorTypo: true,
       likelyTypo: hasOneUnknownWord,
       possibleTypo: hasOneUnknownWord && !isSentence(words),

@@ -1,4 +1,4 @@
-import { compact, sortBy, uniq } from 'es-toolkit/array';
+import { compact, uniq } from 'es-toolkit/array';
 
 import { getStateName } from '@/lib/geo/states';
 import { findTowns } from '@/lib/geo/townSearch';
@@ -14,6 +14,8 @@ export const VILLAGE_POPULATION = 5_000;
 export interface TownName {
   /** The towns and states that `words` name, the largest first. */
   towns: Town[];
+  /** The towns that `words` may misspell. A state can still select one: "Pittsburg PA". */
+  similarTowns: Town[];
   words: Word[];
 }
 
@@ -46,15 +48,15 @@ export function listTownNames(query: Terms, index: number): TownName[] {
     const spellings = listSpellings(query, index + wordCount - 1);
     texts = texts.flatMap((text) => spellings.map((word) => `${text} ${word}`));
     const [typed = [], ...others] = texts.map(findTowns);
+    const similarTowns = others.flat();
     // "Huston" is a village, and more often a typo for Houston.
     const isVillage = (typed[0]?.population ?? 0) < VILLAGE_POPULATION;
-    const towns = sortBy(typed.concat(...(isVillage ? others : [])), [
-      ({ population }) => -population,
-    ]);
+    const towns = typed.concat(isVillage ? similarTowns : []);
+    towns.sort((first, second) => second.population - first.population);
     const words = query.words.slice(index, index + wordCount);
-    townNames.unshift(...(towns.length > 0 ? [{ towns, words }] : []));
+    townNames.unshift({ towns, similarTowns, words });
   }
-  return townNames;
+  return townNames.filter(({ towns }) => towns.length > 0);
 }
 
 /** Returns `name` narrowed by the state name or code at `index`, or null if no such state has that town. */
@@ -76,7 +78,9 @@ export function addState(
     ? code
     : stateName?.towns.find(({ kind }) => kind === 'state')?.state;
 
-  const towns = name.towns.filter((town) => town.state === state);
+  const towns = [name.towns, name.similarTowns]
+    .map((options) => options.filter((town) => town.state === state))
+    .find((options) => options.length > 0);
   const words = name.words.concat(stateName?.words ?? word ?? []);
-  return towns.length > 0 ? { towns, words } : null;
+  return towns ? { towns, similarTowns: [], words } : null;
 }

@@ -1,9 +1,5 @@
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type {
-  MatchQuery,
-  SearchArea,
-} from '@/lib/catalog/database/searchQueries';
-import type { ListedResource } from '@/lib/catalog/queryTypes';
+import type { ListedResource, PageQuery } from '@/lib/catalog/queryTypes';
 
 import type { SearchPlan } from '../searchPlan';
 import { listServiceTypeIds, TOPICS } from '../vocabulary/topics';
@@ -23,8 +19,8 @@ export interface Matches {
   wider: ListedResource[];
 }
 
-/** Returns the ways to answer `plan`, the most specific first. */
-function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
+/** Returns the ways to answer `plan`, the most specific first. Undefined asks for any help. */
+function listCriteria(plan: SearchPlan): PageQuery['criteria'][] {
   const { topicIds } = plan;
   const { allWords, contentWords: words, nameWords } = plan.text;
   const serviceTypeIds = topicIds.flatMap(listServiceTypeIds);
@@ -35,10 +31,9 @@ function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
     return [{ need }];
   }
   if (topicIds.length === 0) {
-    // A location alone asks for any help there.
     const byText = words.length > 0 ? [{ words }] : [];
     return plan.locations[0]
-      ? [...byText, { omitsAbundantTypes: true }, {}, { words: allWords }]
+      ? [...byText, undefined, { words: allWords }]
       : byText;
   }
   if (nameWords.length === 0) {
@@ -51,39 +46,35 @@ function listCriteria(plan: SearchPlan): Partial<MatchQuery>[] {
 
 /** Resolves with the matches of the first way to answer `plan` that has any. */
 export async function findMatches(
-  repository: CatalogRepository,
+  { listResources, countResources }: CatalogRepository,
   plan: SearchPlan,
-  area: SearchArea,
-  limit: number,
+  localQuery: PageQuery,
 ): Promise<Matches> {
-  const { listMatches, countMatches } = repository;
-  const hasRadius = area.origin !== null && area.stateCode === null;
+  const { context, limit } = localQuery;
+  const hasRadius = context.origin !== null && !context.stateCode;
 
   for (const criteria of listCriteria(plan)) {
-    const query: MatchQuery = { ...criteria, area, range: 'local', limit };
-    const local = await listMatches({ ...query, filters: plan.filters });
+    const query = { ...localQuery, criteria };
+    const local = await listResources({ ...query, preferences: plan.filters });
     // A narrower search must not hide the help nearby.
-    if (!local[0] && (criteria.nameWords || criteria.omitsAbundantTypes)) {
+    if (local.length === 0 && criteria?.nameWords) {
       continue;
     }
 
-    const isPageFull = local.length === limit;
-    const localCount = isPageFull ? await countMatches(query) : local.length;
-    const remote =
-      (criteria.need ?? criteria.words)
-        ? await listMatches({
-            ...query,
-            range: 'remote',
-            limit: MAX_REMOTE_COUNT,
-          })
-        : [];
-    const widerQuery: MatchQuery = {
-      ...criteria,
-      area: { ...area, radiusMiles: MAX_DISTANCE_MILES },
-      range: criteria.words ? 'anywhere' : 'local',
+    const isFull = local.length === limit;
+    const localCount = isFull ? await countResources(query) : local.length;
+    const remoteQuery = { ...query, limit: criteria ? MAX_REMOTE_COUNT : 0 };
+    const remote = [
+      ...(await listResources({ ...remoteQuery, scope: 'nationwide' })),
+      ...(await listResources({ ...remoteQuery, scope: 'statewide' })),
+    ];
+    const widerQuery: PageQuery = {
+      criteria,
+      scope: criteria?.words ? 'anywhere' : 'local',
+      context: { ...context, radiusMiles: MAX_DISTANCE_MILES },
       limit: local.length + MAX_FARTHER_COUNT,
     };
-    const wider = hasRadius && !isPageFull ? await listMatches(widerQuery) : [];
+    const wider = hasRadius && !isFull ? await listResources(widerQuery) : [];
     if (localCount + remote.length + wider.length > 0) {
       return { local, localCount, remote, wider };
     }

@@ -1,16 +1,15 @@
 import { groupBy } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type { SearchArea } from '@/lib/catalog/database/searchQueries';
-import { isSearchable } from '@/lib/catalog/database/textIndex';
-import type { ListedResource } from '@/lib/catalog/queryTypes';
+import type { ListedResource, PageQuery } from '@/lib/catalog/queryTypes';
 
+import { isSearchable } from '../normalizeQuery';
 import type { SearchPlan } from '../searchPlan';
 import { listCapitalizedWords } from '../text/acronyms';
 import { TOPICS } from '../vocabulary/topics';
 
-const MAX_NAME_COUNT = 10;
-const MAX_ACRONYM_MATCH_COUNT = 100;
+const NAME_QUERY = { scope: 'anywhere', limit: 10 } as const;
+const MAX_OFFICE_COUNT = 100;
 
 /** A phrase in this many names is an organization with several offices. */
 const MIN_OFFICE_COUNT = 3;
@@ -20,8 +19,6 @@ interface NameMatches {
   /** True if the query means these names alone, and no danger, need or town. */
   isOnlyMeaning: boolean;
 }
-
-const NO_NAMES: NameMatches = { items: [], isOnlyMeaning: false };
 
 /** Returns the offices of the largest organization that `acronym` stands for. */
 function selectOffices(
@@ -40,19 +37,15 @@ function selectOffices(
   return organizations.filter(({ length }) => length === maxCount).flat();
 }
 
-function checkWholeNames(
-  items: ListedResource[],
-  plan: SearchPlan,
-): NameMatches {
+/** Returns true if the query, which is the whole name of `items`, means nothing else. */
+function isOnlyName(items: ListedResource[], plan: SearchPlan): boolean {
   const { allWords, nameWords, isKeyword } = plan.text;
-  const outranksPlan = plan.isDanger
+  if (isKeyword || (allWords.length === 1 && plan.isLocationCertain)) {
+    return false;
+  }
+  return plan.isDanger
     ? !items.some(({ resource }) => resource.categoryIds.includes('emergency'))
     : !plan.isNeedCertain || nameWords.length + plan.locations.length > 0;
-  const isTown =
-    allWords.length === 1 &&
-    plan.locations.length > 0 &&
-    plan.isLocationCertain;
-  return { items, isOnlyMeaning: outranksPlan && !isKeyword && !isTown };
 }
 
 function checkPartialNames(
@@ -75,43 +68,47 @@ function checkPartialNames(
 export async function findNames(
   repository: CatalogRepository,
   plan: SearchPlan,
-  area: SearchArea,
+  context: PageQuery['context'],
 ): Promise<NameMatches> {
   const { allWords, nameWords, acronym, isKeyword } = plan.text;
-  const name = allWords.map(({ text }) => text).join(' ');
-  const { listMatches } = repository;
-  const query = { area, range: 'anywhere', limit: MAX_NAME_COUNT } as const;
+  const wholeName = allWords.map(({ text }) => text).join(' ');
+  const listMatches = (query: Partial<PageQuery>): Promise<ListedResource[]> =>
+    repository.listResources({ ...NAME_QUERY, context, ...query });
 
   // Some clinic in another state is named "Dental Clinic".
-  const wholeNames = (await listMatches({ ...query, wholeName: name })).filter(
+  const wholeNames = (await listMatches({ criteria: { wholeName } })).filter(
     ({ distanceMiles }) =>
-      !isKeyword || (distanceMiles ?? 0) <= area.radiusMiles,
+      !isKeyword || (distanceMiles ?? 0) <= context.radiusMiles,
   );
   if (wholeNames.length > 0) {
-    return checkWholeNames(wholeNames, plan);
+    return { items: wholeNames, isOnlyMeaning: isOnlyName(wholeNames, plan) };
   }
 
-  if (plan.isDanger) {
-    return NO_NAMES;
-  }
-
-  const hasTown = plan.locations.length > 0 && plan.isLocationCertain;
-  const offices = acronym
-    ? await listMatches({ ...query, acronym, limit: MAX_ACRONYM_MATCH_COUNT })
-    : [];
-  if (acronym && offices.length > 0) {
-    return { items: selectOffices(offices, acronym), isOnlyMeaning: !hasTown };
+  if (acronym !== null && !plan.isDanger) {
+    const query = { criteria: { acronym }, limit: MAX_OFFICE_COUNT };
+    const items = selectOffices(await listMatches(query), acronym);
+    if (items.length > 0) {
+      return { items, isOnlyMeaning: !plan.isLocationCertain };
+    }
   }
 
   const isPhrase =
     allWords.filter(isSearchable).length > 1 &&
     (nameWords.length > 0 || !plan.isNeedCertain);
-  const isDistinctive = isPhrase || !plan.isLocationCertain;
+  const isDistinctive = isPhrase || plan.locations.length > 0;
   const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
-  if (isKeyword || hasTown || !(isDistinctive || isProperNoun)) {
-    return NO_NAMES;
+  const isUnderstood = plan.isDanger || isKeyword || plan.isLocationCertain;
+  if (isUnderstood || !(isDistinctive || isProperNoun)) {
+    return { items: [], isOnlyMeaning: false };
   }
-  const range = isDistinctive ? 'anywhere' : 'local';
-  const phraseQuery = { ...query, nameWords: allWords, namePart: name };
-  return checkPartialNames(await listMatches({ ...phraseQuery, range }), plan);
+  const scope = isDistinctive ? 'anywhere' : 'local';
+  const criteria = { nameWords: allWords, namePart: wholeName };
+  return checkPartialNames(await listMatches({ scope, criteria }), plan);
+}
+
+/** Returns the plan that reads every word of the query as a part of a name. */
+export function createNamePlan(plan: SearchPlan): SearchPlan {
+  const noNeed = { isDanger: false, topicIds: [], guideId: null };
+  const text = { ...plan.text, contentWords: plan.text.allWords };
+  return { ...plan, ...noNeed, locations: [], correctedQuery: null, text };
 }

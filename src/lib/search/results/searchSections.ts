@@ -1,7 +1,6 @@
 import { differenceBy, sortBy, uniqBy } from 'es-toolkit/array';
 
-import type { SearchArea } from '@/lib/catalog/database/searchQueries';
-import type { ListedResource } from '@/lib/catalog/queryTypes';
+import type { ListedResource, QueryArea } from '@/lib/catalog/queryTypes';
 
 import type { Matches } from './findMatches';
 import type { SearchPlan } from '../searchPlan';
@@ -15,8 +14,8 @@ export type SearchSectionId =
 export type SearchSections = Record<SearchSectionId, ListedResource[]>;
 
 /** Returns the sections in screen order. With no location, phone lines come first. */
-export function listSectionIds(area: SearchArea): SearchSectionId[] {
-  return area.origin !== null || area.stateCode !== null
+export function listSectionIds(area: QueryArea): SearchSectionId[] {
+  return (area.origin ?? area.stateCode)
     ? ['hotlines', 'top', 'local', 'statewide', 'farther', 'nationwide']
     : ['hotlines', 'top', 'nationwide', 'statewide', 'local'];
 }

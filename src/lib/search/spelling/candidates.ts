@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 
 import { getSoundKey, type Grammar, listBaseForms } from '../text/grammar';
@@ -6,7 +5,7 @@ import {
   type Lexicon,
   type LexiconWord,
   listComparableWords,
-  listLongerWords,
+  MAX_CANDIDATE_COUNT,
 } from '../vocabulary/lexicon';
 
 /** The likeliest first. A minor typo sounds right or swaps two letters. */
@@ -28,26 +27,19 @@ export const COMMON_WORD_USE_COUNT = 10;
 /** A word this long is rarely one edit away from an unrelated word. */
 export const DISTINCTIVE_WORD_LENGTH = 6;
 
-const MAX_CANDIDATE_COUNT = 16;
-
 export function sortCandidates(candidates: Candidate[]): Candidate[] {
-  return sortBy(candidates, [
-    ({ kind }) => CANDIDATE_KINDS.indexOf(kind),
-    ({ useCount }) => -useCount,
-  ]).slice(0, MAX_CANDIDATE_COUNT);
+  const sortedCandidates = CANDIDATE_KINDS.flatMap((kind) =>
+    candidates
+      .filter((candidate) => candidate.kind === kind)
+      .sort((first, second) => second.useCount - first.useCount),
+  );
+  return sortedCandidates.slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Returns true if `text` is `word` with two letters swapped. */
 export function isTransposition(text: string, word: string): boolean {
-  return (
-    distance(text, word) === 2 &&
-    [...text].sort().join() === [...word].sort().join()
-  );
-}
-
-export function listCompletions(lexicon: Lexicon, text: string): Candidate[] {
-  const words = listLongerWords(lexicon, text);
-  return words.map((word) => ({ ...word, kind: 'completion' }));
+  const hasSameLetters = [...text].sort().join() === [...word].sort().join();
+  return hasSameLetters && distance(text, word) === 2;
 }
 
 function classifyTypo(
@@ -56,10 +48,8 @@ function classifyTypo(
   word: LexiconWord,
 ): Candidate['kind'] | null {
   const editCount = distance(text, word.text);
-  if (editCount > 3) {
-    return null;
-  }
-  if (word.soundKey === soundKey || isTransposition(text, word.text)) {
+  const isSwap = editCount === 2 && isTransposition(text, word.text);
+  if (isSwap || (editCount <= 3 && word.soundKey === soundKey)) {
     return 'minorTypo';
   }
   const isDistinctive = text.length >= DISTINCTIVE_WORD_LENGTH;
@@ -67,19 +57,21 @@ function classifyTypo(
     const isCommon = word.useCount >= COMMON_WORD_USE_COUNT;
     return isDistinctive || isCommon ? 'likelyTypo' : 'possibleTypo';
   }
-  const soundsSimilar = isDistinctive && distance(soundKey, word.soundKey) < 2;
-  return soundsSimilar ? 'possibleTypo' : null;
+  const isNear = isDistinctive && editCount <= 3;
+  return isNear && distance(soundKey, word.soundKey) < 2
+    ? 'possibleTypo'
+    : null;
 }
 
 /** Returns the vocabulary words that `text` or one of its base forms may misspell. */
 export function listCorrections(
-  lexicon: Lexicon,
-  grammar: Grammar,
+  { lexicon, grammar }: { lexicon: Lexicon; grammar: Grammar },
   text: string,
 ): Candidate[] {
   return listBaseForms(grammar, text).flatMap((form) => {
     const soundKey = getSoundKey(grammar, form);
-    return listComparableWords(lexicon, form, soundKey).flatMap((word) => {
+    const words = listComparableWords(lexicon, form.length, soundKey);
+    return words.flatMap((word) => {
       const kind = classifyTypo(form, soundKey, word);
       return kind === null ? [] : { ...word, kind };
     });

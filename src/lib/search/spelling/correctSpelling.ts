@@ -8,7 +8,6 @@ import {
   type Candidate,
   DISTINCTIVE_WORD_LENGTH,
   isTransposition,
-  listCompletions,
   listCorrections,
   sortCandidates,
 } from './candidates';
@@ -24,6 +23,7 @@ import {
   findWord,
   hasStem,
   type Lexicon,
+  listLongerWords,
   type WordRole,
 } from '../vocabulary/lexicon';
 
@@ -64,12 +64,8 @@ export interface SpelledQuery {
   readings: Reading[];
 }
 
-function readWords(
-  words: Word[],
-  language: Language,
-  appLanguage: Language,
-): Reading {
-  const { grammar, loadLexicon } = LOCALES[language];
+function readWords(words: Word[], code: Language, appCode: Language): Reading {
+  const { grammar, loadLexicon } = LOCALES[code];
   const lexicon = loadLexicon();
   const tokens = words.map((word): Token => {
     const forms = listBaseForms(grammar, word.text);
@@ -85,45 +81,42 @@ function readWords(
   const knownWordCount = tokens.filter(
     ({ role, word }) => role !== null && role !== 'name' && !word.isPrefix,
   ).length;
-  const isPrimary = language === appLanguage || language === 'en';
+  const isPrimary = code === appCode || code === 'en';
   return { lexicon, grammar, isPrimary, knownWordCount, tokens };
 }
 
 function findCatalogText(
   { text, isPrefix }: Word,
-  catalogWords: string[],
+  texts: string[],
 ): string | null {
   if (
-    catalogWords.some(
-      (word) => word === text || (isPrefix && word.startsWith(text)),
-    )
+    texts.some((other) => (isPrefix ? other.startsWith(text) : other === text))
   ) {
     return text;
   }
-  const correction = catalogWords.find(
-    (word) => distance(text, word) === 1 || isTransposition(text, word),
+  const correction = texts.find(
+    (other) => distance(text, other) === 1 || isTransposition(text, other),
   );
   return text.length >= DISTINCTIVE_WORD_LENGTH ? (correction ?? null) : null;
 }
 
-function addCandidates(
-  { lexicon, grammar, tokens }: Reading,
-  unknownWords: Word[],
-): void {
-  for (const token of tokens) {
+function addCandidates(reading: Reading, unknownWords: Word[]): void {
+  const { lexicon, grammar } = reading;
+  for (const token of reading.tokens) {
     const { text, isPrefix, catalogText } = token.word;
     const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
-    const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
-    const corrections = unknownWords.includes(token.word)
-      ? listCorrections(lexicon, grammar, text)
-      : [];
-    token.candidates = sortCandidates([
-      ...prefixes.flatMap((prefix) => listCompletions(lexicon, prefix)),
+    const completions = (
+      isCompletable ? listUnprefixedForms(grammar, text) : []
+    )
+      .flatMap((prefix) => listLongerWords(lexicon, prefix))
+      .map((word): Candidate => ({ ...word, kind: 'completion' }));
+    const isUnknown = unknownWords.includes(token.word);
+    const corrections = (isUnknown ? listCorrections(reading, text) : [])
       // A word that a record has is a name, unless it sounds like a vocabulary word.
-      ...corrections.filter(
-        ({ kind }) => catalogText !== text || kind === 'minorTypo',
-      ),
-    ]).filter((candidate) => !candidate.text.endsWith('*'));
+      .filter(({ kind }) => catalogText !== text || kind === 'minorTypo');
+    token.candidates = sortCandidates([...completions, ...corrections]).filter(
+      (candidate) => !candidate.text.endsWith('*'),
+    );
   }
 }
 

@@ -1,5 +1,6 @@
-const MIN_ACRONYM_LENGTH = 3;
-const MAX_ACRONYM_LENGTH = 7;
+import { listPrefixes } from './grammar';
+
+const ACRONYM_PATTERN = /^[^a-z]{3,7}$/;
 
 /** Returns the capitalized words of `name`, which leaves out "of", "for" and "the". */
 export function listCapitalizedWords(name: string): string[] {
@@ -11,16 +12,9 @@ export function listCapitalizedWords(name: string): string[] {
  * initials of its first three or more words. A branch's town often follows those.
  */
 export function listAcronyms(name: string): string[] {
-  const acronyms: string[] = [];
-  let initials = '';
-  for (const word of listCapitalizedWords(name)) {
-    initials += word.charAt(0);
-    acronyms.push(initials, word === word.toUpperCase() ? word : '');
-  }
-  return acronyms
-    .filter(
-      ({ length }) =>
-        length >= MIN_ACRONYM_LENGTH && length <= MAX_ACRONYM_LENGTH,
-    )
+  const words = listCapitalizedWords(name);
+  const initials = words.map((word) => word.charAt(0)).join('');
+  return [...words, ...listPrefixes(initials)]
+    .filter((word) => ACRONYM_PATTERN.test(word))
     .map((acronym) => acronym.toLowerCase());
 }

@@ -1,6 +1,4 @@
-// Every function here takes one word that `foldText` produced.
-
-type RewriteRule = readonly [pattern: RegExp, replacement: string];
+export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
 /** One language's affixes and sounds, as patterns over folded text. */
 export interface Grammar {
@@ -28,7 +26,10 @@ export interface Grammar {
 
 const MAX_VERB_LENGTH = 16;
 
-function applyRules(rules: readonly RewriteRule[], word: string): string {
+export function applyRules(
+  rules: readonly RewriteRule[],
+  word: string,
+): string {
   return rules.reduce((text, rule) => text.replace(...rule), word);
 }
 
@@ -70,7 +71,7 @@ export function listInflections(grammar: Grammar, word: string): string[] {
 }
 
 /** Returns each non-empty start of `word`, the shortest first. */
-function listPrefixes(word: string): string[] {
+export function listPrefixes(word: string): string[] {
   return Array.from(word, (_, index) => word.slice(0, index + 1));
 }
 
@@ -84,19 +85,14 @@ export function listRoots({ verbAffixes }: Grammar, word: string): string[] {
   }
 
   const { prefixPattern, suffixPattern, objectSuffix } = verbAffixes;
-  const unprefixedForms = ['', ...listPrefixes(word)]
+  const forms = ['', ...listPrefixes(word)]
     .filter((prefix) => prefixPattern.test(prefix))
     .map((prefix) => word.slice(prefix.length));
-
-  return unprefixedForms.flatMap((form) =>
+  return forms.flatMap((form) =>
     listPrefixes(form).flatMap((root) => {
       const suffix = suffixPattern.exec(form.slice(root.length));
-      if (suffix === null) {
-        return [];
-      }
-      return suffix[1] === undefined
-        ? [`${root}*`]
-        : [`${root}*`, `${root}${objectSuffix}*`];
+      const objectRoots = suffix?.[1] ? [`${root}${objectSuffix}*`] : [];
+      return suffix === null ? [] : [`${root}*`, ...objectRoots];
     }),
   );
 }

@@ -3,7 +3,7 @@
  * one string, so that search builds no index and decodes only the rows it finds.
  */
 export interface Lexicon {
-  /** A row is `;text|~soundKey|stem|spelling|role|useCount;`. An empty field repeats `text`. */
+  /** A row is `;text|~soundKey~|stem|spelling|role|useCount;`. An empty field repeats `text`. The most used words come first. */
   wordsByLength: string[];
   /** By the first two letters. A row is `;stem|`, then `kind id lastStem texts|` for each phrase that it begins. */
   stems: Partial<Record<string, string>>;
@@ -32,17 +32,19 @@ export interface Phrase {
   texts: string[];
 }
 
+export const MAX_CANDIDATE_COUNT = 16;
+
 export function isStopWord({ role }: { role: WordRole | null }): boolean {
   return role === 'stop' || role === 'negation' || role === 'request';
 }
 
-function findRows(text: string, bucket = ''): string[] {
+function findRows(text: string, bucket = '', maxCount = Infinity): string[] {
   const rows: string[] = [];
-  let index = bucket.indexOf(text);
-  while (index !== -1) {
-    const endIndex = bucket.indexOf(';', index + 1);
-    rows.push(bucket.slice(bucket.lastIndexOf(';', index) + 1, endIndex));
-    index = bucket.indexOf(text, endIndex);
+  let index = 0;
+  while (rows.length < maxCount && (index = bucket.indexOf(text, index)) >= 0) {
+    const startIndex = bucket.lastIndexOf(';', index) + 1;
+    index = bucket.indexOf(';', startIndex);
+    rows.push(bucket.slice(startIndex, index));
   }
   return rows;
 }
@@ -51,7 +53,7 @@ function decodeWord(row: string): LexiconWord {
   const [text = '', sound = '', stem, spelling, role, count] = row.split('|');
   return {
     text,
-    soundKey: sound.slice(1),
+    soundKey: sound.slice(1, -1),
     stem: stem || text,
     spelling: spelling || text,
     role: role as WordRole,
@@ -60,25 +62,38 @@ function decodeWord(row: string): LexiconWord {
 }
 
 export function findWord(lexicon: Lexicon, text: string): LexiconWord | null {
-  const [row] = findRows(`;${text}|`, lexicon.wordsByLength[text.length]);
+  const [row] = findRows(`;${text}|`, lexicon.wordsByLength[text.length], 1);
   return row === undefined ? null : decodeWord(row);
 }
 
+/** Returns the most used words of each length that begin with `text`. */
 export function listLongerWords(lexicon: Lexicon, text: string): LexiconWord[] {
-  const buckets = lexicon.wordsByLength.slice(text.length + 1);
-  return buckets.flatMap((rows) => findRows(`;${text}`, rows)).map(decodeWord);
+  return lexicon.wordsByLength
+    .slice(text.length + 1)
+    .flatMap((bucket) => findRows(`;${text}`, bucket, MAX_CANDIDATE_COUNT))
+    .map(decodeWord);
 }
 
-/** Returns the words about as long as `text` that share its first sound or its last two letters. */
+/** Returns about the two halves of `text`. One edit or swap leaves one of them intact. */
+export function splitAtMiddle(text: string): [start: string, end: string] {
+  const startLength = Math.max(1, Math.floor((text.length - 1) / 2));
+  const endLength = Math.max(2, Math.floor(text.length / 2));
+  return [text.slice(0, startLength), text.slice(-endLength)];
+}
+
+/** Returns the words of about `length` letters that have `soundKey`, or one half of it. */
 export function listComparableWords(
-  lexicon: Lexicon,
-  text: string,
+  { wordsByLength }: Lexicon,
+  length: number,
   soundKey: string,
 ): LexiconWord[] {
-  const buckets = lexicon.wordsByLength.slice(text.length - 2, text.length + 3);
-  return [`~${soundKey.charAt(0)}`, `${text.slice(-2)}|~`]
-    .flatMap((part) => buckets.flatMap((rows) => findRows(part, rows)))
-    .map(decodeWord);
+  const findWords = (part: string, maxGap: number): LexiconWord[] =>
+    wordsByLength
+      .slice(length - maxGap, length + maxGap + 1)
+      .flatMap((bucket) => findRows(part, bucket).map(decodeWord));
+  const [start, end] = splitAtMiddle(soundKey);
+  const halfMatches = [findWords(`~${start}`, 1), findWords(`${end}~`, 1)];
+  return findWords(`~${soundKey}~`, 2).concat(...halfMatches);
 }
 
 export function hasStem(lexicon: Lexicon, stem: string): boolean {
@@ -87,7 +102,7 @@ export function hasStem(lexicon: Lexicon, stem: string): boolean {
 
 export function findPhrases(lexicon: Lexicon, firstStem: string): Phrase[] {
   const bucket = lexicon.stems[firstStem.slice(0, 2)];
-  const fields = findRows(`;${firstStem}|`, bucket)[0]?.split('|') ?? [];
+  const fields = findRows(`;${firstStem}|`, bucket, 1)[0]?.split('|') ?? [];
   return fields.slice(1, -1).map((field) => {
     const [kind, id = '', lastStem = '', ...texts] = field.split(' ');
     return { kind: kind as Phrase['kind'], id, lastStem, texts };

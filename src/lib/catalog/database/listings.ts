@@ -1,0 +1,65 @@
+import { compact } from 'es-toolkit/array';
+import sql, { join, type Sql } from 'sql-template-tag';
+
+import {
+  computeDistanceMiles,
+  getShownName,
+  matchArea,
+  matchFilter,
+  matchList,
+  matchRegion,
+} from './conditions';
+import { matchCriteria } from './searchConditions';
+import {
+  ABUNDANT_SERVICE_TYPE_IDS,
+  limitsAbundantTypes,
+  MAX_COUNT_PER_ABUNDANT_TYPE,
+} from '../abundantServiceTypes';
+import type { ResourceQuery } from '../queryTypes';
+
+/** Returns the terms of an ORDER BY clause. The order is total, so pages never overlap. */
+export function listOrderTerms(query: ResourceQuery): Sql {
+  const { origin, language } = query.context;
+  const { serviceTypeId, spokenLanguageCode, isFree } = query.preferences ?? {};
+  const preferenceCount = sql`${isFree ? sql`(cost_type IS 'free')` : 0}
+    + ${matchList(sql`service_type_ids`, compact([serviceTypeId]))}
+    + ${matchList(sql`language_codes`, compact([spokenLanguageCode]))}`;
+  const terms = [
+    query.filter?.spokenLanguageCode && sql`language_codes = '[]'`,
+    query.preferences && sql`${preferenceCount} DESC`,
+    // Nationwide lines, then local resources, then statewide lines.
+    sql`scope = 'statewide', scope = 'local'`,
+    // A phone line works with no internet connection, and a website does not.
+    sql`iif(scope = 'local', ${origin && computeDistanceMiles(origin)}, NOT has_phone)`,
+    sql`${getShownName(language)}, resource_key`,
+  ];
+  return join(compact(terms));
+}
+
+/** The area is tested last, because a distance costs more than the other conditions. */
+export function matchQuery(query: ResourceQuery): Sql {
+  return sql`${matchFilter(query)} AND ${matchCriteria(query)} AND ${matchArea(query.scope, query.context)}`;
+}
+
+function selectMatches(query: ResourceQuery): Sql {
+  const isMatch = matchQuery(query);
+  if (!limitsAbundantTypes(query)) {
+    return sql`SELECT * FROM listings WHERE ${isMatch}`;
+  }
+
+  const selectType = (id: string | null): Sql =>
+    sql`SELECT * FROM listings WHERE abundant_service_type_id IS ${id} AND ${isMatch}`;
+  const nearestOfEachType = ABUNDANT_SERVICE_TYPE_IDS.map(
+    (id) => sql`SELECT * FROM (${selectType(id)}
+      ORDER BY ${listOrderTerms(query)} LIMIT ${MAX_COUNT_PER_ABUNDANT_TYPE})`,
+  );
+  return join([selectType(null), ...nearestOfEachType], ' UNION ALL ');
+}
+
+/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
+export function selectListings(query: ResourceQuery): Sql {
+  const matches = selectMatches(query);
+  return query.region === undefined
+    ? matches
+    : sql`SELECT * FROM (${matches}) WHERE ${matchRegion(query.region)}`;
+}
