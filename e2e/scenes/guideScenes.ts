@@ -39,6 +39,11 @@ export const GUIDE_SCENES: Scene[] = [
     getExpectedText: (t) => t('guides.whoCanHelp'),
   },
   {
+    name: 'guide-step-links',
+    options: { path: '/guide/immigration-court' },
+    getExpectedText: (t) => t('links.actions.website'),
+  },
+  {
     name: 'guide-listening',
     options: { path: '/guide/moving', previewSettings: { voice: 'available' } },
     interact: (page, t) => tapButton(page, t('speech.listen')),

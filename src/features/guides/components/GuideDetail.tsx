@@ -45,22 +45,17 @@ export function GuideDetail({
   return (
     <>
       <BackHeader isSensitive={isSensitive}>
-        <View style={styles.headerButtons}>
-          <ShareGuideButton guide={guide} />
-          <SpeakItemsButton
-            variant="header"
-            size="pill"
-            isIconOnly={isSensitive}
-            label={t('speech.listen')}
-            voiceLanguage={text.language}
-            speech={speech}
-            items={createGuideSpeechItems(text)}
-          />
-        </View>
+        <SpeakItemsButton
+          variant="header"
+          size="pill"
+          isIconOnly={isSensitive}
+          label={t('speech.listen')}
+          voiceLanguage={text.language}
+          speech={speech}
+          items={createGuideSpeechItems(text)}
+        />
       </BackHeader>
-      <ScrollContent
-        hero={<GuideTitle guide={guide}>{languageSwitch}</GuideTitle>}
-      >
+      <ScrollContent hero={<GuideTitle guide={guide} />}>
         {guide.action === 'call_911' && <EmergencyCallButton />}
         {guide.action === 'rights_card' && (
           <Button
@@ -80,6 +75,10 @@ export function GuideDetail({
         {isGuideTextOld(text, new Date()) && (
           <Notice icon="calendar-alert" message={t('guides.old')} />
         )}
+        <View style={styles.actions}>
+          <ShareGuideButton guide={guide} />
+          {languageSwitch}
+        </View>
         <GuideHelpList guide={guide} />
         <GuideSources text={text} sources={guide.sources} />
       </ScrollContent>
@@ -88,5 +87,10 @@ export function GuideDetail({
 }
 
 const styles = StyleSheet.create({
-  headerButtons: { flexDirection: 'row', flexShrink: 1, gap: SPACING.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
 });

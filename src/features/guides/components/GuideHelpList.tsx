@@ -63,7 +63,7 @@ export function GuideHelpList({
             onPress={locationSheet.open}
           />
         )}
-        {!hasHelpInArea && (
+        {context.origin !== null && !hasHelpInArea && (
           <>
             <Hint icon="map-search-outline" text={t('nearby.emptyMessage')} />
             <HelpLineButton variant="outline" />

@@ -1,5 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Gradient } from '@/components/ui/Gradient';
 import { useLanguage } from '@/components/ui/LanguageScope';
@@ -9,45 +8,16 @@ import { formatGuideTitle } from '@/lib/guides/guideText';
 import type { Guide } from '@/lib/guides/types';
 import { SPACING } from '@/lib/theme/metrics';
 
-interface GuideTitleProps {
-  guide: Guide;
-  /** A button beside the title, or below it on a narrow screen. */
-  children: ReactNode;
-}
-
 /** Continues the header's gradient, and scrolls away with the content. */
-export function GuideTitle({ guide, children }: GuideTitleProps): ReactElement {
+export function GuideTitle({ guide }: { guide: Guide }): ReactElement {
   const language = useLanguage();
-  const { gutter, isNarrow } = useContentLayout();
+  const { gutter } = useContentLayout();
 
   return (
-    <Gradient
-      style={[
-        styles.container,
-        !isNarrow && styles.row,
-        { paddingHorizontal: gutter },
-      ]}
-    >
-      <Text
-        role="heading"
-        size="headline"
-        weight="semibold"
-        color="onFill"
-        style={styles.title}
-      >
+    <Gradient style={{ paddingHorizontal: gutter, paddingBottom: SPACING.md }}>
+      <Text role="heading" size="headline" weight="semibold" color="onFill">
         {formatGuideTitle(guide, language)}
       </Text>
-      {children}
     </Gradient>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    alignItems: 'flex-end',
-    gap: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  title: { marginEnd: 'auto' },
-});

@@ -18,7 +18,7 @@ export function LanguageSwitch({
   return (
     <LanguageScope language={targetLanguage}>
       <Button
-        variant="header"
+        variant="outline"
         size="pill"
         icon="translate"
         label={LOCALES[targetLanguage].endonym}

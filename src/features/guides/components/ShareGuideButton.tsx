@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShareText } from '@/components/hooks/useShareText';
 import { LanguageSheet } from '@/components/languages/LanguageSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { useDisclosure } from '@/components/ui/useDisclosure';
 import { formatGuideShareText } from '@/lib/guides/guideText';
 import type { Guide } from '@/lib/guides/types';
@@ -18,9 +18,11 @@ export function ShareGuideButton({ guide }: { guide: Guide }): ReactElement {
 
   return (
     <>
-      <IconButton
+      <Button
+        variant="outline"
+        size="pill"
         icon="share-variant"
-        tone="header"
+        label={t('share.title')}
         accessibilityLabel={t('guides.share')}
         onPress={sheet.open}
       />
