@@ -34,7 +34,9 @@ describe('Use my location', () => {
   it('is explained before any permission prompt', async () => {
     const { locationProvider } = await renderLocationSetup();
 
-    expect(screen.getByText(/^We use your location to/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^The app uses your location to/),
+    ).toBeOnTheScreen();
     expect(locationProvider.promptCount).toBe(0);
   });
 

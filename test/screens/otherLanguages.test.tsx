@@ -9,12 +9,7 @@ import {
   restartApp,
 } from '@test/renderApp';
 import { getButton, getHeading } from '@test/screenQueries';
-import {
-  enterText,
-  navigateBack,
-  pressButton,
-  pressRadio,
-} from '@test/userActions';
+import { enterText, navigateBack, pressButton } from '@test/userActions';
 
 const SWAHILI_CARD_TEXT = 'I speak Swahili. Please get me an interpreter.';
 
@@ -27,7 +22,7 @@ async function openSwahiliCard() {
 async function selectSwahiliInSheet() {
   await pressButton('Language');
   await enterText('Find a language', 'kisw');
-  await pressRadio('Kiswahili, Swahili');
+  await pressButton('Kiswahili, Swahili');
 }
 
 it("offers the phone's language beside the three buttons", async () => {

@@ -50,6 +50,7 @@ export function AppLanguageSheet({
         {
           title: t('languages.otherLanguages'),
           languageCodes: OTHER_LANGUAGE_CODES,
+          opensScreen: true,
         },
       ]}
       selectedCode={settings.hasChosenLanguage ? settings.language : undefined}

@@ -22,9 +22,16 @@ import { LanguageSearchField } from './LanguageSearchField';
 /** One screen of rows. The rest render afterwards, so that a long list opens at once. */
 const INITIAL_ROW_COUNT = 14;
 
+interface LanguageGroup<Code> {
+  title?: string;
+  languageCodes: readonly Code[];
+  /** Gives the rows a chevron, and never a radio button. */
+  opensScreen?: boolean;
+}
+
 export interface LanguageListProps<Code> {
   accessibilityLabel: string;
-  groups: { title?: string; languageCodes: readonly Code[] }[];
+  groups: LanguageGroup<Code>[];
   /** Makes the rows radio buttons. Null selects `emptyOption`. */
   selectedCode?: string | null;
   /** A first row that stands for no language. */
@@ -35,6 +42,7 @@ export interface LanguageListProps<Code> {
 interface LanguageOptionProps {
   languageCode: string;
   isChecked: boolean | undefined;
+  hasChevron: boolean | undefined;
   onPress: () => void;
 }
 
@@ -80,10 +88,10 @@ export function LanguageList<Code extends string>({
   ]);
   const maxRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const isRadioGroup = selectedCode !== undefined;
-  const matchingGroups = groups.map(({ title, languageCodes }) => ({
-    title,
+  const matchingGroups = groups.map((group) => ({
+    ...group,
     languageCodes: sortLanguageCodes(
-      filterLanguageCodes(languageCodes, query, language),
+      filterLanguageCodes(group.languageCodes, query, language),
       likelyCodes,
       language,
     ).slice(0, maxRowCount),
@@ -120,13 +128,18 @@ export function LanguageList<Code extends string>({
             />
           </RowGroup>
         )}
-        {matchingGroups.map(({ title, languageCodes }, groupIndex) => (
-          <RowGroup key={groupIndex} title={title}>
-            {languageCodes.map((code) => (
+        {matchingGroups.map((group, groupIndex) => (
+          <RowGroup key={groupIndex} title={group.title}>
+            {group.languageCodes.map((code) => (
               <LanguageOption
                 key={code}
                 languageCode={code}
-                isChecked={isRadioGroup ? code === selectedCode : undefined}
+                isChecked={
+                  isRadioGroup && !group.opensScreen
+                    ? code === selectedCode
+                    : undefined
+                }
+                hasChevron={group.opensScreen}
                 onPress={() => onSelect(code)}
               />
             ))}

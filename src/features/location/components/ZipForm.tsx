@@ -46,14 +46,6 @@ export function ZipForm({
         text: isolateLeftToRight(formatZipName(typedZipRecord), language),
       }
     : { icon: 'mailbox-outline', text: t('location.zipHint') };
-  const townButton = (
-    <Button
-      variant="outline"
-      icon="city-variant-outline"
-      label={t('location.enterTown')}
-      onPress={onSwitchToTown}
-    />
-  );
 
   return (
     <>
@@ -68,13 +60,19 @@ export function ZipForm({
         onSubmitEditing={submitForm}
       />
       {/* A small screen has room for one button above the keyboard. */}
-      {isNotFound && townButton}
+      {!isNotFound && (
+        <Button
+          icon="arrow-right"
+          label={t('common.continue')}
+          onPress={submitForm}
+        />
+      )}
       <Button
-        icon="arrow-right"
-        label={t('common.continue')}
-        onPress={submitForm}
+        variant="outline"
+        icon="city-variant-outline"
+        label={t('location.enterTown')}
+        onPress={onSwitchToTown}
       />
-      {!isNotFound && townButton}
     </>
   );
 }

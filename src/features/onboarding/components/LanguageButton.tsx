@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
-import { SPACING } from '@/lib/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
 interface LanguageButtonProps {
   language: Language;
@@ -20,6 +21,7 @@ export function LanguageButton({
   onPress,
 }: LanguageButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { isShort } = useContentLayout();
 
   return (
     <Card style={isDefault && { borderWidth: 2, borderColor: colors.primary }}>
@@ -27,7 +29,7 @@ export function LanguageButton({
         accessibilityLanguage={LOCALES[language].tag}
         accessibilityState={{ selected: isDefault }}
         onPress={onPress}
-        style={styles.button}
+        style={[styles.button, { minHeight: isShort ? MIN_TOUCH_SIZE : 62 }]}
       >
         <Text
           language={language}
@@ -44,5 +46,5 @@ export function LanguageButton({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', minHeight: 62, padding: SPACING.sm },
+  button: { justifyContent: 'center', padding: SPACING.sm },
 });

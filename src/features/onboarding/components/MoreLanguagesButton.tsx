@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppLanguageSheet } from '@/components/languages/AppLanguageSheet';
 import { Icon } from '@/components/ui/Icon';
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,7 +18,11 @@ const SAMPLE_LANGUAGE_CODES = ['fr', 'sw', 'ru', 'zh'];
 export function MoreLanguagesButton(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const language = useLanguage();
   const sheet = useDisclosure();
+  const sampleNames = SAMPLE_LANGUAGE_CODES.filter(
+    (code) => code !== language,
+  ).map(getEndonym);
 
   return (
     <>
@@ -33,7 +38,7 @@ export function MoreLanguagesButton(): ReactElement {
           </Text>
         </View>
         <Text size="small" color="textSecondary" isCentered>
-          {SAMPLE_LANGUAGE_CODES.map(getEndonym).join(' · ')}
+          {sampleNames.join(' · ')}
         </Text>
       </Touchable>
       {sheet.isOpen && <AppLanguageSheet onClose={sheet.close} />}

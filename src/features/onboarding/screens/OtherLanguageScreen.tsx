@@ -6,11 +6,13 @@ import { BackHeader } from '@/components/BackHeader';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
 import { SpeakButton } from '@/components/SpeakButton';
 import { Hint } from '@/components/ui/Hint';
+import { useLanguage } from '@/components/ui/LanguageScope';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
 import { EnglishCard } from '@/features/resource/components/EnglishCard';
+import { moveToFront } from '@/lib/collections/lists';
 import { createCardUtterance } from '@/lib/format/showCardText';
 import { getEndonym, NAMED_LANGUAGE_CODES } from '@/lib/i18n/languageNames';
 import { type Language, LANGUAGES } from '@/lib/i18n/languages';
@@ -22,6 +24,7 @@ import { LanguageButton } from '../components/LanguageButton';
 export function OtherLanguageScreen(): ReactElement {
   const { t } = useTranslation();
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const appLanguage = useLanguage();
   const reportWrite = useWriteReporter();
   const changeLanguage = useSettingsStore((state) => state.changeLanguage);
 
@@ -50,11 +53,11 @@ export function OtherLanguageScreen(): ReactElement {
         <Text role="heading" weight="medium" isCentered>
           {t('languages.continueIn')}
         </Text>
-        {LANGUAGES.map((language) => (
+        {moveToFront(LANGUAGES, [appLanguage]).map((language) => (
           <LanguageButton
             key={language}
             language={language}
-            isDefault={false}
+            isDefault={language === appLanguage}
             onPress={() => selectLanguage(language)}
           />
         ))}
