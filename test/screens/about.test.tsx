@@ -8,7 +8,7 @@ describe('About', () => {
   it('states the partnership, the limits, the network use and the credits', async () => {
     await renderApp({ path: '/settings' });
 
-    await pressButton('About Candil');
+    await pressButton('About this app');
 
     for (const expectedText of [
       /non-profit .* international refugee agency/,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useHasVoice } from '@/components/hooks/useSpeech';
 import { useWriteReporter } from '@/components/hooks/useWriteReporter';
+import { Hint } from '@/components/ui/Hint';
 import { OptionRow } from '@/components/ui/OptionRow';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { listRadiusOptions } from '@/features/location/radiusOptions';
 import { getLanguageName } from '@/lib/i18n/languageNames';
@@ -21,36 +21,38 @@ export function PreferencesGroup(): ReactElement {
   const hasVoice = useHasVoice(settings.language);
 
   return (
-    <RowGroup title={t('settings.preferences')}>
-      <AppLanguageRow />
-      <OptionRow
-        icon="radius-outline"
-        title={t('location.defaultRadius')}
-        options={listRadiusOptions(t, 'long')}
-        selectedValue={settings.radiusMiles}
-        onSelect={(radiusMiles) => {
-          setRadius(radiusMiles);
-          reportWrite(updateSettings({ radiusMiles }));
-        }}
-      />
-      <OptionRow
-        icon="theme-light-dark"
-        title={t('settings.appearance')}
-        options={APPEARANCES.map((appearance) => ({
-          value: appearance,
-          label: t(`settings.appearances.${appearance}`),
-        }))}
-        selectedValue={settings.appearance}
-        onSelect={(appearance) => reportWrite(updateSettings({ appearance }))}
-      />
+    <>
+      <RowGroup title={t('settings.preferences')}>
+        <AppLanguageRow />
+        <OptionRow
+          icon="radius-outline"
+          title={t('location.defaultRadius')}
+          options={listRadiusOptions(t, 'long')}
+          selectedValue={settings.radiusMiles}
+          onSelect={(radiusMiles) => {
+            setRadius(radiusMiles);
+            reportWrite(updateSettings({ radiusMiles }));
+          }}
+        />
+        <OptionRow
+          icon="theme-light-dark"
+          title={t('settings.appearance')}
+          options={APPEARANCES.map((appearance) => ({
+            value: appearance,
+            label: t(`settings.appearances.${appearance}`),
+          }))}
+          selectedValue={settings.appearance}
+          onSelect={(appearance) => reportWrite(updateSettings({ appearance }))}
+        />
+      </RowGroup>
       {!hasVoice && (
-        <Row
+        <Hint
           icon="volume-off"
-          label={t('speech.noVoice', {
+          text={t('speech.noVoice', {
             language: getLanguageName(settings.language, settings.language),
           })}
         />
       )}
-    </RowGroup>
+    </>
   );
 }

@@ -38,12 +38,6 @@ export function PrivacyGroup(): ReactElement {
           onPress={() => router.navigate('/pin')}
         />
         <Row
-          icon="information-outline"
-          label={t('about.title')}
-          hasChevron
-          onPress={() => router.navigate('/about')}
-        />
-        <Row
           icon="trash-can-outline"
           label={t('settings.clearData')}
           isDestructive

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, HeaderTitle } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 
@@ -23,6 +26,14 @@ export function SettingsScreen(): ReactElement {
         <LocationsGroup />
         <CatalogGroup />
         <PrivacyGroup />
+        <RowGroup>
+          <Row
+            icon="information-outline"
+            label={t('about.title')}
+            hasChevron
+            onPress={() => router.navigate('/about')}
+          />
+        </RowGroup>
       </ScrollContent>
     </Screen>
   );
