@@ -43,7 +43,7 @@ export function NewPinForm({
         };
 
   return (
-    <PinEntry {...step}>
+    <PinEntry {...step} hasError={firstPin === null && problem !== null}>
       <Text size="small" color="onFill" isCentered>
         {t('lock.limits')}
       </Text>

@@ -5,10 +5,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FixedBarScope } from '@/components/ui/FixedBarScope';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTheme } from '@/components/ui/ThemeProvider';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useContentLayout } from '@/components/ui/useContentLayout';
 import { PIN_LENGTH } from '@/lib/privacy/pin';
-import { SPACING } from '@/lib/theme/metrics';
+import { BORDER_RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { Keypad } from './Keypad';
 
@@ -16,6 +17,8 @@ interface PinEntryProps {
   title: string;
   /** Always present, so that an error does not move the keypad under the finger. */
   message: string;
+  /** Draws `message` as a warning. */
+  hasError: boolean;
   /** Replaces the dots and disables the keypad. */
   countdown?: string;
   onComplete: (pin: string) => void;
@@ -49,10 +52,12 @@ function PinDots({ digitCount }: { digitCount: number }): ReactElement {
 export function PinEntry({
   title,
   message,
+  hasError,
   countdown,
   onComplete,
   children,
 }: PinEntryProps): ReactElement {
+  const { colors } = useTheme();
   const { gutter, isShort } = useContentLayout();
   // A ref, because a slow phone can deliver several taps before the next render.
   const digitsRef = useRef('');
@@ -93,9 +98,16 @@ export function PinEntry({
             {countdown}
           </Text>
         )}
-        <Text size="small" color="onFill" isCentered>
-          {message}
-        </Text>
+        <View
+          style={[
+            styles.message,
+            hasError && { backgroundColor: colors.warningContainer },
+          ]}
+        >
+          <Text size="small" color={hasError ? 'warning' : 'onFill'} isCentered>
+            {message}
+          </Text>
+        </View>
         <Keypad
           isDisabled={countdown !== undefined}
           onPressDigit={(digit) => updateDigits(digitsRef.current + digit)}
@@ -113,6 +125,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingBottom: SPACING.sm,
+  },
+  message: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: BORDER_RADIUS.control,
   },
   dots: { direction: 'ltr', flexDirection: 'row', gap: SPACING.md },
 });

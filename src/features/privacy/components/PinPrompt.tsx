@@ -47,6 +47,7 @@ export function PinPrompt({
     <PinEntry
       title={t('lock.enterPin')}
       message={getMessage()}
+      hasError={failureCount > 0}
       countdown={delaySeconds > 0 ? formatCountdown(delaySeconds) : undefined}
       onComplete={submitPin}
     >
