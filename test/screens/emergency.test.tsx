@@ -62,6 +62,13 @@ it('lists the closest emergency help when none is within the radius', async () =
   expect(listOutline().slice(-2)).toEqual(['# Closest to you', 'Office 150']);
 });
 
+it('does not invite a tap on the phrases when the phone has no English voice', async () => {
+  await renderApp({ path: '/emergency', voiceLanguages: [] });
+
+  expect(screen.getByText('There is a fire')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Tap to practice/)).not.toBeOnTheScreen();
+});
+
 it('gives advice on calling and on text messages', async () => {
   await renderApp({ path: '/emergency' });
 

@@ -50,7 +50,7 @@ describe('category tiles', () => {
   it('lead to help by phone or online where none is local', async () => {
     await renderApp();
 
-    await pressButton('Emergency help, By phone or online');
+    await pressButton('Emergency help, Phone or web');
 
     expect(listCardTitles()).toEqual(['Sample Hotline', 'Safe Harbor']);
   });

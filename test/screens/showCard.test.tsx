@@ -66,7 +66,7 @@ it.each(['es', 'ar'])('explains the card in "%s"', async (language) => {
 it('opens from Emergency with the request alone', async () => {
   await renderApp({ path: '/emergency' });
 
-  await pressButton('Show card');
+  await pressButton('Interpreter');
 
   expect(screen.getByText('Hello. Can you please help me?')).toBeOnTheScreen();
   expect(screen.queryByText(/I am trying to/)).toBeNull();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
+import { useHasVoice } from '@/components/hooks/useSpeech';
 import { Hint } from '@/components/ui/Hint';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { UrgentGuides } from '@/features/guides/components/UrgentGuides';
@@ -16,12 +17,15 @@ import { EmergencyPhrases } from './EmergencyPhrases';
 export function EmergencyAdvice(): ReactElement {
   const { t } = useTranslation();
   const isCatalogLoaded = useIsCatalogLoaded();
+  const hasEnglishVoice = useHasVoice('en');
 
   return (
     <View style={styles.advice}>
       <EmergencyCard />
       <EmergencyPhrases />
-      <Hint icon="volume-high" text={t('emergency.phraseHint')} />
+      {hasEnglishVoice && (
+        <Hint icon="volume-high" text={t('emergency.phraseHint')} />
+      )}
       <CrisisTextRow />
       <Hint icon="message-text-outline" text={t('emergency.textAdvice')} />
       <UrgentGuides />

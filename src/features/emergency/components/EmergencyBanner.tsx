@@ -7,12 +7,14 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { EmergencyCallButton } from './EmergencyCallButton';
 
 export function EmergencyBanner(): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useContentLayout();
 
   return (
     <Card variant="danger" style={styles.banner}>
@@ -31,7 +33,11 @@ export function EmergencyBanner(): ReactElement {
           {t('emergency.bannerSubtitle')}
         </Text>
       </Touchable>
-      <EmergencyCallButton style={styles.button} />
+      <EmergencyCallButton
+        variant="danger"
+        size={isNarrow ? 'pill' : 'regular'}
+        style={styles.button}
+      />
     </Card>
   );
 }

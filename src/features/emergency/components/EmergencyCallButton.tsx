@@ -7,24 +7,24 @@ import { Button } from '@/components/ui/Button';
 
 type EmergencyCallButtonProps = Pick<
   ComponentProps<typeof Button>,
-  'size' | 'style'
+  'size' | 'variant' | 'style'
 >;
 
 /** Opens the dialer with 911. It needs neither the catalog nor a connection. */
 export function EmergencyCallButton({
   size,
+  variant = size === 'pill' ? 'dangerOutline' : 'danger',
   style,
 }: EmergencyCallButtonProps): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
-  const isPill = size === 'pill';
 
   return (
     <Button
       icon="phone"
-      label={isPill ? EMERGENCY_NUMBER : t('emergency.call')}
+      label={size === 'pill' ? EMERGENCY_NUMBER : t('emergency.call')}
       accessibilityLabel={t('emergency.call')}
-      variant={isPill ? 'dangerOutline' : 'danger'}
+      variant={variant}
       size={size}
       style={style}
       acceptsEveryTap

@@ -28,7 +28,7 @@ export function EmergencyScreen(): ReactElement {
       <BackHeader title={t('emergency.title')}>
         <HeaderButton
           icon="card-text-outline"
-          label={t('showCard.action')}
+          label={t('languages.interpreterCard')}
           onPress={() => router.navigate('/show-card')}
         />
       </BackHeader>

@@ -29,7 +29,7 @@ export function CategoryTile({
   const { iconSize } = layout;
   const proportions = {
     gap: 0.2 * iconSize,
-    minHeight: 1.9 * iconSize,
+    minHeight: 1.6 * iconSize,
     paddingStart: 0.3 * iconSize,
   };
 

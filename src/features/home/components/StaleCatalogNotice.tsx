@@ -29,7 +29,6 @@ export function StaleCatalogNotice(): ReactElement | null {
   return (
     <Notice
       icon="update"
-      tone="primary"
       message={
         syncPhase ? t(`catalog.phases.${syncPhase}`) : t('home.staleCatalog')
       }

@@ -25,7 +25,7 @@ export function LockFailureDialog(): ReactElement | null {
     >
       <Button label={t('common.continue')} onPress={dismissLockFailure} />
       {/* The dialog opens unasked, over the button on Home. */}
-      <EmergencyCallButton />
+      <EmergencyCallButton variant="dangerText" />
     </Dialog>
   );
 }

@@ -45,7 +45,7 @@ export function LockScreen(): ReactElement {
             <Button
               variant="outline"
               icon="translate"
-              label={t('lock.interpreterCard')}
+              label={t('languages.interpreterCard')}
               style={styles.cardButton}
               // `navigate` would reuse a locked card that names a resource.
               onPress={() => router.push('/show-card')}
