@@ -18,6 +18,7 @@ import {
   getHeading,
   getLayoutDirection,
   listCardTitles,
+  queryButton,
 } from '@test/screenQueries';
 import { applyDeviceEvent, pressButton } from '@test/userActions';
 
@@ -100,6 +101,12 @@ it('offers 211 when no office is in reach', async () => {
   await renderGuide({ resources: [createResource()] });
 
   expect(getButton('Call 211')).toBeOnTheScreen();
+});
+
+it('does not offer 211 before a location is set', async () => {
+  await renderGuide({ zip: null });
+
+  expect(queryButton('Call 211')).toBeNull();
 });
 
 it('asks for a location when none is set', async () => {
@@ -190,6 +197,15 @@ it('switches from Arabic to English, left to right', async () => {
     'ltr',
   );
   expect(getHeading('Who can help')).toBeOnTheScreen();
+});
+
+it('opens its sheets in English after the switch', async () => {
+  await renderGuide({ language: 'ar', zip: null });
+  await pressButton('Show in English');
+
+  await pressButton('Find help near me');
+
+  expect(getLayoutDirection(getButton('Use my location'))).toBe('ltr');
 });
 
 it('shows marked English when the translation is missing', async () => {

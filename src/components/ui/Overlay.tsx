@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { FadeInView } from './FadeInView';
+import { LanguageScope, useLanguage } from './LanguageScope';
 import { useOverlayRegistration } from './OverlayHost';
 import { OverlaySnackbar } from './SnackbarProvider';
 import { useAnnouncement } from './useAnnouncement';
@@ -49,6 +50,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(windowHeight);
@@ -90,7 +92,13 @@ export function Overlay({
               style={[styles.column, { maxHeight }]}
             >
               <OverlaySnackbar />
-              <View style={[styles.panel, panelStyle]}>{children}</View>
+              {/* A portal does not inherit the LanguageScope around it. */}
+              <LanguageScope
+                language={language}
+                style={[styles.panel, panelStyle]}
+              >
+                {children}
+              </LanguageScope>
             </View>
           </Modal>
         </FadeInView>
