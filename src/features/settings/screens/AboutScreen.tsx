@@ -7,6 +7,7 @@ import { useAdapters } from '@/adapters/AdaptersContext';
 import { BackHeader } from '@/components/BackHeader';
 import { Brand } from '@/components/Brand';
 import { Gradient } from '@/components/ui/Gradient';
+import { Hint } from '@/components/ui/Hint';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -26,25 +27,40 @@ const CREDITS = [
   {
     captionKey: 'about.listingCredit',
     icon: 'database-outline',
-    sources:
-      'SUCCURRO (CC BY-NC 4.0)\nPolar Star Project (CC BY 4.0)\nOhioMom.org (CC BY 4.0)\n313 Help (CC BY 4.0)',
+    sources: [
+      'SUCCURRO (CC BY-NC 4.0)',
+      'Polar Star Project (CC BY 4.0)',
+      'OhioMom.org (CC BY 4.0)',
+      '313 Help (CC BY 4.0)',
+    ],
   },
   {
     captionKey: 'about.governmentCredit',
     icon: 'bank-outline',
-    sources:
-      'Department of Justice\nDepartment of Housing and Urban Development\nHealth Resources and Services Administration\nInstitute of Museum and Library Services\nNational Center for Education Statistics\nOffice of Head Start\nSubstance Abuse and Mental Health Services Administration\nCareerOneStop (Department of Labor ETA, Minnesota DEED)\nLIHEAP Clearinghouse',
+    sources: [
+      'Department of Justice',
+      'Department of Housing and Urban Development',
+      'Health Resources and Services Administration',
+      'Institute of Museum and Library Services',
+      'National Center for Education Statistics',
+      'Office of Head Start',
+      'Substance Abuse and Mental Health Services Administration',
+      'CareerOneStop (Department of Labor ETA, Minnesota DEED)',
+      'LIHEAP Clearinghouse',
+    ],
   },
   {
     captionKey: 'about.zipCredit',
     icon: 'mailbox-outline',
-    sources: 'GeoNames (CC BY 4.0)',
+    sources: ['GeoNames (CC BY 4.0)'],
   },
   {
     captionKey: 'about.designCredit',
     icon: 'format-font',
-    sources:
-      'Readex Pro, Vazirmatn (OFL 1.1)\nMaterial Design Icons (Apache 2.0)',
+    sources: [
+      'Readex Pro, Vazirmatn (OFL 1.1)',
+      'Material Design Icons (Apache 2.0)',
+    ],
   },
 ] as const;
 
@@ -123,15 +139,14 @@ export function AboutScreen(): ReactElement {
         </RowGroup>
         <RowGroup title={t('about.credits')}>
           <Row icon="alert-outline" label={t('about.dataQuality')} />
-          {CREDITS.map(({ captionKey, icon, sources }) => (
-            <Row
-              key={captionKey}
-              icon={icon}
-              caption={t(captionKey)}
-              label={isolateLeftToRight(sources, language)}
-            />
-          ))}
         </RowGroup>
+        {CREDITS.map(({ captionKey, icon, sources }) => (
+          <Hint
+            key={captionKey}
+            icon={icon}
+            text={`${t(captionKey)}\n${isolateLeftToRight(sources.join('; '), language)}`}
+          />
+        ))}
       </ScrollContent>
     </Screen>
   );
