@@ -50,7 +50,7 @@ describe('category tiles', () => {
   it('lead to help by phone or online where none is local', async () => {
     await renderApp();
 
-    await pressButton('Emergency help, Phone or web');
+    await pressButton('Emergency help, Phone or online');
 
     expect(listCardTitles()).toEqual(['Sample Hotline', 'Safe Harbor']);
   });

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '@/components/BackHeader';
 import { useSpeech } from '@/components/hooks/useSpeech';
 import { openRightsCard } from '@/components/navigation';
 import { SpeakItemsButton } from '@/components/SpeakButton';
 import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
 import { useLanguage } from '@/components/ui/LanguageScope';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
 import {
   isGuideTextOld,
@@ -18,7 +19,6 @@ import {
 } from '@/lib/guides/guideText';
 import type { Guide } from '@/lib/guides/types';
 import { hasSensitiveSubject } from '@/lib/privacy/sensitiveSubjects';
-import { SPACING } from '@/lib/theme/metrics';
 
 import { createGuideSpeechItems } from '../guideSpeech';
 import { GuideHelpList } from './GuideHelpList';
@@ -38,6 +38,7 @@ export function GuideDetail({
 }: GuideDetailProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isNarrow } = useContentLayout();
   const speech = useSpeech();
   const text = resolveGuideText(guide, language);
   const isSensitive = hasSensitiveSubject(guide);
@@ -75,22 +76,13 @@ export function GuideDetail({
         {isGuideTextOld(text, new Date()) && (
           <Notice icon="calendar-alert" message={t('guides.old')} />
         )}
-        <View style={styles.actions}>
+        <Grid columnCount={isNarrow ? 1 : 2}>
           <ShareGuideButton guide={guide} />
           {languageSwitch}
-        </View>
+        </Grid>
         <GuideHelpList guide={guide} />
         <GuideSources text={text} sources={guide.sources} />
       </ScrollContent>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
-});

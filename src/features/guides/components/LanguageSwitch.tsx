@@ -19,7 +19,6 @@ export function LanguageSwitch({
     <LanguageScope language={targetLanguage}>
       <Button
         variant="outline"
-        size="pill"
         icon="translate"
         label={LOCALES[targetLanguage].endonym}
         accessibilityLabel={getTranslator(targetLanguage)(

@@ -20,7 +20,6 @@ export function ShareGuideButton({ guide }: { guide: Guide }): ReactElement {
     <>
       <Button
         variant="outline"
-        size="pill"
         icon="share-variant"
         label={t('share.title')}
         accessibilityLabel={t('guides.share')}
