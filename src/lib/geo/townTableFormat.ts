@@ -1,3 +1,4 @@
+import { ROW_START } from '@/lib/collections/packedRows';
 import { foldText } from '@/lib/search/text/foldText';
 
 import type { Town } from './types';
@@ -16,7 +17,6 @@ export type TownShard = Partial<Record<string, string>>;
 export type TownTable = Partial<Record<string, () => TownShard>>;
 
 export const TOWN_PREFIX_LENGTH = 3;
-export const ROW_START = ';';
 export const FIELD_SEPARATOR = '|';
 
 /** About 100 meters. */

@@ -1,3 +1,5 @@
+import { findRows } from '@/lib/collections/packedRows';
+
 /**
  * A vocabulary as `npm run generate:lexicons` compiles it. A bucket of rows stays
  * one string, so that search builds no index and decodes only the rows it finds.
@@ -36,17 +38,6 @@ export const MAX_CANDIDATE_COUNT = 16;
 
 export function isStopWord({ role }: { role: WordRole | null }): boolean {
   return role === 'stop' || role === 'negation' || role === 'request';
-}
-
-function findRows(text: string, bucket = '', maxCount = Infinity): string[] {
-  const rows: string[] = [];
-  let index = 0;
-  while (rows.length < maxCount && (index = bucket.indexOf(text, index)) >= 0) {
-    const startIndex = bucket.lastIndexOf(';', index) + 1;
-    index = bucket.indexOf(';', startIndex);
-    rows.push(bucket.slice(startIndex, index));
-  }
-  return rows;
 }
 
 function decodeWord(row: string): LexiconWord {
