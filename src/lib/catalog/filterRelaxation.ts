@@ -21,6 +21,12 @@ export interface Relaxation {
   filter: ResourceFilter;
 }
 
+export interface FilterAdvice {
+  unknownResources: UnknownResources | null;
+  /** Null unless the filter has no results and a looser one has some in the radius. */
+  relaxation: Relaxation | null;
+}
+
 function getUnknownField({
   isOpenToday,
   isLowCost,
@@ -31,8 +37,8 @@ function getUnknownField({
   return isLowCost ? 'cost' : null;
 }
 
-/** Counts the resources that `includesUnknown` shows or hides. `resultCount` is the count of `filter` itself. */
-export async function countUnknownResources(
+/** Counts the resources that `includesUnknown` shows or hides. */
+async function countUnknownResources(
   filter: ResourceFilter,
   resultCount: number,
   countResources: CountResources,
@@ -87,7 +93,7 @@ function listRelaxations(filter: ResourceFilter): Relaxation[] {
 }
 
 /** Resolves with null if the radius holds no resource under any filter. */
-export async function findRelaxation(
+async function findRelaxation(
   filter: ResourceFilter,
   countResources: CountResources,
 ): Promise<Relaxation | null> {
@@ -97,4 +103,21 @@ export async function findRelaxation(
     }
   }
   return null;
+}
+
+/** `resultCount` is the count of `filter` itself. */
+export async function findFilterAdvice(
+  filter: ResourceFilter,
+  resultCount: number,
+  countResources: CountResources,
+): Promise<FilterAdvice> {
+  return {
+    unknownResources: await countUnknownResources(
+      filter,
+      resultCount,
+      countResources,
+    ),
+    relaxation:
+      resultCount === 0 ? await findRelaxation(filter, countResources) : null,
+  };
 }

@@ -1,10 +1,5 @@
 import type { CatalogRepository } from './database/catalogRepository';
-import {
-  countUnknownResources,
-  findRelaxation,
-  type Relaxation,
-  type UnknownResources,
-} from './filterRelaxation';
+import { type FilterAdvice, findFilterAdvice } from './filterRelaxation';
 import { resolveOpenSchedules } from './openSchedules';
 import type {
   ListedResource,
@@ -27,14 +22,12 @@ export interface FirstPage {
 }
 
 /** Holds the arguments that produced it, because it stays on screen while the next one loads. */
-export interface NearbyResources extends Record<ResourceScope, FirstPage> {
+export interface NearbyResources
+  extends Record<ResourceScope, FirstPage>, FilterAdvice {
   context: QueryContext;
   filter: ResourceFilter;
   /** The nearest matches beyond the radius. Empty unless `local` is empty. */
   closest: ListedResource[];
-  unknownResources: UnknownResources | null;
-  /** Null unless `local` is empty and a looser filter has results in the radius. */
-  relaxation: Relaxation | null;
 }
 
 /** Returns true if `filter` selects the emergency category alone. */
@@ -94,19 +87,7 @@ export async function findNearbyResources(
     readFirstPage(createRemoteQuery('statewide', context, filter)),
     readFirstPage(createRemoteQuery('nationwide', context, filter)),
   ]);
-  const isEmpty = local.totalCount === 0;
-  return {
-    context,
-    filter,
-    local,
-    statewide,
-    nationwide,
-    unknownResources: await countUnknownResources(
-      filter,
-      local.totalCount,
-      countLocal,
-    ),
-    closest: isEmpty ? await listClosest() : [],
-    relaxation: isEmpty ? await findRelaxation(filter, countLocal) : null,
-  };
+  const closest = local.totalCount === 0 ? await listClosest() : [];
+  const advice = await findFilterAdvice(filter, local.totalCount, countLocal);
+  return { context, filter, local, statewide, nationwide, closest, ...advice };
 }
