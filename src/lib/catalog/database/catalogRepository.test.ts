@@ -1,3 +1,5 @@
+import sql from 'sql-template-tag';
+
 import { createGuide } from '@test/factories/guide';
 import { createTestRepository } from '@test/factories/repository';
 import {
@@ -5,6 +7,10 @@ import {
   createResource,
   createStatewideResource,
 } from '@test/factories/resource';
+
+import { createCatalogRepository } from './catalogRepository';
+import { CATALOG_SCHEMA, INDEX_SCRIPT } from './schema';
+import { createNodeDatabase } from '../../../../tools/database/nodeDatabase';
 
 describe('countByCategory', () => {
   const resources = [
@@ -37,6 +43,32 @@ describe('countByCategory', () => {
       education: { localCount: 2, remoteCount: 0 },
       emergency: { localCount: 0, remoteCount: 3 },
     });
+  });
+});
+
+describe('the query plan for a radius', () => {
+  const context = {
+    origin: { lat: 41.88, lon: -87.63, state: 'IL' },
+    radiusMiles: 25,
+    language: 'en',
+  };
+  const query = { scope: 'local', context, limit: 20 };
+
+  it.each([
+    ['countByCategory', context],
+    ['countResources', query],
+    ['listResources', query],
+  ])('reads only nearby rows in %s', async (methodName, argument) => {
+    const database = createNodeDatabase();
+    await database.executeScript(CATALOG_SCHEMA + INDEX_SCRIPT);
+    const selectRows = jest.spyOn(database, 'selectRows');
+
+    await createCatalogRepository(database)[methodName](argument);
+
+    const steps = await database.selectRows(
+      sql`EXPLAIN QUERY PLAN ${selectRows.mock.calls[0][0]}`,
+    );
+    expect(JSON.stringify(steps)).toContain('lon_band=? AND lat>? AND lat<?');
   });
 });
 

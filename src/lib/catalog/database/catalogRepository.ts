@@ -1,4 +1,4 @@
-import sql, { join } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 
 import type { Database } from '@/lib/database/database';
 import { selectJson, selectValues } from '@/lib/database/statements';
@@ -23,6 +23,8 @@ import type { Resource } from '../types';
 
 const MAX_SIMILAR_WORD_COUNT = 100;
 
+type CategoryRow = CategoryCount & { id: CategoryId };
+
 /** Every read of the catalog. */
 export interface CatalogRepository {
   /** Omits a category that has no resource in `area`. */
@@ -36,12 +38,16 @@ export interface CatalogRepository {
   groupByCell(query: ResourceQuery, cellDegrees: number): Promise<Cluster[]>;
   /** Maps each of `ids` to the resource that has it as its id or among its `aliasIds`. */
   findResourcesByIds(ids: readonly string[]): Promise<Map<string, Resource>>;
-  /** Lists the indexed words that begin with `text`, then those that may be one edit from it. */
-  listSimilarWords(text: string): Promise<string[]>;
+  /** Lists the indexed words that begin with `text`, then those with `prefix` that may be one edit from it. */
+  listSimilarWords(text: string, prefix: string): Promise<string[]>;
   /** Lists each code in any `languagesSpoken` once: the most frequent first, then alphabetically. */
   listSpokenLanguageCodes(): Promise<string[]>;
   /** Lists the feed's guides, or the bundled ones if it has none. */
   listGuides(): Promise<Guide[]>;
+}
+
+function matchStart(prefix: string): Sql {
+  return sql`word BETWEEN ${prefix} AND ${`${prefix}\uffff`}`;
 }
 
 /** `database` must have been filled by `importFeed`. */
@@ -54,15 +60,16 @@ export function createCatalogRepository(database: Database): CatalogRepository {
           SELECT scope, category_ids, count(*) AS row_count FROM listings
           WHERE ${matchArea(scope, area)} GROUP BY category_ids`,
       );
-      const rows = await database.selectRows<
-        CategoryCount & { id: string }
-      >(sql`
+      const groups = area.origin
+        ? join(groupsByScope, ' UNION ALL ')
+        : sql`category_counts`;
+      const rows = await database.selectRows<CategoryRow>(sql`
         SELECT value AS id,
           total(row_count) FILTER (WHERE scope = 'local') AS localCount,
           total(row_count) FILTER (WHERE scope <> 'local') AS remoteCount
-        FROM (${join(groupsByScope, ' UNION ALL ')}), json_each(category_ids)
+        FROM (${groups}), json_each(category_ids)
         GROUP BY value`);
-      return new Map(rows.map(({ id, ...count }) => [id as CategoryId, count]));
+      return new Map(rows.map(({ id, ...count }) => [id, count]));
     },
 
     async countResources(query) {
@@ -110,7 +117,8 @@ export function createCatalogRepository(database: Database): CatalogRepository {
               min(lat) AS south, max(lat) AS north, min(lon) AS west, max(lon) AS east,
               min(resource_key) AS first_key
             FROM (${selectListings(query)})
-            GROUP BY floor((lat + 90) / ${cellDegrees}), floor((lon + 180) / ${cellDegrees}))
+            GROUP BY CAST((lat + 90) / ${cellDegrees} AS INTEGER) * CAST(360 / ${cellDegrees} + 1 AS INTEGER)
+              + CAST((lon + 180) / ${cellDegrees} AS INTEGER))
           ORDER BY row_count DESC, first_key`,
       ),
 
@@ -122,16 +130,15 @@ export function createCatalogRepository(database: Database): CatalogRepository {
       return new Map(rows.map(({ id, json }) => [id, JSON.parse(json)]));
     },
 
-    listSimilarWords(text) {
+    listSimilarWords(text, prefix) {
       const [start, end] = splitAtMiddle(text);
-      const isCompletion = sql`instr(word, ${text}) = 1`;
       return selectValues(
         database,
         sql`SELECT word FROM words
-          WHERE word BETWEEN ${text[0]} AND ${`${text[0]}\uffff`} AND (${isCompletion} OR (
+          WHERE ${matchStart(prefix)} AND (${matchStart(text)} OR (
             abs(length(word) - ${text.length}) <= 1
-            AND (instr(word, ${start}) = 1 OR substr(word, ${-end.length}) = ${end})))
-          ORDER BY word = ${text} DESC, ${isCompletion} DESC, resource_count DESC
+            AND (${matchStart(start)} OR substr(word, ${-end.length}) = ${end})))
+          ORDER BY word = ${text} DESC, ${matchStart(text)} DESC, resource_count DESC
           LIMIT ${MAX_SIMILAR_WORD_COUNT}`,
       );
     },
@@ -139,8 +146,9 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     listSpokenLanguageCodes: () =>
       selectValues(
         database,
-        sql`SELECT value FROM listings, json_each(language_codes)
-          WHERE language_codes <> '[]' GROUP BY value ORDER BY count(*) DESC, value`,
+        sql`SELECT value FROM (
+          SELECT language_codes, count(*) AS row_count FROM listings WHERE language_codes <> '[]' GROUP BY 1
+        ), json_each(language_codes) GROUP BY value ORDER BY sum(row_count) DESC, value`,
       ),
 
     async listGuides() {

@@ -36,9 +36,13 @@ export function listOrderTerms(query: ResourceQuery): Sql {
   return join(compact(terms));
 }
 
-/** The area is tested last, because a distance costs more than the other conditions. */
 export function matchQuery(query: ResourceQuery): Sql {
-  return sql`${matchFilter(query)} AND ${matchCriteria(query)} AND ${matchArea(query.scope, query.context)}`;
+  const { scope, context } = query;
+  const isMatch = sql`${matchFilter(query)} AND ${matchCriteria(query)}`;
+  // A state costs less to test than `isMatch`, and a distance more.
+  return scope === 'local' && !context.stateCode
+    ? sql`${isMatch} AND ${matchArea(scope, context)}`
+    : sql`${matchArea(scope, context)} AND ${isMatch}`;
 }
 
 function selectMatches(query: ResourceQuery): Sql {

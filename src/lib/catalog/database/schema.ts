@@ -42,9 +42,9 @@ export const INDEX_SCRIPT = `
   -- Merges the index's segments, each of which a lookup would otherwise read.
   INSERT INTO text_index (text_index) VALUES ('optimize');
   CREATE UNIQUE INDEX listings_by_key ON listings (resource_key);
-  CREATE INDEX listings_by_state ON listings (state, scope);
-  -- For Home's counts with no location.
-  CREATE INDEX listings_by_category ON listings (scope, category_ids);
+  -- For Home with no location. The planner would also use an index for a radius, 30 times slower.
+  CREATE TABLE category_counts AS
+  SELECT scope, category_ids, count(*) AS row_count FROM listings GROUP BY 1, 2;
 
   -- Each resource's own id, and the ids of the records merged into it.
   CREATE TABLE resource_ids (id, is_alias, resource_key, PRIMARY KEY (id, is_alias)) WITHOUT ROWID;

@@ -1,5 +1,6 @@
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import type { ListedResource, PageQuery } from '@/lib/catalog/queryTypes';
+import type { ResourceScope } from '@/lib/catalog/resourceScope';
 
 import type { SearchPlan } from '../searchPlan';
 import { listServiceTypeIds, TOPICS } from '../vocabulary/topics';
@@ -7,14 +8,11 @@ import { listServiceTypeIds, TOPICS } from '../vocabulary/topics';
 /** Nobody travels farther for a need. A name is found at any distance. */
 const MAX_DISTANCE_MILES = 100;
 const MAX_FARTHER_COUNT = 10;
-const MAX_REMOTE_COUNT = 80;
+const MAX_LINE_COUNT = 80;
 
-export interface Matches {
-  /** The first page of the matches in the area. */
-  local: ListedResource[];
+export interface Matches extends Record<ResourceScope, ListedResource[]> {
+  /** The length that `local` would have with no limit. */
   localCount: number;
-  /** Statewide and nationwide resources. */
-  remote: ListedResource[];
   /** The nearest matches of a wider area. Empty if `local` is a full page. */
   wider: ListedResource[];
 }
@@ -63,11 +61,9 @@ export async function findMatches(
 
     const isFull = local.length === limit;
     const localCount = isFull ? await countResources(query) : local.length;
-    const remoteQuery = { ...query, limit: criteria ? MAX_REMOTE_COUNT : 0 };
-    const remote = [
-      ...(await listResources({ ...remoteQuery, scope: 'nationwide' })),
-      ...(await listResources({ ...remoteQuery, scope: 'statewide' })),
-    ];
+    const lines = { ...query, limit: criteria ? MAX_LINE_COUNT : 0 };
+    const statewide = await listResources({ ...lines, scope: 'statewide' });
+    const nationwide = await listResources({ ...lines, scope: 'nationwide' });
     const widerQuery: PageQuery = {
       criteria,
       scope: criteria?.words ? 'anywhere' : 'local',
@@ -75,9 +71,9 @@ export async function findMatches(
       limit: local.length + MAX_FARTHER_COUNT,
     };
     const wider = hasRadius && !isFull ? await listResources(widerQuery) : [];
-    if (localCount + remote.length + wider.length > 0) {
-      return { local, localCount, remote, wider };
+    if ([local, statewide, nationwide, wider].flat().length > 0) {
+      return { local, localCount, statewide, nationwide, wider };
     }
   }
-  return { local: [], localCount: 0, remote: [], wider: [] };
+  return { local: [], localCount: 0, statewide: [], nationwide: [], wider: [] };
 }

@@ -1,4 +1,5 @@
-import { differenceBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 
 import type { ListedResource, QueryArea } from '@/lib/catalog/queryTypes';
 
@@ -20,10 +21,6 @@ export function listSectionIds(area: QueryArea): SearchSectionId[] {
     : ['hotlines', 'top', 'nationwide', 'statewide', 'local'];
 }
 
-function getId({ resource }: ListedResource): string {
-  return resource.id;
-}
-
 /** Returns how early the line lists one of `topicIds`. In a feed with no topics, its service types stand for them. */
 function getRank({ resource }: ListedResource, topicIds: string[]): number {
   const ids: string[] = resource.topicIds ?? resource.serviceTypeIds ?? [];
@@ -34,27 +31,27 @@ function getRank({ resource }: ListedResource, topicIds: string[]): number {
 }
 
 export function groupIntoSections(
-  { local, remote, wider }: Matches,
+  { local, statewide, nationwide, wider }: Matches,
   namedItems: ListedResource[],
   { isDanger, topicIds }: SearchPlan,
 ): SearchSections {
-  const listLinesMadeFor = (topicId: string): ListedResource[] =>
-    remote.filter((line) => getRank(line, [topicId]) === 0);
+  const lines = [...nationwide, ...statewide];
+  const listLinesMadeFor = (ids: string[]): ListedResource[] =>
+    ids.flatMap((id) => lines.filter((line) => getRank(line, [id]) === 0));
   const dangerIds = topicIds.filter((id) => isDanger && TOPICS[id].isDanger);
-  const hotlines = dangerIds.flatMap(listLinesMadeFor);
   const answeredIds = topicIds.filter((id) => TOPICS[id].isAnsweredRemotely);
-  const answers = [...namedItems, ...answeredIds.flatMap(listLinesMadeFor)];
-  const top = differenceBy(uniqBy(answers, getId), hotlines, getId);
-  const lines = sortBy(differenceBy(remote, [...hotlines, ...top], getId), [
-    (line) => getRank(line, topicIds),
-  ]);
-
-  return {
-    hotlines,
-    top,
-    local: differenceBy(local, top, getId),
-    statewide: lines.filter(({ resource }) => !resource.nationwide),
-    farther: differenceBy(wider, [...top, ...local, ...remote], getId),
-    nationwide: lines.filter(({ resource }) => resource.nationwide),
+  const sections = {
+    hotlines: listLinesMadeFor(dangerIds),
+    top: [...namedItems, ...listLinesMadeFor(answeredIds)],
+    local,
+    statewide: sortBy(statewide, [(line) => getRank(line, topicIds)]),
+    nationwide: sortBy(nationwide, [(line) => getRank(line, topicIds)]),
+    farther: wider,
   };
+
+  // A resource stays in the first of these sections that has it.
+  const seenIds = new Set<string>();
+  return mapValues(sections, (items) =>
+    items.filter(({ resource: { id } }) => !seenIds.has(id) && seenIds.add(id)),
+  );
 }

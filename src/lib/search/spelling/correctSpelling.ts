@@ -1,6 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit/array';
 import { distance } from 'fastest-levenshtein';
 
+import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import { containsArabicScript } from '@/lib/i18n/bidi';
 import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 
@@ -34,8 +35,8 @@ const CORRECTABLE_WORD_PATTERN = /^\D{3,}$/;
 export interface Word extends QueryWord {
   /** The role in the first reading that knows the word; null if none does. */
   role: WordRole | null;
-  /** The word to look for in records: `text` or its correction. Null if no record has it. */
-  catalogText: string | null;
+  /** The word to look for in records: `text` or its correction. Absent if no record has it. */
+  catalogText?: string;
 }
 
 /** A word as one language reads it. */
@@ -85,19 +86,17 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
   return { lexicon, grammar, isPrimary, knownWordCount, tokens };
 }
 
-function findCatalogText(
+/** Only a long word whose first letter is right is corrected to a word of the catalog. */
+async function findCatalogText(
   { text, isPrefix }: Word,
-  texts: string[],
-): string | null {
-  if (
-    texts.some((other) => (isPrefix ? other.startsWith(text) : other === text))
-  ) {
-    return text;
-  }
-  const correction = texts.find(
-    (other) => distance(text, other) === 1 || isTransposition(text, other),
-  );
-  return text.length >= DISTINCTIVE_WORD_LENGTH ? (correction ?? null) : null;
+  listSimilarWords: CatalogRepository['listSimilarWords'],
+): Promise<string | undefined> {
+  const isLong = text.length >= DISTINCTIVE_WORD_LENGTH;
+  const words = await listSimilarWords(text, isLong ? text.charAt(0) : text);
+  const isTypo = (word: string): boolean =>
+    isLong && (distance(text, word) === 1 || isTransposition(text, word));
+  const isListed = isPrefix ? words[0]?.startsWith(text) : words[0] === text;
+  return isListed ? text : words.find(isTypo);
 }
 
 function addCandidates(reading: Reading, unknownWords: Word[]): void {
@@ -105,9 +104,8 @@ function addCandidates(reading: Reading, unknownWords: Word[]): void {
   for (const token of reading.tokens) {
     const { text, isPrefix, catalogText } = token.word;
     const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
-    const completions = (
-      isCompletable ? listUnprefixedForms(grammar, text) : []
-    )
+    const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
+    const completions = prefixes
       .flatMap((prefix) => listLongerWords(lexicon, prefix))
       .map((word): Candidate => ({ ...word, kind: 'completion' }));
     const isUnknown = unknownWords.includes(token.word);
@@ -127,7 +125,7 @@ function addCandidates(reading: Reading, unknownWords: Word[]): void {
 export async function correctSpelling(
   queryWords: QueryWord[],
   appLanguage: Language,
-  listSimilarWords: (text: string) => Promise<string[]>,
+  listSimilarWords: CatalogRepository['listSimilarWords'],
 ): Promise<SpelledQuery> {
   const words = queryWords.map((word): Word => ({
     ...word,
@@ -151,7 +149,7 @@ export async function correctSpelling(
     .filter(({ role, text }) => !role && CORRECTABLE_WORD_PATTERN.test(text))
     .slice(-MAX_CORRECTED_WORD_COUNT);
   for (const word of unknownWords) {
-    word.catalogText = findCatalogText(word, await listSimilarWords(word.text));
+    word.catalogText = await findCatalogText(word, listSimilarWords);
   }
   // A word of an English sentence is not corrected to a Spanish one.
   for (const reading of readings) {
