@@ -41,6 +41,8 @@ export const GUIDE_SCENES: Scene[] = [
   {
     name: 'guide-step-links',
     options: { path: '/guide/immigration-court' },
+    interact: (page, t) =>
+      page.getByText(t('links.actions.website')).scrollIntoViewIfNeeded(),
     getExpectedText: (t) => t('links.actions.website'),
   },
   {
