@@ -28,7 +28,7 @@ export const HOME_SCENES: Scene[] = [
   {
     name: 'home-loading',
     options: { zip: CHICAGO_ZIP, previewSettings: { canLoadCatalog: false } },
-    getExpectedText: (t) => t('emergency.call'),
+    getExpectedText: (t) => t('emergency.bannerSubtitle'),
   },
   {
     name: 'home-location-sheet',
