@@ -29,6 +29,8 @@ describe('a "prs" query', () => {
     'میخواهم خودم را بکشم',
     'طفلم وایتکس خورده',
     'خانه در گرفته',
+    'زهری شد',
+    'نفسش بالا نمی آید',
   ])('"%s" signals danger', async (query) => {
     expect((await planDariSearch(query)).isDanger).toBe(true);
   });

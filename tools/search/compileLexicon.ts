@@ -7,7 +7,13 @@ import {
 } from '@/lib/catalog/serviceTypes';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
-import { getSoundKey, getStem, listBaseForms } from '@/lib/search/text/grammar';
+import {
+  getSoundKey,
+  getStem,
+  type Grammar,
+  listBaseForms,
+  listUnprefixedForms,
+} from '@/lib/search/text/grammar';
 import {
   isStopWord,
   type Lexicon,
@@ -36,6 +42,20 @@ function createKeywordEntry(topicId: TopicId, phrases: string[] = []): Entry {
   ];
 }
 
+/** Returns `name` and, if an article is attached to it, its bare forms: people type "عربي" for "العربية". */
+function listLanguageNameForms(grammar: Grammar, name: string): string[] {
+  const [fullName = '', bareName = ''] = listUnprefixedForms(
+    grammar,
+    foldText(name),
+  );
+  // Stemming removes a real article, but not the "d" of French "dari".
+  if (getStem(grammar, bareName) !== getStem(grammar, fullName)) {
+    return [name];
+  }
+  const forms = listBaseForms(grammar, bareName);
+  return [name, ...forms.filter((form) => bareName.startsWith(form))];
+}
+
 /** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages. */
 function listEntries(
   language: Language,
@@ -56,7 +76,7 @@ function listEntries(
     ...Object.entries(loadTexts().languageNames).map(([code, name]): Entry => [
       'language',
       code,
-      [name, ...listBaseForms(grammar, foldText(name))],
+      listLanguageNameForms(grammar, name),
     ]),
   ];
 }

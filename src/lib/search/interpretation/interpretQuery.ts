@@ -4,7 +4,7 @@ import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
 
 import { findDangers, isUrgent } from './findDangers';
 import { findTown, findZip } from './findLocation';
-import { isGuess, type Match } from './matchPhrases';
+import { isExact, isGuess, type Match } from './matchPhrases';
 import { planText } from './planText';
 import { findConcept, findTerms, listWords, type Terms } from './queryTerms';
 import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
@@ -75,8 +75,7 @@ export function interpretQuery(
 
   const [free] = findConcept(terms, 'free');
   const language = terms.concepts.find(
-    (match) =>
-      match.kind === 'language' && match.id !== 'en' && !isGuess(match),
+    (match) => match.kind === 'language' && match.id !== 'en' && isExact(match),
   );
   // Beside no need, a language is a part of a name: "Somali center".
   const speech =

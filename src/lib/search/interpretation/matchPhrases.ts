@@ -12,6 +12,7 @@ import {
 
 /** How many stop words or terms of `victim` may stand between two words of a phrase. */
 const MAX_STOP_WORD_GAP = 4;
+const OWN_FORM_EXACTNESS = 2;
 
 /** A vocabulary phrase in a query. */
 export interface Match<Id extends string = string> {
@@ -33,13 +34,18 @@ export function isGuess({ contentWords, repairs }: Match): boolean {
   return repairs.length > 0 && isSubset(repairedWords, contentWords);
 }
 
+/** Returns true if every word of `match` has the phrase's own form. */
+export function isExact({ exactness, words }: Match): boolean {
+  return exactness === OWN_FORM_EXACTNESS * words.length;
+}
+
 function matchesAsTyped(token: Token, phraseWord: LexiconWord): boolean {
   // Stemming must not turn "aid" into "AIDS", or the stop word "new" into "news".
   const needsExactForm =
     /^[A-Z]+S$/.test(phraseWord.spelling) ||
     (isStopWord(token) && !isStopWord(phraseWord));
   return needsExactForm
-    ? token.word.text === phraseWord.text
+    ? token.word.text === phraseWord.text.replace('*', '')
     : token.stems.includes(phraseWord.stem);
 }
 
@@ -52,7 +58,7 @@ function addToken(
   const { stem, text } = phraseWord;
   const candidate = token.candidates.find((other) => other.stem === stem);
   if (matchesAsTyped(token, phraseWord)) {
-    match.exactness += token.word.text.endsWith(text) ? 2 : 1;
+    match.exactness += token.word.text.endsWith(text) ? OWN_FORM_EXACTNESS : 1;
   } else if (candidate !== undefined) {
     match.repairs.push({ token, candidate });
     match.exactness -= CANDIDATE_KINDS.indexOf(candidate.kind);
