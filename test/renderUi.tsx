@@ -1,6 +1,3 @@
-// Installs the mock of Reanimated.
-import 'expo-router/testing-library';
-
 import { render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 

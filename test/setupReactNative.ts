@@ -1,12 +1,26 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
+import { Platform } from 'react-native';
+
+// Babel inlines this variable, but does not transform expo-router.
+process.env.EXPO_OS = Platform.OS;
+
+// React captures a stack trace for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// expo-router's testing library installs this mock, which lacks these exports.
+jest.mock('react-native-reanimated', () =>
+  jest.requireMock('react-native-reanimated/mock'),
+);
+
+// Reanimated's mock loads the whole library for constants that no test reads.
+jest.mock('react-native-reanimated/src/index', () => ({}));
+
+// Reanimated's mock lacks these exports.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   css: { create: (styles) => styles },
