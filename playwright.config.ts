@@ -14,7 +14,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   reporter: 'list',
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 40_000 },
   use: {

@@ -42,9 +42,9 @@ test('Catalogue update', async ({ page }) => {
   });
 
   await page.getByRole('button', { name: 'Update resource list now' }).click();
-
-  await expect(page.getByText('Version 6')).toBeVisible();
+  await page.getByText('Version 6').waitFor();
   await page.getByRole('tab', { name: 'Saved' }).click();
+
   await expect(page.getByText('No longer listed')).toBeVisible();
 });
 

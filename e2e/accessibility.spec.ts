@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '@/lib/theme/metrics';
 
 import { ALL_SCENES } from './scenes/allScenes';
 import { openScene, waitForAnimations } from './scenes/scene';
-import { expect, sceneTest as test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const CONTROL_SELECTOR =
   'button, input, textarea, [role="button"], [role="checkbox"], [role="radio"], [role="tab"]';

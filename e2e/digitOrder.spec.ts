@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { isolateUserText, markDigitGroups } from '@/lib/i18n/bidi';
 
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest as test } from './support/fixtures';
 
 const TEXTS = [
   'رقم الطبيب 773-254-1400',

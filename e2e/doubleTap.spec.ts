@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest as test } from './support/fixtures';
 import { openApp } from './support/preview';
 
 const SAVED_RESOURCES = [

@@ -1,24 +1,27 @@
-import { expect, test } from './support/fixtures';
+import { expect, isolatedTest, test } from './support/fixtures';
 import { getPreviewNotice, openApp } from './support/preview';
 
-test('an offline first launch leads to a phone call', async ({ page }) => {
-  await openApp(page, {
-    isOnboarded: false,
-    previewSettings: { isOffline: true },
-  });
+isolatedTest(
+  'an offline first launch leads to a phone call',
+  async ({ page }) => {
+    await openApp(page, {
+      isOnboarded: false,
+      previewSettings: { isOffline: true },
+    });
 
-  await page.getByRole('button', { name: 'English' }).click();
-  await page.getByRole('button', { name: 'Enter ZIP code' }).click();
-  await page.getByRole('textbox', { name: 'ZIP code' }).fill('60601');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page
-    .getByRole('button', { name: /\d\.\d mi/ })
-    .first()
-    .click();
-  await page.getByRole('button', { name: 'Call', exact: true }).click();
+    await page.getByRole('button', { name: 'English' }).click();
+    await page.getByRole('button', { name: 'Enter ZIP code' }).click();
+    await page.getByRole('textbox', { name: 'ZIP code' }).fill('60601');
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await page
+      .getByRole('button', { name: /\d\.\d mi/ })
+      .first()
+      .click();
+    await page.getByRole('button', { name: 'Call', exact: true }).click();
 
-  await expect(getPreviewNotice(page)).toContainText(/tel:\+1\d{10}/);
-});
+    await expect(getPreviewNotice(page)).toContainText(/tel:\+1\d{10}/);
+  },
+);
 
 test('the jump link reaches the statewide section of a long list', async ({
   page,

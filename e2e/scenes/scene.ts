@@ -63,7 +63,6 @@ export async function openScene(
   variantOptions: OpenAppOptions,
 ): Promise<void> {
   const t = getTranslator(variantOptions.language ?? 'en');
-  // The clock belongs to the browser context, which an earlier scene may have set.
   await page.clock.setSystemTime(scene.time ?? new Date());
   await openApp(page, {
     ...variantOptions,

@@ -5,7 +5,7 @@ import { TRANSLATED_LANGUAGES } from '@/lib/i18n/languages';
 
 import { ALL_SCENES } from '../scenes/allScenes';
 import { openScene } from '../scenes/scene';
-import { sceneTest as test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import type { OpenAppOptions } from '../support/preview';
 
 interface Variant {

@@ -14,8 +14,8 @@ export interface OpenAppOptions extends UserDataSeed {
 }
 
 /**
- * Seeds the storage, opens `path` and waits for the first render. Only empty
- * storage is seeded, so a reload keeps what the app wrote. Call it once a test.
+ * Replaces the user data, empties the crash log, opens `path` and waits for the
+ * first render. A later reload keeps what the app wrote.
  */
 export async function openApp(
   page: Page,
@@ -30,13 +30,14 @@ export async function openApp(
       ...previewSettings,
     } satisfies Partial<PreviewSettings>),
   };
-  await page.addInitScript((values) => {
-    if (location.protocol === 'http:' && localStorage.length === 0) {
-      Object.assign(localStorage, values);
-    }
+  const seedScript = await page.addInitScript((values) => {
+    localStorage.clear();
+    Object.assign(localStorage, values);
+    indexedDB.deleteDatabase('crash-log');
   }, storedValues);
 
   await page.goto(path);
+  await seedScript.dispose();
   await page.locator('.build-status').waitFor({ state: 'detached' });
 }
 
