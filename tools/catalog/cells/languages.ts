@@ -8,6 +8,7 @@ const LANGUAGES = createVocabulary([
   ...Object.entries(languageNames).map(
     ([code, name]) => [code, [code, name, ...name.split('(')]] as const,
   ),
+  ['bn', ['Bangla']],
   ['zh', ['Mandarin']],
 ]);
 

@@ -97,6 +97,7 @@ describe('a spreadsheet row', () => {
     ],
     [{ street: '12 Box Elder Rd' }, { street: '12 Box Elder Rd' }],
     [{ languages: 'ASL; Mixteco' }, { languagesSpoken: ['ase', 'mix'] }],
+    [{ languages: 'Bangla' }, { languagesSpoken: ['bn'] }],
     [{ name_ar: 'YMCA' }, { name: { ar: 'YMCA' } }],
     [{ alias_ids: 'old-1; old-2' }, { aliasIds: ['old-1', 'old-2'] }],
     [{ Status: 'Open' }, { id: 'eastside' }],
