@@ -57,7 +57,7 @@ async function describeFeed(feedFilePath?: string): Promise<string> {
       exitWithError(
         `cannot serve --feed ${feedFilePath}`,
         error,
-        'Pass the JSON file that "npm run catalog -- build" wrote.',
+        'Pass the feed.json that "npm run catalog -- release" wrote.',
       ),
   );
   return `${feedFilePath}, version ${version}; the app installs only a version above its own`;
