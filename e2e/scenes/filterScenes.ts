@@ -23,7 +23,7 @@ const RESULT_SCENES: Scene[] = [
     name: 'filters-empty-unknown',
     options: OPEN_IN_CHICAGO,
     time: SUNDAY_NIGHT,
-    getExpectedText: (t) => t('nearby.showUnknown'),
+    getExpectedText: (t) => t('nearby.emptyUnknown.hours'),
   },
   {
     name: 'filters-empty-closed',
@@ -72,13 +72,16 @@ export const FILTER_SCENES: Scene[] = [
     interact: async (page, t) => {
       await tapButton(page, t('nearby.filters'));
       await tapButton(page, t('nearby.languageFilter'));
+      await page
+        .getByRole('radio', { name: t('nearby.anyLanguage') })
+        .waitFor();
     },
-    getExpectedText: (t) => t('nearby.interpreterNotice'),
+    getExpectedText: (t) => t('nearby.anyLanguage'),
   },
   {
     name: 'filters-language',
     options: { zip: CHICAGO_ZIP, path: '/nearby?speaks=ar' },
-    getExpectedText: (t) => t('nearby.interpreterNotice'),
+    getExpectedText: (t) => t('nearby.jumpToRemote'),
   },
   {
     name: 'filters-language-unknown',

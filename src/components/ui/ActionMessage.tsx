@@ -34,7 +34,7 @@ export function ActionMessage({
 
   return (
     <View style={styles.container}>
-      <View style={[styles.message, icon && styles.messageWithIcon]}>
+      <View style={styles.message}>
         {icon && <Icon name={icon} size={20} color={color} />}
         <Text size="small" color={color}>
           {message}
@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  messageWithIcon: { flexBasis: 200 },
   action: {
     justifyContent: 'center',
     minWidth: MIN_TOUCH_SIZE,

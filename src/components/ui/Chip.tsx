@@ -10,7 +10,6 @@ import { useTheme } from './ThemeProvider';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 interface ChipProps {
-  /** If empty, the chip shows only `icon` and needs an `accessibilityLabel`. */
   label: string;
   accessibilityLabel?: string;
   icon?: IconName;
@@ -85,11 +84,9 @@ export function Chip({
             customColor={iconColor}
           />
         )}
-        {label !== '' && (
-          <Text size="small" color={content}>
-            {label}
-          </Text>
-        )}
+        <Text size="small" color={content}>
+          {label}
+        </Text>
         {kind === 'menu' && (
           <Icon name="chevron-down" size={18} color={content} />
         )}

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;
-  /** The action buttons. */
+  /** The action buttons, which all take the width of the widest. */
   children?: ReactNode;
 }
 
@@ -37,7 +37,7 @@ export function EmptyState({
           </Text>
         )}
       </View>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -56,4 +56,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
   },
+  buttons: { gap: SPACING.sm, maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import { joinParts } from '@/lib/format/list';
+import type { Language } from '@/lib/i18n/languages';
 import {
   DENSE_CARD_PADDING,
   MIN_TOUCH_SIZE,
@@ -20,6 +21,8 @@ import { useContentLayout } from './useContentLayout';
 export interface ListCardProps extends FactLineProps {
   icon: ReactNode;
   title: string;
+  /** The language of `title`, if it is not the app's. */
+  titleLanguage?: Language;
   subtitle: string | null;
   /** One line of the user's own note. */
   excerpt?: string;
@@ -36,6 +39,7 @@ export interface ListCardProps extends FactLineProps {
 export function ListCard({
   icon,
   title,
+  titleLanguage,
   subtitle,
   excerpt,
   facts,
@@ -48,13 +52,32 @@ export function ListCard({
   const layout = useContentLayout();
   const isStacked = buttons.length > 1 ? layout.isNarrow : layout.isStacked;
   const buttonsWidth = buttons.length * (MIN_TOUCH_SIZE + SPACING.xs);
-  // Two lines of enlarged text hold too few words to identify a resource.
-  const maxTitleLines = isCompact || layout.fontScale <= 1 ? 2 : undefined;
+  // On a narrow screen about two words fit beside the icon, so the details go below it.
+  const isSingleRow = !isStacked && (isCompact || !layout.isNarrow);
+  const maxTitleLines = isSingleRow || isCompact ? 2 : 3;
+  // A line of enlarged text holds too few words to cut a name short.
+  const isTitleTruncated = isCompact || layout.fontScale <= 1;
   const factLabels = [...facts, ...badges].map(({ label }) => label);
 
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     accessibilityActions[Number(event.nativeEvent.actionName)]?.onPress();
   }
+
+  const details = (
+    <>
+      {subtitle !== null && (
+        <Text
+          size="small"
+          color="textSecondary"
+          numberOfLines={isCompact ? 1 : undefined}
+        >
+          {subtitle}
+        </Text>
+      )}
+      <FactLine facts={facts} badges={badges} />
+      {excerpt !== undefined && <NoteExcerpt text={excerpt} />}
+    </>
+  );
 
   return (
     <Card>
@@ -66,31 +89,36 @@ export function ListCard({
         }))}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={onPress}
-        style={[styles.body, !isStacked && styles.horizontal]}
+        style={[styles.body, isSingleRow && styles.denseBody]}
       >
-        {icon}
-        <View style={!isStacked && { flex: 1, marginEnd: buttonsWidth }}>
-          <Text weight="medium" numberOfLines={maxTitleLines}>
-            {allowLineBreaks(title)}
-          </Text>
-          {subtitle !== null && (
+        <View
+          style={[
+            styles.head,
+            !isStacked && styles.horizontalHead,
+            isSingleRow && styles.centeredHead,
+          ]}
+        >
+          {icon}
+          <View
+            style={!isStacked && [styles.texts, { marginEnd: buttonsWidth }]}
+          >
             <Text
-              size="small"
-              color="textSecondary"
-              numberOfLines={isCompact ? 1 : undefined}
+              weight="medium"
+              language={titleLanguage}
+              numberOfLines={isTitleTruncated ? maxTitleLines : undefined}
             >
-              {subtitle}
+              {allowLineBreaks(title)}
             </Text>
-          )}
-          <FactLine facts={facts} badges={badges} />
-          {excerpt !== undefined && <NoteExcerpt text={excerpt} />}
+            {isSingleRow && details}
+          </View>
         </View>
+        {!isSingleRow && details}
       </Touchable>
       {/* The buttons lie over the card's own button, because buttons must not nest. */}
       <View
         accessibilityElementsHidden
         importantForAccessibility="no-hide-descendants"
-        style={[styles.buttons, !isStacked && styles.centeredButtons]}
+        style={[styles.buttons, isSingleRow && styles.centeredButtons]}
       >
         {buttons.map((button, index) => (
           <IconButton key={index} {...button} />
@@ -101,13 +129,16 @@ export function ListCard({
 }
 
 const styles = StyleSheet.create({
-  body: { gap: SPACING.md, padding: SPACING.md },
-  horizontal: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  body: { padding: SPACING.md },
+  denseBody: {
+    justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE + 2 * SPACING.md,
     paddingVertical: DENSE_CARD_PADDING,
   },
+  head: { gap: SPACING.md },
+  horizontalHead: { flexDirection: 'row', minHeight: MIN_TOUCH_SIZE },
+  centeredHead: { alignItems: 'center' },
+  texts: { flex: 1, justifyContent: 'center' },
   buttons: {
     position: 'absolute',
     top: SPACING.md,

@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { useContentLayout } from './useContentLayout';
 
 /** With less unscaled width than this beside the buttons, the title takes a line of its own. */
-const MIN_TITLE_WIDTH = 110;
+const MIN_TITLE_WIDTH = 64;
 
 interface SectionTitleProps {
   title: string | null;

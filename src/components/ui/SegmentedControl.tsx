@@ -121,7 +121,8 @@ const styles = StyleSheet.create({
   compactSegment: {
     flexDirection: 'column',
     gap: 0,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: THUMB_INSET,
   },
   thumb: {
     position: 'absolute',

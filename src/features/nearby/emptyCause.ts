@@ -1,16 +1,13 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { UnknownResources } from '@/lib/catalog/filterRelaxation';
 import type { NearbyResources } from '@/lib/catalog/nearbyResources';
 import type { ResourceFilter } from '@/lib/catalog/queryTypes';
 import { RADIUS_OPTIONS_MILES } from '@/lib/geo/radius';
 import { getTranslator } from '@/lib/i18n/i18n';
 import { getLanguageName } from '@/lib/i18n/languageNames';
-import type { Language } from '@/lib/i18n/languages';
 
 interface EmptyCause {
   icon: IconName;
   title: string;
-  message?: string;
   actionLabel: string;
   /** Has results in the same radius. */
   relaxedFilter: ResourceFilter;
@@ -39,17 +36,6 @@ const CAUSE_TEXTS = {
   },
 } as const;
 
-/** Returns "We do not know the hours of 12 places." */
-export function formatUnknownCount(
-  { field, resourceCount }: UnknownResources,
-  language: Language,
-): string {
-  const t = getTranslator(language);
-  return t(`nearby.unknownCount.${field}`, {
-    resourceCount: t('nearby.resourceCount', { count: resourceCount }),
-  });
-}
-
 /** Returns null unless a filter hides every resource that the selected categories have in the radius. */
 export function describeEmptyCause({
   relaxation,
@@ -67,8 +53,11 @@ export function describeEmptyCause({
       unknownResources && {
         icon: 'help-circle-outline',
         title: t(`nearby.emptyUnknown.${unknownResources.field}`),
-        message: formatUnknownCount(unknownResources, language),
-        actionLabel: t('nearby.showUnknown'),
+        actionLabel: t('nearby.showResults', {
+          resourceCount: t('nearby.resourceCount', {
+            count: unknownResources.resourceCount,
+          }),
+        }),
         relaxedFilter: relaxation.filter,
       }
     );

@@ -24,6 +24,7 @@ it.each([
 it.each([
   [0, 'en', '0.0 mi'],
   [12.5, 'ar', '12.5 ميل'],
+  [0.6, 'fr', '0,6 mi'],
   [null, 'en', null],
 ])('formats %s miles in "%s" as %j', (distanceMiles, language, expected) => {
   const text = formatDistance(

@@ -20,7 +20,9 @@ export function formatDistance(
   }
 
   const t = getTranslator(language);
-  const miles = distanceMiles.toFixed(1);
+  const miles = distanceMiles
+    .toFixed(1)
+    .replace('.', t('distance.decimalSeparator'));
   if (!isOriginApproximate && !resource.isLocationApproximate) {
     return t(`distance.${style}`, { miles });
   }

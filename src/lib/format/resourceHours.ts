@@ -33,6 +33,12 @@ function getSchedule({ schedule }: Resource): Schedule | null {
   return schedule ? parseSchedule(schedule) : null;
 }
 
+/** Returns true if the opening status of `resource`, "Open 24 hours", already gives all of its hours. */
+export function isResourceAlwaysOpen(resource: Resource): boolean {
+  const schedule = getSchedule(resource);
+  return schedule !== null && isAlwaysOpen(schedule);
+}
+
 /** Returns null if the schedule or time zone of `resource` is unknown, or if it never closes. */
 export function getZonedSchedule(
   resource: Resource,

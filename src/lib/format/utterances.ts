@@ -13,7 +13,11 @@ import {
   listResourceFields,
   type ResourceField,
 } from './resourceFields';
-import { getHoursText, getStatusText } from './resourceHours';
+import {
+  getHoursText,
+  getStatusText,
+  isResourceAlwaysOpen,
+} from './resourceHours';
 import { getDescription } from './resourceText';
 
 /** Turns "(312) 555" into "3 1 2, 5 5 5", which a voice reads digit by digit. */
@@ -93,6 +97,9 @@ export function createResourceUtterances(
 ): TaggedText[] {
   const fieldUtterances = listResourceFields(resource, language)
     .filter((field) => field.name !== 'website')
+    .filter(
+      (field) => field.name !== 'hours' || !isResourceAlwaysOpen(resource),
+    )
     .flatMap((field) => [
       { text: field.label, language },
       getSpokenValue(field, resource, language),

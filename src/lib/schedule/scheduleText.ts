@@ -1,6 +1,7 @@
 import type { Day } from 'date-fns';
 
 import { formatTime, getMonthName } from '@/lib/format/date';
+import { preventLineBreaks } from '@/lib/format/lineBreaks';
 import { getTranslator } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/languages';
 
@@ -176,12 +177,12 @@ export function formatOpeningStatus(
     return t('schedule.openAllDay');
   }
   if (status.kind === 'open') {
-    const time = formatTime(status.closesMinute, language);
+    const time = preventLineBreaks(formatTime(status.closesMinute, language));
     return t('schedule.openUntil', { time });
   }
 
   const { dayOffset, opensDate, opensMinute } = status;
-  const time = formatTime(opensMinute, language);
+  const time = preventLineBreaks(formatTime(opensMinute, language));
   if (dayOffset === 0) {
     return t('schedule.opensToday', { time });
   }

@@ -25,7 +25,7 @@ export function EmptyResults({
 
   if (cause) {
     return (
-      <EmptyState icon={cause.icon} title={cause.title} message={cause.message}>
+      <EmptyState icon={cause.icon} title={cause.title}>
         <Button
           label={cause.actionLabel}
           onPress={() => onChangeFilter(cause.relaxedFilter)}

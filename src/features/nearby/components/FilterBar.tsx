@@ -12,6 +12,7 @@ import { FiltersChip } from './FiltersChip';
 import { RadiusChip } from './RadiusChip';
 import { ServiceTypeChips } from './ServiceTypeChips';
 
+/** Always has two rows, so that no chip moves the list. */
 export function FilterBar(props: FilterProps): ReactElement {
   const isFocused = useIsFocused();
   const hasLocation = useLocationStore(
@@ -22,15 +23,13 @@ export function FilterBar(props: FilterProps): ReactElement {
   return (
     <View key={String(isFocused)} style={styles.bar}>
       <ChipRow>
-        <FiltersChip {...props} />
         {hasLocation && <RadiusChip />}
         <CategoryChips {...props} />
       </ChipRow>
-      {props.filter.categoryIds.length > 0 && (
-        <ChipRow>
-          <ServiceTypeChips {...props} />
-        </ChipRow>
-      )}
+      <ChipRow>
+        <FiltersChip {...props} />
+        <ServiceTypeChips {...props} />
+      </ChipRow>
     </View>
   );
 }

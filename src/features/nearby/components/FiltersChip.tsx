@@ -20,8 +20,7 @@ export function FiltersChip(props: FilterProps): ReactElement {
       <Chip
         kind="button"
         icon="tune-variant"
-        label={filterCount === 0 ? '' : String(filterCount)}
-        accessibilityLabel={
+        label={
           filterCount === 0
             ? t('nearby.filters')
             : t('nearby.filtersWithCount', { filterCount })

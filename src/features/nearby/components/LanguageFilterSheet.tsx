@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useSpokenLanguageCode } from '@/components/hooks/useSpokenLanguageCode';
 import { LanguageSheet } from '@/components/languages/LanguageSheet';
-import { Notice } from '@/components/ui/Notice';
 import { moveToFront } from '@/lib/collections/lists';
 
 interface LanguageFilterSheetProps {
@@ -35,12 +34,6 @@ export function LanguageFilterSheet({
           sheetProps.onSelect(null);
         },
       }}
-    >
-      <Notice
-        icon="account-voice"
-        tone="primary"
-        message={t('nearby.interpreterNotice')}
-      />
-    </LanguageSheet>
+    />
   );
 }

@@ -5,11 +5,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 
 import type { ResultsProps } from './filterProps';
-import { formatUnknownCount } from '../emptyCause';
 
 /** Counts the resources whose hours or cost are unknown, and shows or hides them. An empty result says this itself. */
 export function UnknownNotice({
-  results: { unknownResources, local, filter, context },
+  results: { unknownResources, local, filter },
   onChangeFilter,
   style,
 }: ResultsProps & { style?: StyleProp<ViewStyle> }): ReactElement | null {
@@ -19,11 +18,16 @@ export function UnknownNotice({
     return null;
   }
 
+  const resourceCount = t('nearby.resourceCount', {
+    count: unknownResources.resourceCount,
+  });
   return (
     <Notice
       icon="help-circle-outline"
       tone="primary"
-      message={formatUnknownCount(unknownResources, context.language)}
+      message={t(`nearby.unknownCount.${unknownResources.field}`, {
+        resourceCount,
+      })}
       action={{
         label: t(includesUnknown ? 'nearby.hideUnknown' : 'nearby.showUnknown'),
         onPress: () =>

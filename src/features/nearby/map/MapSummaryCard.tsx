@@ -57,10 +57,7 @@ function EmptyCard({
   }
 
   return (
-    <MessageCard
-      message={cause?.message ?? formatResultSummary(results)}
-      action={getAction()}
-    />
+    <MessageCard message={formatResultSummary(results)} action={getAction()} />
   );
 }
 

@@ -51,6 +51,7 @@ export function PinSheet({
           key={listedResource.resource.id}
           {...listedResource}
           filter={query.filter ?? NO_FILTER}
+          isLocationHidden
         />
       ))}
     </Sheet>

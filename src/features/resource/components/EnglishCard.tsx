@@ -37,11 +37,16 @@ export function EnglishCard({
   spokenLanguageCode,
   resource,
 }: EnglishCardProps): ReactElement {
+  const requestLines = formatCardRequest(spokenLanguageCode, 'en').replaceAll(
+    '. ',
+    '.\n',
+  );
+
   return (
     <LanguageScope language="en">
       <Card style={styles.card}>
         <Text size={resource ? 'headline' : 'display'} weight="semibold">
-          {formatCardRequest(spokenLanguageCode, 'en')}
+          {requestLines}
         </Text>
         {resource && (
           <>

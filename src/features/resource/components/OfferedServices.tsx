@@ -11,6 +11,7 @@ import {
   getServiceTypeText,
 } from '@/lib/catalog/serviceTypes';
 import type { Resource } from '@/lib/catalog/types';
+import { formatList } from '@/lib/format/list';
 
 interface CategoryServicesRowProps {
   categoryId: CategoryId;
@@ -23,16 +24,17 @@ function CategoryServicesRow({
 }: CategoryServicesRowProps): ReactElement {
   const language = useLanguage();
   const { label, icon, color } = useCategoryDisplay(categoryId);
-  const serviceLines = filterServiceTypesByCategory(serviceTypeIds, [
-    categoryId,
-  ])
-    .map((id) => getServiceTypeText(id, language).label)
-    .join('\n');
+  const serviceList = formatList(
+    filterServiceTypesByCategory(serviceTypeIds, [categoryId]).map(
+      (id) => getServiceTypeText(id, language).label,
+    ),
+    language,
+  );
 
-  return serviceLines === '' ? (
+  return serviceList === '' ? (
     <Row icon={icon} iconColor={color} label={label} />
   ) : (
-    <Row icon={icon} iconColor={color} caption={label} label={serviceLines} />
+    <Row icon={icon} iconColor={color} caption={label} label={serviceList} />
   );
 }
 

@@ -6,11 +6,16 @@ import { useLanguage } from '@/components/ui/LanguageScope';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Resource } from '@/lib/catalog/types';
+import { formatAddress } from '@/lib/format/address';
 import {
   listResourceFields,
   type ResourceFieldName,
 } from '@/lib/format/resourceFields';
-import { getZonedSchedule } from '@/lib/format/resourceHours';
+import {
+  getZonedSchedule,
+  isResourceAlwaysOpen,
+} from '@/lib/format/resourceHours';
+import { isolateLeftToRight } from '@/lib/i18n/bidi';
 import { useSettingsStore } from '@/stores/hooks';
 
 import { TravelModeRow } from './Directions';
@@ -40,15 +45,22 @@ export function ResourceFacts({
   const travelMode = useSettingsStore((state) => state.settings.travelMode);
   const fields = listResourceFields(resource, language);
   const zonedSchedule = getZonedSchedule(resource, now);
+  const addressLines = isolateLeftToRight(
+    formatAddress(resource, '\n'),
+    language,
+  );
 
-  function renderField(name: ResourceFieldName): ReactElement | undefined {
+  function renderField(
+    name: ResourceFieldName,
+    displayText?: string,
+  ): ReactElement | undefined {
     const field = fields.find((candidate) => candidate.name === name);
     return (
       field && (
         <Row
           icon={FIELD_ICONS[name]}
           caption={field.label}
-          label={field.value}
+          label={displayText ?? field.value}
         />
       )
     );
@@ -56,8 +68,12 @@ export function ResourceFacts({
 
   return (
     <RowGroup>
-      {zonedSchedule ? <WeekHours {...zonedSchedule} /> : renderField('hours')}
-      {renderField('address')}
+      {zonedSchedule ? (
+        <WeekHours {...zonedSchedule} />
+      ) : (
+        !isResourceAlwaysOpen(resource) && renderField('hours')
+      )}
+      {renderField('address', addressLines)}
       {travelMode !== null && hasDestination(resource) && (
         <TravelModeRow resource={resource} travelMode={travelMode} />
       )}

@@ -35,7 +35,7 @@ export function ResourceSummary({
   now,
 }: ResourceSummaryProps): ReactElement {
   const language = useLanguage();
-  const { isStacked } = useContentLayout();
+  const { isNarrow } = useContentLayout();
   const categories = useCatalogStore((state) => state.categories);
   const service = getDisplayService(resource, {
     filter: NO_FILTER,
@@ -50,7 +50,7 @@ export function ResourceSummary({
     <Card>
       <View style={styles.body}>
         <View style={styles.introduction}>
-          {!isStacked && <ServiceIcon service={service} />}
+          {!isNarrow && <ServiceIcon service={service} />}
           <View accessible style={styles.texts}>
             <Text>{markEnglishFallback(description, language)}</Text>
             <FactLine

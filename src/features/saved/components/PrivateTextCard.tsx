@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useContentLayout } from '@/components/ui/useContentLayout';
 import { isolateUserText } from '@/lib/i18n/bidi';
 import { SPACING } from '@/lib/theme/metrics';
 
@@ -35,6 +36,7 @@ export function PrivateTextCard({
 }: PrivateTextCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isStacked } = useContentLayout();
   const text = draftText ?? storedText;
   const heading =
     draftText === undefined ? title : t('saved.draftTitle', { title });
@@ -55,7 +57,7 @@ export function PrivateTextCard({
         onPress={onEdit}
         style={styles.content}
       >
-        <View style={styles.titleLine}>
+        <View style={[styles.titleLine, isStacked && styles.wrappingLine]}>
           <Icon name="lock-outline" size={18} color="text" />
           <Text weight="medium">{heading}</Text>
           <Text weight="medium" color="primary" style={styles.editLabel}>
@@ -72,9 +74,9 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   titleLine: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.xs,
   },
-  editLabel: { marginStart: 'auto' },
+  wrappingLine: { flexWrap: 'wrap' },
+  editLabel: { flexShrink: 0, marginStart: 'auto' },
 });

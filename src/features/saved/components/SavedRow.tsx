@@ -70,6 +70,7 @@ function ListedCard({
       <ListCard
         {...card}
         title={title}
+        titleLanguage={label ? language : card.titleLanguage}
         subtitle={label ? card.title : card.subtitle}
         excerpt={formatNoteExcerpt(entry, language)}
         badges={

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { HelpLineButton } from '@/components/links/HelpLineButton';
 import { openNearby } from '@/components/navigation';
@@ -8,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { EmergencyCallButton } from '@/features/emergency/components/EmergencyCallButton';
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
-import { SPACING } from '@/lib/theme/metrics';
 
 import { CategoryRow } from './CategoryRow';
 
@@ -23,10 +21,8 @@ export function NoSearchResults({ title }: { title: string }): ReactElement {
         title={title}
         message={t('search.noResultsMessage')}
       >
-        <View style={styles.buttons}>
-          <EmergencyCallButton />
-          <HelpLineButton variant="primary" />
-        </View>
+        <EmergencyCallButton />
+        <HelpLineButton variant="primary" />
       </EmptyState>
       <RowGroup title={t('search.categories')}>
         {CATEGORY_IDS.map((categoryId) => (
@@ -40,12 +36,3 @@ export function NoSearchResults({ title }: { title: string }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
-});

@@ -1,3 +1,4 @@
+import { Notice } from '@/components/ui/Notice';
 import type { Section } from '@/components/ui/SectionList';
 import type { NearbyResources } from '@/lib/catalog/nearbyResources';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
@@ -12,7 +13,7 @@ export function splitLocalSection(
   local: Section<ListedResource>,
   { context, filter }: NearbyResources,
 ): Section<ListedResource>[] {
-  if (filter.spokenLanguageCode === null) {
+  if (filter.spokenLanguageCode === null || local.items.every(listsLanguages)) {
     return [local];
   }
 
@@ -21,6 +22,18 @@ export function splitLocalSection(
     { ...local, items: local.items.filter(listsLanguages), footer: null },
     {
       title: t('sections.languageUnknown'),
+      isTitleAlwaysShown: true,
+      items: [],
+      footer: (
+        <Notice
+          icon="account-voice"
+          tone="primary"
+          message={t('nearby.interpreterNotice')}
+        />
+      ),
+    },
+    {
+      title: null,
       items: local.items.filter((item) => !listsLanguages(item)),
       footer: local.footer,
     },
