@@ -20,7 +20,7 @@ export function useIsCatalogLoaded(): boolean {
 export function useCatalogQuery<Result>(
   queryKey: QueryKey,
   read: CatalogReader<Result>,
-  options?: { gcTime: number },
+  options?: { gcTime?: number; enabled?: boolean },
 ): Result | undefined {
   const revision = useCatalogStore((state) => state.revision);
   const readCatalog = useCatalogStore((state) => state.readCatalog);

@@ -13,6 +13,7 @@ interface ResourceListProps {
   ref?: Ref<SectionListHandle>;
   sections: Section<ListedResource>[];
   filter: ResourceFilter;
+  contentKey?: string;
   header?: ReactElement;
   paddingTop?: number;
 }

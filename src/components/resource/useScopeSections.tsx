@@ -1,7 +1,8 @@
-import { skipToken, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { useCatalogQuery } from '@/components/hooks/useCatalog';
+import { useRowLimit } from '@/components/hooks/useRowLimit';
 import type { Section } from '@/components/ui/SectionList';
 import {
   type FirstPage,
@@ -10,46 +11,36 @@ import {
 } from '@/lib/catalog/nearbyResources';
 import type { ListedResource } from '@/lib/catalog/queryTypes';
 import type { ResourceScope } from '@/lib/catalog/resourceScope';
-import { useCatalogStore } from '@/stores/hooks';
 
-/**
- * Adds a page on each press of the section's last row. Loading on scroll would
- * keep the sections below out of reach.
- */
+import { ShowMoreButton } from './ShowMoreButton';
+
+/** Keeps the added pages when the same list is read again, after a closing time or a catalog update. */
 function usePagedSection(
   title: string,
   firstPage: FirstPage | undefined,
 ): Section<ListedResource> {
-  const { t } = useTranslation();
-  const { query, items = [], totalCount = 0 } = firstPage ?? {};
-  const revision = useCatalogStore((state) => state.revision);
-  const readCatalog = useCatalogStore((state) => state.readCatalog);
-  const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: [revision, 'laterPages', query],
-    queryFn:
-      query === undefined
-        ? skipToken
-        : ({ pageParam: offset }) =>
-            readCatalog((repository) =>
-              repository.listResources({ ...query, offset, limit: PAGE_SIZE }),
-            ),
-    initialPageParam: PAGE_SIZE,
-    getNextPageParam: (_page, _pages, offset) => offset + PAGE_SIZE,
-    enabled: false,
-  });
-  const loadedItems = items.concat(...(data?.pages ?? []));
+  const { query, items: firstItems = [], totalCount = 0 } = firstPage ?? {};
+  const contentKey = hashKey([query?.context, query?.filter]);
+  const [limit, loadNextPage] = useRowLimit(contentKey, PAGE_SIZE);
+  const hasAddedPages = limit > PAGE_SIZE;
+  const allPages = useCatalogQuery(
+    ['allPages', query, limit],
+    async (repository) => ({
+      contentKey,
+      items: query ? await repository.listResources({ ...query, limit }) : [],
+    }),
+    { enabled: hasAddedPages },
+  );
+  const items =
+    hasAddedPages && allPages?.contentKey === contentKey
+      ? allPages.items
+      : firstItems;
 
   return {
     title,
-    items: loadedItems,
-    footer: loadedItems.length < totalCount && (
-      <Button
-        variant="outline"
-        icon="chevron-down"
-        label={t('sections.showMore')}
-        accessibilityLabel={`${t('sections.showMore')}: ${title}`}
-        onPress={() => void fetchNextPage()}
-      />
+    items,
+    footer: items.length < totalCount && (
+      <ShowMoreButton sectionTitle={title} onPress={loadNextPage} />
     ),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,11 +10,24 @@ import { useTheme } from './ThemeProvider';
 
 const SKELETON_OPACITIES = [1, 0.7, 0.4];
 
-/** Skeleton rows, shown until the catalog has loaded. */
-export function LoadingState(): ReactElement {
+/** A query that ends sooner would only make the skeleton flash. */
+const SKELETON_DELAY_MS = 300;
+
+/** Skeleton rows, shown once loading has lasted SKELETON_DELAY_MS. */
+export function LoadingState(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const fill = { backgroundColor: colors.surfaceMuted };
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  if (!isVisible) {
+    return null;
+  }
 
   return (
     <View aria-busy>

@@ -17,6 +17,7 @@ import { SPACING } from '@/lib/theme/metrics';
 import { ListCell } from './ListCell';
 import { SectionTitle } from './SectionTitle';
 import { useContentLayout } from './useContentLayout';
+import { useScrollReset } from './useScrollReset';
 
 /** About one card beyond each edge. Every keystroke and chip renders these rows too. */
 const OFFSCREEN_DRAW_DISTANCE = 160;
@@ -35,7 +36,6 @@ export interface Section<Item> {
 }
 
 export interface SectionListHandle {
-  scrollToTop: () => void;
   scrollToSection: (title: string) => void;
 }
 
@@ -43,6 +43,8 @@ export interface SectionListProps<Item> {
   ref?: Ref<SectionListHandle>;
   /** A section with no items shows only its footer. */
   sections: Section<Item>[];
+  /** Identifies the query that `sections` answer. The list starts at the top whenever it changes. */
+  contentKey?: string;
   header?: ReactElement;
   paddingTop?: number;
   /** The list scrolls to the item with this key whenever it changes. */
@@ -88,6 +90,7 @@ function flattenSections<Item>(sections: Section<Item>[]): Entry<Item>[] {
 export function SectionList<Item extends object>({
   ref,
   sections,
+  contentKey = '',
   header,
   paddingTop = SPACING.md,
   activeItemKey = null,
@@ -98,6 +101,7 @@ export function SectionList<Item extends object>({
   const { gutter } = useContentLayout();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Entry<Item>>>(null);
+  const { mountCount, handleScroll } = useScrollReset(contentKey);
   const entries = flattenSections(sections);
 
   function getEntryKey(entry: Entry<Item>): string {
@@ -137,13 +141,13 @@ export function SectionList<Item extends object>({
   }, [activeIndex, isMotionReduced]);
 
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => listRef.current?.scrollToTop({ animated: false }),
     scrollToSection: (title) =>
       void scrollToEntry(findEntryIndex(getTitleKey(title))),
   }));
 
   return (
     <FlashList
+      key={mountCount}
       ref={listRef}
       data={entries}
       getItemType={(entry) => (isValidElement(entry) ? 'element' : 'item')}
@@ -154,6 +158,7 @@ export function SectionList<Item extends object>({
       ListHeaderComponent={header}
       // New results start at the top, not at a row that happens to remain.
       maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={handleScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{

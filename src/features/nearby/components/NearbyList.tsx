@@ -1,21 +1,16 @@
+import { hashKey } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import {
-  memo,
-  type ReactElement,
-  type RefObject,
-  useEffect,
-  useRef,
-} from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ResourceList } from '@/components/resource/ResourceList';
 import { useScopeSections } from '@/components/resource/useScopeSections';
-import { Notice } from '@/components/ui/Notice';
-import type { SectionListHandle } from '@/components/ui/SectionList';
+import type { Section, SectionListHandle } from '@/components/ui/SectionList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { EmergencyCard } from '@/features/emergency/components/EmergencyCard';
 import { isEmergencyFilter } from '@/lib/catalog/nearbyResources';
+import type { ListedResource } from '@/lib/catalog/queryTypes';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { useSectionsWithGuide } from '../hooks/useSectionsWithGuide';
@@ -29,122 +24,84 @@ import { UnknownNotice } from './UnknownNotice';
 /** With more local rows than this, the sections after them start off the screen. */
 const MAX_SHORT_LIST_LENGTH = 3;
 
-interface LayoutProps extends ResultsProps {
-  listRef: RefObject<SectionListHandle | null>;
-}
-
-/** 911 and the hotlines come before the offices. */
-function EmergencyLayout({
-  results,
-  onChangeFilter,
-  listRef,
-}: LayoutProps): ReactElement {
-  const { local, statewide, nationwide, closest } = useScopeSections(results);
-  const emptyState = results.local.totalCount === 0 && (
-    <EmptyResults results={results} onChangeFilter={onChangeFilter} />
-  );
-  const offices = {
-    ...local,
-    title: formatResultSummary(results),
-    footer: emptyState || local.footer,
-  };
-  const sections = useSectionsWithGuide(
-    [nationwide, statewide, ...splitLocalSection(offices, results), closest],
-    results.filter,
-  );
-
-  return (
-    <ResourceList
-      ref={listRef}
-      paddingTop={0}
-      header={
-        <>
-          <View style={styles.emergencyCard}>
-            <EmergencyCard />
-          </View>
-          <UnknownNotice
-            results={results}
-            onChangeFilter={onChangeFilter}
-            style={styles.notice}
-          />
-        </>
-      }
-      sections={sections}
-      filter={results.filter}
-    />
-  );
-}
-
-function StandardLayout({
-  results,
-  onChangeFilter,
-  listRef,
-}: LayoutProps): ReactElement {
-  const { t } = useTranslation();
-  const { local, statewide, nationwide, closest } = useScopeSections(results);
-  const remoteTitle = [statewide, nationwide].find(
-    ({ items }) => items.length > 0,
-  )?.title;
-  const localCount = results.local.totalCount;
-
-  const offices = {
-    ...local,
-    title: t('nearby.resourceCount', { count: localCount }),
-    isTitleAlwaysShown: localCount > 0,
-    titleActions: remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
-      <RemoteHelpLink
-        onPress={() => listRef.current?.scrollToSection(remoteTitle)}
-      />
-    ),
-  };
-  const sections = useSectionsWithGuide(
-    [...splitLocalSection(offices, results), statewide, closest, nationwide],
-    results.filter,
-  );
-
-  const header = (
-    <>
-      <UnknownNotice
-        results={results}
-        onChangeFilter={onChangeFilter}
-        style={styles.notice}
-      />
-      {results.filter.spokenLanguageCode !== null && localCount > 0 && (
-        <Notice
-          icon="account-voice"
-          tone="primary"
-          message={t('nearby.interpreterNotice')}
-          style={styles.notice}
-        />
-      )}
-      {localCount === 0 && (
-        <EmptyResults results={results} onChangeFilter={onChangeFilter} />
-      )}
-    </>
-  );
-
-  return (
-    <ResourceList
-      ref={listRef}
-      paddingTop={0}
-      header={header}
-      sections={sections}
-      filter={results.filter}
-    />
-  );
-}
-
 export const NearbyList = memo(function NearbyList(
   props: ResultsProps,
 ): ReactElement {
-  const { context, filter } = props.results;
+  const { results } = props;
+  const { context, filter } = results;
+  const { t } = useTranslation();
   const listRef = useRef<SectionListHandle>(null);
-  const summary = formatResultSummary(props.results);
+  const { local, statewide, nationwide, closest } = useScopeSections(results);
+  const isEmergency = isEmergencyFilter(filter);
+  const localCount = results.local.totalCount;
+  const emptyState = localCount === 0 && <EmptyResults {...props} />;
+  const summary = formatResultSummary(results);
   useAnnouncement(useIsFocused() ? summary : null);
-  useEffect(() => listRef.current?.scrollToTop(), [context, filter]);
 
-  const Layout = isEmergencyFilter(filter) ? EmergencyLayout : StandardLayout;
-  return <Layout {...props} listRef={listRef} />;
+  const remoteTitle = [statewide, nationwide].find(
+    ({ items }) => items.length > 0,
+  )?.title;
+  const remoteHelpLink = remoteTitle && localCount > MAX_SHORT_LIST_LENGTH && (
+    <RemoteHelpLink
+      onPress={() => listRef.current?.scrollToSection(remoteTitle)}
+    />
+  );
+
+  /** The hotlines come before the offices. */
+  function listEmergencySections(): Section<ListedResource>[] {
+    const offices = {
+      ...local,
+      title: summary,
+      footer: emptyState || local.footer,
+    };
+    return [
+      nationwide,
+      statewide,
+      ...splitLocalSection(offices, results),
+      closest,
+    ];
+  }
+
+  function listStandardSections(): Section<ListedResource>[] {
+    const offices = {
+      ...local,
+      title: t('nearby.resourceCount', { count: localCount }),
+      isTitleAlwaysShown: localCount > 0,
+      titleActions: remoteHelpLink,
+    };
+    return [
+      ...splitLocalSection(offices, results),
+      statewide,
+      closest,
+      nationwide,
+    ];
+  }
+
+  const sections = useSectionsWithGuide(
+    isEmergency ? listEmergencySections() : listStandardSections(),
+    filter,
+  );
+
+  return (
+    <ResourceList
+      ref={listRef}
+      contentKey={hashKey([context, filter])}
+      paddingTop={0}
+      header={
+        <>
+          {isEmergency && (
+            <View style={styles.emergencyCard}>
+              <EmergencyCard />
+            </View>
+          )}
+          <UnknownNotice {...props} style={styles.notice} />
+          {!isEmergency && emptyState}
+        </>
+      }
+      sections={sections}
+      filter={filter}
+    />
+  );
 });
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useGuides } from '@/components/guides/useGuides';
 import { useNearbyResources } from '@/components/hooks/useNearbyResources';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -25,8 +26,10 @@ export function NearbyResults({
   onShowList,
 }: NearbyResultsProps): ReactElement {
   const results = useNearbyResources(filter);
+  // A guide's card that arrived after the rows would move them.
+  const guides = useGuides();
 
-  if (results === undefined) {
+  if (results === undefined || guides === undefined) {
     return (
       <ScrollContent>
         {isEmergencyFilter(filter) && <EmergencyCard />}

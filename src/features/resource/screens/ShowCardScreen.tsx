@@ -10,6 +10,7 @@ import { SpokenLanguageRow } from '@/components/languages/SpokenLanguageRow';
 import { useSensitiveContent } from '@/components/privacy/useSensitiveContent';
 import { SayInEnglishFooter } from '@/components/SayInEnglishFooter';
 import { useLanguage } from '@/components/ui/LanguageScope';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -25,9 +26,21 @@ export function ShowCardScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const resource = useResource(id) ?? undefined;
+  const lookupResult = useResource(id);
+  const resource = lookupResult ?? undefined;
   const spokenLanguageCode = useSpokenLanguageCode();
   useSensitiveContent(hasSensitiveSubject(resource ?? {}));
+
+  if (id !== undefined && lookupResult === undefined) {
+    return (
+      <Screen>
+        <BackHeader title={t('showCard.title')} />
+        <ScrollContent>
+          <LoadingState />
+        </ScrollContent>
+      </Screen>
+    );
+  }
 
   return (
     <Screen>

@@ -54,7 +54,7 @@ export function MissingResourceScreen(
 
   return (
     <Screen>
-      <BackHeader title={t('common.appName')} />
+      <BackHeader title={isUnlisted ? t('common.appName') : undefined} />
       <ScrollContent>
         {isUnlisted ? <UnlistedState {...props} /> : <LoadingState />}
       </ScrollContent>

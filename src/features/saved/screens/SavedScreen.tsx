@@ -50,6 +50,8 @@ export function SavedScreen(): ReactElement {
     <Screen>
       <Header>
         <HeaderTitle title={t('tabs.saved')} />
+        {/* Share appears after its lookup, and must not move Edit. */}
+        <ShareListButton />
         {showsList && (
           <HeaderButton
             icon={isEditing ? 'check' : 'pencil-outline'}
@@ -57,7 +59,6 @@ export function SavedScreen(): ReactElement {
             onPress={() => setIsEditing(!isEditing)}
           />
         )}
-        <ShareListButton />
       </Header>
       {showsList ? (
         <SavedList isEditing={isEditing} />

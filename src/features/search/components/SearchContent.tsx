@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
+import { useGuides } from '@/components/guides/useGuides';
+import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 
@@ -17,19 +19,27 @@ export const SearchContent = memo(function SearchContent({
   query,
   onSelectSuggestion,
 }: SearchContentProps): ReactElement {
+  const isCatalogLoaded = useIsCatalogLoaded();
+  // A guide's card that arrived after the rows would move them.
+  const guides = useGuides();
   const search = useSearch(query);
 
-  if (
-    (search?.query ?? query).trim() === '' ||
-    search?.result.plan.isUnfinished
-  ) {
-    return <CommonNeeds onSelect={onSelectSuggestion} />;
+  if (!isCatalogLoaded && query.trim() !== '') {
+    return (
+      <ScrollContent>
+        <LoadingState />
+      </ScrollContent>
+    );
   }
-  return search ? (
+
+  const hasResults =
+    search !== undefined &&
+    guides !== undefined &&
+    search.query.trim() !== '' &&
+    !search.result.plan.isUnfinished;
+  return hasResults ? (
     <SearchResults {...search} />
   ) : (
-    <ScrollContent>
-      <LoadingState />
-    </ScrollContent>
+    <CommonNeeds onSelect={onSelectSuggestion} />
   );
 });

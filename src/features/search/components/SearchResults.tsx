@@ -1,15 +1,8 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useMemo,
-  useRef,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { hashKey } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { ResourceList } from '@/components/resource/ResourceList';
-import { Button } from '@/components/ui/Button';
-import type { SectionListHandle } from '@/components/ui/SectionList';
+import { ShowMoreButton } from '@/components/resource/ShowMoreButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { createRowFilter } from '@/lib/search/results/rowFilter';
 import {
@@ -28,19 +21,15 @@ export function SearchResults({
   selectLocation,
   loadNextPage,
 }: Search): ReactElement {
-  const { t } = useTranslation();
-  const listRef = useRef<SectionListHandle>(null);
   const filter = useMemo(() => createRowFilter(result.plan), [result.plan]);
-  useEffect(() => listRef.current?.scrollToTop(), [query]);
   useAnnouncement(formatAnnouncement(result));
 
   const footers: Partial<Record<SearchSectionId, ReactNode>> = {
     // Only a hotline and the name that the user typed come before the guide.
     top: <SearchAdvice result={result} />,
     local: result.localCount > result.sections.local.length && (
-      <Button
-        variant="outline"
-        label={t('sections.showMore')}
+      <ShowMoreButton
+        sectionTitle={formatSectionTitle('local', result)}
         onPress={loadNextPage}
       />
     ),
@@ -53,7 +42,7 @@ export function SearchResults({
 
   return (
     <ResourceList
-      ref={listRef}
+      contentKey={hashKey([query, result.location])}
       header={
         <SearchSummary result={result} onSelectLocation={selectLocation} />
       }

@@ -3,18 +3,14 @@ import { useState } from 'react';
 import { useAdapters } from '@/adapters/AdaptersContext';
 import { useCatalogQuery } from '@/components/hooks/useCatalog';
 import { useQueryContext } from '@/components/hooks/useQueryContext';
-import {
-  SEARCH_PAGE_SIZE,
-  searchCatalog,
-  type SearchResult,
-} from '@/lib/search/searchCatalog';
+import { useRowLimit } from '@/components/hooks/useRowLimit';
+import { SEARCH_PAGE_SIZE, searchCatalog } from '@/lib/search/searchCatalog';
 import type { SearchLocation } from '@/lib/search/searchPlan';
 import { useCatalogStore } from '@/stores/hooks';
 
-export interface Search {
-  /** The text that `result` answers, which lags behind the typing. */
-  query: string;
-  result: SearchResult;
+import { type SearchAnswer, useDebouncedAnswer } from './useDebouncedAnswer';
+
+export interface Search extends SearchAnswer {
   /** Null searches from the user's own location. */
   selectLocation: (location: SearchLocation | null) => void;
   loadNextPage: () => void;
@@ -43,10 +39,9 @@ export function useSearch(query: string): Search | undefined {
   const { zipLookup } = useAdapters();
   const categories = useCatalogStore((state) => state.categories);
   const [locationChoice, setLocationChoice] = useState<LocationChoice>();
-  const [page, setPage] = useState({ query, limit: SEARCH_PAGE_SIZE });
-  const limit = page.query === query ? page.limit : SEARCH_PAGE_SIZE;
+  const [limit, loadNextPage] = useRowLimit(query, SEARCH_PAGE_SIZE);
 
-  const answer = useCatalogQuery(
+  const latestAnswer = useCatalogQuery(
     ['search', query, context, locationChoice, limit],
     async (repository) => ({
       query,
@@ -59,6 +54,7 @@ export function useSearch(query: string): Search | undefined {
       }),
     }),
   );
+  const answer = useDebouncedAnswer(latestAnswer);
   const [namedLocation] = answer?.result.plan.locations ?? [];
   // A town that the user deletes and types again gets its chip back.
   if (locationChoice !== undefined && namedLocation === undefined) {
@@ -70,7 +66,7 @@ export function useSearch(query: string): Search | undefined {
       ...answer,
       selectLocation: (selectedLocation) =>
         setLocationChoice(namedLocation && { namedLocation, selectedLocation }),
-      loadNextPage: () => setPage({ query, limit: limit + SEARCH_PAGE_SIZE }),
+      loadNextPage,
     }
   );
 }
