@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { EMPTY_ANSWER_DELAY_MS } from '@/features/search/hooks/useDebouncedAnswer';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 import { LANGUAGES } from '@/lib/i18n/languages';
@@ -12,7 +13,7 @@ import { createFeed } from './factories/resource';
 import { SAMPLE_RESOURCES } from './factories/sampleCatalog';
 import { createFakeAdapters } from './fakes/createFakeAdapters';
 import { FakeMapView } from './fakes/FakeMapView';
-import { dispatchEvent, flushUpdates } from './userActions';
+import { advanceTime, dispatchEvent, flushUpdates } from './userActions';
 
 /** Nine days after the `publishedAt` of `createFeed`, so that catalog is not stale. */
 const SYSTEM_TIME = new Date('2026-12-10T12:00:00Z');
@@ -129,6 +130,7 @@ export async function renderSearch(query, options) {
     ...options,
   });
   await dispatchEvent(screen.getByRole('searchbox'), 'changeText', query);
+  await advanceTime(EMPTY_ANSWER_DELAY_MS);
   return adapters;
 }
 

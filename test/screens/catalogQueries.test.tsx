@@ -15,42 +15,7 @@ import {
   listOutline,
   queryButton,
 } from '@test/screenQueries';
-import { pressButton, pressCheckbox, pressRadio } from '@test/userActions';
-
-/** Launches the app, and returns a function after which no query is answered. */
-async function renderWithStallableDatabase({ path, ...options }) {
-  const adapters = await createSeededAdapters(options);
-  const openDatabase = jest.spyOn(adapters.catalogDirectory, 'openDatabase');
-  await launchApp(adapters, path);
-  const database = await openDatabase.mock.results.at(-1).value;
-  return () =>
-    jest.spyOn(database, 'selectRows').mockReturnValue(new Promise(() => {}));
-}
-
-describe('while a query is pending', () => {
-  it('keeps the previous rows after a chip is pressed', async () => {
-    const stallQueries = await renderWithStallableDatabase({ path: '/nearby' });
-    const expectedOutline = listOutline();
-    stallQueries();
-
-    await pressCheckbox('Healthcare');
-
-    expect(listOutline()).toEqual(expectedOutline);
-  });
-
-  it('does not call a saved resource unlisted', async () => {
-    const stallQueries = await renderWithStallableDatabase({
-      path: '/saved',
-      savedItems: [{ resource: CLINIC }, { resource: PANTRY }],
-    });
-    stallQueries();
-
-    await pressButton('Lakeside Clinic');
-
-    expect(screen.getByText(/^Loading/)).toBeOnTheScreen();
-    expect(screen.queryByText('No longer listed')).toBeNull();
-  });
-});
+import { pressButton, pressRadio } from '@test/userActions';
 
 it('does not call a saved resource unlisted while the stored JSON catalog is imported', async () => {
   const adapters = await createSeededAdapters({

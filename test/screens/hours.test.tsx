@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { PANTRY } from '@test/factories/sampleCatalog';
+import { HOTLINE, PANTRY } from '@test/factories/sampleCatalog';
 import { renderApp, renderResourceDetail } from '@test/renderApp';
 import { advanceTime, applyDeviceEvent, pressButton } from '@test/userActions';
 
@@ -39,6 +39,12 @@ it('updates the status at once on a return from the background', async () => {
   await applyDeviceEvent(() => appLifecycle.setForeground(true));
 
   expect(screen.getByText('Open until 6 PM')).toBeOnTheScreen();
+});
+
+it('says "24 hours" once for a hotline that never closes', async () => {
+  await renderResourceDetail({ ...HOTLINE, schedule: '24/7' });
+
+  expect(screen.getAllByText(/24 hours/)).toHaveLength(1);
 });
 
 it("expands today's hours to the week", async () => {

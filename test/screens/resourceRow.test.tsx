@@ -1,4 +1,9 @@
-import { CLINIC, HOTLINE, PANTRY } from '@test/factories/sampleCatalog';
+import {
+  CLINIC,
+  HOTLINE,
+  PANTRY,
+  SHELTER,
+} from '@test/factories/sampleCatalog';
 import { renderNearby } from '@test/renderApp';
 import { getButton, getHeading, listCardTitles } from '@test/screenQueries';
 import {
@@ -24,6 +29,12 @@ describe('a row', () => {
     expect(getButton('Sample Hotline')).toHaveAccessibleName(
       'Sample Hotline. Crisis hotline. Open 24 hours',
     );
+  });
+
+  it("omits the user's own state from a statewide line", async () => {
+    await renderNearby({ resources: [SHELTER] });
+
+    expect(getButton('Safe Harbor')).not.toHaveTextContent(/Illinois/);
   });
 
   it('derives no cost badge from free text', async () => {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -10,8 +10,6 @@ interface LanguageSheetProps<Code> extends Omit<
 > {
   title: string;
   onClose: () => void;
-  /** Shown above the list. */
-  children?: ReactNode;
 }
 
 /** A LanguageList in a sheet that closes once the user picks a language. */
@@ -19,12 +17,10 @@ export function LanguageSheet<Code extends string>({
   title,
   onSelect,
   onClose,
-  children,
   ...listProps
 }: LanguageSheetProps<Code>): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      {children}
       <LanguageList
         {...listProps}
         accessibilityLabel={title}

@@ -16,8 +16,8 @@ const WEEKDAY_SCHEDULE = 'Mo-Fr 09:00-14:00';
 
 describe('the status of a row', () => {
   it.each([
-    [WEEKDAY_SCHEDULE, 'Open until 2 PM', true],
-    ['Tu 16:00-18:00', 'Opens Tuesday, 4 PM', false],
+    [WEEKDAY_SCHEDULE, 'Open until 2\u00a0PM', true],
+    ['Tu 16:00-18:00', 'Opens Tuesday, 4\u00a0PM', false],
   ])('for "%s" is "%s"', (schedule, text, isOpen) => {
     const resource = createResource({ schedule, timeZone: 'America/Chicago' });
 

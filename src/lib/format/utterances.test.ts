@@ -63,7 +63,7 @@ it('passes no direction mark to the voice', () => {
   expect(texts.join()).not.toMatch(/[\u2066-\u2069]/);
 });
 
-it.each(['Opens today, 9 AM', 'Monday to Friday 9 AM to 5 PM'])(
+it.each(['Opens today, 9\u00a0AM', 'Monday to Friday 9 AM to 5 PM'])(
   'speaks a schedule as "%s"',
   (expectedText) => {
     const resource = createResource({
@@ -74,3 +74,9 @@ it.each(['Opens today, 9 AM', 'Monday to Friday 9 AM to 5 PM'])(
     expect(listSpokenTexts(resource)).toContain(expectedText);
   },
 );
+
+it('says "24 hours" once for a resource that never closes', () => {
+  const texts = listSpokenTexts({ ...HOTLINE, schedule: '24/7' });
+
+  expect(texts.filter((text) => text.includes('24 hours'))).toHaveLength(1);
+});

@@ -12,27 +12,31 @@ function describeStatus(schedule, timestamp, language = 'en') {
 
 // 11 January 2027 is a Monday.
 it.each([
-  ['Mo 10:00-14:00', '2027-01-11T10:00-06:00', 'Open until 2 PM'],
-  ['Mo 10:00-14:00', '2027-01-11T09:59-06:00', 'Opens today, 10 AM'],
-  ['Mo 10:00-14:00', '2027-01-11T14:00-06:00', 'Opens January 18, 10 AM'],
-  ['Tu 16:00-18:00', '2027-01-11T12:00-06:00', 'Opens Tuesday, 4 PM'],
+  ['Mo 10:00-14:00', '2027-01-11T10:00-06:00', 'Open until 2\u00a0PM'],
+  ['Mo 10:00-14:00', '2027-01-11T09:59-06:00', 'Opens today, 10\u00a0AM'],
+  ['Mo 10:00-14:00', '2027-01-11T14:00-06:00', 'Opens January 18, 10\u00a0AM'],
+  ['Tu 16:00-18:00', '2027-01-11T12:00-06:00', 'Opens Tuesday, 4\u00a0PM'],
   [
     'Mo 09:00-12:00,13:30-17:00',
     '2027-01-11T12:00-06:00',
-    'Opens today, 1:30 PM',
+    'Opens today, 1:30\u00a0PM',
   ],
-  ['Mo-Su 19:00-07:00', '2027-01-11T02:00-06:00', 'Open until 7 AM'],
+  ['Mo-Su 19:00-07:00', '2027-01-11T02:00-06:00', 'Open until 7\u00a0AM'],
   [
     'Mo 18:00-24:00; Tu 00:00-06:00',
     '2027-01-11T23:00-06:00',
-    'Open until 6 AM',
+    'Open until 6\u00a0AM',
   ],
   ['Mo-Fr 00:00-24:00', '2027-01-11T12:00-06:00', 'Open 24 hours'],
-  ['Fr[-1] 09:00-13:00', '2027-01-11T12:00-06:00', 'Opens January 29, 9 AM'],
+  [
+    'Fr[-1] 09:00-13:00',
+    '2027-01-11T12:00-06:00',
+    'Opens January 29, 9\u00a0AM',
+  ],
   [
     'Mo 09:00-17:00; Mo[2] 09:00-13:00',
     '2027-01-11T12:00-06:00',
-    'Open until 1 PM',
+    'Open until 1\u00a0PM',
   ],
 ])('describes "%s" at %s as "%s"', (schedule, timestamp, expectedText) => {
   expect(describeStatus(schedule, timestamp)).toBe(expectedText);
@@ -40,20 +44,20 @@ it.each([
 
 it("follows Chicago's clock when it is 1 PM in Los Angeles", () => {
   expect(describeStatus('Mo,Tu 10:00-14:00', '2027-01-11T13:00-08:00')).toBe(
-    'Opens Tuesday, 10 AM',
+    'Opens Tuesday, 10\u00a0AM',
   );
 });
 
 it.each([
-  ['2027-03-14T14:00Z', 'Open until 12 PM'],
-  ['2027-11-07T14:00Z', 'Opens today, 9 AM'],
+  ['2027-03-14T14:00Z', 'Open until 12\u00a0PM'],
+  ['2027-11-07T14:00Z', 'Opens today, 9\u00a0AM'],
 ])('follows the clock change of %s', (timestamp, expectedText) => {
   expect(describeStatus('Su 09:00-12:00', timestamp)).toBe(expectedText);
 });
 
 it.each([
-  ['es', 'Abre el martes, 4 p. m.'],
-  ['ar', 'يفتح الثلاثاء، 4 مساءً'],
+  ['es', 'Abre el martes, 4\u00a0p.\u00a0m.'],
+  ['ar', 'يفتح الثلاثاء، 4\u00a0مساءً'],
 ])('describes the next opening in "%s"', (language, expectedText) => {
   expect(
     describeStatus('Tu 16:00-18:00', '2027-01-11T12:00-06:00', language),
