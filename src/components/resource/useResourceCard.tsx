@@ -26,7 +26,7 @@ import { ServiceIcon } from './ServiceIcon';
 import { useContactButtons } from './useContactButtons';
 
 /** Returns the city or the states of `resource`, or an empty string if it serves all of `userState`. */
-function formatArea(resource: Resource, userState: string | undefined): string {
+function formatArea(resource: Resource, userState?: string | null): string {
   const servesUserState =
     resource.nationwide ||
     resource.serviceStates?.some((state) => state === userState);

@@ -20,7 +20,7 @@ export function useSectionsWithGuide(
   }
 
   const { items, footer } = firstSection;
-  const splitSections = [
+  const splitSections: Section<ListedResource>[] = [
     {
       ...firstSection,
       items: items.slice(0, ROW_COUNT_BEFORE_GUIDE),
