@@ -2,11 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsCatalogLoaded } from '@/components/hooks/useCatalog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header, HeaderTitle } from '@/components/ui/Header';
 import { HeaderButton } from '@/components/ui/HeaderButton';
-import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useSavedStore } from '@/stores/hooks';
@@ -32,7 +30,6 @@ function NothingSavedState(): ReactElement {
 export function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const isCatalogLoaded = useIsCatalogLoaded();
   const isEmpty = useSavedStore(
     (state) =>
       state.savedResources.length === 0 &&
@@ -40,7 +37,6 @@ export function SavedScreen(): ReactElement {
       state.noteDrafts.length === 0,
   );
   const [isEditing, setIsEditing] = useState(false);
-  const showsList = isCatalogLoaded && !isEmpty;
 
   if (isEditing && !isFocused) {
     setIsEditing(false);
@@ -52,7 +48,7 @@ export function SavedScreen(): ReactElement {
         <HeaderTitle title={t('tabs.saved')} />
         {/* Share appears after its lookup, and must not move Edit. */}
         <ShareListButton />
-        {showsList && (
+        {!isEmpty && (
           <HeaderButton
             icon={isEditing ? 'check' : 'pencil-outline'}
             label={isEditing ? t('common.done') : t('common.edit')}
@@ -60,12 +56,12 @@ export function SavedScreen(): ReactElement {
           />
         )}
       </Header>
-      {showsList ? (
-        <SavedList isEditing={isEditing} />
-      ) : (
+      {isEmpty ? (
         <ScrollContent>
-          {isEmpty ? <NothingSavedState /> : <LoadingState />}
+          <NothingSavedState />
         </ScrollContent>
+      ) : (
+        <SavedList isEditing={isEditing} />
       )}
     </Screen>
   );
