@@ -68,7 +68,7 @@ describe('the advice', () => {
     });
 
     expect(formatHoursAdvice(resource, NOW, 'en')).toContain(
-      'It is 6 AM there now.',
+      'It is 6\u00a0AM there now.',
     );
   });
 

@@ -17,6 +17,7 @@ import {
 } from '@/lib/schedule/wallClock';
 
 import { formatTime } from './date';
+import { preventLineBreaks } from './lineBreaks';
 import { joinParts } from './list';
 
 export interface StatusText extends TaggedText {
@@ -107,7 +108,9 @@ export function formatHoursAdvice(
   const localTime =
     clock &&
     !matchesDeviceClock(clock, now) &&
-    t('schedule.localTime', { time: formatTime(clock.minute, language) });
+    t('schedule.localTime', {
+      time: preventLineBreaks(formatTime(clock.minute, language)),
+    });
   const callFirst =
     isLocalResource(resource) && resource.phone && t('resource.callFirst');
   const caution = joinParts(

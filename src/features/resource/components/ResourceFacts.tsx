@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Resource } from '@/lib/catalog/types';
 import { formatAddress } from '@/lib/format/address';
+import { allowLineBreaks } from '@/lib/format/lineBreaks';
 import {
   listResourceFields,
   type ResourceFieldName,
@@ -60,7 +61,7 @@ export function ResourceFacts({
         <Row
           icon={FIELD_ICONS[name]}
           caption={field.label}
-          label={displayText ?? field.value}
+          label={allowLineBreaks(displayText ?? field.value)}
         />
       )
     );
