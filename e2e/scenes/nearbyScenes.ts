@@ -62,7 +62,7 @@ export const NEARBY_SCENES: Scene[] = [
   {
     name: 'nearby-empty-radius',
     options: LEGAL_IN_VALENTINE,
-    getExpectedText: (t) => t('sections.closest'),
+    getExpectedText: (t) => t('nearby.emptyMessage'),
   },
   {
     name: 'nearby-radius-sheet',

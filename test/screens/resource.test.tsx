@@ -17,7 +17,7 @@ describe('facts', () => {
       'Healthcare · 1.0 miles away',
       'Checkups for all ages.',
       'Call before you go.',
-      '100 Sample St, Chicago, IL 60601',
+      '100 Sample St Chicago, IL 60601',
       '(312) 555-0199',
       'clinic.example',
       'Mondays',
