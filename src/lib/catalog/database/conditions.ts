@@ -40,13 +40,13 @@ export function getLonBand(lon: number): number {
   return Math.floor(lon + 720) % 360;
 }
 
-/** True inside `region`, which may cross the 180th meridian. */
+/** True inside or on the edge of `region`, which may cross the 180th meridian. */
 export function matchRegion({ lat, lon, latDelta, lonDelta }: MapRegion): Sql {
   const lonRadius = Math.min(lonDelta / 2, 180);
   const bands = range(lon - lonRadius, lon + lonRadius).concat(lon + lonRadius);
   return sql`(${matchValue(sql`lon_band`, bands.map(getLonBand))}
     AND lat BETWEEN ${lat - latDelta / 2} AND ${lat + latDelta / 2}
-    AND abs(lon - ${lon}) NOT BETWEEN ${lonRadius} AND ${360 - lonRadius})`;
+    AND (abs(lon - ${lon}) <= ${lonRadius} OR abs(lon - ${lon}) >= ${360 - lonRadius}))`;
 }
 
 /** True for the resources of `scope` that serve `area`. With no origin or state, all of them do. */

@@ -93,6 +93,19 @@ describe('local resources', () => {
   });
 });
 
+describe('a region', () => {
+  it.each([
+    ['has no size', { lon: -90, latDelta: 0, lonDelta: 0 }],
+    ['ends there', { lon: -89, latDelta: 2, lonDelta: 2 }],
+    ['spans the globe', { lon: 90, latDelta: 180, lonDelta: 360 }],
+  ])('that %s holds a resource on its edge', async (_description, span) => {
+    const resources = [createResource({ id: 'edge', lat: 40, lon: -90 })];
+    const query = { context: { origin: null }, region: { lat: 40, ...span } };
+
+    expect(await listIds(resources, query)).toEqual(['edge']);
+  });
+});
+
 describe('statewide and nationwide resources', () => {
   it.each([
     [CHICAGO, ['illinois']],
