@@ -21,10 +21,10 @@ describe('countByCategory', () => {
     createStatewideResource({ id: 'texas', serviceStates: ['TX'] }),
   ];
 
-  async function countByCategory(origin) {
+  async function countByCategory(origin, stateCode) {
     const repository = await createTestRepository(resources);
     return Object.fromEntries(
-      await repository.countByCategory({ origin, radiusMiles: 25 }),
+      await repository.countByCategory({ origin, stateCode, radiusMiles: 25 }),
     );
   }
 
@@ -42,6 +42,12 @@ describe('countByCategory', () => {
     expect(await countByCategory(null)).toMatchObject({
       education: { localCount: 2, remoteCount: 0 },
       emergency: { localCount: 0, remoteCount: 3 },
+    });
+  });
+
+  it('counts a whole state with no origin', async () => {
+    expect(await countByCategory(null, 'TX')).toEqual({
+      emergency: { localCount: 0, remoteCount: 2 },
     });
   });
 });

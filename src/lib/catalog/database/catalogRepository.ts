@@ -60,9 +60,10 @@ export function createCatalogRepository(database: Database): CatalogRepository {
           SELECT scope, category_ids, count(*) AS row_count FROM listings
           WHERE ${matchArea(scope, area)} GROUP BY category_ids`,
       );
-      const groups = area.origin
-        ? join(groupsByScope, ' UNION ALL ')
-        : sql`category_counts`;
+      const groups =
+        (area.origin ?? area.stateCode)
+          ? join(groupsByScope, ' UNION ALL ')
+          : sql`category_counts`;
       const rows = await database.selectRows<CategoryRow>(sql`
         SELECT value AS id,
           total(row_count) FILTER (WHERE scope = 'local') AS localCount,
