@@ -19,7 +19,8 @@ function matchText(columns: string, words: TextWord[]): Sql {
     const typedForm = quoteText(word.text) + (word.isPrefix ? '*' : '');
     return `(${[typedForm, ...(word.forms ?? []).map(quoteText)].join(' OR ')})`;
   });
-  const textQuery = `{${columns}}: (${terms.join(' AND ')})`;
+  // FTS5 reads the index again for each repeat of a term.
+  const textQuery = `{${columns}}: (${uniq(terms).join(' AND ')})`;
   return terms.length === 0
     ? sql`FALSE`
     : sql`resource_key IN (SELECT rowid FROM text_index(${textQuery}))`;
