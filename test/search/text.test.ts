@@ -83,6 +83,7 @@ describe('search of record text', () => {
     ['911', '211'],
     ['21', '211'],
     ['work', 'Network'],
+    ['?', '★'],
   ])('never matches "%s" to "%s"', async (query, name) => {
     const resource = createService(name, 'primary_care');
 

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@/lib/i18n/languages';
 
 /** Raise it whenever a table changes, or what the import writes into one. */
-const SCHEMA_VERSION = 3;
+const SCHEMA_VERSION = 4;
 
 /** A database with another id is imported again. Some tables have columns for each language. */
 export const SCHEMA_ID = [SCHEMA_VERSION, ...LANGUAGES].join();
@@ -54,7 +54,7 @@ export const INDEX_SCRIPT = `
 
   CREATE TABLE names (name, resource_key, PRIMARY KEY (name, resource_key)) WITHOUT ROWID;
   INSERT OR IGNORE INTO names SELECT value, resource_key
-  FROM listings, json_each(json_array(${NAME_COLUMNS})) WHERE value NOT NULL ORDER BY value;
+  FROM listings, json_each(json_array(${NAME_COLUMNS})) WHERE value <> '' ORDER BY value;
 
   -- A copy, because fts5vocab counts a word's records on each read.
   CREATE VIRTUAL TABLE text_index_terms USING fts5vocab(text_index, row);
