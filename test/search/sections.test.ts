@@ -74,6 +74,17 @@ describe('search sections', () => {
     },
   );
 
+  it('lists a farther match of the text beside ten nationwide ones', async () => {
+    const lines = Array.from({ length: 10 }, (_, index) =>
+      createService(`Zenith ${index}`, 'food_pantry', { nationwide: true }),
+    );
+    const office = createService('Zenith South', 'food_pantry', HOUSTON);
+
+    const result = await createSearch([office, ...lines])('zenith');
+
+    expect(getSectionIds(result).farther).toEqual([office.id]);
+  });
+
   it('does not put a distant resource first because its name is a keyword', async () => {
     const pantry = createService('Food Pantry', 'food_pantry', HOUSTON);
 

@@ -64,11 +64,13 @@ export async function findMatches(
     const lines = { ...query, limit: criteria ? MAX_LINE_COUNT : 0 };
     const statewide = await listResources({ ...lines, scope: 'statewide' });
     const nationwide = await listResources({ ...lines, scope: 'nationwide' });
+    // `anywhere` lists the nationwide lines again, before any local resource.
+    const repeatCount = criteria?.words ? nationwide.length : 0;
     const widerQuery: PageQuery = {
       criteria,
       scope: criteria?.words ? 'anywhere' : 'local',
       context: { ...context, radiusMiles: MAX_DISTANCE_MILES },
-      limit: local.length + MAX_FARTHER_COUNT,
+      limit: repeatCount + local.length + MAX_FARTHER_COUNT,
     };
     const wider = hasRadius && !isFull ? await listResources(widerQuery) : [];
     if ([local, statewide, nationwide, wider].flat().length > 0) {
