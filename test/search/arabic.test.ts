@@ -1,3 +1,5 @@
+import * as townSearch from '@/lib/geo/townSearch';
+
 import { planSearch } from './createSearch';
 
 const planArabicSearch = (query) => planSearch(query, { language: 'ar' });
@@ -19,5 +21,13 @@ describe('search in Arabic', () => {
     'ابني سقط بالامتحان',
   ])('signals no danger in "%s"', async (query) => {
     expect((await planArabicSearch(query)).isDanger).toBe(false);
+  });
+
+  it('does not look up a town for each combination of attached words', async () => {
+    const findTowns = jest.spyOn(townSearch, 'findTowns');
+
+    await planArabicSearch('وووووووووو '.repeat(4));
+
+    expect(findTowns.mock.calls.length).toBeLessThan(500);
   });
 });

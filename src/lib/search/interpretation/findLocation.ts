@@ -12,6 +12,7 @@ import {
 } from './queryTerms';
 import {
   addState,
+  hasPopulation,
   listTownNames,
   type TownName,
   VILLAGE_POPULATION,
@@ -31,12 +32,9 @@ interface LocationMatch {
   isCertain: boolean;
 }
 
-/** Returns how surely the words at `index` are a location. A `bare` name is a small town's, with no cue. */
-function getEvidence(
-  { towns, words }: TownName,
-  terms: Terms,
-  index: number,
-): 'clear' | 'bare' | false {
+/** Returns true if `name`, which begins at `index` and has no state, is meant as a location. */
+function isLocation(name: TownName, terms: Terms, index: number): boolean {
+  const { towns, words } = name;
   const keywords = terms.keywords.filter((match) => sharesWord(match, words));
   const countries = keywords.filter(
     (match) => TOPICS[match.id].isProperNoun && !isGuess(match),
@@ -52,21 +50,21 @@ function getEvidence(
   }
 
   const isTermList = !terms.words.some(isStopWord);
-  const isWellKnown = (towns[0]?.population ?? 0) >= WELL_KNOWN_POPULATION;
+  const isWellKnown = hasPopulation(towns, WELL_KNOWN_POPULATION);
   const isOrdinary = words.every(({ role }) => role && role !== 'name');
   if (endsTerm(terms, 'location_cue', index - 1)) {
     // "In Mobile" and "in Red Oak" are towns. "In pain" and "en la casa" are not.
     const isCompound = words.length > 1 && !words.some(isStopWord);
-    return (!isOrdinary || isWellKnown || isCompound) && 'clear';
+    return !isOrdinary || isWellKnown || isCompound;
   }
   if (words.length === 1 && endsTerm(terms, 'person_name', index)) {
-    return isWellKnown && !isOrdinary && isTermList && 'clear';
+    return isWellKnown && !isOrdinary && isTermList;
   }
   if (isOrdinary || isWellKnown) {
-    return isWellKnown && (!isOrdinary || words.length > 1) && 'clear';
+    return isWellKnown && (!isOrdinary || words.length > 1);
   }
   // "Dent" is on the way to "dentist".
-  return keywords.length === 0 && isTermList && 'bare';
+  return keywords.length === 0 && isTermList;
 }
 
 /**
@@ -78,7 +76,7 @@ function listLocations(
   userState: string | null,
 ): SearchLocation[] {
   const hasState = towns.some(({ kind }) => kind === 'state');
-  const isFamous = (towns[0]?.population ?? 0) >= CITY_POPULATION;
+  const isFamous = hasPopulation(towns, CITY_POPULATION);
   const minPopulation = hasState ? CITY_POPULATION : VILLAGE_POPULATION;
   return sortBy(towns, [
     ({ population }) => isFamous && population < minPopulation,
@@ -119,13 +117,12 @@ export function findTown(
   for (let index = 0; index < terms.words.length; index += 1) {
     for (const name of listTownNames(terms, index)) {
       const nameWithState = addState(name, terms, index + name.words.length);
-      const evidence = nameWithState
-        ? 'clear'
-        : getEvidence(name, terms, index);
-      const { towns, words } = nameWithState ?? name;
-      if (evidence) {
+      if (nameWithState !== null || isLocation(name, terms, index)) {
+        const { towns, words } = nameWithState ?? name;
         const isCertain =
-          evidence === 'clear' ||
+          nameWithState !== null ||
+          endsTerm(terms, 'location_cue', index - 1) ||
+          hasPopulation(towns, WELL_KNOWN_POPULATION) ||
           towns.some(({ state }) => state === userState);
         const locations = listLocations(towns, userState);
         match = { locations, words, isCertain };

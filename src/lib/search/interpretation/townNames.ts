@@ -19,8 +19,16 @@ export interface TownName {
   words: Word[];
 }
 
-/** Returns the ways to read a word in a name: as typed, as a state code, without an attached preposition, or corrected. */
-function listSpellings(query: Terms, index: number): string[] {
+export function hasPopulation(towns: Town[], minPopulation: number): boolean {
+  return towns.some(({ population }) => population >= minPopulation);
+}
+
+/** Returns the ways to read a word of a name: as typed, as a state code, corrected or, if `isFirst`, without an attached preposition. */
+function listSpellings(
+  query: Terms,
+  index: number,
+  isFirst: boolean,
+): string[] {
   const { text = '', isPrefix } = query.words[index] ?? {};
   const role = query.readings[0]?.tokens[index]?.role;
   const hasCue = endsTerm(query, 'location_cue', index - 1);
@@ -34,7 +42,7 @@ function listSpellings(query: Terms, index: number): string[] {
     kind !== 'completion' &&
     (kind !== 'possibleTypo' || (hasCue && text.length > 4));
   const spellings = query.readings.flatMap(({ grammar, tokens }) => [
-    ...listUnprefixedForms(grammar, text),
+    ...(isFirst ? listUnprefixedForms(grammar, text) : [text]),
     tokens[index]?.candidates.find(isTownTypo)?.text,
   ]);
   return uniq(compact(spellings));
@@ -44,16 +52,16 @@ function listSpellings(query: Terms, index: number): string[] {
 export function listTownNames(query: Terms, index: number): TownName[] {
   const townNames: TownName[] = [];
   let texts = [''];
-  for (const wordCount of [1, 2, 3, 4]) {
-    const spellings = listSpellings(query, index + wordCount - 1);
+  for (const offset of [0, 1, 2, 3]) {
+    const spellings = listSpellings(query, index + offset, offset === 0);
     texts = texts.flatMap((text) => spellings.map((word) => `${text} ${word}`));
     const [typed = [], ...others] = texts.map(findTowns);
     const similarTowns = others.flat();
     // "Huston" is a village, and more often a typo for Houston.
-    const isVillage = (typed[0]?.population ?? 0) < VILLAGE_POPULATION;
+    const isVillage = !hasPopulation(typed, VILLAGE_POPULATION);
     const towns = typed.concat(isVillage ? similarTowns : []);
     towns.sort((first, second) => second.population - first.population);
-    const words = query.words.slice(index, index + wordCount);
+    const words = query.words.slice(index, index + offset + 1);
     townNames.unshift({ towns, similarTowns, words });
   }
   return townNames.filter(({ towns }) => towns.length > 0);
