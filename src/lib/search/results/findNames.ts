@@ -48,6 +48,7 @@ function isOnlyName(items: ListedResource[], plan: SearchPlan): boolean {
     : !plan.isNeedCertain || nameWords.length + plan.locations.length > 0;
 }
 
+/** `items` have the query as a part of their name. A name in the query's town yields to the town. */
 function checkPartialNames(
   items: ListedResource[],
   { locations, text, topicIds, isNeedCertain }: SearchPlan,
@@ -59,7 +60,7 @@ function checkPartialNames(
   }
   // "Somali" also asks for the community centers whose names do not say so.
   const isOnlyMeaning = isNeedCertain
-    ? text.nameWords.length > 0 && items.length >= MIN_OFFICE_COUNT
+    ? items.length >= MIN_OFFICE_COUNT
     : text.allWords.length > 1 || topicIds.length === 0;
   return { items, isOnlyMeaning };
 }
