@@ -56,9 +56,9 @@ function removeDuplicates(towns: Town[]): Town[] {
   const townsByKey = groupBy(towns, ({ name, state }) =>
     createStateTownKey(name, state),
   );
-  return Object.values(townsByKey).flatMap((namesakes) =>
-    namesakes.filter(
-      (town) => namesakes.find((other) => isSameTown(town, other)) === town,
+  return Object.values(townsByKey).flatMap((sameNameTowns) =>
+    sameNameTowns.filter(
+      (town) => sameNameTowns.find((other) => isSameTown(town, other)) === town,
     ),
   );
 }

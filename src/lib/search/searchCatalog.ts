@@ -38,7 +38,7 @@ function createArea(
   location: SearchLocation | null,
 ): QueryContext {
   const area = { origin: location ?? origin, radiusMiles, language };
-  if (location?.city !== null) {
+  if (location === null || location.city !== null) {
     return { ...area, stateCode: null };
   }
   // A distance from the middle of a state would mislead.

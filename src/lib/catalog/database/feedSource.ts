@@ -64,6 +64,12 @@ export async function createDatabaseSource(
   };
 }
 
+interface EnvelopeRow {
+  /** Null if the document has no chunks. */
+  envelopeJson: string | null;
+  recordCount: number;
+}
+
 // 0xFEFF is the byte order mark.
 const STAGING_SCHEMA = `
   CREATE TABLE chunks (content);
@@ -95,21 +101,19 @@ export async function stageFeedSource(
 
   chunks.length = 0;
 
-  const [[rawEnvelope, recordCount] = [null, 0]] = await selectJson<
-    [unknown, number]
-  >(
-    stagingDatabase,
-    sql`SELECT json_array(
-      json_replace(json, '$.resources', json_array()), json_array_length(json, '$.resources')
-    ) FROM document`,
-  );
+  const [row] = await stagingDatabase.selectRows<EnvelopeRow>(sql`
+    SELECT
+      json_replace(json, '$.resources', json_array()) AS envelopeJson,
+      json_array_length(json, '$.resources') AS recordCount
+    FROM document`);
+  const rawEnvelope: unknown = JSON.parse(row?.envelopeJson ?? 'null');
   const acceptedIds = new Set<string>();
   let recordSplit: Promise<void> | undefined;
 
   return {
     rawEnvelope,
     envelope: parseFeedEnvelope(rawEnvelope),
-    recordCount,
+    recordCount: row?.recordCount ?? 0,
     batchSize: VALIDATION_BATCH_SIZE,
     async readResources(startIndex, endIndex) {
       // Deferred, because most downloads are not newer and are never read.

@@ -43,12 +43,14 @@ function hasLikelySpelling(match: Match): boolean {
 
 /** Returns true if `match` is one unfinished word that more likely begins another: "er", or "اطفا" of "اطفال". */
 function beginsOtherWord({ words, reading, repairs }: Match): boolean {
-  const [{ text = '', isPrefix = false } = {}] = words;
-  const useCount = findWord(reading.lexicon, text)?.useCount ?? 0;
+  const [word] = words;
+  if (!word?.isPrefix || repairs.length > 0) {
+    return false;
+  }
+  const useCount = findWord(reading.lexicon, word.text)?.useCount ?? 0;
   const otherUseCount = reading.tokens.at(-1)?.candidates[0]?.useCount ?? 0;
   const isRarer = useCount + COMMON_WORD_USE_COUNT <= otherUseCount;
-  const isShort = !isSearchable({ text, isPrefix });
-  return isPrefix && repairs.length === 0 && (isShort || isRarer);
+  return isRarer || !isSearchable(word);
 }
 
 /** Returns the first rule of danger that `terms` satisfy. */

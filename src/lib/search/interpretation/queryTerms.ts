@@ -62,13 +62,13 @@ function isPlausibleGuess({ repairs }: Match, words: Word[]): boolean {
 }
 
 function isSupersededBy(match: Match, other: Match): boolean {
-  const advantage =
-    Number(isGuess(match)) ||
-    other.contentWords.length - match.contentWords.length ||
-    other.exactness - match.exactness;
   const isCovered =
     sharesWord(match, other.words) && isSubset(other.words, match.contentWords);
-  return advantage > 0 && isCovered && !isGuess(other);
+  const isWeaker =
+    match.contentWords.length === other.contentWords.length
+      ? match.exactness < other.exactness
+      : match.contentWords.length < other.contentWords.length;
+  return isCovered && !isGuess(other) && (isWeaker || isGuess(match));
 }
 
 /** Returns the phrases of `query`, except the keywords inside a longer or more exact one. */

@@ -38,7 +38,8 @@ function getWeight(needs: Keyword[], { words }: Terms): number {
 
 /** Returns true if a conjunction alone joins two of `needs`, as in "food and English classes". */
 function isList(needs: Keyword[], terms: Terms): boolean {
-  const isNeed = terms.words.map((word) => listWords(needs).includes(word));
+  const needWords = listWords(needs);
+  const isNeed = terms.words.map((word) => needWords.includes(word));
   return terms.words.some(
     (word, index) =>
       isNeed[index - 1] &&
