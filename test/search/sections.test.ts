@@ -85,6 +85,24 @@ describe('search sections', () => {
     expect(getSectionIds(result).farther).toEqual([office.id]);
   });
 
+  it.each([
+    ['lists', 'OH', ['Zenith OH', 'Zenith TX']],
+    ['omits', 'IL', []],
+  ])(
+    '%s the lines of other states beside a line for %s',
+    async (_description, state, expectedIds) => {
+      const lines = [state, 'TX'].map((code) =>
+        createService(`Zenith ${code}`, 'food_pantry', {
+          serviceStates: [code],
+        }),
+      );
+
+      const result = await createSearch(lines)('zenith');
+
+      expect(getSectionIds(result).farther).toEqual(expectedIds);
+    },
+  );
+
   it('does not put a distant resource first because its name is a keyword', async () => {
     const pantry = createService('Food Pantry', 'food_pantry', HOUSTON);
 

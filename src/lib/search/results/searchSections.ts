@@ -40,13 +40,15 @@ export function groupIntoSections(
     ids.flatMap((id) => lines.filter((line) => getRank(line, [id]) === 0));
   const dangerIds = topicIds.filter((id) => isDanger && TOPICS[id].isDanger);
   const answeredIds = topicIds.filter((id) => TOPICS[id].isAnsweredRemotely);
+  const widerOffices = wider.filter((item) => item.distanceMiles !== null);
   const sections = {
     hotlines: listLinesMadeFor(dangerIds),
     top: [...namedItems, ...listLinesMadeFor(answeredIds)],
     local,
     statewide: sortBy(statewide, [(line) => getRank(line, topicIds)]),
     nationwide: sortBy(nationwide, [(line) => getRank(line, topicIds)]),
-    farther: wider,
+    // The lines of other states show only if no line serves the user's own.
+    farther: lines.length > 0 ? widerOffices : wider,
   };
 
   // A resource stays in the first of these sections that has it.
