@@ -1,6 +1,6 @@
 import { isSubset, uniq } from 'es-toolkit/array';
 
-import { type Candidate, CANDIDATE_KINDS } from '../spelling/candidates';
+import { type Candidate, RANK_BY_KIND } from '../spelling/candidates';
 import type { Reading, Token, Word } from '../spelling/correctSpelling';
 import {
   findPhrases,
@@ -61,7 +61,7 @@ function addToken(
     match.exactness += token.word.text.endsWith(text) ? OWN_FORM_EXACTNESS : 1;
   } else if (candidate !== undefined) {
     match.repairs.push({ token, candidate });
-    match.exactness -= CANDIDATE_KINDS.indexOf(candidate.kind);
+    match.exactness -= RANK_BY_KIND[candidate.kind];
   } else {
     return false;
   }

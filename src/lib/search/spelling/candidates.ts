@@ -9,16 +9,16 @@ import {
 } from '../vocabulary/lexicon';
 
 /** The likeliest first. A minor typo sounds right or swaps two letters. */
-export const CANDIDATE_KINDS = [
-  'completion',
-  'minorTypo',
-  'likelyTypo',
-  'possibleTypo',
-] as const;
+export const RANK_BY_KIND = {
+  completion: 0,
+  minorTypo: 1,
+  likelyTypo: 2,
+  possibleTypo: 3,
+};
 
 /** A vocabulary word that the user may have meant. */
 export interface Candidate extends LexiconWord {
-  kind: (typeof CANDIDATE_KINDS)[number];
+  kind: keyof typeof RANK_BY_KIND;
 }
 
 /** A word in this many keywords is typed often, and so is misspelled often. */
@@ -28,12 +28,10 @@ export const COMMON_WORD_USE_COUNT = 10;
 export const DISTINCTIVE_WORD_LENGTH = 6;
 
 export function sortCandidates(candidates: Candidate[]): Candidate[] {
-  const sortedCandidates = CANDIDATE_KINDS.flatMap((kind) =>
-    candidates
-      .filter((candidate) => candidate.kind === kind)
-      .sort((first, second) => second.useCount - first.useCount),
-  );
-  return sortedCandidates.slice(0, MAX_CANDIDATE_COUNT);
+  const compareCandidates = (first: Candidate, second: Candidate): number =>
+    RANK_BY_KIND[first.kind] - RANK_BY_KIND[second.kind] ||
+    second.useCount - first.useCount;
+  return [...candidates].sort(compareCandidates).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Returns true if `text` is `word` with two letters swapped. */
