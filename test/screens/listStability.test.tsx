@@ -88,6 +88,20 @@ describe('while a query is pending', () => {
     expect(screen.queryByText('No longer listed')).toBeNull();
   });
 
+  it('shows the skeleton on Saved, and no unlisted item', async () => {
+    const stallQueries = await renderWithStallableDatabase({
+      path: '/',
+      savedItems: [{ resource: CLINIC }],
+    });
+    stallQueries();
+
+    await pressTab('Saved');
+    await advanceTime(1000);
+
+    expect(listOutline()).toEqual(['# Saved', '# Loading the list…']);
+    expect(screen.queryByText('No longer listed')).toBeNull();
+  });
+
   it('does not show the card without its resource', async () => {
     const stallQueries = await renderWithStallableDatabase({ path: '/' });
     stallQueries();
