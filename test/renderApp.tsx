@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { EMPTY_ANSWER_DELAY_MS } from '@/features/search/hooks/useDebouncedAnswer';
+import { ANSWER_DELAY_MS } from '@/features/search/hooks/useDebouncedAnswer';
 import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 import { LANGUAGES } from '@/lib/i18n/languages';
@@ -130,7 +130,7 @@ export async function renderSearch(query, options) {
     ...options,
   });
   await dispatchEvent(screen.getByRole('searchbox'), 'changeText', query);
-  await advanceTime(EMPTY_ANSWER_DELAY_MS);
+  await advanceTime(ANSWER_DELAY_MS);
   return adapters;
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openResource } from '@/components/navigation';
-import { EMPTY_ANSWER_DELAY_MS } from '@/features/search/hooks/useDebouncedAnswer';
+import { ANSWER_DELAY_MS } from '@/features/search/hooks/useDebouncedAnswer';
 import {
   CLINIC,
   createResourceAtDistance,
@@ -188,7 +188,7 @@ describe('a keystroke that matches nothing', () => {
     await enterQuery('lakeside');
 
     await enterQuery('lakesidezzz');
-    await advanceTime(EMPTY_ANSWER_DELAY_MS);
+    await advanceTime(ANSWER_DELAY_MS);
 
     expect(getHeading('We found nothing for that')).toBeOnTheScreen();
   });
@@ -198,8 +198,30 @@ describe('a keystroke that matches nothing', () => {
     await enterQuery('lakesidezzz');
 
     await enterQuery('lakeside');
-    await advanceTime(EMPTY_ANSWER_DELAY_MS);
+    await advanceTime(ANSWER_DELAY_MS);
 
     expect(listCardTitles()).toEqual(['Lakeside Clinic']);
+  });
+});
+
+describe('a keystroke that ends a word of danger', () => {
+  async function typePastDanger() {
+    await renderApp({ path: '/search' });
+    await enterQuery('fire');
+    await enterQuery('fired');
+  }
+
+  it('keeps the 911 card at first', async () => {
+    await typePastDanger();
+
+    expect(screen.getByText(/in danger/i)).toBeOnTheScreen();
+  });
+
+  it('removes the 911 card after a pause', async () => {
+    await typePastDanger();
+
+    await advanceTime(ANSWER_DELAY_MS);
+
+    expect(screen.queryByText(/in danger/i)).toBeNull();
   });
 });

@@ -6,7 +6,7 @@ import {
 } from '@/lib/search/searchCatalog';
 
 /** Longer than the interval between the keystrokes of a slow typist. */
-export const EMPTY_ANSWER_DELAY_MS = 1000;
+export const ANSWER_DELAY_MS = 1000;
 
 export interface SearchAnswer {
   /** The text that `result` answers, which lags behind the typing. */
@@ -14,17 +14,21 @@ export interface SearchAnswer {
   result: SearchResult;
 }
 
-function isEmptyAnswer({ query, result }: SearchAnswer): boolean {
-  return (
-    query.trim() !== '' &&
-    result.plan.topicIds.length === 0 &&
-    listSearchResults(result).length === 0
-  );
+/** Returns true if `answer` would empty the list, or remove the 911 card of `previousAnswer`. */
+function removesContent(
+  { query, result }: SearchAnswer,
+  previousAnswer?: SearchAnswer,
+): boolean {
+  const { topicIds, isDanger } = result.plan;
+  const isEmpty =
+    topicIds.length === 0 && listSearchResults(result).length === 0;
+  const wasDanger = previousAnswer?.result.plan.isDanger ?? false;
+  return query.trim() !== '' && (isEmpty || (wasDanger && !isDanger));
 }
 
 /**
- * Returns `answer` at once unless it is empty. Half a word often matches nothing,
- * so an empty answer replaces the previous one only after EMPTY_ANSWER_DELAY_MS.
+ * Returns `answer` at once, or after ANSWER_DELAY_MS if it removes content:
+ * half a word often matches less than the letters before and after it.
  */
 export function useDebouncedAnswer(
   answer: SearchAnswer | undefined,
@@ -34,7 +38,7 @@ export function useDebouncedAnswer(
   if (
     answer !== undefined &&
     answer !== visibleAnswer &&
-    !isEmptyAnswer(answer)
+    !removesContent(answer, visibleAnswer)
   ) {
     setVisibleAnswer(answer);
   }
@@ -42,7 +46,7 @@ export function useDebouncedAnswer(
   useEffect(() => {
     const timeoutId = setTimeout(
       () => setVisibleAnswer(answer),
-      EMPTY_ANSWER_DELAY_MS,
+      ANSWER_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);
   }, [answer]);
