@@ -10,7 +10,7 @@ export interface UnknownResources {
 }
 
 /** Why a filter has no results, and a looser filter that has some. */
-export interface Relaxation {
+interface Relaxation {
   cause:
     | 'unknown'
     | 'closed'

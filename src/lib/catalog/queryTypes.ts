@@ -63,7 +63,7 @@ export interface Need {
 }
 
 /** A resource must meet each field that is present. All text is folded. */
-export interface SearchCriteria {
+interface SearchCriteria {
   need?: Need;
   /** Words of the name, description or city. */
   words?: TextWord[];
@@ -74,7 +74,7 @@ export interface SearchCriteria {
 }
 
 /** The resources known to meet these come first. None is excluded, as most records do not say. */
-export interface Preferences {
+interface Preferences {
   serviceTypeId?: ServiceTypeId;
   spokenLanguageCode?: string | null;
   isFree?: boolean;
