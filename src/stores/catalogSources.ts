@@ -67,7 +67,6 @@ export function createCatalogSources(
     return async (database) => {
       const { droppedCount } = await importFeed(database, source, {
         downloadedAt,
-        bundledFeed: loadBundledFeed(),
         bundledFeedChecksum: getBundledFeedChecksum(),
         onProgress,
       });

@@ -1,4 +1,3 @@
-import { loadBundledFeed } from '@/lib/catalog/bundledFeed';
 import {
   type CatalogRepository,
   createCatalogRepository,
@@ -12,12 +11,10 @@ import { createNodeDatabase } from './nodeDatabase';
 /** Imports the validated `feed` into a database in memory, as the app would after a download. */
 export async function openFeedRepository(
   feed: Feed,
-  bundledFeed: Feed = loadBundledFeed(),
 ): Promise<CatalogRepository> {
   const database = createNodeDatabase();
   await importFeed(database, createFeedSource(feed), {
     downloadedAt: new Date().toISOString(),
-    bundledFeed,
   });
   return createCatalogRepository(database);
 }

@@ -1,4 +1,4 @@
-import { loadBundledFeed } from './bundledFeed';
+import { loadBundledFeed, loadBundledTopicIds } from './bundledFeed';
 import { validateFeed } from './validateFeed';
 
 describe('loadBundledFeed', () => {
@@ -8,5 +8,15 @@ describe('loadBundledFeed', () => {
     const result = validateFeed(bundledFeed);
 
     expect(result).toEqual({ feed: bundledFeed, droppedCount: 0 });
+  });
+});
+
+describe('loadBundledTopicIds', () => {
+  it('has the topics of each bundled resource that lists any', () => {
+    const entries = loadBundledFeed()
+      .resources.filter(({ topicIds }) => topicIds)
+      .map(({ id, topicIds }) => [id, topicIds]);
+
+    expect(loadBundledTopicIds()).toEqual(new Map(entries));
   });
 });

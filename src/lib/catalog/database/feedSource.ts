@@ -10,7 +10,7 @@ import type { CatalogSummary, Feed, Resource } from '../types';
 
 // With no JIT, one batch holds the JavaScript thread for about one frame.
 const BATCH_SIZE = 100;
-const VALIDATION_BATCH_SIZE = 25;
+const VALIDATION_BATCH_SIZE = 20;
 
 /** A feed whose records are read a few at a time. */
 export interface FeedSource {

@@ -9,14 +9,14 @@ import { stageFeedSource } from './feedSource';
 import { importFeed } from './importFeed';
 import { readSummary } from './inspectDatabase';
 import { createNodeDatabase } from '../../../../tools/database/nodeDatabase';
+import { loadBundledTopicIds } from '../bundledFeed';
 import { MAX_RESOURCE_COUNT } from '../feedLimits';
 
-async function importChunks(chunks, bundledFeed = createFeed()) {
+async function importChunks(chunks) {
   const database = createNodeDatabase();
   const source = await stageFeedSource(createNodeDatabase(), chunks);
   const { droppedCount } = await importFeed(database, source, {
     downloadedAt: null,
-    bundledFeed,
   });
   const { findResourcesByIds } = createCatalogRepository(database);
   return {
@@ -26,8 +26,8 @@ async function importChunks(chunks, bundledFeed = createFeed()) {
   };
 }
 
-function importResources(resources, bundledFeed) {
-  return importChunks([JSON.stringify(createFeed({ resources }))], bundledFeed);
+function importResources(resources) {
+  return importChunks([JSON.stringify(createFeed({ resources }))]);
 }
 
 it('decodes characters and a byte order mark that are split across chunks', async () => {
@@ -83,19 +83,20 @@ it.each([
   },
 );
 
-it.each([
-  [undefined, ['bundled_topic']],
-  [['own_topic'], ['own_topic']],
-])(
-  'gives a hotline with topicIds %j the topics %j',
-  async (topicIds, expectedTopicIds) => {
-    const hotline = createNationwideResource({ topicIds });
-    const bundledFeed = createFeed({
-      resources: [{ ...hotline, topicIds: ['bundled_topic'] }],
-    });
+describe('a hotline that the bundled feed has', () => {
+  const [[id, bundledTopicIds]] = loadBundledTopicIds();
 
-    const { findResource } = await importResources([hotline], bundledFeed);
+  it.each([
+    [undefined, bundledTopicIds],
+    [['own_topic'], ['own_topic']],
+  ])(
+    'with topicIds %j gets the topics %j',
+    async (topicIds, expectedTopicIds) => {
+      const hotline = createNationwideResource({ id, topicIds });
 
-    expect((await findResource(hotline.id)).topicIds).toEqual(expectedTopicIds);
-  },
-);
+      const { findResource } = await importResources([hotline]);
+
+      expect((await findResource(id)).topicIds).toEqual(expectedTopicIds);
+    },
+  );
+});

@@ -7,15 +7,14 @@ import type { FeedSource } from './feedSource';
 import { insertResources } from './resourceRows';
 import { CATALOG_SCHEMA, INDEX_SCRIPT, SCHEMA_ID } from './schema';
 import { acceptRecords } from '../acceptRecords';
-import type { CatalogSummary, Feed } from '../types';
+import { loadBundledTopicIds } from '../bundledFeed';
+import type { CatalogSummary } from '../types';
 import { assertDroppedCount, assertRecordCount } from '../validateFeed';
 
 export interface ImportOptions {
   /** Null if the source is the bundled feed. */
   downloadedAt: string | null;
   bundledFeedChecksum?: string;
-  /** Supplies the `topicIds` that a record with the same id lacks. */
-  bundledFeed: Feed;
   /** Receives the share of the records that have been read, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
@@ -41,13 +40,12 @@ async function insertGuides(
 export async function importFeed(
   database: Database,
   source: FeedSource,
-  { downloadedAt, bundledFeedChecksum, bundledFeed, onProgress }: ImportOptions,
+  { downloadedAt, bundledFeedChecksum, onProgress }: ImportOptions,
 ): Promise<{ droppedCount: number }> {
   const { envelope, recordCount, batchSize } = source;
   assertRecordCount(recordCount);
-  const bundledTopicIds = new Map(
-    bundledFeed.resources.map(({ id, topicIds }) => [id, topicIds]),
-  );
+  // A feed from the builder of version 1.0.0 does not say what its hotlines are for.
+  const bundledTopicIds = loadBundledTopicIds();
 
   // A failed import is discarded whole, so it needs no journal file.
   await database.executeScript(
