@@ -4,7 +4,7 @@ import { NO_FILTER, type ResourceFilter } from './queryTypes';
 type CountResources = (filter: ResourceFilter) => Promise<number>;
 
 /** The local resources that may pass the filter, but whose `field` is unknown. */
-export interface UnknownResources {
+interface UnknownResources {
   field: 'hours' | 'cost' | 'hoursOrCost';
   resourceCount: number;
 }
