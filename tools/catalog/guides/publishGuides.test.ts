@@ -1,4 +1,4 @@
-import { cpSync, readFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { loadBundledGuides } from '@/lib/guides/bundledGuides';
@@ -18,6 +18,7 @@ const { getPath, writeFile } = setUpWorkspace();
 beforeEach(() => {
   cpSync(GUIDES_DIRECTORY, getPath('catalog/guides'), { recursive: true });
   writeFile('catalog/list.csv', formatRows([createRow()]));
+  mkdirSync(getPath('imports'));
 });
 
 function buildWorkspace() {
@@ -29,7 +30,11 @@ function buildWorkspace() {
 
 function releaseWorkspace() {
   return runRelease(
-    { catalog: getPath('catalog'), feeds: getPath('feeds') },
+    {
+      catalog: getPath('catalog'),
+      imports: getPath('imports'),
+      feeds: getPath('feeds'),
+    },
     { now: new Date('2099-01-01'), reportProgress: jest.fn() },
   );
 }
