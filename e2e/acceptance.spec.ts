@@ -1,3 +1,4 @@
+import { tapButton } from './scenes/scene';
 import { expect, test } from './support/fixtures';
 import { openApp } from './support/preview';
 import { REMOVED_RESOURCE_ID } from '../dev/server/feedSource';
@@ -25,9 +26,9 @@ test('Save with label', async ({ page }) => {
   await openApp(page, { path: '/resource/il-chicago-hamdard' });
 
   await page.getByRole('checkbox', { name: 'Save' }).click();
-  await page.getByRole('button', { name: 'Add label' }).click();
+  await tapButton(page, 'Add label');
   await page.getByRole('textbox', { name: 'Label' }).fill('Family clinic');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await tapButton(page, /^Save$/);
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.goto('/saved');
 

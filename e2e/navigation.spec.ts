@@ -1,3 +1,4 @@
+import { tapButton } from './scenes/scene';
 import { expect, isolatedTest, test } from './support/fixtures';
 import { getPreviewNotice, openApp } from './support/preview';
 
@@ -9,15 +10,12 @@ isolatedTest(
       previewSettings: { isOffline: true },
     });
 
-    await page.getByRole('button', { name: 'English' }).click();
-    await page.getByRole('button', { name: 'Enter ZIP code' }).click();
+    await tapButton(page, 'English');
+    await tapButton(page, 'Enter ZIP code');
     await page.getByRole('textbox', { name: 'ZIP code' }).fill('60601');
-    await page.getByRole('button', { name: 'Continue' }).click();
-    await page
-      .getByRole('button', { name: /\d\.\d mi/ })
-      .first()
-      .click();
-    await page.getByRole('button', { name: 'Call', exact: true }).click();
+    await tapButton(page, 'Continue');
+    await tapButton(page, /^Illinois Coalition/);
+    await tapButton(page, /^Call$/);
 
     await expect(getPreviewNotice(page)).toContainText(/tel:\+1\d{10}/);
   },

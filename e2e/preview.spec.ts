@@ -170,14 +170,20 @@ test.describe('map', () => {
     const marker = page.getByTestId('map').getByRole('button').first();
     const readMarkerX = () =>
       marker.evaluate((element) => element.getBoundingClientRect().x);
-    const initialX = await readMarkerX();
 
-    await page.mouse.move(370, 300);
-    await page.mouse.down();
-    await page.mouse.move(340, 300);
-    await page.mouse.up();
+    // A drag is repeated if the map was still framing its results.
+    await expect(async () => {
+      const initialX = await readMarkerX();
 
-    await expect.poll(readMarkerX).toBeCloseTo(initialX - 30, 0);
+      await page.mouse.move(370, 300);
+      await page.mouse.down();
+      await page.mouse.move(340, 300);
+      await page.mouse.up();
+
+      await expect
+        .poll(readMarkerX, { timeout: 5000 })
+        .toBeCloseTo(initialX - 30, 0);
+    }).toPass();
   });
 
   test('reports a zoom, so that clusters merge', async ({ page }) => {

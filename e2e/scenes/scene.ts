@@ -28,7 +28,10 @@ export const WEDNESDAY_MORNING = new Date('2027-01-13T16:00:00Z');
 let lastTapTime = 0;
 
 /** Taps the last match, which is the one in a sheet if a sheet is open. */
-export async function tapButton(page: Page, name: string): Promise<void> {
+export async function tapButton(
+  page: Page,
+  name: string | RegExp,
+): Promise<void> {
   // The app would ignore a faster tap on a button that replaced the previous one.
   await page.waitForTimeout(
     Math.max(0, lastTapTime + DOUBLE_TAP_TIMEOUT_MS - Date.now()),

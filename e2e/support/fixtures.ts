@@ -78,8 +78,8 @@ async function deleteDownloadedCatalog(page: Page): Promise<void> {
 }
 
 /**
- * Like `isolatedTest`, but a worker's tests share one tab, so that the bundle is
- * compiled and the bundled catalog is imported once. `openApp` replaces all other data.
+ * Like `isolatedTest`, but a worker's tests share one profile, so that the bundle is
+ * fetched and the bundled catalog is imported once. `openApp` replaces all other data.
  */
 export const test = isolatedTest.extend<
   object,
@@ -112,7 +112,8 @@ export const test = isolatedTest.extend<
   context: ({ sharedContext }, runTest) => runTest(sharedContext),
 
   page: async ({ colorScheme, context, viewport }, runTest) => {
-    const page = context.pages()[0] ?? (await context.newPage());
+    // In a reused tab, the previous test's app could still navigate.
+    const page = await context.newPage();
     await page.clock.setSystemTime(new Date());
     await page.emulateMedia({ colorScheme });
     if (viewport) {
@@ -121,10 +122,10 @@ export const test = isolatedTest.extend<
 
     const urls = await recordRequests(page, () => runTest(page));
 
-    await page.unrouteAll();
     if (urls.some((url) => url.pathname === FEED_PATH)) {
       await deleteDownloadedCatalog(page);
     }
+    await page.close();
   },
 });
 
