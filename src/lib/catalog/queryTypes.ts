@@ -94,7 +94,7 @@ export interface ResourceQuery {
   openSchedules?: readonly string[];
 }
 
-export type PageQuery = ResourceQuery & { limit: number; offset?: number };
+export type PageQuery = ResourceQuery & { limit: number };
 
 export interface CategoryCount {
   localCount: number;

@@ -81,13 +81,13 @@ export function createCatalogRepository(database: Database): CatalogRepository {
       return rowCount;
     },
 
-    async listResources({ limit, offset = 0, ...query }) {
+    async listResources({ limit, ...query }) {
       const orderTerms = listOrderTerms(query);
       // The join follows the limit, so that only the records of the page are read.
       const resources = await selectJson<Resource>(
         database,
         sql`SELECT json FROM (
-          SELECT * FROM (${selectListings(query)}) ORDER BY ${orderTerms} LIMIT ${limit} OFFSET ${offset}
+          SELECT * FROM (${selectListings(query)}) ORDER BY ${orderTerms} LIMIT ${limit}
         ) JOIN resources USING (resource_key) ORDER BY ${orderTerms}`,
       );
       return resources.map((resource) =>

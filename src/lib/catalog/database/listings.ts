@@ -17,7 +17,7 @@ import {
 } from '../abundantServiceTypes';
 import type { ResourceQuery } from '../queryTypes';
 
-/** Returns the terms of an ORDER BY clause. The order is total, so pages never overlap. */
+/** Returns the terms of an ORDER BY clause. The order is total, so a longer page begins with the shorter one. */
 export function listOrderTerms(query: ResourceQuery): Sql {
   const { origin, language } = query.context;
   const { serviceTypeId, spokenLanguageCode, isFree } = query.preferences ?? {};
