@@ -34,23 +34,24 @@ async function listSeriousViolations(
     );
 }
 
+/** Finds and measures the controls in one task, because one that a render removes in between has no size. */
 function listSmallControls(page: Page): Promise<string[]> {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .filter({ visible: true })
-    .evaluateAll(
-      (controls: HTMLElement[], minSize) =>
-        controls
-          .filter(
-            (control) =>
-              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
-          )
-          .map(
-            (control) =>
-              `small target: ${control.ariaLabel ?? control.textContent}`,
-          ),
-      MIN_TOUCH_SIZE,
-    );
+  return page.evaluate(
+    ({ selector, minSize }) =>
+      Array.from(document.querySelectorAll<HTMLElement>(selector))
+        .filter((control) =>
+          control.checkVisibility({ visibilityProperty: true }),
+        )
+        .filter((control) => {
+          const size = Math.min(control.offsetWidth, control.offsetHeight);
+          return size > 0 && size < minSize;
+        })
+        .map(
+          (control) =>
+            `small target: ${control.ariaLabel ?? control.textContent}`,
+        ),
+    { selector: CONTROL_SELECTOR, minSize: MIN_TOUCH_SIZE },
+  );
 }
 
 for (const scene of ALL_SCENES) {
