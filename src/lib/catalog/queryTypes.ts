@@ -46,10 +46,10 @@ export const NO_FILTER: ResourceFilter = {
   spokenLanguageCode: null,
 };
 
-/** A record has the word if it has `text`, one of `forms` or, if `isPrefix`, a word that begins with `text`. */
+/** A record has the word if it has `text`, one of `stems` or, if `isPrefix`, a word that begins with `text`. */
 export interface TextWord {
   text: string;
-  forms?: string[];
+  stems?: string[];
   isPrefix?: boolean;
 }
 

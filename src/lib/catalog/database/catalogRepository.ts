@@ -124,10 +124,9 @@ export function createCatalogRepository(database: Database): CatalogRepository {
       ),
 
     async findResourcesByIds(ids) {
-      // In the Map a later row replaces an earlier one, so an own id wins over an alias.
       const rows = await database.selectRows<{ id: string; json: string }>(sql`
         SELECT id, json FROM resource_ids JOIN resources USING (resource_key)
-        WHERE ${matchValue(sql`id`, ids)} ORDER BY is_alias DESC`);
+        WHERE ${matchValue(sql`id`, ids)}`);
       return new Map(rows.map(({ id, json }) => [id, JSON.parse(json)]));
     },
 

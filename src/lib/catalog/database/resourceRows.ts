@@ -1,7 +1,9 @@
 import type { Database } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/statements';
+import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { listAcronyms } from '@/lib/search/text/acronyms';
-import { foldText } from '@/lib/search/text/foldText';
+import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
+import { listStemTerms } from '@/lib/search/text/grammar';
 
 import { getLonBand } from './conditions';
 import { getAbundantServiceTypeId } from '../abundantServiceTypes';
@@ -9,48 +11,45 @@ import { serializeSchedule } from '../openSchedules';
 import { getResourceScope } from '../resourceScope';
 import type { Resource } from '../types';
 
-const TABLE_NAMES = ['resources', 'listings', 'text_index'] as const;
+type Row = Record<string, unknown>;
 
-type RowByTable = Record<(typeof TABLE_NAMES)[number], object>;
-
-/** Returns the folded `field` of `resource`, with one column for each language that it has. */
-function foldField(resource: Resource, field: 'name' | 'description'): object {
-  const texts = Object.entries(resource[field] ?? {});
-  return Object.fromEntries(
-    texts.map(([language, text]) => [`${field}_${language}`, foldText(text)]),
-  );
-}
-
-function createRows(resource: Resource, key: number): RowByTable {
-  const names = foldField(resource, 'name');
-  return {
-    resources: { resource_key: key, json: resource },
-    listings: {
-      scope: getResourceScope(resource),
-      lon_band: getLonBand(resource.lon ?? 0),
-      lat: resource.lat ?? 0,
-      lon: resource.lon ?? 0,
-      resource_key: key,
-      category_ids: resource.categoryIds,
-      service_type_ids: resource.serviceTypeIds ?? [],
-      topic_ids: resource.topicIds ?? [],
-      service_states: resource.serviceStates ?? [],
-      language_codes: resource.languagesSpoken,
-      state: resource.state,
-      cost_type: resource.costType,
-      has_phone: resource.phone !== undefined,
-      abundant_service_type_id: getAbundantServiceTypeId(resource),
-      schedule: serializeSchedule(resource),
-      ...names,
-    },
-    text_index: {
-      rowid: key,
-      city: foldText(resource.city ?? ''),
-      acronyms: listAcronyms(resource.name.en).join(' '),
-      ...names,
-      ...foldField(resource, 'description'),
-    },
+/** Returns the row of `resource` in each table. */
+function createRows(resource: Resource, key: number): Record<string, Row> {
+  const listing: Row = {
+    scope: getResourceScope(resource),
+    lon_band: getLonBand(resource.lon ?? 0),
+    lat: resource.lat ?? 0,
+    lon: resource.lon ?? 0,
+    resource_key: key,
+    category_ids: resource.categoryIds,
+    service_type_ids: resource.serviceTypeIds ?? [],
+    topic_ids: resource.topicIds ?? [],
+    service_states: resource.serviceStates ?? [],
+    language_codes: resource.languagesSpoken,
+    state: resource.state,
+    cost_type: resource.costType,
+    has_phone: resource.phone !== undefined,
+    abundant_service_type_id: getAbundantServiceTypeId(resource),
+    schedule: serializeSchedule(resource),
   };
+  const texts: Row = {
+    rowid: key,
+    city: foldText(resource.city ?? ''),
+    acronyms: listAcronyms(resource.name.en).join(' '),
+  };
+  for (const field of ['name', 'description'] as const) {
+    for (const [language, text] of Object.entries(resource[field] ?? {})) {
+      const { grammar } = LOCALES[language as Language];
+      const words = splitFoldedWords(text);
+      const terms = [...words, ...listStemTerms(grammar, words)];
+      texts[`${field}_${language}`] = terms.join(' ');
+      if (field === 'name') {
+        listing[`name_${language}`] = words.join(' ');
+      }
+    }
+  }
+  const record = { resource_key: key, json: resource };
+  return { resources: record, listings: listing, text_index: texts };
 }
 
 /** Writes `resources` to every table, under consecutive keys from `firstKey`. */
@@ -62,8 +61,8 @@ export async function insertResources(
   const batch = resources.map((item, index) =>
     createRows(item, firstKey + index),
   );
-  for (const tableName of TABLE_NAMES) {
-    const rows = batch.map((rowByTable) => rowByTable[tableName]);
+  for (const tableName of ['resources', 'listings', 'text_index']) {
+    const rows = batch.flatMap((rowByTable) => rowByTable[tableName] ?? []);
     await insertRows(database, tableName, rows);
   }
 }

@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@/lib/i18n/languages';
 
 /** Raise it whenever a table changes, or what the import writes into one. */
-const SCHEMA_VERSION = 4;
+const SCHEMA_VERSION = 5;
 
 /** A database with another id is imported again. Some tables have columns for each language. */
 export const SCHEMA_ID = [SCHEMA_VERSION, ...LANGUAGES].join();
@@ -31,10 +31,10 @@ export const CATALOG_SCHEMA = `
     PRIMARY KEY (scope, lon_band, lat, resource_key)
   ) WITHOUT ROWID;
 
-  -- The text is folded before it is indexed, so the tokenizer only splits at spaces.
+  -- The text is folded and stemmed before it is indexed, so the tokenizer only splits at spaces.
   CREATE VIRTUAL TABLE text_index USING fts5(
     ${NAME_COLUMNS}, ${DESCRIPTION_COLUMNS}, city, acronyms,
-    content = '', tokenize = 'ascii', detail = column, columnsize = 0
+    content = '', tokenize = "ascii tokenchars '_'", detail = column, columnsize = 0
   );`;
 
 /** Runs after the last record, and derives the indexes from the tables above. */
@@ -46,11 +46,11 @@ export const INDEX_SCRIPT = `
   CREATE TABLE category_counts AS
   SELECT scope, category_ids, count(*) AS row_count FROM listings GROUP BY 1, 2;
 
-  -- Each resource's own id, and the ids of the records merged into it.
-  CREATE TABLE resource_ids (id, is_alias, resource_key, PRIMARY KEY (id, is_alias)) WITHOUT ROWID;
-  INSERT OR REPLACE INTO resource_ids
-  SELECT json ->> 'id', FALSE, resource_key FROM resources UNION ALL
-  SELECT value, TRUE, resource_key FROM resources, json_each(resources.json, '$.aliasIds');
+  -- Each resource's own id, then the ids of the records merged into it.
+  CREATE TABLE resource_ids (id PRIMARY KEY, resource_key) WITHOUT ROWID;
+  INSERT OR IGNORE INTO resource_ids
+  SELECT json ->> 'id', resource_key FROM resources UNION ALL
+  SELECT value, resource_key FROM resources, json_each(resources.json, '$.aliasIds');
 
   CREATE TABLE names (name, resource_key, PRIMARY KEY (name, resource_key)) WITHOUT ROWID;
   INSERT OR IGNORE INTO names SELECT value, resource_key
@@ -59,4 +59,4 @@ export const INDEX_SCRIPT = `
   -- A copy, because fts5vocab counts a word's records on each read.
   CREATE VIRTUAL TABLE text_index_terms USING fts5vocab(text_index, row);
   CREATE TABLE words (word TEXT PRIMARY KEY, resource_count INTEGER) WITHOUT ROWID;
-  INSERT INTO words SELECT term, doc FROM text_index_terms;`;
+  INSERT INTO words SELECT term, doc FROM text_index_terms WHERE term NOT GLOB '_*';`;

@@ -17,7 +17,7 @@ function quoteText(text: string): string {
 function matchText(columns: string, words: TextWord[]): Sql {
   const terms = words.filter(isSearchable).map((word) => {
     const typedForm = quoteText(word.text) + (word.isPrefix ? '*' : '');
-    return `(${[typedForm, ...(word.forms ?? []).map(quoteText)].join(' OR ')})`;
+    return `(${[typedForm, ...(word.stems ?? []).map(quoteText)].join(' OR ')})`;
   });
   // FTS5 reads the index again for each repeat of a term.
   const textQuery = `{${columns}}: (${uniq(terms).join(' AND ')})`;

@@ -1,4 +1,4 @@
-import { difference, uniq } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array';
 
 import type { TextWord } from '@/lib/catalog/queryTypes';
 
@@ -6,7 +6,7 @@ import { isGuess } from './matchPhrases';
 import { isSentence, type Keyword, listWords, type Terms } from './queryTerms';
 import type { TextPlan } from '../searchPlan';
 import type { Word } from '../spelling/correctSpelling';
-import { listInflections } from '../text/grammar';
+import { listStemTerms } from '../text/grammar';
 import { findWord, isStopWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
@@ -57,11 +57,11 @@ export function planText(terms: Terms, usedWords: Word[]): TextPlan {
 
   function createTextWord(word: Word): TextWord {
     const text = word.catalogText ?? word.text;
-    const forms = readings.flatMap(({ isPrimary, grammar }) =>
-      isPrimary ? listInflections(grammar, text) : [],
+    const stems = readings.flatMap(({ isPrimary, grammar }) =>
+      isPrimary ? listStemTerms(grammar, [text]) : [],
     );
     const isPrefix = word.isPrefix && word.role === null;
-    return { text, forms: uniq(forms), isPrefix };
+    return { text, stems, isPrefix };
   }
 
   return {

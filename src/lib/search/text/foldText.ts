@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
+import { deburr } from 'es-toolkit/string';
 
 import { convertDigitsToAscii } from '@/lib/format/digits';
 import { removeZeroWidthCharacters } from '@/lib/format/invisibleCharacters';
@@ -23,7 +24,8 @@ const ACRONYM_PERIOD_PATTERN = /\b([a-z])\.(?=[a-z]\b)/g;
 
 const APOSTROPHE_PATTERN = /['`\u00b4\u02bb\u02bc\u2018\u2019]/;
 
-const BASE_LETTER_RULES: RewriteRule[] = [
+const FOLDING_RULES: RewriteRule[] = [
+  [MARK_PATTERN, ''],
   [/ٱ/g, 'ا'],
   [/[ةھہە]/g, 'ه'],
   [/[ېۍےىی]/g, 'ي'],
@@ -31,13 +33,8 @@ const BASE_LETTER_RULES: RewriteRule[] = [
   [/چ/g, 'ج'],
   [/پ/g, 'ب'],
   [/ڤ/g, 'ف'],
-  [/đ/g, 'd'],
-  [/ı/g, 'i'],
-  [/ł/g, 'l'],
-  [/ø/g, 'o'],
-  [/œ/g, 'oe'],
-  [/æ/g, 'ae'],
   [/&/g, ' and '],
+  [SEPARATOR_PATTERN, ' '],
 ];
 
 /** `normalize` calls into Java on Android, so each character is folded only once. */
@@ -45,9 +42,8 @@ const foldCharacter = memoize((character: string): string => {
   const letters = convertDigitsToAscii(removeZeroWidthCharacters(character))
     .replace(APOSTROPHE_PATTERN, '')
     .normalize('NFKD')
-    .toLowerCase()
-    .replace(MARK_PATTERN, '');
-  return applyRules(BASE_LETTER_RULES, letters).replace(SEPARATOR_PATTERN, ' ');
+    .toLowerCase();
+  return applyRules(FOLDING_RULES, deburr(letters));
 });
 
 /** Returns the words of `text` in lower case and base letters. */

@@ -6,8 +6,6 @@ export interface Grammar {
   stemRules: readonly RewriteRule[];
   /** Each gives a possible base form, which counts only if the vocabulary has it. */
   baseFormRules: readonly RewriteRule[];
-  /** Turn a stem back into the forms that a record may have: each rule's result after each prefix. */
-  inflections: { prefixes: readonly string[]; rules: readonly RewriteRule[] };
   /** A preposition, conjunction or article that is written as a part of the next word. */
   attachedWordPattern?: RegExp;
   /** Matches "and" and "or", alone or attached to the next word. */
@@ -49,6 +47,12 @@ export function listUnprefixedForms(grammar: Grammar, word: string): string[] {
     : [word];
 }
 
+/** Returns the stems of `words` as the text index holds them. The underscore tells a stem from a word. */
+export function listStemTerms(grammar: Grammar, words: string[]): string[] {
+  const forms = words.flatMap((word) => listUnprefixedForms(grammar, word));
+  return forms.map((form) => `_${getStem(grammar, form)}`);
+}
+
 /**
  * Returns `word`, then the words that it may be an inflection of. These affixes
  * are also ordinary first and last letters, so the caller must check each form.
@@ -60,14 +64,6 @@ export function listBaseForms(grammar: Grammar, word: string): string[] {
       .filter(([pattern]) => pattern.test(form))
       .map(([pattern, replacement]) => form.replace(pattern, replacement)),
   ]);
-}
-
-/** Returns `word` and the other regular forms of its stem. */
-export function listInflections(grammar: Grammar, word: string): string[] {
-  const { prefixes, rules } = grammar.inflections;
-  const stem = getStem(grammar, word);
-  const forms = [stem, ...rules.map((rule) => applyRules([rule], stem))];
-  return prefixes.flatMap((prefix) => forms.map((form) => prefix + form));
 }
 
 /** Returns each non-empty start of `word`, the shortest first. */

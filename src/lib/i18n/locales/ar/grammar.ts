@@ -12,16 +12,6 @@ export const grammar: Grammar = {
     [/(...)ات$/, '$1ت'],
     [/(..)ه$/, '$1ت'],
   ],
-  inflections: {
-    prefixes: ['', 'ال', 'وال', 'بال', 'لل'],
-    rules: [
-      [/$/, 'ي'],
-      [/$/, 'ين'],
-      [/$/, 'ون'],
-      [/ت$/, 'ه'],
-      [/ت$/, 'ات'],
-    ],
-  },
   baseFormRules: [
     [/(...)ات$/, '$1ه'], // A feminine plural
     [/(...)(?:ات|[هكا])$/, '$1'], // A feminine ending, pronoun or accusative

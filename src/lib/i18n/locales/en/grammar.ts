@@ -7,15 +7,6 @@ export const grammar: Grammar = {
     [/(..[^s])s$/, '$1'], // jobs, but not gas or class
     [/(....)e$/, '$1'], // classes and class
   ],
-  inflections: {
-    prefixes: [''],
-    rules: [
-      [/...$/, '$&s'],
-      [/....$/, '$&e'],
-      [/(?:....|x)$/, '$&es'],
-      [/y$/, 'ies'],
-    ],
-  },
   baseFormRules: [[/(..[^s])s$/, '$1']],
   conjunctionPattern: /^(?:and|or)$/,
   // These include the spellings of writers who learned Spanish first.

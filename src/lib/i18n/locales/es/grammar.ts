@@ -7,15 +7,6 @@ export const grammar: Grammar = {
     [/(....)e$/, '$1'], // clases and dolores
     [/z$/, 'c'], // juez and jueces
   ],
-  inflections: {
-    prefixes: [''],
-    rules: [
-      [/...$/, '$&s'],
-      [/....$/, '$&e'],
-      [/...$/, '$&es'],
-      [/c$/, 'z'],
-    ],
-  },
   baseFormRules: [
     [/(..[^s])s$/, '$1'],
     [/(...[dlnr])es$/, '$1'], // organizaciones

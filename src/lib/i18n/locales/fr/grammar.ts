@@ -5,14 +5,6 @@ export const grammar: Grammar = {
     [/(..[^e])aux$/, '$1al'], // hôpitaux, but not manteaux
     [/^(?!cours$|mois$)(..+[^s])[sx]$/, '$1'], // avocats; cours and mois are not plurals of cour and moi
   ],
-  inflections: {
-    prefixes: ['', 'l', 'd'],
-    rules: [
-      [/...$/, '$&s'],
-      [/[ae]u$/, '$&x'],
-      [/al$/, 'aux'],
-    ],
-  },
   baseFormRules: [
     [/(..[^s])[sx]$/, '$1'],
     [/(.....)es?$/, '$1'], // avocate

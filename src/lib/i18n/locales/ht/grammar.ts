@@ -12,7 +12,6 @@ export const grammar: Grammar = {
     [/^(?:gin|gn|genyen|ginyin)$/, 'gen'],
     [/^(fe|pou)[ml]$/, '$1'], // fèm and poum
   ],
-  inflections: { prefixes: [''], rules: [] },
   baseFormRules: [
     [/(..[^lm])[lm]$/, '$1'], // marim and pitit'l
     [/([a-z])\1{2,}/, '$1'], // difeee

@@ -5,13 +5,6 @@ import type { Grammar } from '@/lib/search/text/grammar';
 export const grammar: Grammar = {
   // The plural "-ha", alone or before the ezafe or a possessive pronoun.
   stemRules: [[/(..)ها(?:ي(?:ي|م|ش|مان|شان)?)?$/, '$1']],
-  inflections: {
-    prefixes: [''],
-    rules: [
-      [/$/, 'ها'],
-      [/$/, 'هاي'],
-    ],
-  },
   baseFormRules: [
     [/(..)[مش](?:ان|ه)?$/, '$1'], // A possessive pronoun, then the spoken object marker
     [/(..ه)(?:ا[مشي]|[يك]م)$/, '$1'], // The same after a silent "h"

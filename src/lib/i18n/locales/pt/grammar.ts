@@ -8,16 +8,6 @@ export const grammar: Grammar = {
     [/(.[aeiou][rz])es$/, '$1'], // mulheres and juízes
     [/(..[^is])s$/, '$1'], // advogados, but not país
   ],
-  inflections: {
-    prefixes: [''],
-    rules: [
-      [/..[aeiou]$/, '$&s'],
-      [/[rz]$/, '$&es'],
-      [/ao$/, 'oes'],
-      [/l$/, 'is'],
-      [/m$/, 'ns'],
-    ],
-  },
   baseFormRules: [
     [/(..[^is])s$/, '$1'],
     [/(.....)as?$/, '$1o'], // advogada
