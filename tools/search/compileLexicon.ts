@@ -5,6 +5,7 @@ import {
   getServiceTypeText,
   SERVICE_TYPE_IDS,
 } from '@/lib/catalog/serviceTypes';
+import { createTownKey } from '@/lib/geo/townTableFormat';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
 import {
@@ -15,6 +16,7 @@ import {
   listUnprefixedForms,
 } from '@/lib/search/text/grammar';
 import {
+  isKeyword,
   isStopWord,
   type Lexicon,
   type LexiconWord,
@@ -56,7 +58,7 @@ function listLanguageNameForms(grammar: Grammar, name: string): string[] {
   return [name, ...forms.filter((form) => bareName.startsWith(form))];
 }
 
-/** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages. */
+/** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages and large towns. */
 function listEntries(
   language: Language,
   { keywords, concepts }: Vocabulary,
@@ -78,6 +80,11 @@ function listEntries(
       code,
       listLanguageNameForms(grammar, name),
     ]),
+    ...listLargeTownNames(language).map((name): Entry => [
+      'town',
+      createTownKey(name),
+      [name],
+    ]),
   ];
 }
 
@@ -88,7 +95,8 @@ function listRequiredWords(
   id: string,
 ): LexiconWord[] {
   // Around a single content word the stop words carry the meaning: "want to die".
-  if (id === 'idiom' || words.filter((word) => !isStopWord(word)).length <= 1) {
+  const contentWords = words.filter((word) => !isStopWord(word));
+  if (kind === 'town' || id === 'idiom' || contentWords.length <= 1) {
     return words;
   }
   // So does a concept's first word: "hace 4 años" is a past time, and "4 años" an age.
@@ -143,7 +151,10 @@ export function compileLexicon(
 
   function addPhrase(kind: Phrase['kind'], id: string, text: string): void {
     const words = listRequiredWords(
-      addWords(text, id === 'person_name' ? 'name' : 'content'),
+      addWords(
+        text,
+        kind === 'town' || id === 'person_name' ? 'name' : 'content',
+      ),
       kind,
       id,
     );
@@ -157,7 +168,7 @@ export function compileLexicon(
     if (phrases?.every((other) => other.id !== id || !isEqual(other, phrase))) {
       phrases.push(phrase);
       for (const word of words) {
-        word.useCount += Number(kind !== 'concept' && kind !== 'language');
+        word.useCount += Number(isKeyword({ kind }));
       }
     }
     if (text.includes('-')) {
@@ -172,7 +183,6 @@ export function compileLexicon(
   for (const [kind, id, phrases] of listEntries(language, vocabulary)) {
     phrases.forEach((phrase) => addPhrase(kind, id, phrase));
   }
-  addWords(listLargeTownNames(language).join(' '), 'name');
 
   return encodeLexicon([...wordsByText.values()], phrasesByStem);
 }

@@ -3,6 +3,7 @@ import type { TextWord } from '@/lib/catalog/queryTypes';
 import { splitFoldedWords } from './text/foldText';
 
 export interface QueryWord {
+  index: number;
   /** The folded form. */
   text: string;
   /** The form that the user typed, with its punctuation. */
@@ -11,8 +12,8 @@ export interface QueryWord {
   isPrefix: boolean;
 }
 
-/** Of a longer paste, the start and the end are read. */
-const MAX_QUERY_LENGTH = 1000;
+/** Of a long paste, this many characters are read at each end. */
+const END_LENGTH = 500;
 
 /** A trailing space, end mark or hamza, or a final acronym. */
 const FINISHED_QUERY_PATTERN = /(?:[\s?!.؟ء]|\b[A-Z]{2,5})$/;
@@ -22,15 +23,11 @@ export function isSearchable({ text, isPrefix }: TextWord): boolean {
   return !isPrefix || text.length > 2;
 }
 
-function truncateQuery(text: string): string {
-  const halfLength = MAX_QUERY_LENGTH / 2;
-  return text.length > MAX_QUERY_LENGTH
-    ? `${text.slice(0, halfLength)} ${text.slice(-halfLength)}`
-    : text;
-}
-
 export function normalizeQuery(text: string): QueryWord[] {
-  const query = truncateQuery(text);
+  const query =
+    text.length > 2 * END_LENGTH
+      ? `${text.slice(0, END_LENGTH)} ${text.slice(-END_LENGTH)}`
+      : text;
   const words = query.split(/\s+/).flatMap((typedText) =>
     splitFoldedWords(typedText).map((text, _, texts) => ({
       text,
@@ -38,8 +35,9 @@ export function normalizeQuery(text: string): QueryWord[] {
     })),
   );
   const lastWord = FINISHED_QUERY_PATTERN.test(query) ? null : words.at(-1);
-  return words.map((word) => ({
+  return words.map((word, index) => ({
     ...word,
+    index,
     isPrefix: word === lastWord && !/\d/.test(word.text),
   }));
 }

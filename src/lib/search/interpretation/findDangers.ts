@@ -1,12 +1,10 @@
 import { isSubset } from 'es-toolkit/array';
 
-import { isGuess, type Match } from './matchPhrases';
+import { isGuess, type Keyword, type Match, sharesWord } from './matchPhrases';
 import {
   findConcept,
   hasConjunction,
-  type Keyword,
   matchRule,
-  sharesWord,
   type Terms,
 } from './queryTerms';
 import { isSearchable } from '../normalizeQuery';
@@ -71,17 +69,14 @@ function matchDangerRule({ keywords, concepts }: Terms): Keyword[] {
       !TOPICS[match.id].accompaniesDanger &&
       !isGuess(match),
   );
-
-  for (const rule of dangerRules) {
-    const match = matchRule(rule, concepts, usableConcepts);
-    if (
-      match &&
-      (!rule.isWeak || needs.every((need) => sharesWord(need, match.words)))
-    ) {
-      return [match];
-    }
-  }
-  return [];
+  const coversNeeds = (match: Match): boolean =>
+    needs.every((need) => sharesWord(need, match.words));
+  const matches = dangerRules.flatMap((rule) =>
+    matchRule(rule, concepts, usableConcepts).filter(
+      (match) => !rule.isWeak || coversNeeds(match),
+    ),
+  );
+  return matches.slice(0, 1);
 }
 
 /** `hasNeed` makes the context words of danger figurative: "danger of eviction". */

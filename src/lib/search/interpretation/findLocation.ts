@@ -2,26 +2,16 @@ import { compact, isSubset, sortBy } from 'es-toolkit/array';
 
 import type { Town, ZipLookup } from '@/lib/geo/types';
 
-import { isGuess } from './matchPhrases';
-import {
-  endsTerm,
-  isSentence,
-  listWords,
-  sharesWord,
-  type Terms,
-} from './queryTerms';
-import {
-  addState,
-  hasPopulation,
-  listTownNames,
-  type TownName,
-  VILLAGE_POPULATION,
-} from './townNames';
+import { isGuess, listWords, sharesWord } from './matchPhrases';
+import { findConcept, isSentence, type Terms } from './queryTerms';
+import { hasCue, listTownNames, type TownName } from './townNames';
+import { isSearchable } from '../normalizeQuery';
 import type { SearchLocation } from '../searchPlan';
 import type { Word } from '../spelling/correctSpelling';
 import { isStopWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
+const VILLAGE_POPULATION = 5_000;
 const WELL_KNOWN_POPULATION = 25_000;
 const CITY_POPULATION = 100_000;
 
@@ -32,39 +22,44 @@ interface LocationMatch {
   isCertain: boolean;
 }
 
-/** Returns true if `name`, which begins at `index` and has no state, is meant as a location. */
-function isLocation(name: TownName, terms: Terms, index: number): boolean {
+function hasPopulation(towns: Town[], minPopulation: number): boolean {
+  return towns.some(({ population }) => population >= minPopulation);
+}
+
+/** Returns true if `name`, which has no state, is meant as a location. */
+function isLocation(name: TownName, terms: Terms): boolean {
   const { towns, words } = name;
   const keywords = terms.keywords.filter((match) => sharesWord(match, words));
   const countries = keywords.filter(
     (match) => TOPICS[match.id].isProperNoun && !isGuess(match),
   );
-  // "LA" is a city, and "la" an article.
-  const isCapitalized =
-    /^[A-Z]{2}$/.test(words[0]?.spelling ?? '') &&
-    words[0] === terms.words.at(-1);
-  const tokens = terms.readings[0]?.tokens.slice(index, index + words.length);
-  const isStopPhrase = tokens?.every(isStopWord) && !isCapitalized;
-  if (isStopPhrase || isSubset(listWords(countries), words)) {
+  // "En LA" is a city, and "en la" and "EN LA" have an article.
+  const ending = terms.words.slice(-2).map(({ spelling }) => spelling);
+  const isCode =
+    words[0] === terms.words.at(-1) && /[a-z] [A-Z]{2}$/.test(ending.join(' '));
+  if ((name.isStopPhrase && !isCode) || isSubset(listWords(countries), words)) {
     return false;
   }
 
-  const isTermList = !terms.words.some(isStopWord);
   const isWellKnown = hasPopulation(towns, WELL_KNOWN_POPULATION);
   const isOrdinary = words.every(({ role }) => role && role !== 'name');
-  if (endsTerm(terms, 'location_cue', index - 1)) {
+  if (hasCue(words, terms)) {
     // "In Mobile" and "in Red Oak" are towns. "In pain" and "en la casa" are not.
     const isCompound = words.length > 1 && !words.some(isStopWord);
     return !isOrdinary || isWellKnown || isCompound;
   }
-  if (words.length === 1 && endsTerm(terms, 'person_name', index)) {
-    return isWellKnown && !isOrdinary && isTermList;
+  if (isOrdinary || !words.some((word) => word.role || isSearchable(word))) {
+    return isWellKnown && words.length > 1;
   }
-  if (isOrdinary || isWellKnown) {
-    return isWellKnown && (!isOrdinary || words.length > 1);
-  }
+  const isTermList = !terms.words.some(isStopWord);
+  const isPerson = isSubset(
+    listWords(findConcept(terms, 'person_name')),
+    words,
+  );
   // "Dent" is on the way to "dentist".
-  return keywords.length === 0 && isTermList;
+  return isWellKnown
+    ? isTermList || !isPerson
+    : isTermList && !isPerson && keywords.length === 0;
 }
 
 /**
@@ -73,7 +68,7 @@ function isLocation(name: TownName, terms: Terms, index: number): boolean {
  */
 function listLocations(
   towns: Town[],
-  userState: string | null,
+  userState?: string | null,
 ): SearchLocation[] {
   const hasState = towns.some(({ kind }) => kind === 'state');
   const isFamous = hasPopulation(towns, CITY_POPULATION);
@@ -91,45 +86,43 @@ export function findZip(
   terms: Terms,
   zipLookup: ZipLookup,
 ): LocationMatch | null {
-  const index = terms.words.findLastIndex(
+  const word = terms.words.findLast(
     ({ text, spelling }) => /^\d{5}$/.test(text) && !spelling.includes('$'),
   );
-  const [word, nextWord] = terms.words.slice(index);
-  if (index === -1 || word === undefined) {
+  if (word === undefined) {
     return null;
   }
+  const nextWord = terms.words[word.index + 1];
   const hasPlusFour = nextWord !== undefined && /^\d{4}$/.test(nextWord.text);
   const words = hasPlusFour ? [word, nextWord] : [word];
   const locations = compact([zipLookup.findByZip(word.text)]);
   const isCertain = locations.length > 0;
   // In a sentence, five digits that are no ZIP code are an amount.
-  const hasCue = endsTerm(terms, 'location_cue', index - 1);
-  const isAmount = !isCertain && isSentence(terms.words) && !hasCue;
+  const isAmount =
+    !isCertain && isSentence(terms.words) && !hasCue(words, terms);
   return isAmount ? null : { locations, words, isCertain };
 }
 
 /** Returns the last town or state that the query names. */
 export function findTown(
   terms: Terms,
-  userState: string | null,
+  userState?: string | null,
 ): LocationMatch | null {
-  let match: LocationMatch | null = null;
-  for (let index = 0; index < terms.words.length; index += 1) {
-    for (const name of listTownNames(terms, index)) {
-      const nameWithState = addState(name, terms, index + name.words.length);
-      if (nameWithState !== null || isLocation(name, terms, index)) {
-        const { towns, words } = nameWithState ?? name;
-        const isCertain =
-          nameWithState !== null ||
-          endsTerm(terms, 'location_cue', index - 1) ||
-          hasPopulation(towns, WELL_KNOWN_POPULATION) ||
-          towns.some(({ state }) => state === userState);
-        const locations = listLocations(towns, userState);
-        match = { locations, words, isCertain };
-        index += words.length - 1;
-        break;
-      }
-    }
+  const names = sortBy(listTownNames(terms), [
+    ({ words }) => words.at(-1)?.index,
+    ({ words }) => words.length,
+  ]);
+  const name = names.findLast(
+    (name) => name.hasState || isLocation(name, terms),
+  );
+  if (name === undefined) {
+    return null;
   }
-  return match;
+  const { towns, words, hasState = false } = name;
+  const isCertain =
+    hasState ||
+    hasCue(words, terms) ||
+    hasPopulation(towns, WELL_KNOWN_POPULATION) ||
+    towns.some(({ state }) => state === userState);
+  return { locations: listLocations(towns, userState), words, isCertain };
 }

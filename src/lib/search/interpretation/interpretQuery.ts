@@ -4,9 +4,15 @@ import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
 
 import { findDangers, isUrgent } from './findDangers';
 import { findTown, findZip } from './findLocation';
-import { isExact, isGuess, type Match } from './matchPhrases';
+import {
+  isExact,
+  isGuess,
+  listTypos,
+  listWords,
+  type Match,
+} from './matchPhrases';
 import { planText } from './planText';
-import { findConcept, findTerms, listWords, type Terms } from './queryTerms';
+import { findConcept, findTerms, type Terms } from './queryTerms';
 import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
 import { isSearchable } from '../normalizeQuery';
 import type { PlanContext, SearchPlan } from '../searchPlan';
@@ -43,9 +49,7 @@ function findGuideId(topicIds: TopicId[], isDanger: boolean): string | null {
 
 /** Returns the query with the typos of `matches` corrected, or null if they have none. */
 function getCorrectedQuery(words: Word[], matches: Match[]): string | null {
-  const corrections = matches
-    .flatMap(({ repairs }) => repairs)
-    .filter(({ candidate }) => candidate.kind !== 'completion');
+  const corrections = matches.flatMap(listTypos);
   const getSpelling = (word: Word): string =>
     (corrections.find(({ token }) => token.word === word)?.candidate ?? word)
       .spelling;
@@ -59,7 +63,7 @@ export function interpretQuery(
   const { words } = query;
   const allTerms = findTerms(query);
   const location =
-    findZip(allTerms, zipLookup) ?? findTown(allTerms, origin?.state ?? null);
+    findZip(allTerms, zipLookup) ?? findTown(allTerms, origin?.state);
   // "College Park" and "in Socorro" ask for neither a college nor rescue.
   const terms = removeTerms(allTerms, location?.words ?? []);
 

@@ -9,6 +9,7 @@ import {
   type LexiconWord,
   type Phrase,
 } from '../vocabulary/lexicon';
+import type { TopicId } from '../vocabulary/topics';
 
 /** How many stop words or terms of `victim` may stand between two words of a phrase. */
 const MAX_STOP_WORD_GAP = 4;
@@ -26,6 +27,20 @@ export interface Match<Id extends string = string> {
   repairs: { token: Token; candidate: Candidate }[];
   /** Higher when the query has the phrase's own word forms. */
   exactness: number;
+}
+
+export type Keyword = Match<TopicId>;
+
+export function listWords(matches: { words: Word[] }[]): Word[] {
+  return matches.flatMap(({ words }) => words);
+}
+
+export function sharesWord(match: Match, words: Word[]): boolean {
+  return match.words.some((word) => words.includes(word));
+}
+
+export function listTypos({ repairs }: Match): Match['repairs'] {
+  return repairs.filter(({ candidate }) => candidate.kind !== 'completion');
 }
 
 /** Returns true if no content word of `match` is as the user typed it. */

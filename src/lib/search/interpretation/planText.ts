@@ -1,9 +1,9 @@
-import { difference } from 'es-toolkit/array';
+import { difference, union } from 'es-toolkit/array';
 
 import type { TextWord } from '@/lib/catalog/queryTypes';
 
-import { isGuess } from './matchPhrases';
-import { isSentence, type Keyword, listWords, type Terms } from './queryTerms';
+import { isGuess, type Keyword, listWords } from './matchPhrases';
+import { isSentence, type Terms } from './queryTerms';
 import type { TextPlan } from '../searchPlan';
 import type { Word } from '../spelling/correctSpelling';
 import { listStemTerms } from '../text/grammar';
@@ -17,13 +17,10 @@ function listNameWords(
 ): Word[] {
   const unexplainedWords = difference(contentWords, listWords(keywords));
   const contexts = keywords.filter(({ kind }) => kind === 'context');
-  const nameWords = words.filter((word, index) =>
-    listWords(contexts).includes(word)
-      ? unexplainedWords.some(
-          (other) => other === words[index - 1] || other === words[index + 1],
-        )
-      : unexplainedWords.includes(word),
+  const adjacentWords = listWords(contexts).filter(({ index }) =>
+    unexplainedWords.some((word) => Math.abs(word.index - index) === 1),
   );
+  const nameWords = union(unexplainedWords, adjacentWords);
   // One other word of a sentence is in some name by chance: "food for the whole month".
   return nameWords.length === 1 && isSentence(words) ? [] : nameWords;
 }

@@ -1,17 +1,21 @@
-import { isSubset } from 'es-toolkit/array';
+import { isSubset, partition } from 'es-toolkit/array';
 
-import { isGuess, type Match, matchPhrases } from './matchPhrases';
+import {
+  listWords,
+  isGuess,
+  type Keyword,
+  type Match,
+  matchPhrases,
+  sharesWord,
+} from './matchPhrases';
 import { isSearchable } from '../normalizeQuery';
 import type { SpelledQuery, Word } from '../spelling/correctSpelling';
-import { isStopWord } from '../vocabulary/lexicon';
-import type { TopicId } from '../vocabulary/topics';
-
-export type Keyword = Match<TopicId>;
+import { isKeyword, isStopWord } from '../vocabulary/lexicon';
 
 /** A query and its vocabulary phrases. */
 export interface Terms extends SpelledQuery {
   keywords: Keyword[];
-  /** The terms of concepts, and the names of languages. */
+  /** The terms of concepts, and the names of languages and large towns. */
   concepts: Match[];
 }
 
@@ -24,33 +28,18 @@ export function hasConjunction({ readings }: Terms, { text }: Word): boolean {
   return readings.some(({ grammar }) => grammar.conjunctionPattern.test(text));
 }
 
-export function sharesWord(match: Match, words: Word[]): boolean {
-  return match.words.some((word) => words.includes(word));
-}
-
-export function listWords(matches: { words: Word[] }[]): Word[] {
-  return matches.flatMap(({ words }) => words);
-}
-
 /** Returns the terms of `conceptId` that the query has as typed. */
 export function findConcept({ concepts }: Terms, conceptId: string): Match[] {
   return concepts.filter(({ id, repairs }) => id === conceptId && !repairs[0]);
 }
 
-export function endsTerm(
-  terms: Terms,
-  conceptId: string,
-  index: number,
-): boolean {
-  return findConcept(terms, conceptId).some(
-    ({ words }) => words.at(-1) === terms.words[index],
-  );
-}
-
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
-function isPlausibleGuess({ repairs }: Match, words: Word[]): boolean {
+function isPlausible(match: Match, words: Word[]): boolean {
+  if (!isGuess(match) || match.kind === 'town') {
+    return true;
+  }
   const hasOneUnknownWord = words.filter(({ role }) => !role).length === 1;
-  return repairs.every(({ token: { word }, candidate }) => {
+  return match.repairs.every(({ token: { word }, candidate }) => {
     const isPlausibleByKind = {
       completion: word.role === null && isSearchable(word),
       minorTypo: true,
@@ -84,15 +73,11 @@ export function findTerms({ words, readings }: SpelledQuery): Terms {
       (match) =>
         match.reading.isPrimary || !isSubset(primaryWords, match.words),
     )
-    .filter((match) => !isGuess(match) || isPlausibleGuess(match, words));
-  const concepts = matches.filter(
-    ({ kind }) => kind === 'concept' || kind === 'language',
+    .filter((match) => isPlausible(match, words));
+  const [phrases, concepts] = partition(matches, isKeyword);
+  const keywords = (phrases as Keyword[]).filter(
+    (match) => !phrases.some((other) => isSupersededBy(match, other)),
   );
-  const keywords = matches
-    .filter((match): match is Keyword => !concepts.includes(match))
-    .filter(
-      (match, _, all) => !all.some((other) => isSupersededBy(match, other)),
-    );
   return { words, readings, keywords, concepts };
 }
 
@@ -104,30 +89,27 @@ interface Rule {
   unless?: string[];
 }
 
-/** Returns the `usableConcepts` that satisfy `rule`, joined as one keyword; otherwise null. */
+/** Returns the `usableConcepts` that satisfy `rule`, joined as one keyword, or else nothing. */
 export function matchRule(
   rule: Rule,
   concepts: Match[],
   usableConcepts = concepts,
-): Keyword | null {
+): Keyword[] {
   const parts: Match[] = [];
   for (const conceptId of rule.conceptIds) {
     const part = usableConcepts.find(
       (match) => match.id === conceptId && !sharesWord(match, listWords(parts)),
     );
     if (part === undefined) {
-      return null;
+      return [];
     }
     parts.push(part);
   }
   if (!parts[0] || concepts.some(({ id }) => rule.unless?.includes(id))) {
-    return null;
+    return [];
   }
-  return {
-    ...parts[0],
-    id: rule.topicId as TopicId,
-    words: listWords(parts),
-    contentWords: parts.flatMap(({ contentWords }) => contentWords),
-    repairs: parts.flatMap(({ repairs }) => repairs),
-  };
+  const id = rule.topicId as TopicId;
+  const contentWords = parts.flatMap((part) => part.contentWords);
+  const repairs = parts.flatMap((part) => part.repairs);
+  return [{ ...parts[0], id, words: listWords(parts), contentWords, repairs }];
 }

@@ -1,14 +1,7 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
-import { isGuess } from './matchPhrases';
-import {
-  hasConjunction,
-  type Keyword,
-  listWords,
-  matchRule,
-  sharesWord,
-  type Terms,
-} from './queryTerms';
+import { isGuess, type Keyword, listWords, sharesWord } from './matchPhrases';
+import { hasConjunction, matchRule, type Terms } from './queryTerms';
 import { sortCandidates } from '../spelling/candidates';
 import needRules from '../tables/needRules.json';
 import { isStopWord } from '../vocabulary/lexicon';
@@ -72,9 +65,7 @@ export function selectNeeds(terms: Terms): Keyword[] {
   const concepts = terms.concepts.filter(({ repairs }) =>
     repairs.every(({ candidate }) => candidate.kind !== 'completion'),
   );
-  const [situation] = needRules.flatMap(
-    (rule) => matchRule(rule, concepts) ?? [],
-  );
+  const [situation] = needRules.flatMap((rule) => matchRule(rule, concepts));
   if (situation === undefined) {
     return needs;
   }

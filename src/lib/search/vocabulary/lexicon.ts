@@ -26,7 +26,7 @@ export interface LexiconWord {
 }
 
 export interface Phrase {
-  kind: 'need' | 'danger' | 'context' | 'concept' | 'language';
+  kind: 'need' | 'danger' | 'context' | 'concept' | 'language' | 'town';
   id: string;
   /** Most queries lack the stem of the last word, which rules the phrase out. */
   lastStem: string;
@@ -38,6 +38,11 @@ export const MAX_CANDIDATE_COUNT = 16;
 
 export function isStopWord({ role }: { role: WordRole | null }): boolean {
   return role === 'stop' || role === 'negation' || role === 'request';
+}
+
+/** Returns true if the phrase's id is a topic. */
+export function isKeyword({ kind }: Pick<Phrase, 'kind'>): boolean {
+  return kind === 'need' || kind === 'danger' || kind === 'context';
 }
 
 function decodeWord(row: string): LexiconWord {
