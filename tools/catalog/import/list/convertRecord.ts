@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 
+import { findTowns } from '@/lib/geo/townSearch';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
 import { parseServiceArea } from '../../cells/geography';
@@ -15,7 +16,6 @@ import {
   findMonthlyPhrase,
   qualifyHours,
 } from '../partner/hoursText';
-import { findTowns } from '../partner/locations';
 import { parseIfValid } from '../partner/parseIfValid';
 import type { PartnerRow } from '../partner/types';
 import {

@@ -1,7 +1,7 @@
+import { findTowns } from '@/lib/geo/townSearch';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
 import { parseState } from '../../cells/geography';
-import { findTowns } from '../partner/locations';
 import { parseIfValid } from '../partner/parseIfValid';
 
 interface AddressParts {

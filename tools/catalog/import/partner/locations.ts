@@ -1,8 +1,6 @@
 import { countBy, uniq } from 'es-toolkit';
 
-import { findTownsByKey } from '@/lib/geo/townTable';
-import { createTownKey } from '@/lib/geo/townTableFormat';
-import type { Town } from '@/lib/geo/types';
+import { findTowns } from '@/lib/geo/townSearch';
 import { bundledZipLookup } from '@/lib/geo/zipTable';
 
 import type { PartnerRow } from './types';
@@ -11,12 +9,6 @@ import { RowReader } from '../../rows/rowReader';
 
 /** A list belongs to a state that fits at least this share of its located rows. */
 const MIN_LIST_STATE_RATIO = 0.9;
-
-/** Returns the towns called `name`, largest first. */
-export function findTowns(name: string): Town[] {
-  const key = createTownKey(name);
-  return key ? findTownsByKey(key).filter(({ kind }) => kind === 'town') : [];
-}
 
 function listPossibleStates({
   state,
