@@ -105,11 +105,14 @@ describe('a small town', () => {
 });
 
 describe('a name', () => {
-  it('does not remove the large town that it repeats', async () => {
-    const search = createSearch([createService('Dallas', 'food_pantry')]);
+  it.each(['Dallas', 'San Antonio'])(
+    'does not remove the large town %s that it repeats',
+    async (name) => {
+      const search = createSearch([createService(name, 'food_pantry')]);
 
-    expect((await search('dallas')).location.state).toBe('TX');
-  });
+      expect((await search(name)).location.state).toBe('TX');
+    },
+  );
 
   it('of a nationwide line does not hide the help nearby', async () => {
     const search = createSearch([

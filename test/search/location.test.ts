@@ -29,6 +29,11 @@ describe('the location of a query', () => {
     ['dentist in omaha', 'Omaha, NE'],
     ['food in nj', 'NJ'],
     ['lawyer TX', 'TX'],
+    ['lawyer in WA', 'WA'],
+    ['lawyer in MT', 'MT'],
+    ['lawyer in OR', 'OR'],
+    ['comida en LA', 'Los Angeles, CA'],
+    ['doctor in san antono', 'San Antonio, TX'],
     ['washington state lawyer', 'WA'],
     ['lawyer in NYC', 'New York, NY'],
     ['lawyer new york', 'New York, NY'],
@@ -71,6 +76,9 @@ describe('the location of a query', () => {
     'I have a question for Ogallala about food',
     'dent',
     'food pa',
+    'food fl',
+    'FOOD NEAR ME',
+    'clinic near mount',
     'public lib',
   ])('is absent from "%s"', async (query) => {
     expect(await listLocations(query)).toEqual([]);

@@ -66,6 +66,26 @@ describe('the need of a query', () => {
   });
 });
 
+describe('the start of a name', () => {
+  it.each([
+    ['whose last letters are a word', 'zenith head st', 'Zenith Head Start'],
+    ['that is also a town', 'lawndale zenith', 'Lawndale Zenith Center'],
+  ])('%s comes first', async (_description, query, name) => {
+    const result = await searchPantries([name], query, HOUSTON);
+
+    expect(listTopIds(result)).toEqual([name]);
+  });
+
+  it('keeps the large town that it has', async () => {
+    const { location } = await searchPantries(
+      ['Dallas Zenith Center'],
+      'dallas zenith',
+    );
+
+    expect(location.state).toBe('TX');
+  });
+});
+
 describe('a nationality', () => {
   it.each([
     ['puts a nearby name first', {}, ['Ethiopian Zenith']],

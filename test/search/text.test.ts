@@ -14,6 +14,7 @@ describe('search of record text', () => {
       description: {
         en: "Lends looms to K'iche' speakers.",
         es: 'Presta telares.',
+        fr: 'Vend de l’indigo.',
       },
       city: 'Cañon City',
     }),
@@ -37,10 +38,19 @@ describe('search of record text', () => {
     ['ar', 'نساجين'],
     ['ar', 'للنساج '],
     ['ar', 'looms'],
+    ['fr', 'indigo'],
   ])('in "%s" finds a resource by "%s"', async (language, query) => {
     expect((await createSearch(resources, { language })(query)).ids).toEqual([
       'zenith',
     ]);
+  });
+
+  it('corrects a name to a word of the records, not to its stem', async () => {
+    const search = createSearch([createService('Careerforce', 'job_search')]);
+
+    const { sections } = await search('carerforce ');
+
+    expect(sections.top).toMatchObject([{ resource: { id: 'Careerforce' } }]);
   });
 
   it('reads "&" as "and"', async () => {

@@ -35,59 +35,44 @@ export function isEmergencyFilter({ categoryIds }: ResourceFilter): boolean {
   return categoryIds.length === 1 && categoryIds[0] === 'emergency';
 }
 
-function createRemoteQuery(
-  scope: ResourceScope,
-  context: QueryContext,
-  localFilter: ResourceFilter,
-): ResourceQuery {
-  // A hotline or website is never hidden because its hours or cost are unknown.
-  const filter = { ...localFilter, includesUnknown: true };
-  if (scope === 'nationwide' && isEmergencyFilter(filter)) {
-    // English names give every language the same order, with 988 first.
-    const englishContext: QueryContext = { ...context, language: 'en' };
-    const preferences = { serviceTypeId: 'crisis_hotline' } as const;
-    return { scope, context: englishContext, filter, preferences };
-  }
-  return { scope, context, filter };
-}
-
 export async function findNearbyResources(
   repository: CatalogRepository,
   context: QueryContext,
   filter: ResourceFilter,
   now = new Date(),
 ): Promise<NearbyResources> {
-  const localQuery: ResourceQuery = { scope: 'local', context, filter };
-  const { countResources, listResources } = repository;
-
-  function resolveQuery(query: ResourceQuery): Promise<ResourceQuery> {
-    return resolveOpenSchedules(repository, query, now);
+  async function readPage(
+    changes: Partial<ResourceQuery>,
+    limit = PAGE_SIZE,
+  ): Promise<FirstPage> {
+    const baseQuery = { scope: 'local', context, filter, ...changes } as const;
+    const query = await resolveOpenSchedules(repository, baseQuery, now);
+    const items = await repository.listResources({ ...query, limit });
+    return items.length < limit
+      ? { query, items, totalCount: items.length }
+      : { query, items, totalCount: await repository.countResources(query) };
   }
 
-  async function readFirstPage(scopeQuery: ResourceQuery): Promise<FirstPage> {
-    const query = await resolveQuery(scopeQuery);
-    const items = await listResources({ ...query, limit: PAGE_SIZE });
-    const isLastPage = items.length < PAGE_SIZE;
-    const totalCount = isLastPage ? items.length : await countResources(query);
-    return { query, items, totalCount };
-  }
-
-  async function countLocal(filter: ResourceFilter): Promise<number> {
-    return countResources(await resolveQuery({ ...localQuery, filter }));
-  }
-
-  async function listClosest(): Promise<ListedResource[]> {
-    const wideContext = { ...context, radiusMiles: CLOSEST_RADIUS_MILES };
-    const query = await resolveQuery({ ...localQuery, context: wideContext });
-    return listResources({ ...query, limit: CLOSEST_COUNT });
-  }
-
+  // A hotline or website is never hidden because its hours or cost are unknown.
+  const remoteQuery = { filter: { ...filter, includesUnknown: true } };
+  // English names give every language the same order, with 988 first.
+  const emergencyOrder = isEmergencyFilter(filter) && {
+    context: { ...context, language: 'en' as const },
+    preferences: { serviceTypeId: 'crisis_hotline' as const },
+  };
   const [local, statewide, nationwide] = await Promise.all([
-    readFirstPage(localQuery),
-    readFirstPage(createRemoteQuery('statewide', context, filter)),
-    readFirstPage(createRemoteQuery('nationwide', context, filter)),
+    readPage({ scope: 'local' }),
+    readPage({ scope: 'statewide', ...remoteQuery }),
+    readPage({ scope: 'nationwide', ...remoteQuery, ...emergencyOrder }),
   ]);
-  const closest = local.totalCount === 0 ? await listClosest() : [];
+
+  const wideContext = { ...context, radiusMiles: CLOSEST_RADIUS_MILES };
+  const closest =
+    local.totalCount === 0
+      ? (await readPage({ context: wideContext }, CLOSEST_COUNT)).items
+      : [];
+  const countLocal = async (filter: ResourceFilter): Promise<number> =>
+    (await readPage({ filter }, 0)).totalCount;
   const advice = await findFilterAdvice(filter, local.totalCount, countLocal);
   return { context, filter, local, statewide, nationwide, closest, ...advice };
 }

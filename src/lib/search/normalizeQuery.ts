@@ -1,8 +1,9 @@
 import type { TextWord } from '@/lib/catalog/queryTypes';
 
 import { splitFoldedWords } from './text/foldText';
+import type { WordRole } from './vocabulary/lexicon';
 
-export interface QueryWord {
+export interface Word {
   index: number;
   /** The folded form. */
   text: string;
@@ -10,6 +11,10 @@ export interface QueryWord {
   spelling: string;
   /** True if the user may still be typing this word. */
   isPrefix: boolean;
+  /** Set by `correctSpelling` if a language knows the word. */
+  role?: WordRole;
+  /** Set by `correctSpelling` for an unknown word: its spelling in the records, or null if none has it. */
+  catalogText?: string | null;
 }
 
 /** Of a long paste, this many characters are read at each end. */
@@ -23,7 +28,7 @@ export function isSearchable({ text, isPrefix }: TextWord): boolean {
   return !isPrefix || text.length > 2;
 }
 
-export function normalizeQuery(text: string): QueryWord[] {
+export function normalizeQuery(text: string): Word[] {
   const query =
     text.length > 2 * END_LENGTH
       ? `${text.slice(0, END_LENGTH)} ${text.slice(-END_LENGTH)}`

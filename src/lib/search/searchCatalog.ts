@@ -62,14 +62,14 @@ export async function searchCatalog(
   const towns = queryPlan.isLocationCertain ? queryPlan.locations : [];
   const nameArea = createArea(context, selectLocation(towns));
   const names = await findNames(repository, queryPlan, nameArea);
-  const isName = names.isOnlyMeaning && names.items.length > 0;
+  const isName = names.isOnlyMeaning && names.resources.length > 0;
   const plan = isName ? createNamePlan(queryPlan) : queryPlan;
   const location = selectLocation(plan.locations);
   const area = createArea(context, location);
   const localQuery = { scope: 'local', context: area, limit } as const;
   const matches = await findMatches(repository, plan, localQuery);
 
-  const namedItems = names.items.map(({ resource }) =>
+  const namedItems = names.resources.map((resource) =>
     createListedResource(resource, area.origin),
   );
   const sections = groupIntoSections(matches, namedItems, plan);

@@ -30,8 +30,8 @@ export interface TextPlan {
   nameWords: TextWord[];
   /** The only content word, if it may stand for a name: "irc". */
   acronym: string | null;
-  /** True if the whole query is one keyword, whose meaning outranks its words. */
-  isKeyword: boolean;
+  /** True if the whole query is one keyword or one location, whose meaning outranks its words. */
+  isOneTerm: boolean;
 }
 
 /** What a query asks for, as plain data. */

@@ -45,10 +45,12 @@ export function matchQuery(query: ResourceQuery): Sql {
     : sql`${matchArea(scope, context)} AND ${isMatch}`;
 }
 
-function selectMatches(query: ResourceQuery): Sql {
+/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
+export function selectListings(query: ResourceQuery): Sql {
   const isMatch = matchQuery(query);
+  const isInRegion = query.region ? matchRegion(query.region) : sql`TRUE`;
   if (!limitsAbundantTypes(query)) {
-    return sql`SELECT * FROM listings WHERE ${isMatch}`;
+    return sql`SELECT * FROM listings WHERE ${isMatch} AND ${isInRegion}`;
   }
 
   const selectType = (id: string | null): Sql =>
@@ -57,13 +59,6 @@ function selectMatches(query: ResourceQuery): Sql {
     (id) => sql`SELECT * FROM (${selectType(id)}
       ORDER BY ${listOrderTerms(query)} LIMIT ${MAX_COUNT_PER_ABUNDANT_TYPE})`,
   );
-  return join([selectType(null), ...nearestOfEachType], ' UNION ALL ');
-}
-
-/** Returns a subquery for the rows of `listings` that a list, its count and its map show. */
-export function selectListings(query: ResourceQuery): Sql {
-  const matches = selectMatches(query);
-  return query.region === undefined
-    ? matches
-    : sql`SELECT * FROM (${matches}) WHERE ${matchRegion(query.region)}`;
+  const matches = join([selectType(null), ...nearestOfEachType], ' UNION ALL ');
+  return sql`SELECT * FROM (${matches}) WHERE ${isInRegion}`;
 }

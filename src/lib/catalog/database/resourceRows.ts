@@ -62,7 +62,7 @@ export async function insertResources(
     createRows(item, firstKey + index),
   );
   for (const tableName of ['resources', 'listings', 'text_index']) {
-    const rows = batch.flatMap((rowByTable) => rowByTable[tableName] ?? []);
+    const rows = batch.map((rowByTable) => rowByTable[tableName] ?? {});
     await insertRows(database, tableName, rows);
   }
 }

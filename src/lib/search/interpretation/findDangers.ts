@@ -1,41 +1,33 @@
 import { isSubset } from 'es-toolkit/array';
 
 import { isGuess, type Keyword, type Match, sharesWord } from './matchPhrases';
-import {
-  findConcept,
-  hasConjunction,
-  matchRule,
-  type Terms,
-} from './queryTerms';
-import { isSearchable } from '../normalizeQuery';
+import { matchRule } from './matchRule';
+import { findConcept, hasConjunction, type Terms } from './queryTerms';
+import { isSearchable, type Word } from '../normalizeQuery';
 import { COMMON_WORD_USE_COUNT } from '../spelling/candidates';
-import type { Word } from '../spelling/correctSpelling';
 import dangerRules from '../tables/dangerRules.json';
 import { findWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
 /** How long a word must be for each repair to make it a word of danger: "tire" is not "fire". */
-const MIN_LENGTH_BY_KIND = {
+const MIN_LENGTH_BY_KIND: Record<string, number> = {
   completion: 4,
   minorTypo: 3,
   likelyTypo: 5,
-  possibleTypo: Infinity,
 };
 
 /** Returns false if `match` needs a word to be another than it most likely is. */
 function hasLikelySpelling(match: Match): boolean {
-  return match.repairs.every(({ token: { word, candidates }, candidate }) => {
-    if (candidate.kind !== 'completion' && !isGuess(match)) {
+  return match.repairs.every(({ word, kind, text }) => {
+    if (kind !== 'completion' && !isGuess(match)) {
       return true;
     }
     // "Traff" is on the way to "traffic" before it is on the way to "trafficking".
-    const hasLikelierRival = candidates.some(
-      ({ kind, text }) =>
-        kind === 'completion' && text.length < candidate.text.length,
+    const hasLikelierRival = match.reading.tokens[word.index]?.candidates.some(
+      (other) => other.kind === 'completion' && other.text.length < text.length,
     );
-
-    const isLong = word.text.length >= MIN_LENGTH_BY_KIND[candidate.kind];
-    return word.role === null && isLong && !hasLikelierRival;
+    const isLong = word.text.length >= (MIN_LENGTH_BY_KIND[kind] ?? Infinity);
+    return !word.role && isLong && !hasLikelierRival;
   });
 }
 
@@ -81,9 +73,7 @@ function matchDangerRule({ keywords, concepts }: Terms): Keyword[] {
 
 /** `hasNeed` makes the context words of danger figurative: "danger of eviction". */
 export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
-  const idiomWords = findConcept(terms, 'idiom').flatMap(
-    ({ contentWords }) => contentWords,
-  );
+  const idiomWords = findConcept(terms, 'idiom');
   const isIdiom = (match: Match): boolean =>
     sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords);
   const isLiteral = (match: Match): boolean =>
@@ -128,6 +118,6 @@ export function isUrgent(danger: Keyword, terms: Terms): boolean {
         sharesWord(danger, words.slice(Math.max(0, index - 1), index + 2)),
     );
   const hasTerm = (conceptId: string, words: Word[]): boolean =>
-    findConcept(terms, conceptId).some((term) => sharesWord(term, words));
+    findConcept(terms, conceptId).some((word) => words.includes(word));
   return !hasTerm('past', clauseWords) && !hasTerm('purpose', adjacentWords);
 }

@@ -1,13 +1,12 @@
 import { compact, isSubset, sortBy } from 'es-toolkit/array';
 
-import type { Town, ZipLookup } from '@/lib/geo/types';
+import type { Town } from '@/lib/geo/types';
 
 import { isGuess, listWords, sharesWord } from './matchPhrases';
 import { findConcept, isSentence, type Terms } from './queryTerms';
 import { hasCue, listTownNames, type TownName } from './townNames';
-import { isSearchable } from '../normalizeQuery';
-import type { SearchLocation } from '../searchPlan';
-import type { Word } from '../spelling/correctSpelling';
+import { isSearchable, type Word } from '../normalizeQuery';
+import type { PlanContext, SearchLocation } from '../searchPlan';
 import { isStopWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
@@ -15,7 +14,7 @@ const VILLAGE_POPULATION = 5_000;
 const WELL_KNOWN_POPULATION = 25_000;
 const CITY_POPULATION = 100_000;
 
-interface LocationMatch {
+export interface LocationMatch {
   /** The likeliest first. Empty for an unknown ZIP code. */
   locations: SearchLocation[];
   words: Word[];
@@ -36,7 +35,8 @@ function isLocation(name: TownName, terms: Terms): boolean {
   // "En LA" is a city, and "en la" and "EN LA" have an article.
   const ending = terms.words.slice(-2).map(({ spelling }) => spelling);
   const isCode =
-    words[0] === terms.words.at(-1) && /[a-z] [A-Z]{2}$/.test(ending.join(' '));
+    words[0] === terms.words.at(-1) &&
+    /[^A-Z] [A-Z]{2}$/.test(ending.join(' '));
   if ((name.isStopPhrase && !isCode) || isSubset(listWords(countries), words)) {
     return false;
   }
@@ -52,10 +52,7 @@ function isLocation(name: TownName, terms: Terms): boolean {
     return isWellKnown && words.length > 1;
   }
   const isTermList = !terms.words.some(isStopWord);
-  const isPerson = isSubset(
-    listWords(findConcept(terms, 'person_name')),
-    words,
-  );
+  const isPerson = isSubset(findConcept(terms, 'person_name'), words);
   // "Dent" is on the way to "dentist".
   return isWellKnown
     ? isTermList || !isPerson
@@ -66,10 +63,7 @@ function isLocation(name: TownName, terms: Terms): boolean {
  * Orders the towns of one name: the user's state first, then by size. Even in
  * Illinois "San Jose" is not the village there, and "Wyoming" is the state.
  */
-function listLocations(
-  towns: Town[],
-  userState?: string | null,
-): SearchLocation[] {
+function listLocations(towns: Town[], userState?: string): SearchLocation[] {
   const hasState = towns.some(({ kind }) => kind === 'state');
   const isFamous = hasPopulation(towns, CITY_POPULATION);
   const minPopulation = hasState ? CITY_POPULATION : VILLAGE_POPULATION;
@@ -82,43 +76,36 @@ function listLocations(
   });
 }
 
-export function findZip(
-  terms: Terms,
-  zipLookup: ZipLookup,
-): LocationMatch | null {
-  const word = terms.words.findLast(
+/** Returns the words of the last ZIP code or ZIP+4 code. */
+function findZipWords(words: Word[]): Word[] {
+  const word = words.findLast(
     ({ text, spelling }) => /^\d{5}$/.test(text) && !spelling.includes('$'),
   );
-  if (word === undefined) {
-    return null;
-  }
-  const nextWord = terms.words[word.index + 1];
-  const hasPlusFour = nextWord !== undefined && /^\d{4}$/.test(nextWord.text);
-  const words = hasPlusFour ? [word, nextWord] : [word];
-  const locations = compact([zipLookup.findByZip(word.text)]);
-  const isCertain = locations.length > 0;
-  // In a sentence, five digits that are no ZIP code are an amount.
-  const isAmount =
-    !isCertain && isSentence(terms.words) && !hasCue(words, terms);
-  return isAmount ? null : { locations, words, isCertain };
+  const isPlusFour = ({ index, text }: Word): boolean =>
+    index - 1 === word?.index && /^\d{4}$/.test(text);
+  return compact([word, words.find(isPlusFour)]);
 }
 
-/** Returns the last town or state that the query names. */
-export function findTown(
+/** Returns the query's last ZIP code, or else the last town or state that it names. */
+export function findLocation(
   terms: Terms,
-  userState?: string | null,
-): LocationMatch | null {
-  const names = sortBy(listTownNames(terms), [
-    ({ words }) => words.at(-1)?.index,
-    ({ words }) => words.length,
+  { origin, zipLookup }: PlanContext,
+): LocationMatch {
+  const zipWords = findZipWords(terms.words);
+  const locations = compact([
+    zipWords[0] && zipLookup.findByZip(zipWords[0].text),
   ]);
-  const name = names.findLast(
+  // In a sentence, five digits that are no ZIP code are an amount.
+  const mayBeAmount = isSentence(terms.words) && !hasCue(zipWords, terms);
+  if (locations.length > 0 || (zipWords.length > 0 && !mayBeAmount)) {
+    return { locations, words: zipWords, isCertain: locations.length > 0 };
+  }
+
+  const userState = origin?.state ?? undefined;
+  const name = listTownNames(terms).findLast(
     (name) => name.hasState || isLocation(name, terms),
   );
-  if (name === undefined) {
-    return null;
-  }
-  const { towns, words, hasState = false } = name;
+  const { towns = [], words = [], hasState = false } = name ?? {};
   const isCertain =
     hasState ||
     hasCue(words, terms) ||

@@ -1,22 +1,16 @@
-import { compact, isSubset, uniq } from 'es-toolkit/array';
+import { isSubset, uniq } from 'es-toolkit/array';
 
-import { type CategoriesById, CATEGORY_IDS } from '@/lib/catalog/categories';
+import { CATEGORY_IDS } from '@/lib/catalog/categories';
 
 import { findDangers, isUrgent } from './findDangers';
-import { findTown, findZip } from './findLocation';
-import {
-  isExact,
-  isGuess,
-  listTypos,
-  listWords,
-  type Match,
-} from './matchPhrases';
+import { findLocation } from './findLocation';
+import { isExact, isGuess, listWords, type Match } from './matchPhrases';
 import { planText } from './planText';
 import { findConcept, findTerms, type Terms } from './queryTerms';
 import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
-import { isSearchable } from '../normalizeQuery';
+import { isSearchable, type Word } from '../normalizeQuery';
 import type { PlanContext, SearchPlan } from '../searchPlan';
-import type { SpelledQuery, Word } from '../spelling/correctSpelling';
+import type { SpelledQuery } from '../spelling/correctSpelling';
 import guideTopics from '../tables/guideTopics.json';
 import { foldText } from '../text/foldText';
 import { isStopWord } from '../vocabulary/lexicon';
@@ -29,7 +23,7 @@ function removeTerms(terms: Terms, words: Word[]): Terms {
   return { ...terms, keywords, concepts: terms.concepts.filter(isKept) };
 }
 
-function matchLabels(words: Word[], categories: CategoriesById): TopicId[] {
+function matchLabels(words: Word[], { categories }: PlanContext): TopicId[] {
   const text = words.map((word) => word.text).join(' ');
   const isLabel = (label: string): boolean =>
     text.length > label.length / 2 && foldText(label).startsWith(text);
@@ -49,26 +43,25 @@ function findGuideId(topicIds: TopicId[], isDanger: boolean): string | null {
 
 /** Returns the query with the typos of `matches` corrected, or null if they have none. */
 function getCorrectedQuery(words: Word[], matches: Match[]): string | null {
-  const corrections = matches.flatMap(listTypos);
+  const repairs = matches.flatMap((match) => match.repairs);
+  const corrections = repairs.filter(({ kind }) => kind !== 'completion');
   const getSpelling = (word: Word): string =>
-    (corrections.find(({ token }) => token.word === word)?.candidate ?? word)
-      .spelling;
+    (corrections.find((repair) => repair.word === word) ?? word).spelling;
   return corrections.length > 0 ? words.map(getSpelling).join(' ') : null;
 }
 
 export function interpretQuery(
   query: SpelledQuery,
-  { origin, zipLookup, categories }: PlanContext,
+  context: PlanContext,
 ): SearchPlan {
   const { words } = query;
   const allTerms = findTerms(query);
-  const location =
-    findZip(allTerms, zipLookup) ?? findTown(allTerms, origin?.state);
+  const location = findLocation(allTerms, context);
   // "College Park" and "in Socorro" ask for neither a college nor rescue.
-  const terms = removeTerms(allTerms, location?.words ?? []);
+  const terms = removeTerms(allTerms, location.words);
 
   const dangers = findDangers(allTerms, selectNeeds(terms).length > 0).filter(
-    (danger) => !isSubset(location?.words ?? [], danger.words),
+    (danger) => !isSubset(location.words, danger.words),
   );
   const isDanger = dangers.some((danger) => isUrgent(danger, terms));
   const needTerms = removeTerms(terms, listWords(dangers));
@@ -76,36 +69,37 @@ export function interpretQuery(
   const guesses = isDanger || needs.length > 0 ? [] : guessNeed(needTerms);
   const matches = [...sortByTopic(dangers), ...needs, ...guesses];
   const topicIds = uniq(matches.map(({ id }) => id));
+  const keywords = matches.concat(
+    needTerms.keywords.filter((match) => !isGuess(match)),
+  );
 
-  const [free] = findConcept(terms, 'free');
+  const freeWords = findConcept(terms, 'free');
   const language = terms.concepts.find(
     (match) => match.kind === 'language' && match.id !== 'en' && isExact(match),
   );
   // Beside no need, a language is a part of a name: "Somali center".
-  const speech =
+  const filterWords =
     language && needs.length > 0
-      ? [language, ...findConcept(terms, 'speech')]
-      : [];
-  const usedWords = listWords(compact([location, free, ...speech]));
-  const keywords = [
-    ...matches,
-    ...needTerms.keywords.filter((match) => !isGuess(match)),
-  ];
-  const hasContent = words.some(
-    (word) => !isStopWord(word) && isSearchable(word),
-  );
+      ? [...freeWords, ...language.words, ...findConcept(terms, 'speech')]
+      : freeWords;
+  const hasContent =
+    matches.length + location.words.length > 0 ||
+    words.some((word) => !isStopWord(word) && isSearchable(word));
 
   return {
     isDanger,
-    topicIds: topicIds.length > 0 ? topicIds : matchLabels(words, categories),
+    topicIds: topicIds.length > 0 ? topicIds : matchLabels(words, context),
     isNeedCertain: dangers.length + needs.length > 0,
     guideId: findGuideId(topicIds, isDanger),
-    locations: location?.locations ?? [],
-    isLocationCertain: location?.isCertain ?? false,
-    hasUnknownZip: location?.locations.length === 0,
-    filters: { isFree: !!free, spokenLanguageCode: language?.id ?? null },
-    text: planText({ ...terms, keywords }, usedWords),
+    locations: location.locations,
+    isLocationCertain: location.isCertain,
+    hasUnknownZip: location.words.length > 0 && !location.locations[0],
+    filters: {
+      isFree: !!freeWords[0],
+      spokenLanguageCode: language?.id ?? null,
+    },
+    text: planText({ ...terms, keywords }, location, filterWords),
     correctedQuery: getCorrectedQuery(words, matches),
-    isUnfinished: words.length > 0 && !hasContent && !matches[0] && !location,
+    isUnfinished: words.length > 0 && !hasContent,
   };
 }

@@ -1,7 +1,9 @@
 import { isSubset, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
-import { type Candidate, RANK_BY_KIND } from '../spelling/candidates';
-import type { Reading, Token, Word } from '../spelling/correctSpelling';
+import type { Word } from '../normalizeQuery';
+import { type Candidate, SCORE_BY_KIND } from '../spelling/candidates';
+import type { Reading, Token } from '../spelling/correctSpelling';
 import {
   findPhrases,
   findWord,
@@ -13,7 +15,6 @@ import type { TopicId } from '../vocabulary/topics';
 
 /** How many stop words or terms of `victim` may stand between two words of a phrase. */
 const MAX_STOP_WORD_GAP = 4;
-const OWN_FORM_EXACTNESS = 2;
 
 /** A vocabulary phrase in a query. */
 export interface Match<Id extends string = string> {
@@ -24,14 +25,14 @@ export interface Match<Id extends string = string> {
   /** `words` without the stop words. */
   contentWords: Word[];
   /** The completions and corrections that the match needs. */
-  repairs: { token: Token; candidate: Candidate }[];
-  /** Higher when the query has the phrase's own word forms. */
-  exactness: number;
+  repairs: Candidate[];
+  /** The sum of SCORE_BY_KIND over `words`. */
+  score: number;
 }
 
 export type Keyword = Match<TopicId>;
 
-export function listWords(matches: { words: Word[] }[]): Word[] {
+export function listWords(matches: Match[]): Word[] {
   return matches.flatMap(({ words }) => words);
 }
 
@@ -39,77 +40,51 @@ export function sharesWord(match: Match, words: Word[]): boolean {
   return match.words.some((word) => words.includes(word));
 }
 
-export function listTypos({ repairs }: Match): Match['repairs'] {
-  return repairs.filter(({ candidate }) => candidate.kind !== 'completion');
-}
-
 /** Returns true if no content word of `match` is as the user typed it. */
 export function isGuess({ contentWords, repairs }: Match): boolean {
-  const repairedWords = repairs.map(({ token }) => token.word);
+  const repairedWords = repairs.map(({ word }) => word);
   return repairs.length > 0 && isSubset(repairedWords, contentWords);
 }
 
 /** Returns true if every word of `match` has the phrase's own form. */
-export function isExact({ exactness, words }: Match): boolean {
-  return exactness === OWN_FORM_EXACTNESS * words.length;
+export function isExact({ score, words }: Match): boolean {
+  return score === SCORE_BY_KIND.exact * words.length;
 }
 
-function matchesAsTyped(token: Token, phraseWord: LexiconWord): boolean {
+/** Returns the way in which `token` can be `entry`, if it has one. */
+function matchWord(token: Token, entry: LexiconWord): Candidate | undefined {
+  const { word, stems, candidates } = token;
   // Stemming must not turn "aid" into "AIDS", or the stop word "new" into "news".
-  const needsExactForm =
-    /^[A-Z]+S$/.test(phraseWord.spelling) ||
-    (isStopWord(token) && !isStopWord(phraseWord));
-  return needsExactForm
-    ? token.word.text === phraseWord.text.replace('*', '')
-    : token.stems.includes(phraseWord.stem);
+  const isTyped =
+    /^[A-Z]+S$/.test(entry.spelling) ||
+    (isStopWord(token) && !isStopWord(entry))
+      ? word.text === entry.text.replace('*', '')
+      : stems.includes(entry.stem);
+  const kind = word.text.endsWith(entry.text) ? 'exact' : 'inflection';
+  return isTyped
+    ? { ...entry, word, kind }
+    : candidates.find(({ stem }) => stem === entry.stem);
 }
 
-/** Adds `token` to `match` if it can be `phraseWord`, and returns true if so. */
-function addToken(
-  match: Match,
-  token: Token,
-  phraseWord: LexiconWord,
-): boolean {
-  const { stem, text } = phraseWord;
-  const candidate = token.candidates.find((other) => other.stem === stem);
-  if (matchesAsTyped(token, phraseWord)) {
-    match.exactness += token.word.text.endsWith(text) ? OWN_FORM_EXACTNESS : 1;
-  } else if (candidate !== undefined) {
-    match.repairs.push({ token, candidate });
-    match.exactness -= RANK_BY_KIND[candidate.kind];
-  } else {
-    return false;
-  }
-  match.words.push(token.word);
-  match.contentWords.push(...(isStopWord(phraseWord) ? [] : [token.word]));
-  return true;
-}
-
-function matchPhrase(
-  { kind, id, texts }: Phrase,
-  reading: Reading,
-  startIndex: number,
-): Match | null {
-  const match: Match = {
-    kind,
-    id,
-    reading,
-    words: [],
-    contentWords: [],
-    repairs: [],
-    exactness: 0,
-  };
-  const words = texts.flatMap((text) => findWord(reading.lexicon, text) ?? []);
+/** Returns the match of `phrase` that begins at the token at `index`, or else nothing. */
+function matchPhrase(phrase: Phrase, reading: Reading, index: number): Match[] {
+  const { kind, id, texts } = phrase;
+  const { lexicon, tokens } = reading;
+  const entries = texts.flatMap((text) => findWord(lexicon, text) ?? []);
   // An idiom hides danger, so "kill time" must not match "kill me this time".
-  const isFixed = id === 'idiom' || words.every(isStopWord);
+  const isFixed = id === 'idiom' || entries.every(isStopWord);
   const isVictim = (stem: string): boolean =>
-    findPhrases(reading.lexicon, stem).some((term) => term.id === 'victim');
+    findPhrases(lexicon, stem).some((term) => term.id === 'victim');
   const isSkippable = (token: Token): boolean =>
     isStopWord(token) || (kind !== 'need' && token.stems.some(isVictim));
+
+  const parts: Candidate[] = [];
   let allowedGap = 0;
-  for (const token of reading.tokens.slice(startIndex)) {
-    const phraseWord = words[match.words.length];
-    if (phraseWord !== undefined && addToken(match, token, phraseWord)) {
+  for (const token of tokens.slice(index)) {
+    const entry = entries[parts.length];
+    const part = entry && matchWord(token, entry);
+    if (part !== undefined) {
+      parts.push(part);
       allowedGap = isFixed ? 0 : MAX_STOP_WORD_GAP;
     } else if (allowedGap > 0 && isSkippable(token)) {
       allowedGap -= 1;
@@ -117,7 +92,17 @@ function matchPhrase(
       break;
     }
   }
-  return match.words.length === words.length ? match : null;
+  if (parts.length < entries.length) {
+    return [];
+  }
+
+  const words = parts.map(({ word }) => word);
+  const contentWords = parts.flatMap((part) =>
+    isStopWord(part) ? [] : part.word,
+  );
+  const repairs = parts.filter((part) => SCORE_BY_KIND[part.kind] <= 0);
+  const score = sumBy(parts, (part) => SCORE_BY_KIND[part.kind]);
+  return [{ kind, id, reading, words, contentWords, repairs, score }];
 }
 
 export function matchPhrases(reading: Reading): Match[] {
@@ -129,6 +114,6 @@ export function matchPhrases(reading: Reading): Match[] {
     stems
       .flatMap((stem) => findPhrases(reading.lexicon, stem))
       .filter(({ lastStem }) => queryStems.has(lastStem))
-      .flatMap((phrase) => matchPhrase(phrase, reading, index) ?? []),
+      .flatMap((phrase) => matchPhrase(phrase, reading, index)),
   );
 }

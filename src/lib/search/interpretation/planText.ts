@@ -1,20 +1,19 @@
 import { difference, union } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 
 import type { TextWord } from '@/lib/catalog/queryTypes';
 
-import { isGuess, type Keyword, listWords } from './matchPhrases';
+import type { LocationMatch } from './findLocation';
+import { isGuess, listWords } from './matchPhrases';
 import { isSentence, type Terms } from './queryTerms';
+import type { Word } from '../normalizeQuery';
 import type { TextPlan } from '../searchPlan';
-import type { Word } from '../spelling/correctSpelling';
 import { listStemTerms } from '../text/grammar';
 import { findWord, isStopWord } from '../vocabulary/lexicon';
-import { TOPICS } from '../vocabulary/topics';
 
 /** Returns the `contentWords` that no keyword explains, and the context words beside them: "Catholic charities". */
-function listNameWords(
-  { words, keywords }: Terms,
-  contentWords: Word[],
-): Word[] {
+function listNameWords(terms: Terms, contentWords: Word[]): Word[] {
+  const { words, keywords } = terms;
   const unexplainedWords = difference(contentWords, listWords(keywords));
   const contexts = keywords.filter(({ kind }) => kind === 'context');
   const adjacentWords = listWords(contexts).filter(({ index }) =>
@@ -32,40 +31,45 @@ function isAcronym({ readings, keywords }: Terms, word: Word): boolean {
     (entry) => entry?.spelling === word.text.toUpperCase(),
   )
     ? keywords.every((match) => match.kind === 'context' || isGuess(match))
-    : word.role === null && keywords.length === 0;
+    : !word.role && keywords.length === 0;
 }
 
-/** `usedWords` are those of the location and the filters. */
-export function planText(terms: Terms, usedWords: Word[]): TextPlan {
+export function planText(
+  terms: Terms,
+  location: LocationMatch,
+  filterWords: Word[],
+): TextPlan {
   const { words, readings, keywords } = terms;
-  const typedWords = difference(words, [
-    ...usedWords,
-    ...words.filter(isStopWord),
-  ]);
+  const usedWords = words
+    .filter(isStopWord)
+    .concat(location.words, filterWords);
+  const typedWords = difference(words, usedWords);
   // In a list of terms, a word that no record has is noise. In a sentence, it shows that the rest is no name.
-  const listedWords = typedWords.filter(({ catalogText }) => catalogText);
+  const listedWords = typedWords.filter((word) => word.catalogText !== null);
   const contentWords =
     isSentence(words) || listedWords.length === 0 ? typedWords : listedWords;
   const onlyWord = contentWords.length === 1 ? contentWords[0] : undefined;
-  const isWholeQuery = (match: Keyword): boolean =>
-    match.words.length === words.length &&
-    !isGuess(match) &&
-    !TOPICS[match.id].isProperNoun;
+  const isOneTerm =
+    (location.isCertain && location.words.length === words.length) ||
+    keywords.some(
+      (term) => !isGuess(term) && term.words.length === words.length,
+    );
 
   function createTextWord(word: Word): TextWord {
     const text = word.catalogText ?? word.text;
     const stems = readings.flatMap(({ isPrimary, grammar }) =>
       isPrimary ? listStemTerms(grammar, [text]) : [],
     );
-    const isPrefix = word.isPrefix && word.role === null;
-    return { text, stems, isPrefix };
+    return { text, stems, isPrefix: word.isPrefix && !word.role };
   }
 
+  // After the rest of a name, even a known word may be unfinished: "Blix Head St".
+  const allWords = words.map((word) => createTextWord(omit(word, ['role'])));
   return {
-    allWords: words.map(createTextWord),
+    allWords,
     contentWords: contentWords.map(createTextWord),
     nameWords: listNameWords(terms, contentWords).map(createTextWord),
     acronym: onlyWord && isAcronym(terms, onlyWord) ? onlyWord.text : null,
-    isKeyword: keywords.some(isWholeQuery),
+    isOneTerm,
   };
 }

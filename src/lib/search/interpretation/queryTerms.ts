@@ -1,15 +1,16 @@
 import { isSubset, partition } from 'es-toolkit/array';
 
 import {
-  listWords,
   isGuess,
   type Keyword,
+  listWords,
   type Match,
   matchPhrases,
   sharesWord,
 } from './matchPhrases';
-import { isSearchable } from '../normalizeQuery';
-import type { SpelledQuery, Word } from '../spelling/correctSpelling';
+import { isSearchable, type Word } from '../normalizeQuery';
+import type { Candidate } from '../spelling/candidates';
+import type { SpelledQuery } from '../spelling/correctSpelling';
 import { isKeyword, isStopWord } from '../vocabulary/lexicon';
 
 /** A query and its vocabulary phrases. */
@@ -28,26 +29,20 @@ export function hasConjunction({ readings }: Terms, { text }: Word): boolean {
   return readings.some(({ grammar }) => grammar.conjunctionPattern.test(text));
 }
 
-/** Returns the terms of `conceptId` that the query has as typed. */
-export function findConcept({ concepts }: Terms, conceptId: string): Match[] {
-  return concepts.filter(({ id, repairs }) => id === conceptId && !repairs[0]);
+/** Returns the words that, as typed, are in a term of `conceptId`. */
+export function findConcept({ concepts }: Terms, conceptId: string): Word[] {
+  const terms = concepts.filter(({ id }) => id === conceptId);
+  return listWords(terms.filter(({ repairs }) => repairs.length === 0));
 }
 
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
-function isPlausible(match: Match, words: Word[]): boolean {
-  if (!isGuess(match) || match.kind === 'town') {
-    return true;
+function isPlausible({ word, kind }: Candidate, words: Word[]): boolean {
+  if (kind === 'completion') {
+    return !word.role && isSearchable(word);
   }
   const hasOneUnknownWord = words.filter(({ role }) => !role).length === 1;
-  return match.repairs.every(({ token: { word }, candidate }) => {
-    const isPlausibleByKind = {
-      completion: word.role === null && isSearchable(word),
-      minorTypo: true,
-      likelyTypo: hasOneUnknownWord,
-      possibleTypo: hasOneUnknownWord && !isSentence(words),
-    };
-    return isPlausibleByKind[candidate.kind];
-  });
+  const isLikely = kind === 'likelyTypo' || !isSentence(words);
+  return kind === 'minorTypo' || (hasOneUnknownWord && isLikely);
 }
 
 function isSupersededBy(match: Match, other: Match): boolean {
@@ -55,7 +50,7 @@ function isSupersededBy(match: Match, other: Match): boolean {
     sharesWord(match, other.words) && isSubset(other.words, match.contentWords);
   const isWeaker =
     match.contentWords.length === other.contentWords.length
-      ? match.exactness < other.exactness
+      ? match.score < other.score
       : match.contentWords.length < other.contentWords.length;
   return isCovered && !isGuess(other) && (isWeaker || isGuess(match));
 }
@@ -65,51 +60,18 @@ export function findTerms({ words, readings }: SpelledQuery): Terms {
   // Words that a primary language knows keep that meaning, so French "pain" is not in "I have pain".
   const primaryWords = readings
     .filter(({ isPrimary }) => isPrimary && readings[0]?.isPrimary)
-    .flatMap(({ tokens }) => tokens.filter(({ role }) => role !== null))
+    .flatMap(({ tokens }) => tokens.filter(({ role }) => role))
     .map(({ word }) => word);
-  const matches = readings
-    .flatMap(matchPhrases)
-    .filter(
-      (match) =>
-        match.reading.isPrimary || !isSubset(primaryWords, match.words),
-    )
-    .filter((match) => isPlausible(match, words));
-  const [phrases, concepts] = partition(matches, isKeyword);
+  const isOwnWord = (match: Match): boolean =>
+    match.reading.isPrimary || !isSubset(primaryWords, match.words);
+  const isLikely = (match: Match): boolean =>
+    !isGuess(match) ||
+    match.kind === 'town' ||
+    match.repairs.every((repair) => isPlausible(repair, words));
+  const matches = readings.flatMap(matchPhrases).filter(isOwnWord);
+  const [phrases, concepts] = partition(matches.filter(isLikely), isKeyword);
   const keywords = (phrases as Keyword[]).filter(
     (match) => !phrases.some((other) => isSupersededBy(match, other)),
   );
   return { words, readings, keywords, concepts };
-}
-
-interface Rule {
-  topicId: string;
-  /** A query needs a term of each concept, in any order and at any distance. */
-  conceptIds: string[];
-  /** A term of any of these cancels the rule. */
-  unless?: string[];
-}
-
-/** Returns the `usableConcepts` that satisfy `rule`, joined as one keyword, or else nothing. */
-export function matchRule(
-  rule: Rule,
-  concepts: Match[],
-  usableConcepts = concepts,
-): Keyword[] {
-  const parts: Match[] = [];
-  for (const conceptId of rule.conceptIds) {
-    const part = usableConcepts.find(
-      (match) => match.id === conceptId && !sharesWord(match, listWords(parts)),
-    );
-    if (part === undefined) {
-      return [];
-    }
-    parts.push(part);
-  }
-  if (!parts[0] || concepts.some(({ id }) => rule.unless?.includes(id))) {
-    return [];
-  }
-  const id = rule.topicId as TopicId;
-  const contentWords = parts.flatMap((part) => part.contentWords);
-  const repairs = parts.flatMap((part) => part.repairs);
-  return [{ ...parts[0], id, words: listWords(parts), contentWords, repairs }];
 }

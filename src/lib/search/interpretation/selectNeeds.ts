@@ -1,7 +1,8 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
 import { isGuess, type Keyword, listWords, sharesWord } from './matchPhrases';
-import { hasConjunction, matchRule, type Terms } from './queryTerms';
+import { matchRule } from './matchRule';
+import { hasConjunction, type Terms } from './queryTerms';
 import { sortCandidates } from '../spelling/candidates';
 import needRules from '../tables/needRules.json';
 import { isStopWord } from '../vocabulary/lexicon';
@@ -63,7 +64,7 @@ export function selectNeeds(terms: Terms): Keyword[] {
   const needs = isList(named, terms) ? named : selectMainNeeds(named, terms);
 
   const concepts = terms.concepts.filter(({ repairs }) =>
-    repairs.every(({ candidate }) => candidate.kind !== 'completion'),
+    repairs.every(({ kind }) => kind !== 'completion'),
   );
   const [situation] = needRules.flatMap((rule) => matchRule(rule, concepts));
   if (situation === undefined) {
@@ -80,9 +81,9 @@ export function selectNeeds(terms: Terms): Keyword[] {
 export function guessNeed({ keywords }: Terms): Keyword[] {
   const harmless = keywords.filter(({ kind }) => kind !== 'danger');
   const repairs = harmless.filter(isGuess).flatMap((match) => match.repairs);
-  const [likeliest] = sortCandidates(repairs.map(({ candidate }) => candidate));
+  const [likeliest] = sortCandidates(repairs);
   const options = harmless.filter(
-    (match) => !isGuess(match) || match.repairs[0]?.candidate === likeliest,
+    (match) => !isGuess(match) || match.repairs[0] === likeliest,
   );
   return sortByTopic(options).slice(0, 1);
 }

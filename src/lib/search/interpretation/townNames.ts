@@ -1,13 +1,13 @@
-import { uniq, windowed } from 'es-toolkit/array';
+import { sortBy, uniq, windowed } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { findTownsByKey } from '@/lib/geo/townTable';
 import { createTownKey } from '@/lib/geo/townTableFormat';
 import type { Town } from '@/lib/geo/types';
 
-import { isExact, listTypos, listWords, type Match } from './matchPhrases';
+import { isExact, type Match } from './matchPhrases';
 import { findConcept, type Terms } from './queryTerms';
-import type { Word } from '../spelling/correctSpelling';
+import type { Word } from '../normalizeQuery';
 import { isStopWord } from '../vocabulary/lexicon';
 
 export interface TownName {
@@ -21,16 +21,16 @@ export interface TownName {
 
 /** Returns true if a cue such as "in" or "near" precedes `words`. */
 export function hasCue([firstWord]: Word[], terms: Terms): boolean {
-  const cueWords = listWords(findConcept(terms, 'location_cue'));
+  const cueWords = findConcept(terms, 'location_cue');
   return cueWords.some(({ index }) => index + 1 === firstWord?.index);
 }
 
 /** Large towns are in the vocabulary, which finds them with a typo or an attached preposition. */
 function isLargeTown(match: Match, terms: Terms): boolean {
-  const hasLikelyTypo = listTypos(match).some(
-    ({ token: { word }, candidate }) =>
-      candidate.kind !== 'possibleTypo' ||
-      (hasCue(match.words, terms) && word.text.length > 4),
+  const hasLikelyTypo = match.repairs.some(({ word, kind }) =>
+    kind === 'possibleTypo'
+      ? hasCue(match.words, terms) && word.text.length > 4
+      : kind !== 'completion',
   );
   return match.kind === 'town' && (isExact(match) || hasLikelyTypo);
 }
@@ -49,7 +49,7 @@ function addState(name: TownName, names: TownName[], terms: Terms): TownName {
     : name;
 }
 
-/** Returns every run of up to four words that names a town or a state. */
+/** Returns every run of up to four words that names a town or a state, by its end and then by its length. */
 export function listTownNames(terms: Terms): TownName[] {
   const largeTowns = terms.concepts.filter((term) => isLargeTown(term, terms));
   const names = [4, 3, 2, 1]
@@ -63,5 +63,8 @@ export function listTownNames(terms: Terms): TownName[] {
       return { towns, words, isStopPhrase: tokens.every(isStopWord) };
     })
     .filter(({ towns }) => towns.length > 0);
-  return names.map((name) => addState(name, names, terms));
+  return sortBy(
+    names.map((name) => addState(name, names, terms)),
+    [({ words }) => words.at(-1)?.index, ({ words }) => words.length],
+  );
 }

@@ -1,110 +1,90 @@
 import { groupBy } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type { ListedResource, PageQuery } from '@/lib/catalog/queryTypes';
+import type { PageQuery, QueryContext } from '@/lib/catalog/queryTypes';
+import type { Resource } from '@/lib/catalog/types';
 
 import { isSearchable } from '../normalizeQuery';
 import type { SearchPlan } from '../searchPlan';
 import { listCapitalizedWords } from '../text/acronyms';
 import { TOPICS } from '../vocabulary/topics';
 
-const NAME_QUERY = { scope: 'anywhere', limit: 10 } as const;
+const MAX_NAME_COUNT = 10;
 const MAX_OFFICE_COUNT = 100;
 
 /** A phrase in this many names is an organization with several offices. */
 const MIN_OFFICE_COUNT = 3;
 
 interface NameMatches {
-  items: ListedResource[];
+  resources: Resource[];
   /** True if the query means these names alone, and no danger, need or town. */
   isOnlyMeaning: boolean;
 }
 
 /** Returns the offices of the largest organization that `acronym` stands for. */
-function selectOffices(
-  items: ListedResource[],
-  acronym: string,
-): ListedResource[] {
-  const organizations = Object.values(
-    groupBy(items, ({ resource }) => {
-      const words = listCapitalizedWords(resource.name.en);
-      return words.includes(acronym.toUpperCase())
-        ? acronym
-        : words.slice(0, acronym.length).join(' ');
-    }),
-  );
+function selectOffices(resources: Resource[], acronym: string): Resource[] {
+  const getOrganizationKey = ({ name }: Resource): string => {
+    const words = listCapitalizedWords(name.en);
+    const hasAcronym = words.includes(acronym.toUpperCase());
+    return hasAcronym ? acronym : words.slice(0, acronym.length).join(' ');
+  };
+  const organizations = Object.values(groupBy(resources, getOrganizationKey));
   const maxCount = Math.max(...organizations.map(({ length }) => length));
   return organizations.filter(({ length }) => length === maxCount).flat();
-}
-
-/** Returns true if the query, which is the whole name of `items`, means nothing else. */
-function isOnlyName(items: ListedResource[], plan: SearchPlan): boolean {
-  const { allWords, nameWords, isKeyword } = plan.text;
-  if (isKeyword || (allWords.length === 1 && plan.isLocationCertain)) {
-    return false;
-  }
-  return plan.isDanger
-    ? !items.some(({ resource }) => resource.categoryIds.includes('emergency'))
-    : !plan.isNeedCertain || nameWords.length + plan.locations.length > 0;
-}
-
-/** `items` have the query as a part of their name. A name in the query's town yields to the town. */
-function checkPartialNames(
-  items: ListedResource[],
-  { locations, text, topicIds, isNeedCertain }: SearchPlan,
-): NameMatches {
-  if (locations.length > 0) {
-    const city = locations[0]?.city;
-    const isInTown = items.some(({ resource }) => resource.city === city);
-    return { items: isInTown ? [] : items, isOnlyMeaning: true };
-  }
-  // "Somali" also asks for the community centers whose names do not say so.
-  const isOnlyMeaning = isNeedCertain
-    ? items.length >= MIN_OFFICE_COUNT
-    : text.allWords.length > 1 || topicIds.length === 0;
-  return { items, isOnlyMeaning };
 }
 
 /** Resolves with the resources whose name is the query, has it as an acronym, or has its words in order. */
 export async function findNames(
   repository: CatalogRepository,
   plan: SearchPlan,
-  context: PageQuery['context'],
+  context: QueryContext,
 ): Promise<NameMatches> {
-  const { allWords, nameWords, acronym, isKeyword } = plan.text;
+  const { isDanger, isNeedCertain, isLocationCertain, locations } = plan;
+  const { allWords, nameWords, acronym, isOneTerm } = plan.text;
   const wholeName = allWords.map(({ text }) => text).join(' ');
-  const listMatches = (query: Partial<PageQuery>): Promise<ListedResource[]> =>
-    repository.listResources({ ...NAME_QUERY, context, ...query });
+  const isExplained = isNeedCertain && nameWords.length === 0;
 
-  // Some clinic in another state is named "Dental Clinic".
-  const wholeNames = (await listMatches({ criteria: { wholeName } })).filter(
-    ({ distanceMiles }) =>
-      !isKeyword || (distanceMiles ?? 0) <= context.radiusMiles,
-  );
-  if (wholeNames.length > 0) {
-    return { items: wholeNames, isOnlyMeaning: isOnlyName(wholeNames, plan) };
+  async function listNames(
+    criteria: PageQuery['criteria'],
+  ): Promise<Resource[]> {
+    const limit = criteria?.acronym ? MAX_OFFICE_COUNT : MAX_NAME_COUNT;
+    const query = { scope: 'anywhere', context, criteria, limit } as const;
+    // Some clinic in another state is named "Dental Clinic".
+    const maxMiles = isOneTerm && !acronym ? context.radiusMiles : Infinity;
+    return (await repository.listResources(query))
+      .filter(({ distanceMiles }) => (distanceMiles ?? 0) <= maxMiles)
+      .map(({ resource }) => resource);
   }
 
-  if (acronym !== null && !plan.isDanger) {
-    const query = { criteria: { acronym }, limit: MAX_OFFICE_COUNT };
-    const items = selectOffices(await listMatches(query), acronym);
-    if (items.length > 0) {
-      return { items, isOnlyMeaning: !plan.isLocationCertain };
-    }
+  let resources = await listNames({ wholeName });
+  if (resources.length > 0 || isDanger) {
+    const hasOtherMeaning = isDanger
+      ? resources.some(({ categoryIds }) => categoryIds.includes('emergency'))
+      : isExplained && locations.length === 0;
+    return { resources, isOnlyMeaning: !isOneTerm && !hasOtherMeaning };
   }
 
-  const isPhrase =
-    allWords.filter(isSearchable).length > 1 &&
-    (nameWords.length > 0 || !plan.isNeedCertain);
-  const isDistinctive = isPhrase || plan.locations.length > 0;
+  resources = acronym
+    ? selectOffices(await listNames({ acronym }), acronym)
+    : [];
+  if (resources.length > 0) {
+    return { resources, isOnlyMeaning: !isLocationCertain };
+  }
+
+  const [smallTown] = isLocationCertain ? [] : locations;
+  const isPhrase = allWords.filter(isSearchable).length > 1 && !isOneTerm;
   const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
-  const isUnderstood = plan.isDanger || isKeyword || plan.isLocationCertain;
-  if (isUnderstood || !(isDistinctive || isProperNoun)) {
-    return { items: [], isOnlyMeaning: false };
+  if ((isPhrase && !isExplained) || smallTown || isProperNoun) {
+    resources = await listNames({ nameWords: allWords, namePart: wholeName });
   }
-  const scope = isDistinctive ? 'anywhere' : 'local';
-  const criteria = { nameWords: allWords, namePart: wholeName };
-  return checkPartialNames(await listMatches({ scope, criteria }), plan);
+  // A small town yields to a name, unless the name is in that town.
+  if (smallTown !== undefined) {
+    const isInTown = resources.some(({ city }) => city === smallTown.city);
+    return { resources: isInTown ? [] : resources, isOnlyMeaning: true };
+  }
+  const outranksNeed = !isNeedCertain || resources.length >= MIN_OFFICE_COUNT;
+  const isOnlyMeaning = isPhrase && outranksNeed && !isLocationCertain;
+  return { resources, isOnlyMeaning };
 }
 
 /** Returns the plan that reads every word of the query as a part of a name. */

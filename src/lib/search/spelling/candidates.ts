@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import type { Word } from '../normalizeQuery';
 import { getSoundKey, type Grammar, listBaseForms } from '../text/grammar';
 import {
   type Lexicon,
@@ -8,17 +9,20 @@ import {
   MAX_CANDIDATE_COUNT,
 } from '../vocabulary/lexicon';
 
-/** The likeliest first. A minor typo sounds right or swaps two letters. */
-export const RANK_BY_KIND = {
+/** How close a typed word is to a vocabulary word. A minor typo sounds right or swaps two letters. */
+export const SCORE_BY_KIND = {
+  exact: 2,
+  inflection: 1,
   completion: 0,
-  minorTypo: 1,
-  likelyTypo: 2,
-  possibleTypo: 3,
+  minorTypo: -1,
+  likelyTypo: -2,
+  possibleTypo: -3,
 };
 
-/** A vocabulary word that the user may have meant. */
+/** A vocabulary word that the user may have meant by `word`. */
 export interface Candidate extends LexiconWord {
-  kind: keyof typeof RANK_BY_KIND;
+  word: Word;
+  kind: keyof typeof SCORE_BY_KIND;
 }
 
 /** A word in this many keywords is typed often, and so is misspelled often. */
@@ -29,7 +33,7 @@ export const DISTINCTIVE_WORD_LENGTH = 6;
 
 export function sortCandidates(candidates: Candidate[]): Candidate[] {
   const compareCandidates = (first: Candidate, second: Candidate): number =>
-    RANK_BY_KIND[first.kind] - RANK_BY_KIND[second.kind] ||
+    SCORE_BY_KIND[second.kind] - SCORE_BY_KIND[first.kind] ||
     second.useCount - first.useCount;
   return [...candidates].sort(compareCandidates).slice(0, MAX_CANDIDATE_COUNT);
 }
@@ -61,17 +65,17 @@ function classifyTypo(
     : null;
 }
 
-/** Returns the vocabulary words that `text` or one of its base forms may misspell. */
+/** Returns the vocabulary words that `word` or one of its base forms may misspell. */
 export function listCorrections(
   { lexicon, grammar }: { lexicon: Lexicon; grammar: Grammar },
-  text: string,
+  word: Word,
 ): Candidate[] {
-  return listBaseForms(grammar, text).flatMap((form) => {
+  return listBaseForms(grammar, word.text).flatMap((form) => {
     const soundKey = getSoundKey(grammar, form);
-    const words = listComparableWords(lexicon, form.length, soundKey);
-    return words.flatMap((word) => {
-      const kind = classifyTypo(form, soundKey, word);
-      return kind === null ? [] : { ...word, kind };
+    const entries = listComparableWords(lexicon, form.length, soundKey);
+    return entries.flatMap((entry) => {
+      const kind = classifyTypo(form, soundKey, entry);
+      return kind === null ? [] : { ...entry, word, kind };
     });
   });
 }

@@ -12,7 +12,7 @@ import {
   listCorrections,
   sortCandidates,
 } from './candidates';
-import type { QueryWord } from '../normalizeQuery';
+import type { Word } from '../normalizeQuery';
 import {
   getStem,
   type Grammar,
@@ -32,17 +32,10 @@ import {
 const MAX_CORRECTED_WORD_COUNT = 4;
 const CORRECTABLE_WORD_PATTERN = /^\D{3,}$/;
 
-export interface Word extends QueryWord {
-  /** The role in the first reading that knows the word; null if none does. */
-  role: WordRole | null;
-  /** The word to look for in records: `text` or its correction. Absent if no record has it. */
-  catalogText?: string;
-}
-
 /** A word as one language reads it. */
 export interface Token {
   word: Word;
-  role: WordRole | null;
+  role?: WordRole;
   /** The word's own stem, then the stems of its possible base forms, then its roots. */
   stems: string[];
   /** What else the user may have meant, the likeliest first. */
@@ -68,6 +61,7 @@ export interface SpelledQuery {
 function readWords(words: Word[], code: Language, appCode: Language): Reading {
   const { grammar, loadLexicon } = LOCALES[code];
   const lexicon = loadLexicon();
+  const isPrimary = code === appCode || code === 'en';
   const tokens = words.map((word): Token => {
     const forms = listBaseForms(grammar, word.text);
     const stems = uniq([
@@ -75,14 +69,13 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
       ...listRoots(grammar, word.text),
     ]);
     const [entry] = forms.flatMap((form) => findWord(lexicon, form) ?? []);
-    const isKnown = stems.some((stem) => hasStem(lexicon, stem));
-    const role = entry?.role ?? (isKnown ? 'content' : null);
+    const isKnown = hasStem(lexicon, stems);
+    const role = entry?.role ?? (isKnown ? 'content' : undefined);
     return { word, role, stems, candidates: [] };
   });
   const knownWordCount = tokens.filter(
-    ({ role, word }) => role !== null && role !== 'name' && !word.isPrefix,
+    ({ role, word }) => role && role !== 'name' && !word.isPrefix,
   ).length;
-  const isPrimary = code === appCode || code === 'en';
   return { lexicon, grammar, isPrimary, knownWordCount, tokens };
 }
 
@@ -90,26 +83,27 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
 async function findCatalogText(
   { text, isPrefix }: Word,
   listSimilarWords: CatalogRepository['listSimilarWords'],
-): Promise<string | undefined> {
+): Promise<string | null> {
   const isLong = text.length >= DISTINCTIVE_WORD_LENGTH;
   const words = await listSimilarWords(text, isLong ? text.charAt(0) : text);
   const isTypo = (word: string): boolean =>
     isLong && (distance(text, word) === 1 || isTransposition(text, word));
   const isListed = isPrefix ? words[0]?.startsWith(text) : words[0] === text;
-  return isListed ? text : words.find(isTypo);
+  return isListed ? text : (words.find(isTypo) ?? null);
 }
 
-function addCandidates(reading: Reading, unknownWords: Word[]): void {
+function addCandidates(reading: Reading): void {
   const { lexicon, grammar } = reading;
   for (const token of reading.tokens) {
-    const { text, isPrefix, catalogText } = token.word;
+    const { word } = token;
+    const { text, isPrefix, catalogText } = word;
     const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
     const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
     const completions = prefixes
       .flatMap((prefix) => listLongerWords(lexicon, prefix))
-      .map((word): Candidate => ({ ...word, kind: 'completion' }));
-    const isUnknown = unknownWords.includes(token.word);
-    const corrections = (isUnknown ? listCorrections(reading, text) : [])
+      .map((entry): Candidate => ({ ...entry, word, kind: 'completion' }));
+    const isUnknown = catalogText !== undefined;
+    const corrections = (isUnknown ? listCorrections(reading, word) : [])
       // A word that a record has is a name, unless it sounds like a vocabulary word.
       .filter(({ kind }) => catalogText !== text || kind === 'minorTypo');
     token.candidates = sortCandidates([...completions, ...corrections]).filter(
@@ -119,19 +113,14 @@ function addCandidates(reading: Reading, unknownWords: Word[]): void {
 }
 
 /**
- * Reads `queryWords` in each language of their script, and gives an unfinished
+ * Reads `words` in each language of their script, and gives an unfinished
  * or unknown word its candidates. `interpretQuery` chooses among them.
  */
 export async function correctSpelling(
-  queryWords: QueryWord[],
+  words: Word[],
   appLanguage: Language,
   listSimilarWords: CatalogRepository['listSimilarWords'],
 ): Promise<SpelledQuery> {
-  const words = queryWords.map((word): Word => ({
-    ...word,
-    role: null,
-    catalogText: word.text,
-  }));
   const scripts = words.map(({ text }) =>
     containsArabicScript(text) ? 'arabic' : 'latin',
   );
@@ -152,10 +141,8 @@ export async function correctSpelling(
     word.catalogText = await findCatalogText(word, listSimilarWords);
   }
   // A word of an English sentence is not corrected to a Spanish one.
-  for (const reading of readings) {
-    if (reading.knownWordCount === readings[0]?.knownWordCount) {
-      addCandidates(reading, unknownWords);
-    }
-  }
+  readings
+    .filter((reading) => reading.knownWordCount === readings[0]?.knownWordCount)
+    .forEach(addCandidates);
   return { words, readings };
 }

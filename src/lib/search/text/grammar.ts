@@ -3,9 +3,9 @@ export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 /** One language's affixes and sounds, as patterns over folded text. */
 export interface Grammar {
   /** Applied in order. The result is a key that a word shares with its regular inflections. */
-  stemRules: readonly RewriteRule[];
+  stemRules: RewriteRule[];
   /** Each gives a possible base form, which counts only if the vocabulary has it. */
-  baseFormRules: readonly RewriteRule[];
+  baseFormRules: RewriteRule[];
   /** A preposition, conjunction or article that is written as a part of the next word. */
   attachedWordPattern?: RegExp;
   /** Matches "and" and "or", alone or attached to the next word. */
@@ -19,15 +19,12 @@ export interface Grammar {
     objectSuffix: string;
   };
   /** Applied in order. Spellings that sound alike get the same result. */
-  soundRules: readonly RewriteRule[];
+  soundRules: RewriteRule[];
 }
 
 const MAX_VERB_LENGTH = 16;
 
-export function applyRules(
-  rules: readonly RewriteRule[],
-  word: string,
-): string {
+export function applyRules(rules: RewriteRule[], word: string): string {
   return rules.reduce((text, rule) => text.replace(...rule), word);
 }
 

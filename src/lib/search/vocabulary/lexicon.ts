@@ -36,7 +36,7 @@ export interface Phrase {
 
 export const MAX_CANDIDATE_COUNT = 16;
 
-export function isStopWord({ role }: { role: WordRole | null }): boolean {
+export function isStopWord({ role }: { role?: WordRole }): boolean {
   return role === 'stop' || role === 'negation' || role === 'request';
 }
 
@@ -92,8 +92,8 @@ export function listComparableWords(
   return findWords(`~${soundKey}~`, 2).concat(...halfMatches);
 }
 
-export function hasStem(lexicon: Lexicon, stem: string): boolean {
-  return lexicon.stems[stem.slice(0, 2)]?.includes(`;${stem}|`) ?? false;
+export function hasStem({ stems }: Lexicon, texts: string[]): boolean {
+  return texts.some((text) => stems[text.slice(0, 2)]?.includes(`;${text}|`));
 }
 
 export function findPhrases(lexicon: Lexicon, firstStem: string): Phrase[] {
