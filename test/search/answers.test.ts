@@ -180,10 +180,12 @@ it.each([
   ['the notary promised papers and disappeared', 'scams'],
   ['new refugee', 'refugee-first-year'],
   ['my boss refuses to give me a break', 'work-rights'],
+  ['my boss says he will have me deported', 'work-rights'],
   ['doctor without insurance', 'health-care'],
   ['inscribir a mi hijo en la escuela', 'school-enrollment'],
   ['food stamps', 'food-and-benefits'],
   ['my landlord took me to court', 'renting'],
+  ['landlord will report me to immigration', 'renting'],
   ['English classes', null],
 ])('offers for "%s" the guide %s', async (query, expectedGuideId) => {
   expect((await planSearch(query)).guideId).toBe(expectedGuideId);
