@@ -76,6 +76,19 @@ describe('the start of a name', () => {
     expect(listTopIds(result)).toEqual([name]);
   });
 
+  it.each([
+    ['a need as its second word', 'senior car', 'Senior Care Center'],
+    [
+      'only a town, far from that town',
+      'richmond area',
+      'Richmond Area Center',
+    ],
+  ])('does not come first for %s', async (_description, query, name) => {
+    const result = await searchPantries([name], query, HOUSTON);
+
+    expect(listTopIds(result)).toEqual([]);
+  });
+
   it('keeps the large town that it has', async () => {
     const { location } = await searchPantries(
       ['Dallas Zenith Center'],

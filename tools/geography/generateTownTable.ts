@@ -14,8 +14,7 @@ function createShards(towns: Town[]): Record<string, TownShard> {
   const aliasesByTown = loadAliasesByTown(towns);
   const shards: Record<string, TownShard> = {};
   for (const town of towns) {
-    const codes = town.kind === 'state' ? [town.state] : [];
-    const names = [town.name, ...codes, ...(aliasesByTown.get(town) ?? [])];
+    const names = [town.name, ...(aliasesByTown.get(town) ?? [])];
     for (const key of new Set(names.map(createTownKey))) {
       const prefix = key.slice(0, TOWN_PREFIX_LENGTH);
       const shard = (shards[getShardName(key)] ??= {});

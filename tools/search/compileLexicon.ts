@@ -5,7 +5,6 @@ import {
   getServiceTypeText,
   SERVICE_TYPE_IDS,
 } from '@/lib/catalog/serviceTypes';
-import { createTownKey } from '@/lib/geo/townTableFormat';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
 import {
@@ -16,7 +15,6 @@ import {
   listUnprefixedForms,
 } from '@/lib/search/text/grammar';
 import {
-  isKeyword,
   isStopWord,
   type Lexicon,
   type LexiconWord,
@@ -58,7 +56,7 @@ function listLanguageNameForms(grammar: Grammar, name: string): string[] {
   return [name, ...forms.filter((form) => bareName.startsWith(form))];
 }
 
-/** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages and large towns. */
+/** Returns the vocabulary's phrases, the labels of the categories and service types, and the names of languages. */
 function listEntries(
   language: Language,
   { keywords, concepts }: Vocabulary,
@@ -80,11 +78,6 @@ function listEntries(
       code,
       listLanguageNameForms(grammar, name),
     ]),
-    ...listLargeTownNames(language).map((name): Entry => [
-      'town',
-      createTownKey(name),
-      [name],
-    ]),
   ];
 }
 
@@ -95,8 +88,7 @@ function listRequiredWords(
   id: string,
 ): LexiconWord[] {
   // Around a single content word the stop words carry the meaning: "want to die".
-  const contentWords = words.filter((word) => !isStopWord(word));
-  if (kind === 'town' || id === 'idiom' || contentWords.length <= 1) {
+  if (id === 'idiom' || words.filter((word) => !isStopWord(word)).length <= 1) {
     return words;
   }
   // So does a concept's first word: "hace 4 años" is a past time, and "4 años" an age.
@@ -151,10 +143,7 @@ export function compileLexicon(
 
   function addPhrase(kind: Phrase['kind'], id: string, text: string): void {
     const words = listRequiredWords(
-      addWords(
-        text,
-        kind === 'town' || id === 'person_name' ? 'name' : 'content',
-      ),
+      addWords(text, id === 'person_name' ? 'name' : 'content'),
       kind,
       id,
     );
@@ -168,7 +157,7 @@ export function compileLexicon(
     if (phrases?.every((other) => other.id !== id || !isEqual(other, phrase))) {
       phrases.push(phrase);
       for (const word of words) {
-        word.useCount += Number(isKeyword({ kind }));
+        word.useCount += Number(kind !== 'concept' && kind !== 'language');
       }
     }
     if (text.includes('-')) {
@@ -183,6 +172,7 @@ export function compileLexicon(
   for (const [kind, id, phrases] of listEntries(language, vocabulary)) {
     phrases.forEach((phrase) => addPhrase(kind, id, phrase));
   }
+  addWords(listLargeTownNames(language).join(' '), 'name');
 
   return encodeLexicon([...wordsByText.values()], phrasesByStem);
 }

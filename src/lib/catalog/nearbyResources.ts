@@ -41,16 +41,25 @@ export async function findNearbyResources(
   filter: ResourceFilter,
   now = new Date(),
 ): Promise<NearbyResources> {
-  async function readPage(
-    changes: Partial<ResourceQuery>,
-    limit = PAGE_SIZE,
-  ): Promise<FirstPage> {
-    const baseQuery = { scope: 'local', context, filter, ...changes } as const;
-    const query = await resolveOpenSchedules(repository, baseQuery, now);
-    const items = await repository.listResources({ ...query, limit });
-    return items.length < limit
-      ? { query, items, totalCount: items.length }
-      : { query, items, totalCount: await repository.countResources(query) };
+  const { countResources, listResources } = repository;
+
+  function createQuery(fields: Partial<ResourceQuery>): Promise<ResourceQuery> {
+    const query = { scope: 'local', context, filter, ...fields } as const;
+    return resolveOpenSchedules(repository, query, now);
+  }
+
+  async function readPage(fields: Partial<ResourceQuery>): Promise<FirstPage> {
+    const query = await createQuery(fields);
+    const items = await listResources({ ...query, limit: PAGE_SIZE });
+    const isLastPage = items.length < PAGE_SIZE;
+    const totalCount = isLastPage ? items.length : await countResources(query);
+    return { query, items, totalCount };
+  }
+
+  async function listClosest(): Promise<ListedResource[]> {
+    const wideContext = { ...context, radiusMiles: CLOSEST_RADIUS_MILES };
+    const query = await createQuery({ context: wideContext });
+    return listResources({ ...query, limit: CLOSEST_COUNT });
   }
 
   // A hotline or website is never hidden because its hours or cost are unknown.
@@ -65,14 +74,9 @@ export async function findNearbyResources(
     readPage({ scope: 'statewide', ...remoteQuery }),
     readPage({ scope: 'nationwide', ...remoteQuery, ...emergencyOrder }),
   ]);
-
-  const wideContext = { ...context, radiusMiles: CLOSEST_RADIUS_MILES };
-  const closest =
-    local.totalCount === 0
-      ? (await readPage({ context: wideContext }, CLOSEST_COUNT)).items
-      : [];
+  const closest = local.totalCount === 0 ? await listClosest() : [];
   const countLocal = async (filter: ResourceFilter): Promise<number> =>
-    (await readPage({ filter }, 0)).totalCount;
+    countResources(await createQuery({ filter }));
   const advice = await findFilterAdvice(filter, local.totalCount, countLocal);
   return { context, filter, local, statewide, nationwide, closest, ...advice };
 }

@@ -63,7 +63,7 @@ export interface Need {
 }
 
 /** A resource must meet each field that is present. All text is folded. */
-interface SearchCriteria {
+export interface SearchCriteria {
   need?: Need;
   /** Words of the name, description or city. */
   words?: TextWord[];
@@ -95,9 +95,3 @@ export interface ResourceQuery {
 }
 
 export type PageQuery = ResourceQuery & { limit: number };
-
-export interface CategoryCount {
-  localCount: number;
-  /** Statewide and nationwide resources. */
-  remoteCount: number;
-}

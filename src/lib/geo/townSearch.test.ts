@@ -15,6 +15,7 @@ describe('findTowns', () => {
     ['the bronx', 'Bronx, NY'],
     ['staten island', 'Staten Island, NY'],
     ['NYC', 'New York, NY'],
+    ['D.C.', 'Washington, DC'],
     ['mayaguez', 'Mayagüez, PR'],
     ['pago pago', 'Pago Pago, AS'],
     ['saint louis', 'St. Louis, MO'],
@@ -46,7 +47,7 @@ describe('findTowns', () => {
     );
   });
 
-  it.each(['', 'dall', 'NE', 'xyzzy', '|', ';'])(
+  it.each(['', 'dall', 'Nebraska', 'xyzzy', '|', ';'])(
     'finds nothing for "%s"',
     (name) => {
       expect(findTowns(name)).toEqual([]);
@@ -59,7 +60,7 @@ describe('suggestTowns', () => {
     ['chic', 'Chicago, IL'],
     ['sain', 'St. Louis, MO'],
     ['st pa', 'Saint Paul, MN'],
-    ['D.C.', 'Washington, DC'],
+    ['St.', 'St. Louis, MO'],
     ['sto', 'Stockton, CA'],
     ['nueva y', 'New York, NY'],
     ['ديرب', 'Dearborn, MI'],

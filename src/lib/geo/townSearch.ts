@@ -8,11 +8,13 @@ import type { Town } from './types';
 /** "Northern Mariana Islands" */
 const MAX_STATE_WORD_COUNT = 3;
 
-/** Returns the towns called `name` in any of the app's languages, largest first. */
+/** Returns the towns and states called `name` in any of the app's languages, largest first. */
+export function findTownsAndStates(name: string): Town[] {
+  return findTownsByKey(createTownKey(name));
+}
+
 export function findTowns(name: string): Town[] {
-  return findTownsByKey(createTownKey(name)).filter(
-    ({ kind }) => kind === 'town',
-  );
+  return findTownsAndStates(name).filter(({ kind }) => kind === 'town');
 }
 
 /** Returns the towns called `name` in a state whose code or name starts with `stateText`. */

@@ -1,5 +1,5 @@
 import { ROW_START } from '@/lib/collections/packedRows';
-import { splitFoldedWords } from '@/lib/search/text/foldText';
+import { foldText } from '@/lib/search/text/foldText';
 
 import type { Town } from './types';
 
@@ -31,10 +31,10 @@ const WORD_BY_ABBREVIATION = new Map([
 
 /** Returns `name` folded, with abbreviations expanded and without spaces: "St. Paul" gives "saintpaul". */
 export function createTownKey(name: string): string {
-  const words = splitFoldedWords(name);
-  const fullWords = words.map((word) => WORD_BY_ABBREVIATION.get(word) ?? word);
-  // Alone, "MT" is Montana.
-  return (words.length > 1 ? fullWords : words).join('');
+  return foldText(name)
+    .split(' ')
+    .map((word) => WORD_BY_ABBREVIATION.get(word) ?? word)
+    .join('');
 }
 
 /** Returns the first letter of `key` if it is Latin, or else 'other'. */

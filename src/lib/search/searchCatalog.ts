@@ -5,7 +5,7 @@ import type { ListedResource, QueryContext } from '@/lib/catalog/queryTypes';
 import { interpretQuery } from './interpretation/interpretQuery';
 import { normalizeQuery } from './normalizeQuery';
 import { findMatches } from './results/findMatches';
-import { createNamePlan, findNames } from './results/findNames';
+import { findNames } from './results/findNames';
 import {
   groupIntoSections,
   listSectionIds,
@@ -61,20 +61,17 @@ export async function searchCatalog(
 
   const towns = queryPlan.isLocationCertain ? queryPlan.locations : [];
   const nameArea = createArea(context, selectLocation(towns));
-  const names = await findNames(repository, queryPlan, nameArea);
-  const isName = names.isOnlyMeaning && names.resources.length > 0;
-  const plan = isName ? createNamePlan(queryPlan) : queryPlan;
+  const { resources, plan } = await findNames(repository, queryPlan, nameArea);
   const location = selectLocation(plan.locations);
   const area = createArea(context, location);
   const localQuery = { scope: 'local', context: area, limit } as const;
   const matches = await findMatches(repository, plan, localQuery);
 
-  const namedItems = names.resources.map((resource) =>
+  const namedItems = resources.map((resource) =>
     createListedResource(resource, area.origin),
   );
   const sections = groupIntoSections(matches, namedItems, plan);
-  const unlistedCount = matches.localCount - matches.local.length;
-  const localCount = sections.local.length + unlistedCount;
+  const localCount = sections.local.length + matches.restCount;
   return { plan, location, area, sections, localCount };
 }
 

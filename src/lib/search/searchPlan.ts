@@ -1,6 +1,5 @@
 import type { CategoriesById } from '@/lib/catalog/categories';
 import type { TextWord } from '@/lib/catalog/queryTypes';
-import type { Coordinates } from '@/lib/geo/distance';
 import type { Origin, ZipLookup } from '@/lib/geo/types';
 
 import type { TopicId } from './vocabulary/topics';
@@ -13,7 +12,7 @@ export interface PlanContext {
   categories: CategoriesById;
 }
 
-export interface SearchLocation extends Coordinates {
+export interface SearchLocation extends Origin {
   /** Null for a whole state. */
   city: string | null;
   state: string;

@@ -12,7 +12,6 @@ import { listOrderTerms, matchQuery, selectListings } from './listings';
 import type { CategoryId } from '../categories';
 import { createListedResource } from '../listedResource';
 import type {
-  CategoryCount,
   ListedResource,
   PageQuery,
   QueryArea,
@@ -23,6 +22,8 @@ import type { Resource } from '../types';
 
 const MAX_SIMILAR_WORD_COUNT = 100;
 
+/** `remoteCount` counts statewide and nationwide resources. */
+type CategoryCount = Record<'localCount' | 'remoteCount', number>;
 type CategoryRow = CategoryCount & { id: CategoryId };
 
 /** Every read of the catalog. */
@@ -74,10 +75,8 @@ export function createCatalogRepository(database: Database): CatalogRepository {
     },
 
     async countResources(query) {
-      const [rowCount = 0] = await selectValues<number>(
-        database,
-        sql`SELECT count(*) FROM (${selectListings(query)})`,
-      );
+      const countQuery = sql`SELECT count(*) FROM (${selectListings(query)})`;
+      const [rowCount = 0] = await selectValues<number>(database, countQuery);
       return rowCount;
     },
 
@@ -90,9 +89,8 @@ export function createCatalogRepository(database: Database): CatalogRepository {
           SELECT * FROM (${selectListings(query)}) ORDER BY ${orderTerms} LIMIT ${limit}
         ) JOIN resources USING (resource_key) ORDER BY ${orderTerms}`,
       );
-      return resources.map((resource) =>
-        createListedResource(resource, query.context.origin),
-      );
+      const { origin } = query.context;
+      return resources.map((item) => createListedResource(item, origin));
     },
 
     listSchedules: (query) =>

@@ -3,7 +3,7 @@ import { insertRows } from '@/lib/database/statements';
 import { type Language, LOCALES } from '@/lib/i18n/languages';
 import { listAcronyms } from '@/lib/search/text/acronyms';
 import { foldText, splitFoldedWords } from '@/lib/search/text/foldText';
-import { listStemTerms } from '@/lib/search/text/grammar';
+import { getStemTerm } from '@/lib/search/text/grammar';
 
 import { getLonBand } from './conditions';
 import { getAbundantServiceTypeId } from '../abundantServiceTypes';
@@ -11,11 +11,12 @@ import { serializeSchedule } from '../openSchedules';
 import { getResourceScope } from '../resourceScope';
 import type { Resource } from '../types';
 
-type Row = Record<string, unknown>;
+const TABLE_NAMES = ['resources', 'listings', 'text_index'] as const;
 
-/** Returns the row of `resource` in each table. */
-function createRows(resource: Resource, key: number): Record<string, Row> {
-  const listing: Row = {
+type RowByTable = Record<(typeof TABLE_NAMES)[number], object>;
+
+function createRows(resource: Resource, key: number): RowByTable {
+  const listing: Record<string, unknown> = {
     scope: getResourceScope(resource),
     lon_band: getLonBand(resource.lon ?? 0),
     lat: resource.lat ?? 0,
@@ -32,7 +33,7 @@ function createRows(resource: Resource, key: number): Record<string, Row> {
     abundant_service_type_id: getAbundantServiceTypeId(resource),
     schedule: serializeSchedule(resource),
   };
-  const texts: Row = {
+  const texts: Record<string, unknown> = {
     rowid: key,
     city: foldText(resource.city ?? ''),
     acronyms: listAcronyms(resource.name.en).join(' '),
@@ -40,11 +41,13 @@ function createRows(resource: Resource, key: number): Record<string, Row> {
   for (const field of ['name', 'description'] as const) {
     for (const [language, text] of Object.entries(resource[field] ?? {})) {
       const { grammar } = LOCALES[language as Language];
-      const words = splitFoldedWords(text);
-      const terms = [...words, ...listStemTerms(grammar, words)];
-      texts[`${field}_${language}`] = terms.join(' ');
+      const foldedText = foldText(text);
+      // "L'hôpital" folds to one word, but has the stems of two.
+      const words = splitFoldedWords(text.replace(/['’]/g, ' '));
+      const stems = words.map((word) => getStemTerm(grammar, word));
+      texts[`${field}_${language}`] = [foldedText, ...stems].join(' ');
       if (field === 'name') {
-        listing[`name_${language}`] = words.join(' ');
+        listing[`name_${language}`] = foldedText;
       }
     }
   }
@@ -61,8 +64,8 @@ export async function insertResources(
   const batch = resources.map((item, index) =>
     createRows(item, firstKey + index),
   );
-  for (const tableName of ['resources', 'listings', 'text_index']) {
-    const rows = batch.map((rowByTable) => rowByTable[tableName] ?? {});
+  for (const tableName of TABLE_NAMES) {
+    const rows = batch.map((rowByTable) => rowByTable[tableName]);
     await insertRows(database, tableName, rows);
   }
 }

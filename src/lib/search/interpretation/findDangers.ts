@@ -1,16 +1,21 @@
 import { isSubset } from 'es-toolkit/array';
 
-import { isGuess, type Keyword, type Match, sharesWord } from './matchPhrases';
+import {
+  isCoveredBy,
+  type Keyword,
+  type Match,
+  sharesWord,
+} from './matchPhrases';
 import { matchRule } from './matchRule';
-import { findConcept, hasConjunction, type Terms } from './queryTerms';
+import { hasConjunction, listConceptWords, type Terms } from './queryTerms';
 import { isSearchable, type Word } from '../normalizeQuery';
-import { COMMON_WORD_USE_COUNT } from '../spelling/candidates';
+import { type Candidate, COMMON_WORD_USE_COUNT } from '../spelling/candidates';
 import dangerRules from '../tables/dangerRules.json';
 import { findWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
 /** How long a word must be for each repair to make it a word of danger: "tire" is not "fire". */
-const MIN_LENGTH_BY_KIND: Record<string, number> = {
+const MIN_LENGTH_BY_KIND: Partial<Record<Candidate['kind'], number>> = {
   completion: 4,
   minorTypo: 3,
   likelyTypo: 5,
@@ -19,22 +24,22 @@ const MIN_LENGTH_BY_KIND: Record<string, number> = {
 /** Returns false if `match` needs a word to be another than it most likely is. */
 function hasLikelySpelling(match: Match): boolean {
   return match.repairs.every(({ word, kind, text }) => {
-    if (kind !== 'completion' && !isGuess(match)) {
+    if (kind !== 'completion' && !match.isGuess) {
       return true;
     }
     // "Traff" is on the way to "traffic" before it is on the way to "trafficking".
-    const hasLikelierRival = match.reading.tokens[word.index]?.candidates.some(
+    const { candidates = [] } = match.reading.tokens[word.index] ?? {};
+    const hasShorterCompletion = candidates.some(
       (other) => other.kind === 'completion' && other.text.length < text.length,
     );
     const isLong = word.text.length >= (MIN_LENGTH_BY_KIND[kind] ?? Infinity);
-    return !word.role && isLong && !hasLikelierRival;
+    return !word.role && isLong && !hasShorterCompletion;
   });
 }
 
 /** Returns true if `match` is one unfinished word that more likely begins another: "er", or "اطفا" of "اطفال". */
-function beginsOtherWord({ words, reading, repairs }: Match): boolean {
-  const [word] = words;
-  if (!word?.isPrefix || repairs.length > 0) {
+function beginsOtherWord({ words: [word], reading, isGuess }: Match): boolean {
+  if (!word?.isPrefix || isGuess) {
     return false;
   }
   const useCount = findWord(reading.lexicon, word.text)?.useCount ?? 0;
@@ -49,17 +54,14 @@ function matchDangerRule({ keywords, concepts }: Terms): Keyword[] {
   const phrases = keywords.filter(
     ({ kind, id }) => kind === 'need' || id === 'medical_emergency',
   );
-  const isInPhrase = (term: Match): boolean =>
-    phrases.some(
-      ({ words }) =>
-        words.length > term.words.length && isSubset(words, term.words),
-    );
-  const usableConcepts = concepts.filter((term) => !isInPhrase(term));
+  const isInside = (term: Match, { words }: Match): boolean =>
+    words.length > term.words.length && isSubset(words, term.words);
+  const usableConcepts = concepts.filter(
+    (term) => !phrases.some((phrase) => isInside(term, phrase)),
+  );
   const needs = keywords.filter(
-    (match) =>
-      match.kind === 'need' &&
-      !TOPICS[match.id].accompaniesDanger &&
-      !isGuess(match),
+    ({ kind, id, isGuess }) =>
+      kind === 'need' && !isGuess && !TOPICS[id].accompaniesDanger,
   );
   const coversNeeds = (match: Match): boolean =>
     needs.every((need) => sharesWord(need, match.words));
@@ -73,15 +75,13 @@ function matchDangerRule({ keywords, concepts }: Terms): Keyword[] {
 
 /** `hasNeed` makes the context words of danger figurative: "danger of eviction". */
 export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
-  const idiomWords = findConcept(terms, 'idiom');
-  const isIdiom = (match: Match): boolean =>
-    sharesWord(match, idiomWords) && isSubset(idiomWords, match.contentWords);
+  const idiomWords = listConceptWords(terms, 'idiom');
   const isLiteral = (match: Match): boolean =>
-    hasLikelySpelling(match) && !isIdiom(match);
+    hasLikelySpelling(match) && !isCoveredBy(match, idiomWords);
   const keywords = terms.keywords.filter(isLiteral);
   // "Poison for rats" is harmless until someone swallows it.
   const concepts = terms.concepts.filter(
-    (term) => isLiteral(term) || (term.id === 'toxin' && !isGuess(term)),
+    (term) => isLiteral(term) || (term.id === 'toxin' && !term.isGuess),
   );
 
   return keywords
@@ -93,8 +93,8 @@ export function findDangers(terms: Terms, hasNeed: boolean): Keyword[] {
 /** Returns the words of the clauses that `match` is in. */
 function listClauseWords(match: Match, terms: Terms): Word[] {
   const clauses: Word[][] = [[]];
-  for (const [index, word] of terms.words.entries()) {
-    const previousText = terms.words[index - 1]?.spelling ?? '';
+  for (const word of terms.words) {
+    const previousText = terms.words[word.index - 1]?.spelling ?? '';
     if (hasConjunction(terms, word) || /[,.;!?،؟]$/.test(previousText)) {
       clauses.push([]);
     }
@@ -106,7 +106,10 @@ function listClauseWords(match: Match, terms: Terms): Word[] {
 /** Returns false if the clause of `danger` has a past time ("years ago"), or a purpose beside it ("firefighter training"). */
 export function isUrgent(danger: Keyword, terms: Terms): boolean {
   // A wish to die is urgent whenever its cause happened.
-  if (danger.id === 'self_harm' || findConcept(terms, 'present').length > 0) {
+  if (
+    danger.id === 'self_harm' ||
+    listConceptWords(terms, 'present').length > 0
+  ) {
     return true;
   }
   const clauseWords = listClauseWords(danger, terms);
@@ -118,6 +121,6 @@ export function isUrgent(danger: Keyword, terms: Terms): boolean {
         sharesWord(danger, words.slice(Math.max(0, index - 1), index + 2)),
     );
   const hasTerm = (conceptId: string, words: Word[]): boolean =>
-    findConcept(terms, conceptId).some((word) => words.includes(word));
+    listConceptWords(terms, conceptId).some((word) => words.includes(word));
   return !hasTerm('past', clauseWords) && !hasTerm('purpose', adjacentWords);
 }

@@ -2,15 +2,21 @@ import { compact, isSubset, sortBy } from 'es-toolkit/array';
 
 import type { Town } from '@/lib/geo/types';
 
-import { isGuess, listWords, sharesWord } from './matchPhrases';
-import { findConcept, isSentence, type Terms } from './queryTerms';
-import { hasCue, listTownNames, type TownName } from './townNames';
-import { isSearchable, type Word } from '../normalizeQuery';
+import { listWords, sharesWord } from './matchPhrases';
+import { isSentence, listConceptWords, type Terms } from './queryTerms';
+import {
+  addState,
+  hasCue,
+  hasPopulation,
+  listTownNames,
+  type TownName,
+  VILLAGE_POPULATION,
+} from './townNames';
+import type { Word } from '../normalizeQuery';
 import type { PlanContext, SearchLocation } from '../searchPlan';
 import { isStopWord } from '../vocabulary/lexicon';
 import { TOPICS } from '../vocabulary/topics';
 
-const VILLAGE_POPULATION = 5_000;
 const WELL_KNOWN_POPULATION = 25_000;
 const CITY_POPULATION = 100_000;
 
@@ -21,23 +27,18 @@ export interface LocationMatch {
   isCertain: boolean;
 }
 
-function hasPopulation(towns: Town[], minPopulation: number): boolean {
-  return towns.some(({ population }) => population >= minPopulation);
-}
-
 /** Returns true if `name`, which has no state, is meant as a location. */
-function isLocation(name: TownName, terms: Terms): boolean {
-  const { towns, words } = name;
+function isLocation({ towns, words }: TownName, terms: Terms): boolean {
   const keywords = terms.keywords.filter((match) => sharesWord(match, words));
   const countries = keywords.filter(
-    (match) => TOPICS[match.id].isProperNoun && !isGuess(match),
+    (match) => TOPICS[match.id].isProperNoun && !match.isGuess,
   );
-  // "En LA" is a city, and "en la" and "EN LA" have an article.
-  const ending = terms.words.slice(-2).map(({ spelling }) => spelling);
-  const isCode =
-    words[0] === terms.words.at(-1) &&
-    /[^A-Z] [A-Z]{2}$/.test(ending.join(' '));
-  if ((name.isStopPhrase && !isCode) || isSubset(listWords(countries), words)) {
+  const { index = 0, spelling = '' } = words[0] ?? {};
+  // "LA" is a city, and "la" an article.
+  const isCode = /^[A-Z]{2}$/.test(spelling) && !terms.words[index + 1];
+  const tokens = terms.readings[0]?.tokens.slice(index, index + words.length);
+  const isStopPhrase = tokens?.every(isStopWord) && !isCode;
+  if (isStopPhrase || isSubset(listWords(countries), words)) {
     return false;
   }
 
@@ -48,11 +49,11 @@ function isLocation(name: TownName, terms: Terms): boolean {
     const isCompound = words.length > 1 && !words.some(isStopWord);
     return !isOrdinary || isWellKnown || isCompound;
   }
-  if (isOrdinary || !words.some((word) => word.role || isSearchable(word))) {
+  if (isOrdinary) {
     return isWellKnown && words.length > 1;
   }
   const isTermList = !terms.words.some(isStopWord);
-  const isPerson = isSubset(findConcept(terms, 'person_name'), words);
+  const isPerson = isSubset(listConceptWords(terms, 'person_name'), words);
   // "Dent" is on the way to "dentist".
   return isWellKnown
     ? isTermList || !isPerson
@@ -64,11 +65,11 @@ function isLocation(name: TownName, terms: Terms): boolean {
  * Illinois "San Jose" is not the village there, and "Wyoming" is the state.
  */
 function listLocations(towns: Town[], userState?: string): SearchLocation[] {
-  const hasState = towns.some(({ kind }) => kind === 'state');
-  const isFamous = hasPopulation(towns, CITY_POPULATION);
-  const minPopulation = hasState ? CITY_POPULATION : VILLAGE_POPULATION;
+  const includesState = towns.some(({ kind }) => kind === 'state');
+  const includesCity = hasPopulation(towns, CITY_POPULATION);
+  const minPopulation = includesState ? CITY_POPULATION : VILLAGE_POPULATION;
   return sortBy(towns, [
-    ({ population }) => isFamous && population < minPopulation,
+    ({ population }) => includesCity && population < minPopulation,
     ({ state }) => state !== userState,
     ({ kind }) => kind === 'state',
   ]).map(({ kind, name, state, lat, lon }) => {
@@ -76,14 +77,25 @@ function listLocations(towns: Town[], userState?: string): SearchLocation[] {
   });
 }
 
+/** Reads from left to right, so "Green Bay city" is not Bay City. The result has no words if the query names no town. */
+function findLastTown(terms: Terms): TownName {
+  let lastName: TownName = { towns: [], similarTowns: [], words: [] };
+  for (const word of terms.words) {
+    const name = listTownNames(terms, word.index)
+      .map((name) => addState(name, terms))
+      .find((name) => name.hasStateSuffix || isLocation(name, terms));
+    lastName = name && !lastName.words.includes(word) ? name : lastName;
+  }
+  return lastName;
+}
+
 /** Returns the words of the last ZIP code or ZIP+4 code. */
 function findZipWords(words: Word[]): Word[] {
-  const word = words.findLast(
+  const index = words.findLastIndex(
     ({ text, spelling }) => /^\d{5}$/.test(text) && !spelling.includes('$'),
   );
-  const isPlusFour = ({ index, text }: Word): boolean =>
-    index - 1 === word?.index && /^\d{4}$/.test(text);
-  return compact([word, words.find(isPlusFour)]);
+  const wordCount = /^\d{4}$/.test(words[index + 1]?.text ?? '') ? 2 : 1;
+  return index === -1 ? [] : words.slice(index, index + wordCount);
 }
 
 /** Returns the query's last ZIP code, or else the last town or state that it names. */
@@ -102,12 +114,9 @@ export function findLocation(
   }
 
   const userState = origin?.state ?? undefined;
-  const name = listTownNames(terms).findLast(
-    (name) => name.hasState || isLocation(name, terms),
-  );
-  const { towns = [], words = [], hasState = false } = name ?? {};
+  const { towns, words, hasStateSuffix = false } = findLastTown(terms);
   const isCertain =
-    hasState ||
+    hasStateSuffix ||
     hasCue(words, terms) ||
     hasPopulation(towns, WELL_KNOWN_POPULATION) ||
     towns.some(({ state }) => state === userState);

@@ -1,12 +1,12 @@
-import { isSubset, uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 
 import { CATEGORY_IDS } from '@/lib/catalog/categories';
 
 import { findDangers, isUrgent } from './findDangers';
 import { findLocation } from './findLocation';
-import { isExact, isGuess, listWords, type Match } from './matchPhrases';
+import { isCoveredBy, listWords, type Match } from './matchPhrases';
 import { planText } from './planText';
-import { findConcept, findTerms, type Terms } from './queryTerms';
+import { findTerms, listConceptWords, type Terms } from './queryTerms';
 import { guessNeed, selectNeeds, sortByTopic } from './selectNeeds';
 import { isSearchable, type Word } from '../normalizeQuery';
 import type { PlanContext, SearchPlan } from '../searchPlan';
@@ -18,7 +18,7 @@ import { type TopicId, TOPICS } from '../vocabulary/topics';
 
 /** Returns `terms` without the phrases that consist of `words`. */
 function removeTerms(terms: Terms, words: Word[]): Terms {
-  const isKept = (match: Match): boolean => !isSubset(words, match.words);
+  const isKept = (match: Match): boolean => !isCoveredBy(match, words);
   const keywords = terms.keywords.filter(isKept);
   return { ...terms, keywords, concepts: terms.concepts.filter(isKept) };
 }
@@ -60,8 +60,9 @@ export function interpretQuery(
   // "College Park" and "in Socorro" ask for neither a college nor rescue.
   const terms = removeTerms(allTerms, location.words);
 
+  // A town's name can complete a danger: "my child fell in Crystal Lake".
   const dangers = findDangers(allTerms, selectNeeds(terms).length > 0).filter(
-    (danger) => !isSubset(location.words, danger.words),
+    (danger) => !isCoveredBy(danger, location.words),
   );
   const isDanger = dangers.some((danger) => isUrgent(danger, terms));
   const needTerms = removeTerms(terms, listWords(dangers));
@@ -70,17 +71,18 @@ export function interpretQuery(
   const matches = [...sortByTopic(dangers), ...needs, ...guesses];
   const topicIds = uniq(matches.map(({ id }) => id));
   const keywords = matches.concat(
-    needTerms.keywords.filter((match) => !isGuess(match)),
+    needTerms.keywords.filter((match) => !match.isGuess),
   );
 
-  const freeWords = findConcept(terms, 'free');
+  const freeWords = listConceptWords(terms, 'free');
+  const isFree = freeWords.length > 0;
   const language = terms.concepts.find(
-    (match) => match.kind === 'language' && match.id !== 'en' && isExact(match),
+    ({ kind, id }) => kind === 'language' && id !== 'en',
   );
   // Beside no need, a language is a part of a name: "Somali center".
   const filterWords =
     language && needs.length > 0
-      ? [...freeWords, ...language.words, ...findConcept(terms, 'speech')]
+      ? [...freeWords, ...language.words, ...listConceptWords(terms, 'speech')]
       : freeWords;
   const hasContent =
     matches.length + location.words.length > 0 ||
@@ -94,10 +96,7 @@ export function interpretQuery(
     locations: location.locations,
     isLocationCertain: location.isCertain,
     hasUnknownZip: location.words.length > 0 && !location.locations[0],
-    filters: {
-      isFree: !!freeWords[0],
-      spokenLanguageCode: language?.id ?? null,
-    },
+    filters: { isFree, spokenLanguageCode: language?.id ?? null },
     text: planText({ ...terms, keywords }, location, filterWords),
     correctedQuery: getCorrectedQuery(words, matches),
     isUnfinished: words.length > 0 && !hasContent,

@@ -15,6 +15,7 @@ import type { TopicId } from '../vocabulary/topics';
 
 /** How many stop words or terms of `victim` may stand between two words of a phrase. */
 const MAX_STOP_WORD_GAP = 4;
+const TYPED_KINDS: Candidate['kind'][] = ['exact', 'inflection'];
 
 /** A vocabulary phrase in a query. */
 export interface Match<Id extends string = string> {
@@ -26,6 +27,8 @@ export interface Match<Id extends string = string> {
   contentWords: Word[];
   /** The completions and corrections that the match needs. */
   repairs: Candidate[];
+  /** True if no content word is as the user typed it. */
+  isGuess: boolean;
   /** The sum of SCORE_BY_KIND over `words`. */
   score: number;
 }
@@ -40,15 +43,9 @@ export function sharesWord(match: Match, words: Word[]): boolean {
   return match.words.some((word) => words.includes(word));
 }
 
-/** Returns true if no content word of `match` is as the user typed it. */
-export function isGuess({ contentWords, repairs }: Match): boolean {
-  const repairedWords = repairs.map(({ word }) => word);
-  return repairs.length > 0 && isSubset(repairedWords, contentWords);
-}
-
-/** Returns true if every word of `match` has the phrase's own form. */
-export function isExact({ score, words }: Match): boolean {
-  return score === SCORE_BY_KIND.exact * words.length;
+/** Returns true if `words` include all that carries the meaning of `match`. */
+export function isCoveredBy(match: Match, words: Word[]): boolean {
+  return sharesWord(match, words) && isSubset(words, match.contentWords);
 }
 
 /** Returns the way in which `token` can be `entry`, if it has one. */
@@ -92,7 +89,10 @@ function matchPhrase(phrase: Phrase, reading: Reading, index: number): Match[] {
       break;
     }
   }
-  if (parts.length < entries.length) {
+  // The name of a language has one form: "Somalis" is not "Somali".
+  const isInexact =
+    kind === 'language' && parts.some((part) => part.kind !== 'exact');
+  if (parts.length < entries.length || isInexact) {
     return [];
   }
 
@@ -100,9 +100,11 @@ function matchPhrase(phrase: Phrase, reading: Reading, index: number): Match[] {
   const contentWords = parts.flatMap((part) =>
     isStopWord(part) ? [] : part.word,
   );
-  const repairs = parts.filter((part) => SCORE_BY_KIND[part.kind] <= 0);
+  const repairs = parts.filter((part) => !TYPED_KINDS.includes(part.kind));
+  const repairedWords = repairs.map(({ word }) => word);
+  const isGuess = repairs.length > 0 && isSubset(repairedWords, contentWords);
   const score = sumBy(parts, (part) => SCORE_BY_KIND[part.kind]);
-  return [{ kind, id, reading, words, contentWords, repairs, score }];
+  return [{ kind, id, reading, words, contentWords, repairs, isGuess, score }];
 }
 
 export function matchPhrases(reading: Reading): Match[] {

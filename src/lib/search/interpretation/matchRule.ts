@@ -31,5 +31,6 @@ export function matchRule(
   const id = rule.topicId as Keyword['id'];
   const contentWords = parts.flatMap((part) => part.contentWords);
   const repairs = parts.flatMap((part) => part.repairs);
-  return [{ ...parts[0], id, words, contentWords, repairs }];
+  const isGuess = parts.every((part) => part.isGuess);
+  return [{ ...parts[0], id, words, contentWords, repairs, isGuess }];
 }

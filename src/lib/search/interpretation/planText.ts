@@ -1,14 +1,14 @@
 import { difference, union } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { negate } from 'es-toolkit/function';
 
 import type { TextWord } from '@/lib/catalog/queryTypes';
 
 import type { LocationMatch } from './findLocation';
-import { isGuess, listWords } from './matchPhrases';
+import { listWords } from './matchPhrases';
 import { isSentence, type Terms } from './queryTerms';
 import type { Word } from '../normalizeQuery';
 import type { TextPlan } from '../searchPlan';
-import { listStemTerms } from '../text/grammar';
+import { getStemTerm } from '../text/grammar';
 import { findWord, isStopWord } from '../vocabulary/lexicon';
 
 /** Returns the `contentWords` that no keyword explains, and the context words beside them: "Catholic charities". */
@@ -30,7 +30,7 @@ function isAcronym({ readings, keywords }: Terms, word: Word): boolean {
   return [word, ...entries].some(
     (entry) => entry?.spelling === word.text.toUpperCase(),
   )
-    ? keywords.every((match) => match.kind === 'context' || isGuess(match))
+    ? keywords.every((match) => match.kind === 'context' || match.isGuess)
     : !word.role && keywords.length === 0;
 }
 
@@ -40,10 +40,8 @@ export function planText(
   filterWords: Word[],
 ): TextPlan {
   const { words, readings, keywords } = terms;
-  const usedWords = words
-    .filter(isStopWord)
-    .concat(location.words, filterWords);
-  const typedWords = difference(words, usedWords);
+  const usedWords = [...location.words, ...filterWords];
+  const typedWords = difference(words, usedWords).filter(negate(isStopWord));
   // In a list of terms, a word that no record has is noise. In a sentence, it shows that the rest is no name.
   const listedWords = typedWords.filter((word) => word.catalogText !== null);
   const contentWords =
@@ -52,19 +50,21 @@ export function planText(
   const isOneTerm =
     (location.isCertain && location.words.length === words.length) ||
     keywords.some(
-      (term) => !isGuess(term) && term.words.length === words.length,
+      (term) => !term.isGuess && term.words.length === words.length,
     );
 
   function createTextWord(word: Word): TextWord {
     const text = word.catalogText ?? word.text;
     const stems = readings.flatMap(({ isPrimary, grammar }) =>
-      isPrimary ? listStemTerms(grammar, [text]) : [],
+      isPrimary ? getStemTerm(grammar, text) : [],
     );
     return { text, stems, isPrefix: word.isPrefix && !word.role };
   }
 
-  // After the rest of a name, even a known word may be unfinished: "Blix Head St".
-  const allWords = words.map((word) => createTextWord(omit(word, ['role'])));
+  // After two words of a name, even a known word may be unfinished: "Blix Head St".
+  const allWords = words.map((word) =>
+    createTextWord(word.index >= 2 ? { ...word, role: undefined } : word),
+  );
   return {
     allWords,
     contentWords: contentWords.map(createTextWord),

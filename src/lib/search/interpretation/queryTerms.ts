@@ -1,22 +1,21 @@
 import { isSubset, partition } from 'es-toolkit/array';
 
 import {
-  isGuess,
+  isCoveredBy,
   type Keyword,
   listWords,
   type Match,
   matchPhrases,
-  sharesWord,
 } from './matchPhrases';
 import { isSearchable, type Word } from '../normalizeQuery';
 import type { Candidate } from '../spelling/candidates';
 import type { SpelledQuery } from '../spelling/correctSpelling';
-import { isKeyword, isStopWord } from '../vocabulary/lexicon';
+import { isStopWord } from '../vocabulary/lexicon';
 
 /** A query and its vocabulary phrases. */
 export interface Terms extends SpelledQuery {
   keywords: Keyword[];
-  /** The terms of concepts, and the names of languages and large towns. */
+  /** The terms of concepts, and the names of languages. */
   concepts: Match[];
 }
 
@@ -30,9 +29,9 @@ export function hasConjunction({ readings }: Terms, { text }: Word): boolean {
 }
 
 /** Returns the words that, as typed, are in a term of `conceptId`. */
-export function findConcept({ concepts }: Terms, conceptId: string): Word[] {
-  const terms = concepts.filter(({ id }) => id === conceptId);
-  return listWords(terms.filter(({ repairs }) => repairs.length === 0));
+export function listConceptWords(terms: Terms, conceptId: string): Word[] {
+  const matches = terms.concepts.filter(({ id }) => id === conceptId);
+  return listWords(matches.filter(({ repairs }) => repairs.length === 0));
 }
 
 /** The vocabulary is not a dictionary, and an unknown word in a sentence is often spelled right. */
@@ -46,13 +45,12 @@ function isPlausible({ word, kind }: Candidate, words: Word[]): boolean {
 }
 
 function isSupersededBy(match: Match, other: Match): boolean {
-  const isCovered =
-    sharesWord(match, other.words) && isSubset(other.words, match.contentWords);
+  const isCovered = isCoveredBy(match, other.words);
   const isWeaker =
     match.contentWords.length === other.contentWords.length
       ? match.score < other.score
       : match.contentWords.length < other.contentWords.length;
-  return isCovered && !isGuess(other) && (isWeaker || isGuess(match));
+  return isCovered && !other.isGuess && (isWeaker || match.isGuess);
 }
 
 /** Returns the phrases of `query`, except the keywords inside a longer or more exact one. */
@@ -64,12 +62,12 @@ export function findTerms({ words, readings }: SpelledQuery): Terms {
     .map(({ word }) => word);
   const isOwnWord = (match: Match): boolean =>
     match.reading.isPrimary || !isSubset(primaryWords, match.words);
-  const isLikely = (match: Match): boolean =>
-    !isGuess(match) ||
-    match.kind === 'town' ||
-    match.repairs.every((repair) => isPlausible(repair, words));
-  const matches = readings.flatMap(matchPhrases).filter(isOwnWord);
-  const [phrases, concepts] = partition(matches.filter(isLikely), isKeyword);
+  const isLikely = ({ isGuess, repairs }: Match): boolean =>
+    !isGuess || repairs.every((repair) => isPlausible(repair, words));
+  const [concepts, phrases] = partition(
+    readings.flatMap(matchPhrases).filter(isOwnWord).filter(isLikely),
+    ({ kind }) => kind === 'concept' || kind === 'language',
+  );
   const keywords = (phrases as Keyword[]).filter(
     (match) => !phrases.some((other) => isSupersededBy(match, other)),
   );

@@ -1,6 +1,6 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 
-import { isGuess, type Keyword, listWords, sharesWord } from './matchPhrases';
+import { type Keyword, listWords, sharesWord } from './matchPhrases';
 import { matchRule } from './matchRule';
 import { hasConjunction, type Terms } from './queryTerms';
 import { sortCandidates } from '../spelling/candidates';
@@ -57,7 +57,7 @@ function selectMainNeeds(needs: Keyword[], terms: Terms): Keyword[] {
 /** Returns the situation that the query describes, then the needs that it names. */
 export function selectNeeds(terms: Terms): Keyword[] {
   const all = terms.keywords.filter(
-    (match) => match.kind === 'need' && !isGuess(match),
+    (match) => match.kind === 'need' && !match.isGuess,
   );
   const primary = all.filter(({ reading }) => reading.isPrimary);
   const named = primary.length > 0 ? primary : all;
@@ -80,10 +80,10 @@ export function selectNeeds(terms: Terms): Keyword[] {
 /** For a query with no need, returns the likeliest completed or corrected need, or else one context topic. */
 export function guessNeed({ keywords }: Terms): Keyword[] {
   const harmless = keywords.filter(({ kind }) => kind !== 'danger');
-  const repairs = harmless.filter(isGuess).flatMap((match) => match.repairs);
-  const [likeliest] = sortCandidates(repairs);
+  const guesses = harmless.filter(({ isGuess }) => isGuess);
+  const [likeliest] = sortCandidates(guesses.flatMap(({ repairs }) => repairs));
   const options = harmless.filter(
-    (match) => !isGuess(match) || match.repairs[0] === likeliest,
+    (match) => !match.isGuess || match.repairs[0] === likeliest,
   );
   return sortByTopic(options).slice(0, 1);
 }

@@ -1,70 +1,97 @@
-import { sortBy, uniq, windowed } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact, uniq } from 'es-toolkit/array';
 
-import { findTownsByKey } from '@/lib/geo/townTable';
-import { createTownKey } from '@/lib/geo/townTableFormat';
+import { getStateName } from '@/lib/geo/states';
+import { findTownsAndStates } from '@/lib/geo/townSearch';
 import type { Town } from '@/lib/geo/types';
 
-import { isExact, type Match } from './matchPhrases';
-import { findConcept, type Terms } from './queryTerms';
+import { listConceptWords, type Terms } from './queryTerms';
 import type { Word } from '../normalizeQuery';
-import { isStopWord } from '../vocabulary/lexicon';
+import type { Candidate } from '../spelling/candidates';
+import { listUnprefixedForms } from '../text/grammar';
+
+export const VILLAGE_POPULATION = 5_000;
 
 export interface TownName {
-  /** The towns and states that `words` name, then those that they misspell. */
+  /** The towns and states that `words` name, the largest first. */
   towns: Town[];
+  /** The towns that `words` may misspell. A state can still select one: "Pittsburg PA". */
+  similarTowns: Town[];
   words: Word[];
-  /** True if the query's language reads `words` as stop words: "in", "me", "la". */
-  isStopPhrase: boolean;
-  hasState?: boolean;
+  hasStateSuffix?: boolean;
+}
+
+export function hasPopulation(towns: Town[], minPopulation: number): boolean {
+  return towns.some(({ population }) => population >= minPopulation);
 }
 
 /** Returns true if a cue such as "in" or "near" precedes `words`. */
 export function hasCue([firstWord]: Word[], terms: Terms): boolean {
-  const cueWords = findConcept(terms, 'location_cue');
+  const cueWords = listConceptWords(terms, 'location_cue');
   return cueWords.some(({ index }) => index + 1 === firstWord?.index);
 }
 
-/** Large towns are in the vocabulary, which finds them with a typo or an attached preposition. */
-function isLargeTown(match: Match, terms: Terms): boolean {
-  const hasLikelyTypo = match.repairs.some(({ word, kind }) =>
-    kind === 'possibleTypo'
-      ? hasCue(match.words, terms) && word.text.length > 4
-      : kind !== 'completion',
-  );
-  return match.kind === 'town' && (isExact(match) || hasLikelyTypo);
+/** Returns the ways to read a word of a name: as typed, as a state code, corrected or, if `isFirst`, without an attached preposition. */
+function listSpellings(word: Word, terms: Terms, isFirst: boolean): string[] {
+  const { index, text, isPrefix } = word;
+  const role = terms.readings[0]?.tokens[index]?.role;
+  const stateName = getStateName(text.toUpperCase());
+  // "Food pa" is on the way to "food pantry".
+  if (stateName !== null && !role && (hasCue([word], terms) || !isPrefix)) {
+    return [text, stateName];
+  }
+  const isTownTypo = ({ role, kind }: Candidate): boolean =>
+    role === 'name' &&
+    kind !== 'completion' &&
+    (kind !== 'possibleTypo' || (hasCue([word], terms) && text.length > 4));
+  const spellings = terms.readings.flatMap(({ grammar, tokens }) => [
+    ...(isFirst ? listUnprefixedForms(grammar, text) : [text]),
+    tokens[index]?.candidates.find(isTownTypo)?.text,
+  ]);
+  return uniq(compact(spellings));
 }
 
-/** Returns `name` joined with the state that follows it, if that state has such a town. */
-function addState(name: TownName, names: TownName[], terms: Terms): TownName {
-  const [lastWord, word] = terms.words.slice(name.words.at(-1)?.index);
-  const suffix = names.find(({ words }) => words[0] === word);
-  const state = suffix?.towns.find(({ kind }) => kind === 'state')?.state;
-  const towns = name.towns.filter((town) => town.state === state);
-  const isAddress =
-    lastWord?.spelling.endsWith(',') ||
-    (word === terms.words.at(-1) && lastWord?.role !== 'content');
-  return suffix && towns.length > 0 && (!suffix.isStopPhrase || isAddress)
-    ? { ...name, towns, words: name.words.concat(suffix.words), hasState: true }
-    : name;
+/** Returns the names of up to four words that begin at `index`, the longest first. */
+export function listTownNames(terms: Terms, index: number): TownName[] {
+  const townNames: TownName[] = [];
+  let texts = [''];
+  for (const word of terms.words.slice(index, index + 4)) {
+    const spellings = listSpellings(word, terms, word.index === index);
+    texts = texts.flatMap((text) => spellings.map((next) => `${text} ${next}`));
+    const [typed = [], ...others] = texts.map(findTownsAndStates);
+    // "WA" is not the Washington in DC.
+    const code = word.text.toUpperCase();
+    const similarTowns = others
+      .flat()
+      .filter(({ state }) => state === code || getStateName(code) === null);
+    // "Huston" is a village, and more often a typo for Houston.
+    const isVillage = !hasPopulation(typed, VILLAGE_POPULATION);
+    const towns = typed.concat(isVillage ? similarTowns : []);
+    towns.sort((first, second) => second.population - first.population);
+    const words = terms.words.slice(index, word.index + 1);
+    townNames.unshift({ towns, similarTowns, words });
+  }
+  return townNames.filter(({ towns }) => towns.length > 0);
 }
 
-/** Returns every run of up to four words that names a town or a state, by its end and then by its length. */
-export function listTownNames(terms: Terms): TownName[] {
-  const largeTowns = terms.concepts.filter((term) => isLargeTown(term, terms));
-  const names = [4, 3, 2, 1]
-    .flatMap((size) => windowed(terms.readings[0]?.tokens ?? [], size))
-    .map((tokens): TownName => {
-      const words = tokens.map(({ word }) => word);
-      const typedKey = createTownKey(words.map(({ text }) => text).join(' '));
-      const matches = largeTowns.filter((match) => isEqual(match.words, words));
-      const keys = uniq([typedKey, ...matches.map(({ id }) => id)]);
-      const towns = keys.flatMap(findTownsByKey);
-      return { towns, words, isStopPhrase: tokens.every(isStopWord) };
-    })
-    .filter(({ towns }) => towns.length > 0);
-  return sortBy(
-    names.map((name) => addState(name, names, terms)),
-    [({ words }) => words.at(-1)?.index, ({ words }) => words.length],
-  );
+/** Returns `name` narrowed by the state name or code after it, if that state has such a town. */
+export function addState(name: TownName, terms: Terms): TownName {
+  const index = (name.words.at(-1)?.index ?? 0) + 1;
+  const [lastWord, word] = terms.words.slice(index - 1);
+  const code = word?.text.toUpperCase() ?? '';
+  // "In", "me" and "la" are also words.
+  const isCode =
+    getStateName(code) !== null &&
+    (terms.readings[0]?.tokens[index]?.role !== 'stop' ||
+      lastWord?.spelling.endsWith(',') ||
+      (word === terms.words.at(-1) && lastWord?.role !== 'content'));
+  const [stateName] = isCode ? [] : listTownNames(terms, index);
+  const state = isCode
+    ? code
+    : stateName?.towns.find(({ kind }) => kind === 'state')?.state;
+
+  const towns = [name.towns, name.similarTowns]
+    .map((options) => options.filter((town) => town.state === state))
+    .find((options) => options.length > 0);
+  const words = name.words.concat(stateName?.words ?? word ?? []);
+  return towns ? { ...name, towns, words, hasStateSuffix: true } : name;
 }

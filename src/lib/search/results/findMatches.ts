@@ -11,8 +11,8 @@ const MAX_FARTHER_COUNT = 10;
 const MAX_LINE_COUNT = 80;
 
 export interface Matches extends Record<ResourceScope, ListedResource[]> {
-  /** The length that `local` would have with no limit. */
-  localCount: number;
+  /** The number of local matches beyond the limit. */
+  restCount: number;
   /** The nearest matches of a wider area. Empty if `local` is a full page. */
   wider: ListedResource[];
 }
@@ -60,7 +60,7 @@ export async function findMatches(
     }
 
     const isFull = local.length === limit;
-    const localCount = isFull ? await countResources(query) : local.length;
+    const restCount = isFull ? (await countResources(query)) - limit : 0;
     const lines = { ...query, limit: criteria ? MAX_LINE_COUNT : 0 };
     const statewide = await listResources({ ...lines, scope: 'statewide' });
     const nationwide = await listResources({ ...lines, scope: 'nationwide' });
@@ -74,8 +74,8 @@ export async function findMatches(
     };
     const wider = hasRadius && !isFull ? await listResources(widerQuery) : [];
     if ([local, statewide, nationwide, wider].flat().length > 0) {
-      return { local, localCount, statewide, nationwide, wider };
+      return { local, restCount, statewide, nationwide, wider };
     }
   }
-  return { local: [], localCount: 0, statewide: [], nationwide: [], wider: [] };
+  return { local: [], restCount: 0, statewide: [], nationwide: [], wider: [] };
 }

@@ -1,7 +1,7 @@
-import { groupBy } from 'es-toolkit/array';
+import { compact, groupBy } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
-import type { PageQuery, QueryContext } from '@/lib/catalog/queryTypes';
+import type { QueryContext, SearchCriteria } from '@/lib/catalog/queryTypes';
 import type { Resource } from '@/lib/catalog/types';
 
 import { isSearchable } from '../normalizeQuery';
@@ -15,12 +15,6 @@ const MAX_OFFICE_COUNT = 100;
 /** A phrase in this many names is an organization with several offices. */
 const MIN_OFFICE_COUNT = 3;
 
-interface NameMatches {
-  resources: Resource[];
-  /** True if the query means these names alone, and no danger, need or town. */
-  isOnlyMeaning: boolean;
-}
-
 /** Returns the offices of the largest organization that `acronym` stands for. */
 function selectOffices(resources: Resource[], acronym: string): Resource[] {
   const getOrganizationKey = ({ name }: Resource): string => {
@@ -33,63 +27,73 @@ function selectOffices(resources: Resource[], acronym: string): Resource[] {
   return organizations.filter(({ length }) => length === maxCount).flat();
 }
 
-/** Resolves with the resources whose name is the query, has it as an acronym, or has its words in order. */
+/** Returns the ways to read the query as a name: whole, as an acronym, or as a part. */
+function listCriteria(plan: SearchPlan): SearchCriteria[] {
+  const { allWords, nameWords, acronym, isOneTerm } = plan.text;
+  const wholeName = allWords.map(({ text }) => text).join(' ');
+  const isPhrase = allWords.filter(isSearchable).length > 1 && !isOneTerm;
+  const mayBePart =
+    (isPhrase && (nameWords.length > 0 || !plan.isNeedCertain)) ||
+    (plan.locations.length > 0 && !plan.isLocationCertain) ||
+    plan.topicIds.some((id) => TOPICS[id].isProperNoun);
+  const asPart = mayBePart && { nameWords: allWords, namePart: wholeName };
+  const others = compact([acronym !== null && { acronym }, asPart]);
+  return [{ wholeName }, ...(plan.isDanger ? [] : others)];
+}
+
+/** Returns true if the query means only the `resources` that met `criteria`, and no danger, need or town. */
+function isOnlyMeaning(
+  resources: Resource[],
+  criteria: SearchCriteria,
+  { isDanger, isNeedCertain, isLocationCertain, locations, text }: SearchPlan,
+): boolean {
+  if (criteria.wholeName !== undefined) {
+    const hasOtherMeaning = isDanger
+      ? resources.some(({ categoryIds }) => categoryIds.includes('emergency'))
+      : isNeedCertain && text.nameWords.length + locations.length === 0;
+    return !text.isOneTerm && !hasOtherMeaning;
+  }
+  if (criteria.acronym !== undefined || locations.length > 0) {
+    return !isLocationCertain;
+  }
+  // "Somali" also asks for the community centers whose names do not say so.
+  return isNeedCertain ? resources.length >= MIN_OFFICE_COUNT : !text.isOneTerm;
+}
+
+/** Returns the plan that reads every word of the query as a part of a name. */
+function createNamePlan(plan: SearchPlan): SearchPlan {
+  const noNeed = { isDanger: false, topicIds: [], guideId: null };
+  const text = { ...plan.text, contentWords: plan.text.allWords };
+  return { ...plan, ...noNeed, locations: [], correctedQuery: null, text };
+}
+
+/** Resolves with the resources that the query names, and the plan for the other results. */
 export async function findNames(
   repository: CatalogRepository,
   plan: SearchPlan,
   context: QueryContext,
-): Promise<NameMatches> {
-  const { isDanger, isNeedCertain, isLocationCertain, locations } = plan;
-  const { allWords, nameWords, acronym, isOneTerm } = plan.text;
-  const wholeName = allWords.map(({ text }) => text).join(' ');
-  const isExplained = isNeedCertain && nameWords.length === 0;
+): Promise<{ resources: Resource[]; plan: SearchPlan }> {
+  const { text, locations, isLocationCertain } = plan;
+  // Some clinic in another state is named "Dental Clinic", or "Richmond Area Clinic".
+  const isLocal =
+    text.isOneTerm || (isLocationCertain && !text.contentWords[0]);
+  const maxMiles = isLocal && !text.acronym ? context.radiusMiles : Infinity;
 
-  async function listNames(
-    criteria: PageQuery['criteria'],
-  ): Promise<Resource[]> {
-    const limit = criteria?.acronym ? MAX_OFFICE_COUNT : MAX_NAME_COUNT;
+  for (const criteria of listCriteria(plan)) {
+    const { acronym, namePart } = criteria;
+    const limit = acronym ? MAX_OFFICE_COUNT : MAX_NAME_COUNT;
     const query = { scope: 'anywhere', context, criteria, limit } as const;
-    // Some clinic in another state is named "Dental Clinic".
-    const maxMiles = isOneTerm && !acronym ? context.radiusMiles : Infinity;
-    return (await repository.listResources(query))
+    const matches = (await repository.listResources(query))
       .filter(({ distanceMiles }) => (distanceMiles ?? 0) <= maxMiles)
       .map(({ resource }) => resource);
+    const resources = acronym ? selectOffices(matches, acronym) : matches;
+    // A small town yields to a part of a name, unless the name is in that town.
+    const [town] = namePart && !isLocationCertain ? locations : [];
+    const isInTown = town && resources.some(({ city }) => city === town.city);
+    if (resources.length > 0 && !isInTown) {
+      const isName = isOnlyMeaning(resources, criteria, plan);
+      return { resources, plan: isName ? createNamePlan(plan) : plan };
+    }
   }
-
-  let resources = await listNames({ wholeName });
-  if (resources.length > 0 || isDanger) {
-    const hasOtherMeaning = isDanger
-      ? resources.some(({ categoryIds }) => categoryIds.includes('emergency'))
-      : isExplained && locations.length === 0;
-    return { resources, isOnlyMeaning: !isOneTerm && !hasOtherMeaning };
-  }
-
-  resources = acronym
-    ? selectOffices(await listNames({ acronym }), acronym)
-    : [];
-  if (resources.length > 0) {
-    return { resources, isOnlyMeaning: !isLocationCertain };
-  }
-
-  const [smallTown] = isLocationCertain ? [] : locations;
-  const isPhrase = allWords.filter(isSearchable).length > 1 && !isOneTerm;
-  const isProperNoun = plan.topicIds.some((id) => TOPICS[id].isProperNoun);
-  if ((isPhrase && !isExplained) || smallTown || isProperNoun) {
-    resources = await listNames({ nameWords: allWords, namePart: wholeName });
-  }
-  // A small town yields to a name, unless the name is in that town.
-  if (smallTown !== undefined) {
-    const isInTown = resources.some(({ city }) => city === smallTown.city);
-    return { resources: isInTown ? [] : resources, isOnlyMeaning: true };
-  }
-  const outranksNeed = !isNeedCertain || resources.length >= MIN_OFFICE_COUNT;
-  const isOnlyMeaning = isPhrase && outranksNeed && !isLocationCertain;
-  return { resources, isOnlyMeaning };
-}
-
-/** Returns the plan that reads every word of the query as a part of a name. */
-export function createNamePlan(plan: SearchPlan): SearchPlan {
-  const noNeed = { isDanger: false, topicIds: [], guideId: null };
-  const text = { ...plan.text, contentWords: plan.text.allWords };
-  return { ...plan, ...noNeed, locations: [], correctedQuery: null, text };
+  return { resources: [], plan };
 }

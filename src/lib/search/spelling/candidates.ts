@@ -1,11 +1,18 @@
 import { distance } from 'fastest-levenshtein';
 
+import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
+
+import type { Reading } from './correctSpelling';
 import type { Word } from '../normalizeQuery';
-import { getSoundKey, type Grammar, listBaseForms } from '../text/grammar';
 import {
-  type Lexicon,
+  getSoundKey,
+  listBaseForms,
+  listUnprefixedForms,
+} from '../text/grammar';
+import {
   type LexiconWord,
   listComparableWords,
+  listLongerWords,
   MAX_CANDIDATE_COUNT,
 } from '../vocabulary/lexicon';
 
@@ -29,7 +36,7 @@ export interface Candidate extends LexiconWord {
 export const COMMON_WORD_USE_COUNT = 10;
 
 /** A word this long is rarely one edit away from an unrelated word. */
-export const DISTINCTIVE_WORD_LENGTH = 6;
+const DISTINCTIVE_WORD_LENGTH = 6;
 
 export function sortCandidates(candidates: Candidate[]): Candidate[] {
   const compareCandidates = (first: Candidate, second: Candidate): number =>
@@ -39,7 +46,7 @@ export function sortCandidates(candidates: Candidate[]): Candidate[] {
 }
 
 /** Returns true if `text` is `word` with two letters swapped. */
-export function isTransposition(text: string, word: string): boolean {
+function isTransposition(text: string, word: string): boolean {
   const hasSameLetters = [...text].sort().join() === [...word].sort().join();
   return hasSameLetters && distance(text, word) === 2;
 }
@@ -66,16 +73,46 @@ function classifyTypo(
 }
 
 /** Returns the vocabulary words that `word` or one of its base forms may misspell. */
-export function listCorrections(
-  { lexicon, grammar }: { lexicon: Lexicon; grammar: Grammar },
-  word: Word,
-): Candidate[] {
-  return listBaseForms(grammar, word.text).flatMap((form) => {
-    const soundKey = getSoundKey(grammar, form);
-    const entries = listComparableWords(lexicon, form.length, soundKey);
+function listCorrections(reading: Reading, word: Word): Candidate[] {
+  return listBaseForms(reading.grammar, word.text).flatMap((form) => {
+    const soundKey = getSoundKey(reading.grammar, form);
+    const entries = listComparableWords(reading.lexicon, form.length, soundKey);
     return entries.flatMap((entry) => {
       const kind = classifyTypo(form, soundKey, entry);
       return kind === null ? [] : { ...entry, word, kind };
     });
   });
+}
+
+/** Only a long word whose first letter is right is corrected to a word of the catalog. */
+export async function findCatalogText(
+  { text, isPrefix }: Word,
+  listSimilarWords: CatalogRepository['listSimilarWords'],
+): Promise<string | null> {
+  const isLong = text.length >= DISTINCTIVE_WORD_LENGTH;
+  const words = await listSimilarWords(text, isLong ? text.charAt(0) : text);
+  const isTypo = (word: string): boolean =>
+    isLong && (distance(text, word) === 1 || isTransposition(text, word));
+  const isListed = isPrefix ? words[0]?.startsWith(text) : words[0] === text;
+  return isListed ? text : (words.find(isTypo) ?? null);
+}
+
+export function addCandidates(reading: Reading, unknownWords: Word[]): void {
+  const { lexicon, grammar } = reading;
+  for (const token of reading.tokens) {
+    const { word } = token;
+    const { text, isPrefix, catalogText } = word;
+    const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
+    const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
+    const completions = prefixes
+      .flatMap((prefix) => listLongerWords(lexicon, prefix))
+      .map((entry): Candidate => ({ ...entry, word, kind: 'completion' }));
+    const isUnknown = unknownWords.includes(word);
+    const corrections = (isUnknown ? listCorrections(reading, word) : [])
+      // A word that a record has is a name, unless it sounds like a vocabulary word.
+      .filter(({ kind }) => catalogText !== text || kind === 'minorTypo');
+    token.candidates = sortCandidates([...completions, ...corrections]).filter(
+      (candidate) => !candidate.text.endsWith('*'),
+    );
+  }
 }

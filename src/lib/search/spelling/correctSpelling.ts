@@ -1,32 +1,18 @@
 import { sortBy, uniq } from 'es-toolkit/array';
-import { distance } from 'fastest-levenshtein';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import { containsArabicScript } from '@/lib/i18n/bidi';
 import { type Language, LANGUAGES, LOCALES } from '@/lib/i18n/languages';
 
-import {
-  type Candidate,
-  DISTINCTIVE_WORD_LENGTH,
-  isTransposition,
-  listCorrections,
-  sortCandidates,
-} from './candidates';
+import { addCandidates, type Candidate, findCatalogText } from './candidates';
 import type { Word } from '../normalizeQuery';
 import {
   getStem,
   type Grammar,
   listBaseForms,
   listRoots,
-  listUnprefixedForms,
 } from '../text/grammar';
-import {
-  findWord,
-  hasStem,
-  type Lexicon,
-  listLongerWords,
-  type WordRole,
-} from '../vocabulary/lexicon';
+import { findWord, hasStem, type Lexicon } from '../vocabulary/lexicon';
 
 /** Bounds the work that a long sentence causes on each keystroke. */
 const MAX_CORRECTED_WORD_COUNT = 4;
@@ -35,7 +21,7 @@ const CORRECTABLE_WORD_PATTERN = /^\D{3,}$/;
 /** A word as one language reads it. */
 export interface Token {
   word: Word;
-  role?: WordRole;
+  role: Word['role'];
   /** The word's own stem, then the stems of its possible base forms, then its roots. */
   stems: string[];
   /** What else the user may have meant, the likeliest first. */
@@ -69,7 +55,7 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
       ...listRoots(grammar, word.text),
     ]);
     const [entry] = forms.flatMap((form) => findWord(lexicon, form) ?? []);
-    const isKnown = hasStem(lexicon, stems);
+    const isKnown = stems.some((stem) => hasStem(lexicon, stem));
     const role = entry?.role ?? (isKnown ? 'content' : undefined);
     return { word, role, stems, candidates: [] };
   });
@@ -77,39 +63,6 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
     ({ role, word }) => role && role !== 'name' && !word.isPrefix,
   ).length;
   return { lexicon, grammar, isPrimary, knownWordCount, tokens };
-}
-
-/** Only a long word whose first letter is right is corrected to a word of the catalog. */
-async function findCatalogText(
-  { text, isPrefix }: Word,
-  listSimilarWords: CatalogRepository['listSimilarWords'],
-): Promise<string | null> {
-  const isLong = text.length >= DISTINCTIVE_WORD_LENGTH;
-  const words = await listSimilarWords(text, isLong ? text.charAt(0) : text);
-  const isTypo = (word: string): boolean =>
-    isLong && (distance(text, word) === 1 || isTransposition(text, word));
-  const isListed = isPrefix ? words[0]?.startsWith(text) : words[0] === text;
-  return isListed ? text : (words.find(isTypo) ?? null);
-}
-
-function addCandidates(reading: Reading): void {
-  const { lexicon, grammar } = reading;
-  for (const token of reading.tokens) {
-    const { word } = token;
-    const { text, isPrefix, catalogText } = word;
-    const isCompletable = isPrefix && text.length > 1 && token.role !== 'stop';
-    const prefixes = isCompletable ? listUnprefixedForms(grammar, text) : [];
-    const completions = prefixes
-      .flatMap((prefix) => listLongerWords(lexicon, prefix))
-      .map((entry): Candidate => ({ ...entry, word, kind: 'completion' }));
-    const isUnknown = catalogText !== undefined;
-    const corrections = (isUnknown ? listCorrections(reading, word) : [])
-      // A word that a record has is a name, unless it sounds like a vocabulary word.
-      .filter(({ kind }) => catalogText !== text || kind === 'minorTypo');
-    token.candidates = sortCandidates([...completions, ...corrections]).filter(
-      (candidate) => !candidate.text.endsWith('*'),
-    );
-  }
 }
 
 /**
@@ -143,6 +96,6 @@ export async function correctSpelling(
   // A word of an English sentence is not corrected to a Spanish one.
   readings
     .filter((reading) => reading.knownWordCount === readings[0]?.knownWordCount)
-    .forEach(addCandidates);
+    .forEach((reading) => addCandidates(reading, unknownWords));
   return { words, readings };
 }

@@ -11,21 +11,18 @@ import { applyRules, type RewriteRule } from './grammar';
 const UNFOLDED_PATTERN =
   /[^a-z 0-9\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/g;
 
-/** Latin accents, Arabic vowel marks, hamza and tatweel. */
-const MARK_PATTERN =
-  /[\u0300-\u036f\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0621\u0640]/g;
-
-/** Anything but digits and the letter blocks of the world's scripts. */
-const SEPARATOR_PATTERN =
-  /[^a-z0-9\u00df-\u02af\u0370-\u05ff\u0620-\u064a\u066e-\u06d3\u0700-\u1fff\u3040-\ud7ff]/g;
-
 /** A period between single letters, as in "E.S.L.". */
 const ACRONYM_PERIOD_PATTERN = /\b([a-z])\.(?=[a-z]\b)/g;
 
 const APOSTROPHE_PATTERN = /['`\u00b4\u02bb\u02bc\u2018\u2019]/;
 
+/** Anything but digits and the letter blocks of the world's scripts. */
+const SEPARATOR_PATTERN =
+  /[^a-z0-9\u00df-\u02af\u0370-\u05ff\u0620-\u064a\u066e-\u06d3\u0700-\u1fff\u3040-\ud7ff]/g;
+
 const FOLDING_RULES: RewriteRule[] = [
-  [MARK_PATTERN, ''],
+  [/[\u0300-\u036f\u0621\u0640]/g, ''], // Latin accents, hamza and tatweel
+  [/[\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed]/g, ''], // Arabic vowel marks
   [/ٱ/g, 'ا'],
   [/[ةھہە]/g, 'ه'],
   [/[ېۍےىی]/g, 'ي'],

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
 /** One language's affixes and sounds, as patterns over folded text. */
@@ -32,6 +34,11 @@ export function getStem(grammar: Grammar, word: string): string {
   return applyRules(grammar.stemRules, word);
 }
 
+/** Returns the stem of `word` as the text index holds it. The underscore tells a stem from a word. */
+export function getStemTerm(grammar: Grammar, word: string): string {
+  return `_${getStem(grammar, word)}`;
+}
+
 export function getSoundKey(grammar: Grammar, word: string): string {
   return applyRules(grammar.soundRules, word).replace(/(.)\1+/g, '$1');
 }
@@ -44,23 +51,14 @@ export function listUnprefixedForms(grammar: Grammar, word: string): string[] {
     : [word];
 }
 
-/** Returns the stems of `words` as the text index holds them. The underscore tells a stem from a word. */
-export function listStemTerms(grammar: Grammar, words: string[]): string[] {
-  const forms = words.flatMap((word) => listUnprefixedForms(grammar, word));
-  return forms.map((form) => `_${getStem(grammar, form)}`);
-}
-
 /**
  * Returns `word`, then the words that it may be an inflection of. These affixes
  * are also ordinary first and last letters, so the caller must check each form.
  */
 export function listBaseForms(grammar: Grammar, word: string): string[] {
-  return listUnprefixedForms(grammar, word).flatMap((form) => [
-    form,
-    ...grammar.baseFormRules
-      .filter(([pattern]) => pattern.test(form))
-      .map(([pattern, replacement]) => form.replace(pattern, replacement)),
-  ]);
+  return listUnprefixedForms(grammar, word).flatMap((form) =>
+    uniq([form, ...grammar.baseFormRules.map((rule) => form.replace(...rule))]),
+  );
 }
 
 /** Returns each non-empty start of `word`, the shortest first. */

@@ -26,7 +26,7 @@ export interface LexiconWord {
 }
 
 export interface Phrase {
-  kind: 'need' | 'danger' | 'context' | 'concept' | 'language' | 'town';
+  kind: 'need' | 'danger' | 'context' | 'concept' | 'language';
   id: string;
   /** Most queries lack the stem of the last word, which rules the phrase out. */
   lastStem: string;
@@ -38,11 +38,6 @@ export const MAX_CANDIDATE_COUNT = 16;
 
 export function isStopWord({ role }: { role?: WordRole }): boolean {
   return role === 'stop' || role === 'negation' || role === 'request';
-}
-
-/** Returns true if the phrase's id is a topic. */
-export function isKeyword({ kind }: Pick<Phrase, 'kind'>): boolean {
-  return kind === 'need' || kind === 'danger' || kind === 'context';
 }
 
 function decodeWord(row: string): LexiconWord {
@@ -92,8 +87,8 @@ export function listComparableWords(
   return findWords(`~${soundKey}~`, 2).concat(...halfMatches);
 }
 
-export function hasStem({ stems }: Lexicon, texts: string[]): boolean {
-  return texts.some((text) => stems[text.slice(0, 2)]?.includes(`;${text}|`));
+export function hasStem(lexicon: Lexicon, stem: string): boolean {
+  return lexicon.stems[stem.slice(0, 2)]?.includes(`;${stem}|`) ?? false;
 }
 
 export function findPhrases(lexicon: Lexicon, firstStem: string): Phrase[] {
