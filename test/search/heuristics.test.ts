@@ -1,3 +1,5 @@
+import { LOCALES } from '@/lib/i18n/languages';
+
 import {
   createSearch,
   createService,
@@ -41,6 +43,19 @@ describe('spelling', () => {
     ]);
 
     expect((await search('dentizt')).plan.correctedQuery).toBe('dentist');
+  });
+});
+
+describe("another language's lexicon", () => {
+  it.each([
+    ['is not loaded for English words', 'I need food', 0],
+    ['is loaded for any other word', 'I need comida', 1],
+  ])('%s', async (_description, query, expectedCallCount) => {
+    const loadLexicon = jest.spyOn(LOCALES.es, 'loadLexicon').mockClear();
+
+    await planSearch(query);
+
+    expect(loadLexicon).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
 

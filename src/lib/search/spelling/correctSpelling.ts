@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array';
 
 import type { CatalogRepository } from '@/lib/catalog/database/catalogRepository';
 import { containsArabicScript } from '@/lib/i18n/bidi';
@@ -44,10 +44,13 @@ export interface SpelledQuery {
   readings: Reading[];
 }
 
-function readWords(words: Word[], code: Language, appCode: Language): Reading {
+function isKnown({ role }: Token): boolean {
+  return role !== undefined && role !== 'name';
+}
+
+function readWords(words: Word[], code: Language, isPrimary: boolean): Reading {
   const { grammar, loadLexicon } = LOCALES[code];
   const lexicon = loadLexicon();
-  const isPrimary = code === appCode || code === 'en';
   const tokens = words.map((word): Token => {
     const forms = listBaseForms(grammar, word.text);
     const stems = uniq([
@@ -55,12 +58,12 @@ function readWords(words: Word[], code: Language, appCode: Language): Reading {
       ...listRoots(grammar, word.text),
     ]);
     const [entry] = forms.flatMap((form) => findWord(lexicon, form) ?? []);
-    const isKnown = stems.some((stem) => hasStem(lexicon, stem));
-    const role = entry?.role ?? (isKnown ? 'content' : undefined);
+    const hasKnownStem = stems.some((stem) => hasStem(lexicon, stem));
+    const role = entry?.role ?? (hasKnownStem ? 'content' : undefined);
     return { word, role, stems, candidates: [] };
   });
   const knownWordCount = tokens.filter(
-    ({ role, word }) => role && role !== 'name' && !word.isPrefix,
+    (token) => isKnown(token) && !token.word.isPrefix,
   ).length;
   return { lexicon, grammar, isPrimary, knownWordCount, tokens };
 }
@@ -77,12 +80,18 @@ export async function correctSpelling(
   const scripts = words.map(({ text }) =>
     containsArabicScript(text) ? 'arabic' : 'latin',
   );
-  const readings = sortBy(
-    uniq<Language>([appLanguage, 'en', ...LANGUAGES])
-      .filter((language) => scripts.includes(LOCALES[language].script))
-      .map((language) => readWords(words, language, appLanguage)),
-    [({ knownWordCount }) => -knownWordCount],
-  );
+  const readings: Reading[] = [];
+  for (const language of uniq<Language>([appLanguage, 'en', ...LANGUAGES])) {
+    const isPrimary = language === appLanguage || language === 'en';
+    // If a primary language knows every word, no other lexicon has to load.
+    const isNeeded =
+      isPrimary ||
+      !readings.some((other) => other.isPrimary && other.tokens.every(isKnown));
+    if (isNeeded && scripts.includes(LOCALES[language].script)) {
+      readings.push(readWords(words, language, isPrimary));
+    }
+  }
+  readings.sort((left, right) => right.knownWordCount - left.knownWordCount);
   for (const { word, role } of readings.flatMap(({ tokens }) => tokens)) {
     word.role ??= role;
   }
