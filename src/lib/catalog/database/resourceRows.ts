@@ -11,12 +11,12 @@ import { serializeSchedule } from '../openSchedules';
 import { getResourceScope } from '../resourceScope';
 import type { Resource } from '../types';
 
-const TABLE_NAMES = ['resources', 'listings', 'text_index'] as const;
-
-type RowByTable = Record<(typeof TABLE_NAMES)[number], object>;
-
-function createRows(resource: Resource, key: number): RowByTable {
-  const listing: Record<string, unknown> = {
+function createListingRow(resource: Resource, key: number): object {
+  const names = Object.entries(resource.name).map(([language, name]) => [
+    `name_${language}`,
+    foldText(name),
+  ]);
+  return {
     scope: getResourceScope(resource),
     lon_band: getLonBand(resource.lon ?? 0),
     lat: resource.lat ?? 0,
@@ -32,8 +32,12 @@ function createRows(resource: Resource, key: number): RowByTable {
     has_phone: resource.phone !== undefined,
     abundant_service_type_id: getAbundantServiceTypeId(resource),
     schedule: serializeSchedule(resource),
+    ...Object.fromEntries(names),
   };
-  const texts: Record<string, unknown> = {
+}
+
+function createTextRow(resource: Resource, key: number): object {
+  const row: Record<string, unknown> = {
     rowid: key,
     city: foldText(resource.city ?? ''),
     acronyms: listAcronyms(resource.name.en).join(' '),
@@ -41,19 +45,20 @@ function createRows(resource: Resource, key: number): RowByTable {
   for (const field of ['name', 'description'] as const) {
     for (const [language, text] of Object.entries(resource[field] ?? {})) {
       const { grammar } = LOCALES[language as Language];
-      const foldedText = foldText(text);
       // "L'hôpital" folds to one word, but has the stems of two.
       const words = splitFoldedWords(text.replace(/['’]/g, ' '));
       const stems = words.map((word) => getStemTerm(grammar, word));
-      texts[`${field}_${language}`] = [foldedText, ...stems].join(' ');
-      if (field === 'name') {
-        listing[`name_${language}`] = foldedText;
-      }
+      row[`${field}_${language}`] = [foldText(text), ...stems].join(' ');
     }
   }
-  const record = { resource_key: key, json: resource };
-  return { resources: record, listings: listing, text_index: texts };
+  return row;
 }
+
+const ROW_FACTORY_BY_TABLE = {
+  resources: (json: Resource, key: number) => ({ resource_key: key, json }),
+  listings: createListingRow,
+  text_index: createTextRow,
+};
 
 /** Writes `resources` to every table, under consecutive keys from `firstKey`. */
 export async function insertResources(
@@ -61,11 +66,10 @@ export async function insertResources(
   resources: readonly Resource[],
   firstKey: number,
 ): Promise<void> {
-  const batch = resources.map((item, index) =>
-    createRows(item, firstKey + index),
-  );
-  for (const tableName of TABLE_NAMES) {
-    const rows = batch.map((rowByTable) => rowByTable[tableName]);
+  for (const [tableName, createRow] of Object.entries(ROW_FACTORY_BY_TABLE)) {
+    const rows = resources.map((item, index) =>
+      createRow(item, firstKey + index),
+    );
     await insertRows(database, tableName, rows);
   }
 }
