@@ -89,6 +89,15 @@ describe('the start of a name', () => {
     expect(listTopIds(result)).toEqual([]);
   });
 
+  it("outranks a small town of the user's state", async () => {
+    const { location } = await searchPantries(
+      ['Erie Zenith Center'],
+      'erie zenith',
+    );
+
+    expect(location).toBeNull();
+  });
+
   it('keeps the large town that it has', async () => {
     const { location } = await searchPantries(
       ['Dallas Zenith Center'],

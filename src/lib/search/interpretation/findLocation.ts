@@ -115,10 +115,11 @@ export function findLocation(
 
   const userState = origin?.state ?? undefined;
   const { towns, words, hasStateSuffix = false } = findLastTown(terms);
+  const isWholeQuery = words.length === terms.words.length;
   const isCertain =
     hasStateSuffix ||
     hasCue(words, terms) ||
     hasPopulation(towns, WELL_KNOWN_POPULATION) ||
-    towns.some(({ state }) => state === userState);
+    (isWholeQuery && towns.some(({ state }) => state === userState));
   return { locations: listLocations(towns, userState), words, isCertain };
 }
