@@ -64,7 +64,7 @@ function isLocation({ towns, words }: TownName, terms: Terms): boolean {
  * Orders the towns of one name: the user's state first, then by size. Even in
  * Illinois "San Jose" is not the village there, and "Wyoming" is the state.
  */
-function listLocations(towns: Town[], userState?: string): SearchLocation[] {
+function sortTowns(towns: Town[], userState?: string | null): Town[] {
   const includesState = towns.some(({ kind }) => kind === 'state');
   const includesCity = hasPopulation(towns, CITY_POPULATION);
   const minPopulation = includesState ? CITY_POPULATION : VILLAGE_POPULATION;
@@ -72,9 +72,11 @@ function listLocations(towns: Town[], userState?: string): SearchLocation[] {
     ({ population }) => includesCity && population < minPopulation,
     ({ state }) => state !== userState,
     ({ kind }) => kind === 'state',
-  ]).map(({ kind, name, state, lat, lon }) => {
-    return { city: kind === 'town' ? name : null, state, zip: null, lat, lon };
-  });
+  ]);
+}
+
+function createLocation({ kind, name, state, lat, lon }: Town): SearchLocation {
+  return { city: kind === 'town' ? name : null, state, zip: null, lat, lon };
 }
 
 /** Reads from left to right, so "Green Bay city" is not Bay City. The result has no words if the query names no town. */
@@ -113,13 +115,13 @@ export function findLocation(
     return { locations, words: zipWords, isCertain: locations.length > 0 };
   }
 
-  const userState = origin?.state ?? undefined;
   const { towns, words, hasStateSuffix = false } = findLastTown(terms);
-  const isWholeQuery = words.length === terms.words.length;
+  const sortedTowns = sortTowns(towns, origin?.state);
+  const { population = 0, state = '' } = sortedTowns[0] ?? {};
   const isCertain =
     hasStateSuffix ||
     hasCue(words, terms) ||
-    hasPopulation(towns, WELL_KNOWN_POPULATION) ||
-    (isWholeQuery && towns.some(({ state }) => state === userState));
-  return { locations: listLocations(towns, userState), words, isCertain };
+    population >= WELL_KNOWN_POPULATION ||
+    (words.length === terms.words.length && state === origin?.state);
+  return { locations: sortedTowns.map(createLocation), words, isCertain };
 }
