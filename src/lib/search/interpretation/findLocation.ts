@@ -83,10 +83,13 @@ function createLocation({ kind, name, state, lat, lon }: Town): SearchLocation {
 function findLastTown(terms: Terms): TownName {
   let lastName: TownName = { towns: [], similarTowns: [], words: [] };
   for (const word of terms.words) {
+    if (lastName.words.includes(word)) {
+      continue;
+    }
     const name = listTownNames(terms, word.index)
       .map((name) => addState(name, terms))
       .find((name) => name.hasStateSuffix || isLocation(name, terms));
-    lastName = name && !lastName.words.includes(word) ? name : lastName;
+    lastName = name ?? lastName;
   }
   return lastName;
 }

@@ -69,7 +69,7 @@ function readWords(words: Word[], code: Language, isPrimary: boolean): Reading {
 }
 
 /**
- * Reads `words` in each language of their script, and gives an unfinished
+ * Reads `words` in the languages that may apply, and gives an unfinished
  * or unknown word its candidates. `interpretQuery` chooses among them.
  */
 export async function correctSpelling(
